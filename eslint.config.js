@@ -1,0 +1,118 @@
+import expo from 'eslint-config-expo/flat.js'
+import prettier from 'eslint-config-prettier'
+import {defineConfig} from 'eslint/config'
+import globals from 'globals'
+import typescript from 'typescript-eslint'
+
+const TESTS = ['**/__tests__/**', 'e2e/**']
+
+const NATIVE_MODULES = {
+  group: [
+    'expo-auth-session',
+    'expo-clipboard',
+    'expo-file-system',
+    'expo-location',
+    'expo-notifications',
+    'expo-secure-store',
+    'expo-sharing',
+    'expo-sms',
+    'expo-video',
+    'expo-web-browser',
+    'react-native-maps',
+    'react-native-webview',
+    '@react-native-community/*',
+  ],
+  message: 'Native modules stay behind lib/device/ or the map, video and date components.',
+}
+const HEAVY_IMPORTS = {
+  regex: '^(zod|date-fns|@expo/vector-icons(/MaterialCommunityIcons)?)$',
+  message: 'This entry bundles the whole library. Use zod/mini, date-fns/<function> or ui/Icon.',
+}
+const NOT_THE_API = {group: ['@roadside/api*', '**/api/src/**'], message: 'Share it through core.'}
+
+const forbidImports = (...patterns) => ({'no-restricted-imports': ['error', {patterns}]})
+const missingFromHermes = (names) => ({...names, message: 'Hermes does not have it.'})
+
+export default defineConfig([
+  {ignores: ['**/dist/', '**/.expo/', '**/test-results/', '.data/']},
+  expo,
+  {files: ['**/*.{ts,tsx}'], extends: [typescript.configs.recommended]},
+  prettier,
+  {settings: {react: {version: '19.2'}}},
+  {
+    rules: {
+      // tsc checks these, and far faster.
+      'import/no-unresolved': 'off',
+      'import/namespace': 'off',
+      'import/named': 'off',
+      'import/default': 'off',
+      'import/export': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+    },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    ignores: TESTS,
+    rules: {
+      '@typescript-eslint/explicit-module-boundary-types': 'error',
+      '@typescript-eslint/no-non-null-assertion': 'error',
+    },
+  },
+  {files: ['**/*.{js,mjs,cjs}'], languageOptions: {globals: globals.node}},
+  {files: ['mobile/__tests__/**'], languageOptions: {globals: globals.jest}},
+  {
+    files: ['mobile/**'],
+    // Metro finds assets, and Jest its doubles, through require.
+    rules: {'@typescript-eslint/no-require-imports': 'off'},
+  },
+  {files: ['e2e/**', 'api/**', 'bench/**'], rules: {'react-hooks/rules-of-hooks': 'off'}},
+  {
+    files: ['core/src/**', 'mobile/**/*.{ts,tsx}'],
+    ignores: TESTS,
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        ...['RelativeTimeFormat', 'Segmenter', 'ListFormat'].map((property) =>
+          missingFromHermes({object: 'Intl', property})
+        ),
+        missingFromHermes({property: 'toSorted'}),
+        missingFromHermes({object: 'crypto', property: 'randomUUID'}),
+        {property: 'localeCompare', message: 'Slow on Hermes: reuse one Intl.Collator.'},
+      ],
+    },
+  },
+  {
+    files: ['core/src/**'],
+    rules: {
+      ...forbidImports(HEAVY_IMPORTS, {
+        group: ['node:*', 'react*', 'expo*', '@roadside/*', '**/mobile/**', '**/api/**'],
+        message: 'core is pure: no React, Node or I/O.',
+      }),
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            "NewExpression[callee.name='Date'][arguments.length=0], MemberExpression[object.name='Date'][property.name='now']",
+          message: 'Time is passed into a rule, never read inside it.',
+        },
+      ],
+    },
+  },
+  {
+    files: ['api/src/**'],
+    rules: forbidImports({
+      group: ['@roadside/mobile*', '**/mobile/**'],
+      message: 'Share it through core.',
+    }),
+  },
+  {
+    files: ['mobile/**/*.{ts,tsx}'],
+    ignores: TESTS,
+    rules: forbidImports(NATIVE_MODULES, HEAVY_IMPORTS, NOT_THE_API),
+  },
+  {
+    files: ['mobile/lib/device/**', 'mobile/components/{map,video,date}/**'],
+    rules: forbidImports(HEAVY_IMPORTS, NOT_THE_API),
+  },
+])

@@ -1,0 +1,10 @@
+packages:
+  - core
+  - api
+  - mobile
+# Any script installs first, so a fresh clone needs one command.
+verifyDepsBeforeRun: install
+onlyBuiltDependencies:
+  - esbuild
+ignoredBuiltDependencies:
+  - unrs-resolver
