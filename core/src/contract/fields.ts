@@ -1,0 +1,45 @@
+import * as z from 'zod/mini'
+
+import {fault} from '../fault'
+import {normalisePlate, plateFault} from '../plate'
+
+// PostgreSQL stores neither NUL nor half a surrogate pair.
+const UNSTORABLE = /\0|[\ud800-\udbff](?![\udc00-\udfff])|(?:^|[^\ud800-\udbff])[\udc00-\udfff]/
+const UNSTORABLE_FAULT = fault({
+  sr: 'Текст садржи знак који не може да се сачува.',
+  en: 'The text holds a character that cannot be stored.',
+})
+
+/** What a person types: trimmed, bounded and safe to store. */
+export function typedText(maxLength: number): z.ZodMiniString<string> {
+  return z.string().check(
+    z.trim(),
+    z.maxLength(
+      maxLength,
+      fault({sr: `Највећи број знакова је ${maxLength}.`, en: `At most ${maxLength} characters.`})
+    ),
+    z.refine((text) => !UNSTORABLE.test(text), UNSTORABLE_FAULT)
+  )
+}
+
+export const idField = z.uuid()
+export const latField = z.number().check(z.gte(-90), z.lte(90))
+export const lonField = z.number().check(z.gte(-180), z.lte(180))
+
+const DATE_FAULT = fault({sr: 'Датум није исправан.', en: 'That is not a valid date.'})
+// The bounds keep out years that ISO allows and PostgreSQL does not.
+const inOurEra = z.refine<string>((date) => date >= '1970' && date < '2200', DATE_FAULT)
+
+export const dayField = z.iso.date(DATE_FAULT).check(inOurEra)
+export const instantField = z.iso.datetime({offset: true, error: DATE_FAULT}).check(inOurEra)
+
+/** A plate in any spelling, normalised. Its pattern is the caller's to check. */
+export const typedPlate = z.string().check(z.maxLength(40), z.overwrite(normalisePlate))
+
+/** The plate of a vehicle that was already accepted, Serbian or not. */
+export const plateField = typedPlate.check(
+  z.superRefine((plate, context) => {
+    const message = plateFault(plate, true)
+    if (message) context.addIssue({code: 'custom', message})
+  })
+)

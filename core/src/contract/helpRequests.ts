@@ -1,0 +1,54 @@
+import * as z from 'zod/mini'
+
+import {fault} from '../fault'
+import {idField, instantField, latField, lonField, plateField, typedText} from './fields'
+
+export const HELP_TYPES = ['breakdown', 'repair', 'towing', 'advice'] as const
+export type HelpType = (typeof HELP_TYPES)[number]
+
+export const NOTE_MAX_LENGTH = 120
+export const PLACE_MAX_LENGTH = 100
+/** The phone and the server each keep this many, the newest. */
+export const MAX_HELP_REQUESTS = 1000
+
+const fields = {
+  id: idField,
+  type: z.enum(HELP_TYPES),
+  /** Null with no GPS fix; never 0,0. */
+  lat: z.nullable(latField),
+  lon: z.nullable(lonField),
+  accuracyM: z.nullable(z.number().check(z.gte(0), z.lte(40_000_000))),
+  /** Where the driver said they were, in their own words. */
+  place: typedText(PLACE_MAX_LENGTH),
+  note: typedText(NOTE_MAX_LENGTH),
+  plate: z.nullable(plateField),
+  /** The SMS exactly as the composer got it; null for a call. */
+  text: z.nullable(typedText(160)),
+  sentAt: instantField,
+  channel: z.enum(['sms', 'call']),
+}
+
+export const helpRequestSchema = z.object(fields)
+export type HelpRequest = z.infer<typeof helpRequestSchema>
+
+export const helpRequestInputSchema = z
+  .object({
+    ...fields,
+    id: z.optional(fields.id),
+    lat: z._default(fields.lat, null),
+    lon: z._default(fields.lon, null),
+    accuracyM: z._default(fields.accuracyM, null),
+    place: z._default(fields.place, ''),
+    note: z._default(fields.note, ''),
+    plate: z._default(fields.plate, null),
+    text: z._default(fields.text, null),
+  })
+  .check(
+    z.refine(({lat, lon}) => (lat === null) === (lon === null), {
+      path: ['lon'],
+      error: fault({
+        sr: 'Наведите обе координате или ниједну.',
+        en: 'Give both coordinates or neither.',
+      }),
+    })
+  )

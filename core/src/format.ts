@@ -1,0 +1,50 @@
+import {belgradeClock, belgradeDay, type Day} from './calendar'
+import type {Language} from './language'
+import {toPara} from './money'
+
+// Written out because Intl's Serbian differs between Node, Chromium, Android and iOS.
+
+const ENGLISH_MONTHS = 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec'.split(' ')
+const twoDigits = (value: number): string => String(value).padStart(2, '0')
+
+/** `5. 3. 2027.` or `5 Mar 2027` */
+export function formatDay(day: Day, language: Language): string {
+  const [year = 0, month = 1, date = 1] = day.split('-').map(Number)
+  return language === 'en'
+    ? `${date} ${ENGLISH_MONTHS[month - 1]} ${year}`
+    : `${date}. ${month}. ${year}.`
+}
+
+/** `14:05`, in Belgrade time. */
+export function formatTime(instant: Date | number): string {
+  const {hour, minute} = belgradeClock(instant)
+  return `${twoDigits(hour)}:${twoDigits(minute)}`
+}
+
+export function formatDayAndTime(instant: Date | number, language: Language): string {
+  return `${formatDay(belgradeDay(instant), language)} ${formatTime(instant)}`
+}
+
+/** The time alone today, and with its date on any other day. */
+export function formatMoment(instant: number, now: number, language: Language): string {
+  return belgradeDay(instant) === belgradeDay(now)
+    ? formatTime(instant)
+    : formatDayAndTime(instant, language)
+}
+
+/** `1.234,5` or `1,234.5` */
+export function formatNumber(value: number, language: Language, decimals = 0): string {
+  const [thousands, point] = language === 'en' ? [',', '.'] : ['.', ',']
+  const [whole = '', fraction] = value.toFixed(decimals).split('.')
+  return whole.replace(/\B(?=(\d{3})+$)/g, thousands) + (fraction ? point + fraction : '')
+}
+
+/** `1.234,50 RSD` */
+export function formatMoney(dinars: number, language: Language): string {
+  return `${formatNumber(dinars, language, 2)} RSD`
+}
+
+/** An amount for tight places: no currency, and para only when there are some. */
+export function formatAmount(dinars: number, language: Language): string {
+  return formatNumber(dinars, language, toPara(dinars) % 100 === 0 ? 0 : 2)
+}

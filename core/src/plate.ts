@@ -1,0 +1,51 @@
+import {fault} from './fault'
+import {toLatin} from './script'
+
+export const PLATE_MAX_LENGTH = 12
+
+/**
+ * A plate as it is stored and texted: capitals, Latin script, no separators. Accents stay, because
+ * ŠA and SA are different towns and a folded plate pays for someone else's parking.
+ */
+export function normalisePlate(typed: string): string {
+  return toLatin(typed.normalize('NFKC'))
+    .toUpperCase()
+    .replace(/Ð/g, 'Đ') // Icelandic eth, which some keyboards offer in place of Đ.
+    .replace(/[\s.,:/_·•*\u00ad\u200b-\u2015\u2212-]/g, '')
+}
+
+const FAULTS = {
+  empty: fault({sr: 'Унесите регистарску ознаку.', en: 'Enter the plate.'}),
+  characters: fault({
+    sr: 'Ознака може да садржи само слова и цифре.',
+    en: 'A plate holds only letters and digits.',
+  }),
+  length: fault({
+    sr: `Ознака има од 2 до ${PLATE_MAX_LENGTH} знакова.`,
+    en: `A plate has 2 to ${PLATE_MAX_LENGTH} characters.`,
+  }),
+  area: fault({
+    sr: 'Српска ознака почиње са два слова, на пример BG123AB.',
+    en: 'A Serbian plate starts with two letters, as in BG123AB.',
+  }),
+  digits: fault({
+    sr: 'Српска ознака има од 3 до 5 цифара, на пример BG123AB.',
+    en: 'A Serbian plate has 3 to 5 digits, as in BG123AB.',
+  }),
+  suffix: fault({
+    sr: 'Српска ознака се завршава са два слова, на пример BG123AB.',
+    en: 'A Serbian plate ends with two letters, as in BG123AB.',
+  }),
+}
+
+/** Why a normalised plate cannot be saved, or null. `foreign` lifts the Serbian pattern. */
+export function plateFault(plate: string, foreign: boolean): string | null {
+  if (plate === '') return FAULTS.empty
+  if (!/^[A-Z0-9ČĆŠŽĐÄÖÜÅÆØ]+$/.test(plate)) return FAULTS.characters
+  if (foreign) return plate.length < 2 || plate.length > PLATE_MAX_LENGTH ? FAULTS.length : null
+  const [, area = '', digits = '', suffix = ''] = /^(\D*)(\d*)(.*)$/.exec(plate) ?? []
+  const twoLetters = /^[A-ZČĆŠŽĐ]{2}$/
+  if (!twoLetters.test(area)) return FAULTS.area
+  if (digits.length < 3 || digits.length > 5) return FAULTS.digits
+  return twoLetters.test(suffix) ? null : FAULTS.suffix
+}
