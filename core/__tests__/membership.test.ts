@@ -1,0 +1,31 @@
+import {expect, test} from 'vitest'
+
+import {membershipStanding, renewedValidity} from '../src/membership'
+
+const held = {status: 'active', validFrom: '2026-02-10', validTo: '2027-02-10'} as const
+
+test.each([
+  ['2027-01-10', {kind: 'active', daysLeft: 31}],
+  ['2027-01-11', {kind: 'expiring', daysLeft: 30}],
+  ['2027-02-10', {kind: 'expiring', daysLeft: 0}],
+  ['2027-02-11', {kind: 'expired'}],
+])('on %s the standing is %o, whatever status was cached', (today, standing) => {
+  expect(membershipStanding(held, today)).toEqual(standing)
+})
+
+test('one who never joined, or has yet to pay, is a guest', () => {
+  expect(membershipStanding(null, '2027-01-06')).toEqual({kind: 'guest'})
+  expect(membershipStanding({...held, status: 'pending'}, '2027-01-06')).toEqual({kind: 'guest'})
+})
+
+test.each([
+  ['2027-01-21', {validFrom: '2026-02-10', validTo: '2028-02-10'}],
+  ['2027-02-10', {validFrom: '2026-02-10', validTo: '2028-02-10'}],
+  ['2027-03-01', {validFrom: '2027-03-01', validTo: '2028-03-01'}],
+])('a renewal on %s gives %o', (today, validity) => {
+  expect(renewedValidity(held, today)).toEqual(validity)
+})
+
+test('joining on 29 February lasts to 28 February', () => {
+  expect(renewedValidity(null, '2028-02-29').validTo).toBe('2029-02-28')
+})

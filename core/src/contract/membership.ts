@@ -1,0 +1,24 @@
+import * as z from 'zod/mini'
+
+import {dayField, idField} from './fields'
+import {MEMBERSHIP_TIERS} from './membershipTiers'
+
+/**
+ * `GET /me/membership`, or null for one who never joined. It is `pending` only while a first
+ * payment is open; a renewal shows here once it is captured, and not before.
+ */
+export const membershipSchema = z.object({
+  id: idField,
+  userId: idField,
+  holderName: z.string(),
+  /** What the card's QR holds. Given with the first capture and kept for good. */
+  memberNumber: z.nullable(z.string()),
+  tier: z.enum(MEMBERSHIP_TIERS),
+  /** The start of the unbroken run of paid years. */
+  validFrom: dayField,
+  /** The last valid day. */
+  validTo: dayField,
+  status: z.enum(['pending', 'active', 'expired']),
+  paymentId: z.nullable(idField),
+})
+export type Membership = z.infer<typeof membershipSchema>

@@ -1,0 +1,79 @@
+import * as z from 'zod/mini'
+
+import {idField, instantField} from './fields'
+import {MEMBERSHIP_TIERS} from './membershipTiers'
+import {problemSchema} from './problem'
+
+export const PAYMENT_PURPOSES = ['membership', 'insurance'] as const
+export const PAYMENT_STATUSES = ['created', 'approved', 'captured', 'failed', 'refunded'] as const
+export const PAYMENT_FAILURES = ['refused', 'cancelled', 'expired'] as const
+export type PaymentFailure = (typeof PAYMENT_FAILURES)[number]
+export const MAX_LISTED_PAYMENTS = 50
+
+/** The price that the buyer saw. The server only compares it with its own. */
+export const seenPriceField = z.number().check(z.gte(0), z.lte(1_000_000_000))
+
+/** `POST /payments` starts a payment or retries a failed one. A repeat returns the open one. */
+export const paymentInputSchema = z.discriminatedUnion('purpose', [
+  z.object({purpose: z.literal('insurance'), policyId: idField}),
+  z.object({
+    purpose: z.literal('membership'),
+    tier: z.enum(MEMBERSHIP_TIERS),
+    priceRsd: seenPriceField,
+  }),
+])
+export type PaymentInput = z.infer<typeof paymentInputSchema>
+
+/** The card page at `redirectUrl` ends by sending the browser to `paymentReturnPath`. */
+export const checkoutSchema = z.object({paymentId: idField, redirectUrl: z.string()})
+export type Checkout = z.infer<typeof checkoutSchema>
+
+/**
+ * `GET /payments/:id`, polled while `isOpen`, and `GET /payments`: the latest, newest first.
+ * `POST /payments/:id/cancel` gives up one that awaits a card and answers with it.
+ */
+export const paymentSchema = z.object({
+  id: idField,
+  userId: idField,
+  /** What the receipt, the bank and the buyer's e-mail call this payment. */
+  orderId: z.string(),
+  purpose: z.enum(PAYMENT_PURPOSES),
+  policyId: z.nullable(idField),
+  tier: z.nullable(z.enum(MEMBERSHIP_TIERS)),
+  amountRsd: z.number(),
+  /** The gateway's own name for it; empty until the gateway has answered. */
+  providerRef: z.string(),
+  status: z.enum(PAYMENT_STATUSES),
+  /** Why it failed. It stays on a payment whose money came too late and was refunded. */
+  failure: z.nullable(z.enum(PAYMENT_FAILURES)),
+  /** False while the card page is only open or abandoned. */
+  cardSubmitted: z.boolean(),
+  /** The card page, while open. If it is null then, repeat `POST /payments` to get it. */
+  redirectUrl: z.nullable(z.string()),
+  authorisationCode: z.nullable(z.string()),
+  createdAt: instantField,
+  /** When the card page stops taking a card. */
+  expiresAt: instantField,
+  capturedAt: z.nullable(instantField),
+  failedAt: z.nullable(instantField),
+  refundedAt: z.nullable(instantField),
+})
+export type Payment = z.infer<typeof paymentSchema>
+
+/** The refusals that the app answers with more than their `detail`. None has charged anything. */
+export const saleProblemSchema = z.discriminatedUnion('type', [
+  // 409. Show the new price, then send it: in the same call again, or by `PATCH /policies/:id`.
+  z.extend(problemSchema, {type: z.literal('/problems/price-changed'), priceRsd: z.number()}),
+  // 409 from `POST /payments`. Ask for a new date and send it by `PATCH /policies/:id`.
+  z.extend(problemSchema, {type: z.literal('/problems/start-date-passed')}),
+  // 409. The bank is deciding on a card, or has paid: show that payment.
+  z.extend(problemSchema, {type: z.literal('/problems/payment-in-progress'), paymentId: idField}),
+  z.extend(problemSchema, {type: z.literal('/problems/already-paid'), paymentId: idField}),
+  // 409. The product or tier has left the catalogue, or the policy was cancelled.
+  z.extend(problemSchema, {type: z.literal('/problems/not-on-sale')}),
+  z.extend(problemSchema, {type: z.literal('/problems/policy-cancelled')}),
+  // 503. No gateway is configured, or it did not answer and the same call may be repeated.
+  z.extend(problemSchema, {type: z.literal('/problems/purchases-unavailable')}),
+  z.extend(problemSchema, {type: z.literal('/problems/gateway-unreachable')}),
+])
+export type SaleProblem = z.infer<typeof saleProblemSchema>

@@ -1,0 +1,86 @@
+import * as z from 'zod/mini'
+
+import {fault} from '../fault'
+import {INSURED_NAME_MAX_LENGTH, insuredNameFault, normaliseName} from '../insuredName'
+import {dayField, idField, instantField, plateField, typedText} from './fields'
+import {INSURANCE_CATEGORIES} from './insuranceProducts'
+import {seenPriceField} from './payments'
+
+export const POLICY_STATUSES = ['pending', 'paid', 'failed', 'cancelled'] as const
+export const MAX_UNPAID_POLICIES = 100
+export const MAX_LISTED_POLICIES = 500
+
+export const insuredNameField = typedText(INSURED_NAME_MAX_LENGTH).check(
+  z.overwrite(normaliseName),
+  z.superRefine((name, context) => {
+    const message = insuredNameFault(name)
+    if (message) context.addIssue({code: 'custom', message})
+  })
+)
+
+export const TERMS_NOT_ACCEPTED = fault({
+  sr: 'За куповину је потребно да прихватите услове осигурања.',
+  en: 'Accept the terms of insurance to buy.',
+})
+
+/**
+ * `POST /policies` → 201 and the pending policy. The same `id` again never makes a second one: it
+ * rewrites the first while that is unpaid, so a form keeps one id however often it is edited.
+ */
+export const policyInputSchema = z.object({
+  id: z.optional(idField),
+  productId: typedText(100),
+  /** As the catalogue gave it, in any language. */
+  tierName: typedText(200),
+  insuredName: insuredNameField,
+  /** Needed for a vehicle product and left off any other. */
+  plate: z.nullish(plateField),
+  startDate: dayField,
+  /** The last day of a trip. Every other policy lasts a year. */
+  endDate: z.nullish(dayField),
+  priceRsd: seenPriceField,
+  termsAccepted: z.literal(true, TERMS_NOT_ACCEPTED),
+})
+export type PolicyInput = z.infer<typeof policyInputSchema>
+
+/**
+ * `PATCH /policies/:id` → the policy, with new dates or the new price accepted. Only while unpaid.
+ * A trip given only a new start keeps its length.
+ */
+export const policyChangeSchema = z.object({
+  startDate: z.optional(dayField),
+  endDate: z.nullish(dayField),
+  priceRsd: z.optional(seenPriceField),
+})
+export type PolicyChange = z.infer<typeof policyChangeSchema>
+
+/**
+ * `GET /policies` (newest first, without those cancelled unpaid) and `GET /policies/:id`.
+ * `POST /policies/:id/cancel` gives up an unpaid one and answers with it.
+ * `GET /policies/:id/certificate` is a paid one's PDF.
+ * The product's texts are those it was sold with, in the request's language.
+ */
+export const policySchema = z.object({
+  id: idField,
+  userId: idField,
+  productId: z.string(),
+  productName: z.string(),
+  category: z.enum(INSURANCE_CATEGORIES),
+  tierName: z.string(),
+  tierDescription: z.string(),
+  coverage: z.array(z.string()),
+  exclusions: z.array(z.string()),
+  terms: z.string(),
+  insuredName: z.string(),
+  plate: z.nullable(z.string()),
+  startDate: dayField,
+  endDate: dayField,
+  priceRsd: z.number(),
+  /** `failed` can be paid again. `cancelled` with a policy number means refunded. */
+  status: z.enum(POLICY_STATUSES),
+  policyNumber: z.nullable(z.string()),
+  /** The latest attempt to pay; null before the first. */
+  paymentId: z.nullable(idField),
+  createdAt: instantField,
+})
+export type Policy = z.infer<typeof policySchema>

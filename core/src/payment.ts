@@ -1,0 +1,25 @@
+import type {Payment} from './contract/payments'
+
+/** Its ending is not known yet, so the app keeps asking. */
+export function isOpen({status}: Pick<Payment, 'status'>): boolean {
+  return status === 'created' || status === 'approved'
+}
+
+export type PaymentStage = 'awaitingCard' | 'checking' | 'paid' | 'failed' | 'refunded'
+
+/** What to tell the buyer. Only `awaitingCard` can be resumed or cancelled. */
+export function paymentStage(payment: Pick<Payment, 'status' | 'cardSubmitted'>): PaymentStage {
+  switch (payment.status) {
+    case 'created':
+      return payment.cardSubmitted ? 'checking' : 'awaitingCard'
+    case 'approved':
+      return 'checking'
+    case 'captured':
+      return 'paid'
+    default:
+      return payment.status
+  }
+}
+
+/** Where on our own origin the card page sends the browser back to. It proves nothing. */
+export const paymentReturnPath = (paymentId: string): string => `/payment/${paymentId}`

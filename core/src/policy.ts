@@ -1,0 +1,79 @@
+import {daysBetween, type Day} from './calendar'
+import type {InsuranceCategory} from './contract/insuranceProducts'
+import type {Policy} from './contract/policies'
+import {fault} from './fault'
+import {coversTrip, type Period} from './policyPeriod'
+import {searchKey} from './script'
+
+export const POLICY_ENDING_DAYS = 30
+
+export const VEHICLE_NEEDED = fault({sr: 'Изаберите возило.', en: 'Choose the vehicle.'})
+export const needsVehicle = (category: InsuranceCategory): boolean => category === 'vehicle'
+
+type Dated = Period & Pick<Policy, 'status'>
+type Subject = Period & Pick<Policy, 'productId' | 'category' | 'insuredName' | 'plate'>
+
+/** The status, with `paid` told apart by the calendar. */
+export type PolicyStanding = Exclude<Policy['status'], 'paid'> | 'upcoming' | 'valid' | 'ended'
+
+export function policyStanding({status, startDate, endDate}: Dated, today: Day): PolicyStanding {
+  if (status !== 'paid') return status
+  if (today < startDate) return 'upcoming'
+  return today > endDate ? 'ended' : 'valid'
+}
+
+/** It can still be paid, changed or cancelled. */
+export function isUnpaid({status}: Pick<Policy, 'status'>): boolean {
+  return status === 'pending' || status === 'failed'
+}
+
+/** Paid and not over, so one that starts next week counts. */
+export function validPolicies<P extends Dated>(policies: readonly P[], today: Day): P[] {
+  return policies.filter(({status, endDate}) => status === 'paid' && endDate >= today)
+}
+
+const nameKey = (name: string): string =>
+  searchKey(name)
+    .split(/[\s.,-]+/)
+    .sort()
+    .join('')
+
+function insureTheSame(one: Subject, other: Subject): boolean {
+  return (
+    one.productId === other.productId &&
+    one.plate === other.plate &&
+    nameKey(one.insuredName) === nameKey(other.insuredName)
+  )
+}
+
+/**
+ * A paid policy for the same product, person and vehicle that shares days with the wanted one.
+ * A year that starts on the day another ends is its renewal, not a second policy.
+ */
+export function overlappingPolicy<P extends Subject & Dated>(
+  wanted: Subject,
+  policies: readonly P[]
+): P | undefined {
+  const sharedDaysAllowed = coversTrip(wanted.category) ? 0 : 1
+  const overlaps = (held: Period): boolean =>
+    daysBetween(wanted.startDate, held.endDate) >= sharedDaysAllowed &&
+    daysBetween(held.startDate, wanted.endDate) >= sharedDaysAllowed
+  return policies.find(
+    (held) => held.status === 'paid' && insureTheSame(wanted, held) && overlaps(held)
+  )
+}
+
+/**
+ * Policies worth a reminder, the soonest to end first. A trip always ends within 30 days, and a
+ * policy that is already renewed leaves nothing to do, so neither is among them.
+ */
+export function endingPolicies<P extends Subject & Dated>(policies: readonly P[], today: Day): P[] {
+  const valid = validPolicies(policies, today)
+  const isRenewed = (policy: P): boolean =>
+    valid.some((next) => next.endDate > policy.endDate && insureTheSame(next, policy))
+  return valid
+    .filter(({category}) => !coversTrip(category))
+    .filter(({endDate}) => daysBetween(today, endDate) <= POLICY_ENDING_DAYS)
+    .filter((policy) => !isRenewed(policy))
+    .sort((one, other) => daysBetween(other.endDate, one.endDate))
+}

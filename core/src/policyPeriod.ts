@@ -1,0 +1,73 @@
+import {addDays, addYear, daysBetween, type Day} from './calendar'
+import type {InsuranceCategory} from './contract/insuranceProducts'
+import {fault} from './fault'
+
+export const MAX_DAYS_AHEAD = 60
+export const MAX_TRIP_DAYS = 30
+
+/** Both days are covered. */
+export interface Period {
+  startDate: Day
+  endDate: Day
+}
+
+/** What the buyer picks. Only a trip has an end to pick. */
+export interface ChosenDates {
+  startDate: Day
+  endDate?: Day | null
+}
+
+export interface PeriodFault {
+  field: keyof Period
+  message: string
+}
+
+const FAULTS = {
+  past: fault({
+    sr: 'Осигурање може да почне најраније данас.',
+    en: 'The cover can start today at the earliest.',
+  }),
+  farAhead: fault({
+    sr: `Осигурање може да почне најкасније за ${MAX_DAYS_AHEAD} дана.`,
+    en: `The cover can start at most ${MAX_DAYS_AHEAD} days from today.`,
+  }),
+  noReturn: fault({sr: 'Изаберите датум повратка.', en: 'Choose the return date.'}),
+  returnFirst: fault({
+    sr: 'Повратак не може да буде пре поласка.',
+    en: 'The return cannot come before the departure.',
+  }),
+  longTrip: fault({
+    sr: `Путовање може да траје највише ${MAX_TRIP_DAYS} дана, рачунајући полазак и повратак.`,
+    en: `A trip can last at most ${MAX_TRIP_DAYS} days, counting departure and return.`,
+  }),
+}
+
+export const coversTrip = (category: InsuranceCategory): boolean => category === 'travel'
+export const latestStart = (today: Day): Day => addDays(today, MAX_DAYS_AHEAD)
+export const latestTripEnd = (startDate: Day): Day => addDays(startDate, MAX_TRIP_DAYS - 1)
+
+export function daysCovered({startDate, endDate}: Period): number {
+  return daysBetween(startDate, endDate) + 1
+}
+
+/** Why these dates cannot be insured, or null. `today` is Belgrade's. */
+export function periodFault(
+  category: InsuranceCategory,
+  {startDate, endDate}: ChosenDates,
+  today: Day
+): PeriodFault | null {
+  if (startDate < today) return {field: 'startDate', message: FAULTS.past}
+  if (startDate > latestStart(today)) return {field: 'startDate', message: FAULTS.farAhead}
+  if (!coversTrip(category)) return null
+  if (!endDate) return {field: 'endDate', message: FAULTS.noReturn}
+  if (endDate < startDate) return {field: 'endDate', message: FAULTS.returnFirst}
+  return endDate > latestTripEnd(startDate) ? {field: 'endDate', message: FAULTS.longTrip} : null
+}
+
+/** A trip's own dates, and a year for everything else. */
+export function policyPeriod(
+  category: InsuranceCategory,
+  {startDate, endDate}: ChosenDates
+): Period {
+  return {startDate, endDate: coversTrip(category) ? (endDate ?? startDate) : addYear(startDate)}
+}
