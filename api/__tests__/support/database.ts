@@ -1,0 +1,35 @@
+import {randomUUID} from 'node:crypto'
+
+import pg from 'pg'
+
+import type {Database} from '../../src/db/database'
+import {openEmbedded} from '../../src/db/embedded'
+import {openPostgres} from '../../src/db/postgres'
+import {EMPTY_CLUSTER} from './globalSetup'
+
+const serverUrl = process.env.TEST_DATABASE_URL ?? ''
+
+/** For `describe.runIf`: races and second processes need more than PGlite's one connection. */
+export const onPostgres = serverUrl !== ''
+
+async function administer(statement: string) {
+  const client = new pg.Client(serverUrl)
+  await client.connect()
+  await client.query(statement).finally(() => client.end())
+}
+
+/** An empty database on the PostgreSQL server of TEST_DATABASE_URL. */
+export async function createPostgresDatabase() {
+  const name = `test_${randomUUID().replaceAll('-', '')}`
+  await administer(`create database ${name}`)
+  const url = Object.assign(new URL(serverUrl), {pathname: name}).href
+  return {url, drop: () => administer(`drop database ${name} with (force)`)}
+}
+
+/** Migrated and empty. `url` is there on PostgreSQL only. */
+export async function freshDatabase(): Promise<Database & {url?: string}> {
+  if (!onPostgres) return openEmbedded({template: EMPTY_CLUSTER})
+  const {url, drop} = await createPostgresDatabase()
+  const {db, close} = await openPostgres(url)
+  return {db, url, close: () => close().then(drop)}
+}

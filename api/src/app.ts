@@ -1,0 +1,69 @@
+import {randomUUID} from 'node:crypto'
+
+import fastify, {LogController} from 'fastify'
+import {serializerCompiler, type ZodTypeProvider} from 'fastify-type-provider-zod'
+
+import {requireSessions} from './accounts/guard'
+import type {Db} from './db/database'
+import {FEATURES} from './features'
+import type {Api} from './http/api'
+import {sendProblem} from './http/errors'
+import {loggedError} from './http/logging'
+import {describeRoutes} from './http/openapi'
+import {notFound} from './http/problem'
+import {validateWithZod} from './http/validation'
+import {Jobs} from './jobs/jobs'
+import {createMail, type Deliver} from './mail/mail'
+import type {Services} from './services'
+import type {Settings} from './settings/settings'
+
+const BODY_LIMIT_BYTES = 16 * 1024
+
+export interface AppParts {
+  db: Db
+  settings: Settings
+  deliverMail: Deliver
+  now?: () => Date
+}
+
+export interface App {
+  server: Api
+  services: Services
+}
+
+/** Assembles the server. It does not listen or run jobs until someone starts it. */
+export function createApp({db, settings, deliverMail, now = () => new Date()}: AppParts): App {
+  const server = fastify({
+    logger: {level: settings.logLevel, serializers: {err: loggedError}},
+    logController: new LogController({disableRequestLogging: true}),
+    genReqId: () => randomUUID(),
+    bodyLimit: BODY_LIMIT_BYTES,
+    trustProxy: settings.trustedProxies.length > 0 && settings.trustedProxies,
+    frameworkErrors: sendProblem,
+  }).withTypeProvider<ZodTypeProvider>()
+
+  const jobs = new Jobs(db, now, server.log)
+  const services: Services = {
+    db,
+    now,
+    jobs,
+    mail: createMail(jobs, deliverMail),
+    settings,
+    log: server.log,
+    publicUrl: () => settings.publicUrl ?? server.listeningOrigin,
+    beforeUserDeletion: [],
+  }
+
+  server.setValidatorCompiler(validateWithZod)
+  server.setSerializerCompiler(serializerCompiler)
+  server.setErrorHandler(sendProblem)
+  server.register((api) => mountApi(api, services), {prefix: '/api'})
+  return {server, services}
+}
+
+async function mountApi(api: Api, services: Services): Promise<void> {
+  api.setNotFoundHandler((request, reply) => sendProblem(notFound(), request, reply))
+  requireSessions(api, services)
+  await describeRoutes(api)
+  for (const feature of FEATURES) api.register(async (scope) => feature(scope, services))
+}

@@ -1,0 +1,16 @@
+#!/usr/bin/env node
+import {program} from 'commander'
+
+import {description, version} from '../../package.json'
+import {demoCommand} from './commands/demo'
+import {OperatorError} from './operatorError'
+
+program.name('roadside').description(description).version(version)
+program.addCommand(demoCommand)
+
+try {
+  await program.parseAsync()
+} catch (error) {
+  if (!(error instanceof OperatorError)) throw error
+  program.error(error.message)
+}

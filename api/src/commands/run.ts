@@ -1,0 +1,37 @@
+import {InvalidArgumentError} from 'commander'
+
+import type {App} from '../app'
+import type {Database} from '../db/database'
+import {startWorker} from '../jobs/worker'
+import {OperatorError} from '../operatorError'
+
+export interface Address {
+  host: string
+  port: number
+}
+
+export function parsePort(text: string): number {
+  if (/^\d+$/.test(text) && Number(text) <= 65_535) return Number(text)
+  throw new InvalidArgumentError('A port is a number from 0 to 65535.')
+}
+
+/** Listens and runs jobs until SIGINT or SIGTERM, then finishes what is under way. */
+export async function run(app: App, database: Database, {host, port}: Address): Promise<void> {
+  await app.server.ready()
+  try {
+    await app.server.listen({host, port})
+  } catch (error) {
+    await app.server.close()
+    await database.close()
+    throw new OperatorError(`Cannot listen on ${host}:${port}: ${(error as Error).message}`)
+  }
+  const stopWorker = startWorker(app.services)
+
+  let stopping: Promise<void> | undefined
+  async function stop(): Promise<void> {
+    await Promise.all([app.server.close(), stopWorker()])
+    await database.close()
+    process.exit()
+  }
+  for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => (stopping ??= stop()))
+}

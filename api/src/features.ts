@@ -1,0 +1,5 @@
+import {accounts} from './accounts/routes'
+import type {Feature} from './http/api'
+import {status} from './status'
+
+export const FEATURES: Feature[] = [status, accounts]

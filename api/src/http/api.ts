@@ -1,0 +1,32 @@
+import type {
+  FastifyBaseLogger,
+  FastifyInstance,
+  RawReplyDefaultExpression,
+  RawRequestDefaultExpression,
+  RawServerDefault,
+} from 'fastify'
+import type {ZodTypeProvider} from 'fastify-type-provider-zod'
+
+import type {Services} from '../services'
+
+export type Api = FastifyInstance<
+  RawServerDefault,
+  RawRequestDefaultExpression,
+  RawReplyDefaultExpression,
+  FastifyBaseLogger,
+  ZodTypeProvider
+>
+
+/** Adds routes under `/api` and defines jobs. Its hooks and parsers stay its own. */
+export type Feature = (api: Api, services: Services) => void | Promise<void>
+
+declare module 'fastify' {
+  interface FastifyContextConfig {
+    /** A route needs a signed-in user unless it sets this. */
+    public?: boolean
+  }
+  interface FastifyRequest {
+    /** The signed-in user. Empty on a public route. */
+    userId: string
+  }
+}

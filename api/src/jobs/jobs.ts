@@ -1,0 +1,116 @@
+import {randomUUID} from 'node:crypto'
+
+import {HOUR_MS, MINUTE_MS} from '@roadside/core/calendar'
+import {and, eq, inArray, lte, sql} from 'drizzle-orm'
+import type {FastifyBaseLogger} from 'fastify'
+
+import type {Db} from '../db/database'
+import {jobs} from './tables'
+
+/** Pass the caller's transaction, and the job exists only if that commits. */
+export type Enqueue<Payload> = (tx: Db, payload: Payload, runAt?: Date) => Promise<void>
+
+interface Kind {
+  run(payload: unknown): Promise<void>
+  everyMs?: number
+}
+type Job = typeof jobs.$inferSelect
+
+const LEASE_MS = 2 * MINUTE_MS
+const FIRST_RETRY_MS = 5000
+/** With retries doubling up to an hour apart, this is about three days. */
+const MAX_ATTEMPTS = 80
+
+/**
+ * Durable work, shared by all servers on the database. One server runs a job at a time; it runs
+ * again if it throws or its server dies, so a handler must be safe to repeat.
+ *
+ * pg-boss would do this too, but it declares Node 22 and migrates a schema of its own, outside
+ * the database's format version.
+ */
+export class Jobs {
+  private readonly kinds = new Map<string, Kind>()
+  private scheduled = false
+
+  constructor(
+    private readonly db: Db,
+    private readonly now: () => Date,
+    private readonly log: FastifyBaseLogger
+  ) {}
+
+  /** The payload is stored as JSON. */
+  define<Payload extends object>(
+    name: string,
+    run: (payload: Payload) => Promise<void>
+  ): Enqueue<Payload> {
+    this.kinds.set(name, {run})
+    return async (tx, payload, runAt = this.now()) => {
+      await tx.insert(jobs).values({id: randomUUID(), name, payload, runAt})
+    }
+  }
+
+  /** Runs at the first start, and from then on `everyMs` after each run ends. */
+  every(name: string, everyMs: number, run: () => Promise<void>): void {
+    this.kinds.set(name, {run, everyMs})
+  }
+
+  /** Runs the job that has been due longest. False if none is due. */
+  async runNext(): Promise<boolean> {
+    await this.scheduleRecurring()
+    const job = await this.claim()
+    const kind = job && this.kinds.get(job.name)
+    if (!kind) return false
+    let waitMs = kind.everyMs
+    try {
+      await kind.run(job.payload)
+    } catch (err) {
+      if (job.attempts < MAX_ATTEMPTS) {
+        waitMs ??= Math.min(FIRST_RETRY_MS * 2 ** (job.attempts - 1), HOUR_MS)
+      }
+      const outcome = waitMs === undefined ? 'job failed for the last time' : 'job failed'
+      this.log.error({err, job: job.name, attempts: job.attempts}, outcome)
+    }
+    await this.release(job, waitMs)
+    return true
+  }
+
+  private async scheduleRecurring(): Promise<void> {
+    if (this.scheduled) return
+    for (const [name, {everyMs}] of this.kinds) {
+      if (everyMs === undefined) continue
+      const job = {id: name, name, payload: {}, runAt: this.now()}
+      await this.db.insert(jobs).values(job).onConflictDoNothing()
+    }
+    this.scheduled = true
+  }
+
+  private async claim(): Promise<Job | undefined> {
+    const due = this.db
+      .select({id: jobs.id})
+      .from(jobs)
+      .where(and(lte(jobs.runAt, this.now()), inArray(jobs.name, [...this.kinds.keys()])))
+      .orderBy(jobs.runAt)
+      .limit(1)
+      .for('update', {skipLocked: true})
+    const [job] = await this.db
+      .update(jobs)
+      .set({runAt: this.after(LEASE_MS), attempts: sql`${jobs.attempts} + 1`})
+      .where(eq(jobs.id, due))
+      .returning()
+    return job
+  }
+
+  private async release(job: Job, waitMs: number | undefined): Promise<void> {
+    const stillOurs = and(eq(jobs.id, job.id), eq(jobs.attempts, job.attempts))
+    if (waitMs === undefined) await this.db.delete(jobs).where(stillOurs)
+    else
+      await this.db
+        .update(jobs)
+        .set({runAt: this.after(waitMs)})
+        .where(stillOurs)
+  }
+
+  private after(ms: number): Date {
+    return new Date(this.now().getTime() + ms)
+  }
+}

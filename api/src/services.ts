@@ -1,0 +1,20 @@
+import type {FastifyBaseLogger} from 'fastify'
+
+import type {Db} from './db/database'
+import type {Jobs} from './jobs/jobs'
+import type {Mail} from './mail/mail'
+import type {Settings} from './settings/settings'
+
+/** Everything outside itself that a feature may use. */
+export interface Services {
+  db: Db
+  now(): Date
+  jobs: Jobs
+  mail: Mail
+  settings: Settings
+  log: FastifyBaseLogger
+  /** The origin for links, with no trailing slash. Known once the server listens. */
+  publicUrl(): string
+  /** Steps that run in the transaction that deletes a user, with that row locked and still there. */
+  beforeUserDeletion: ((tx: Db, userId: string) => Promise<void>)[]
+}

@@ -1,0 +1,13 @@
+import type {Center, Config} from '@roadside/core/contract/config'
+
+/** `environment.ts` reads these for production, and `stand-in/settings.ts` fixes the demo's. */
+export interface Settings {
+  demo: boolean
+  center: Center
+  /** Null where it is the address that the server listens on. Read it as `Services.publicUrl()`. */
+  publicUrl: string | null
+  signInProvider: Config['signInProvider']
+  corsOrigins: string[]
+  trustedProxies: string[]
+  logLevel: string
+}

@@ -1,0 +1,110 @@
+import * as z from 'zod/mini'
+
+import {fault} from '../fault'
+import {LANGUAGES} from '../language'
+import {idField, instantField, typedText} from './fields'
+
+export const PASSWORD_MIN_LENGTH = 8
+export const PASSWORD_MAX_LENGTH = 128
+export const DISPLAY_NAME_MAX_LENGTH = 80
+
+const EMAIL_FAULT = fault({
+  sr: 'Унесите исправну адресу е-поште.',
+  en: 'Enter a valid e-mail address.',
+})
+const PASSWORD_TOO_LONG = fault({
+  sr: `Лозинка може да има највише ${PASSWORD_MAX_LENGTH} знакова.`,
+  en: `A password has at most ${PASSWORD_MAX_LENGTH} characters.`,
+})
+
+/** The same address whatever its case or surrounding spaces. */
+export const emailField = z
+  .string()
+  .check(
+    z.trim(),
+    z.toLowerCase(),
+    z.maxLength(254, {error: EMAIL_FAULT, abort: true}),
+    z.email(EMAIL_FAULT)
+  )
+
+const currentPasswordField = z
+  .string()
+  .check(
+    z.minLength(1, fault({sr: 'Унесите лозинку.', en: 'Enter your password.'})),
+    z.maxLength(PASSWORD_MAX_LENGTH, PASSWORD_TOO_LONG)
+  )
+
+export const newPasswordField = z.string().check(
+  z.minLength(
+    PASSWORD_MIN_LENGTH,
+    fault({
+      sr: `Лозинка мора да има најмање ${PASSWORD_MIN_LENGTH} знакова.`,
+      en: `A password needs at least ${PASSWORD_MIN_LENGTH} characters.`,
+    })
+  ),
+  z.maxLength(PASSWORD_MAX_LENGTH, PASSWORD_TOO_LONG)
+)
+
+export const displayNameField = typedText(DISPLAY_NAME_MAX_LENGTH).check(
+  z.minLength(1, fault({sr: 'Унесите име и презиме.', en: 'Enter your name.'}))
+)
+
+const languageField = z.enum(LANGUAGES)
+
+export const userSchema = z.object({
+  id: idField,
+  email: z.string(),
+  displayName: z.string(),
+  memberNumber: z.nullable(z.string()),
+  language: languageField,
+  /** False for someone who has only ever signed in through the provider. */
+  hasPassword: z.boolean(),
+  createdAt: instantField,
+})
+export type User = z.infer<typeof userSchema>
+
+export const sessionSchema = z.object({token: z.string(), user: userSchema})
+export type Session = z.infer<typeof sessionSchema>
+
+export const registrationSchema = z.object({
+  email: emailField,
+  password: newPasswordField,
+  displayName: displayNameField,
+  /** The request's language when absent. */
+  language: z.optional(languageField),
+})
+export type Registration = z.infer<typeof registrationSchema>
+
+export const passwordSignInSchema = z.object({email: emailField, password: currentPasswordField})
+export type PasswordSignIn = z.infer<typeof passwordSignInSchema>
+
+export const signInSchema = z.union([
+  passwordSignInSchema,
+  /** The ID token of the configured OpenID Connect issuer. */
+  z.object({providerToken: z.string().check(z.minLength(1), z.maxLength(8192))}),
+])
+export type SignIn = z.infer<typeof signInSchema>
+
+/** `PUT /me/password`, which ends every session and answers a new one. */
+export const passwordChangeSchema = z.object({
+  currentPassword: currentPasswordField,
+  newPassword: newPasswordField,
+})
+export type PasswordChange = z.infer<typeof passwordChangeSchema>
+
+/** `POST /auth/password-reset`, which answers 204 whether or not the address has an account. */
+export const resetRequestSchema = z.object({email: emailField})
+export type ResetRequest = z.infer<typeof resetRequestSchema>
+
+/** `POST /auth/password-reset/confirm`, which ends every session and answers a new one. */
+export const passwordResetSchema = z.object({
+  token: z.string().check(z.minLength(1), z.maxLength(100)),
+  password: newPasswordField,
+})
+export type PasswordReset = z.infer<typeof passwordResetSchema>
+
+/** `PATCH /me` */
+export const profileChangeSchema = z.partial(
+  z.object({displayName: displayNameField, language: languageField})
+)
+export type ProfileChange = z.infer<typeof profileChangeSchema>
