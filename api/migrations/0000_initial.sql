@@ -16,6 +16,21 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_member_number_unique" UNIQUE("member_number")
 );
 --> statement-breakpoint
+CREATE TABLE "catalogue_items" (
+	"catalogue" text NOT NULL,
+	"id" text NOT NULL,
+	"position" integer NOT NULL,
+	"item" jsonb NOT NULL,
+	"sample" boolean NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "catalogue_items_catalogue_id_pk" PRIMARY KEY("catalogue","id")
+);
+--> statement-breakpoint
+CREATE TABLE "catalogue_revisions" (
+	"catalogue" text PRIMARY KEY NOT NULL,
+	"revision" uuid DEFAULT gen_random_uuid() NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "jobs" (
 	"id" text PRIMARY KEY NOT NULL,
 	"name" text NOT NULL,

@@ -1,5 +1,6 @@
 import {accounts} from './accounts/routes'
+import {catalogues} from './catalogues/routes'
 import type {Feature} from './http/api'
 import {status} from './status'
 
-export const FEATURES: Feature[] = [status, accounts]
+export const FEATURES: Feature[] = [status, accounts, catalogues]

@@ -1,0 +1,11 @@
+import {setImmediate as nextTurn} from 'node:timers/promises'
+
+const BATCH_SIZE = 1000
+
+/** Hands out a long list in parts, and lets the server answer requests between them. */
+export async function* inBatches<Entry>(entries: Entry[]): AsyncGenerator<Entry[]> {
+  for (let start = 0; start < entries.length; start += BATCH_SIZE) {
+    if (start > 0) await nextTurn()
+    yield entries.slice(start, start + BATCH_SIZE)
+  }
+}

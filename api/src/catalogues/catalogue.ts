@@ -1,0 +1,23 @@
+import type {Language} from '@roadside/core/language'
+import type * as z from 'zod/mini'
+
+import type {Validity} from './fields/validity'
+
+export interface Item {
+  id: string
+}
+
+/** Everything that sets one catalogue apart. Storage, serving, import and export are shared. */
+export interface Catalogue<Stored extends Item = Item, Served = unknown> {
+  /** Its path under /api, and its name on the command line. */
+  name: string
+  summary: string
+  /** Decodes a file's record into what is stored, and encodes it back. */
+  stored: z.ZodMiniType<Stored>
+  served: z.ZodMiniType<Served>
+  /** Only a flat catalogue has a CSV form. Each of its `texts` takes a column for each language. */
+  sheet?: {fields: string[]; texts: string[]}
+  serve(item: Stored, language: Language, updatedAt: Date): Served
+  /** When the item is served; always, if this is left out. */
+  listed?(item: Stored): Validity
+}

@@ -1,0 +1,18 @@
+import type {Catalogue} from './catalogue'
+import {ads} from './kinds/ads'
+import {cameras} from './kinds/cameras'
+import {documents} from './kinds/documents'
+import {insuranceProducts} from './kinds/insuranceProducts'
+import {membershipTiers} from './kinds/membershipTiers'
+import {parkingZones} from './kinds/parkingZones'
+import {roadEvents} from './kinds/roadEvents'
+
+export const CATALOGUES: Catalogue[] = [
+  roadEvents,
+  cameras,
+  parkingZones,
+  documents,
+  ads,
+  insuranceProducts,
+  membershipTiers,
+]

@@ -1,0 +1,104 @@
+import {addDays, belgradeClock, HOUR_MS, type Day} from '@roadside/core/calendar'
+import {dayField, instantField} from '@roadside/core/contract/fields'
+
+import {Refusal, refusal, type Spelling} from './field'
+
+const NOT_A_DATE = refusal(
+  'Ово није исправан датум. Упишите га као 5.3.2027. 14:00 или 2027-03-05 14:00.',
+  'This is not a valid date. Write it as 5.3.2027. 14:00 or 2027-03-05 14:00.'
+)
+const DAY_OR_MONTH = refusal(
+  'Уз косе црте није јасно да ли је први дан или месец. Упишите датум као 5.3.2027. или 2027-03-05.',
+  'With slashes it is ambiguous whether the day or the month comes first. Write the date as 5.3.2027. or 2027-03-05.'
+)
+const SKIPPED_HOUR = refusal(
+  'То време у Београду не постоји, јер се те ноћи сат помера унапред.',
+  'That time does not exist in Belgrade, because the clocks go forward that night.'
+)
+const REPEATED_HOUR = refusal(
+  'То време се у Београду те ноћи понавља. Додајте +02:00 за прво или +01:00 за друго.',
+  'That time comes twice in Belgrade that night. Add +02:00 for the first or +01:00 for the second.'
+)
+
+const YEAR_FIRST = /^(\d{4})[-/.](\d\d?)[-/.](\d\d?)\.?/
+const YEAR_LAST = /^(\d\d?)([-/.])\s?(\d\d?)\2\s?(\d{4})\.?/
+const TIME =
+  /^(?:T|,?\s+)(\d\d?)[:.](\d\d)(?::(\d\d)(?:[.,]\d+)?)?\s?([AP]M)?\s?(Z|UTC|[+-]\d\d(?::?\d\d)?)?$/i
+
+const twoDigits = (value: string | number = 0): string => String(value).padStart(2, '0')
+
+/** The day that the text starts with, and what follows it. */
+function splitDay(value: unknown): [Day, string] | Refusal {
+  if (typeof value !== 'string') return NOT_A_DATE
+  let [written, year, month, date] = YEAR_FIRST.exec(value) ?? []
+  if (!written) {
+    let mark
+    ;[written = '', date, mark, month, year] = YEAR_LAST.exec(value) ?? []
+    if (mark === '/' && Number(date) <= 12 && Number(date) !== Number(month)) {
+      if (Number(month) <= 12) return DAY_OR_MONTH
+      ;[date, month] = [month, date]
+    }
+  }
+  const day = `${year}-${twoDigits(month)}-${twoDigits(date)}`
+  return dayField.safeParse(day).success ? [day, value.slice(written.length)] : NOT_A_DATE
+}
+
+const BELGRADE_OFFSETS = [1, 2]
+
+/** The offsets, in hours, at which Belgrade's clocks show that hour: none, one or two. */
+function offsetsAt(day: Day, hour: number): number[] {
+  const asIfUtc = Date.parse(day) + hour * HOUR_MS
+  return BELGRADE_OFFSETS.filter(
+    (offset) => belgradeClock(asIfUtc - offset * HOUR_MS).hour === hour
+  )
+}
+
+function isoOffset(zone: string): string {
+  const [, hours, minutes = '00'] = /^([+-]\d\d):?(\d\d)?$/.exec(zone) ?? []
+  return hours ? `${hours}:${minutes}` : 'Z'
+}
+
+function instantAt(day: Day, time: string): string | Refusal {
+  const [, hours, minute, second, half, zone] = TIME.exec(time) ?? []
+  if (!hours || Number(hours) > (half ? 12 : 24)) return NOT_A_DATE
+  const hour = half ? (Number(hours) % 12) + (/p/i.test(half) ? 12 : 0) : Number(hours)
+  if (hour === 24) {
+    return minute === '00' ? instantAt(addDays(day, 1), time.replace('24', '00')) : NOT_A_DATE
+  }
+  const offsets = zone ? [isoOffset(zone)] : offsetsAt(day, hour).map((hours) => `+0${hours}:00`)
+  if (offsets.length !== 1) return offsets.length ? REPEATED_HOUR : SKIPPED_HOUR
+  const iso = `${day}T${twoDigits(hour)}:${minute}:${twoDigits(second)}${offsets[0]}`
+  const instant = instantField.safeParse(iso).success && new Date(iso).toISOString()
+  return instant && instantField.safeParse(instant).success ? instant : NOT_A_DATE
+}
+
+/** Belgrade time, as staff would type it, with an offset only in the hour that needs one. */
+function writeInstant(instant: string): string {
+  const {day, hour, minute} = belgradeClock(Date.parse(instant))
+  const seconds = instant.slice(16, 19).replace(':00', '')
+  const written = `${day} ${twoDigits(hour)}:${twoDigits(minute)}${seconds}`
+  if (hour !== 2 || offsetsAt(day, hour).length === 1) return written
+  return `${written}+0${hour - new Date(instant).getUTCHours()}:00`
+}
+
+function instant(timeOfBareDate: string): Spelling<string> {
+  return {
+    read(value) {
+      const parts = splitDay(value)
+      return parts instanceof Refusal ? parts : instantAt(parts[0], parts[1] || timeOfBareDate)
+    },
+    write: writeInstant,
+  }
+}
+
+export const start = instant(' 00:00')
+/** "Until 5 March" includes the 5th. */
+export const end = instant(' 23:59:59')
+
+export const calendarDay: Spelling<Day> = {
+  read(value) {
+    const parts = splitDay(value)
+    if (parts instanceof Refusal) return parts
+    return parts[1] === '' || TIME.test(parts[1]) ? parts[0] : NOT_A_DATE
+  },
+}

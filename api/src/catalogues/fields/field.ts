@@ -1,0 +1,79 @@
+import {fault} from '@roadside/core/fault'
+import * as z from 'zod/mini'
+
+/** What a reader answers in place of a value. */
+export class Refusal {
+  constructor(readonly message: string) {}
+}
+
+/** Declares a refusal beside its rule. */
+export const refusal = (sr: string, en: string): Refusal => new Refusal(fault({sr, en}))
+
+/** Decodes a CSV cell or a JSON value into what is stored, and encodes it back for an export. */
+export type Field<Stored> = z.ZodMiniType<Stored, unknown>
+
+export interface Spelling<Stored> {
+  /** Never given an empty value, and strings come trimmed. */
+  read: (value: unknown) => Stored | Refusal
+  write?: (stored: Stored) => unknown
+}
+
+export const MISSING = refusal('Вредност недостаје.', 'A value is missing.')
+
+export function isBlank(value: unknown): boolean {
+  return value === undefined || value === null || (typeof value === 'string' && !value.trim())
+}
+
+/** A field that is `whenBlank` if its cell is empty or its key is absent. */
+export function withDefault<Stored, Blank>(
+  {read, write = (stored) => stored}: Spelling<Stored>,
+  whenBlank: Blank | Refusal
+): Field<Stored | Blank> {
+  return z.codec(z.optional(z.unknown()), z.any(), {
+    decode(input, context) {
+      const value = isBlank(input)
+        ? whenBlank
+        : read(typeof input === 'string' ? input.trim() : input)
+      if (!(value instanceof Refusal)) return value
+      context.issues.push({code: 'custom', message: value.message, input})
+      return z.NEVER
+    },
+    encode: (stored: Stored | null) => (stored === null ? null : write(stored)),
+  })
+}
+
+export function required<Stored>(spelling: Spelling<Stored>): Field<Stored> {
+  return withDefault<Stored, never>(spelling, MISSING)
+}
+
+export function optional<Stored>(spelling: Spelling<Stored>): Field<Stored | null> {
+  return withDefault(spelling, null)
+}
+
+const UNKNOWN_FIELD = fault({sr: 'Такво поље не постоји.', en: 'There is no such field.'})
+const NOT_A_RECORD = fault({
+  sr: 'Овде треба да стоји објекат: {…}.',
+  en: 'An object belongs here: {…}.',
+})
+
+/** A misspelt name is refused: left out, it would silently empty the field that was meant. */
+export function record<Shape extends z.core.$ZodLooseShape>(
+  shape: Shape
+): z.ZodMiniObject<Shape, z.core.$strict> {
+  return z.strictObject(shape, {
+    error: ({code}) => (code === 'unrecognized_keys' ? UNKNOWN_FIELD : NOT_A_RECORD),
+  })
+}
+
+const MAX_LIST_LENGTH = 200
+
+export function listOf<Entry>(entry: Field<Entry>, minLength = 0): Field<Entry[]> {
+  const wrong = fault({
+    sr: `Овде треба да стоји листа која има од ${minLength} до ${MAX_LIST_LENGTH} ставки: […].`,
+    en: `A list of ${minLength} to ${MAX_LIST_LENGTH} entries belongs here: […].`,
+  })
+  const list = z
+    .array(entry, wrong)
+    .check(z.minLength(minLength, wrong), z.maxLength(MAX_LIST_LENGTH, wrong))
+  return z.prefault(list, [])
+}

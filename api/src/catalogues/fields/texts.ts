@@ -1,0 +1,61 @@
+import {typedText} from '@roadside/core/contract/fields'
+import {inLanguage, type Bilingual, type Language} from '@roadside/core/language'
+import {toLatin} from '@roadside/core/script'
+
+import {isBlank, MISSING, Refusal, refusal, type Spelling} from './field'
+
+/** As staff wrote it: Serbian in either script, and English only if someone translated it. */
+export interface Text {
+  sr: string
+  en?: string
+}
+
+export const bothLanguages = ({sr, en}: Text): Bilingual => ({sr, en: en ?? toLatin(sr)})
+
+export function say(text: Text | null, language: Language): string {
+  if (!text) return ''
+  return inLanguage(language === 'en' ? bothLanguages(text) : {sr: text.sr, en: ''}, language)
+}
+
+const NOT_TEXT = refusal(
+  'Овде треба да стоји текст: "…" или {"sr": "…", "en": "…"}.',
+  'Text belongs here: "…" or {"sr": "…", "en": "…"}.'
+)
+const ONLY_ENGLISH = refusal(
+  'Уз енглески текст недостаје српски.',
+  'The English text has no Serbian text beside it.'
+)
+const LOST_LETTERS = refusal(
+  'Слова су замењена упитницима. Сачувајте табелу поново, као „CSV UTF-8“.',
+  'Letters were replaced by question marks. Save the sheet again, as "CSV UTF-8".'
+)
+// What is left of a Cyrillic word once a spreadsheet has saved it in a Western code page.
+const LOST_WORD = /\ufffd|(^|\s)\?{3}/
+
+function textOf(maxLength: number): Spelling<Text> {
+  const wording = typedText(maxLength)
+
+  function readWording(value: unknown): string | Refusal {
+    if (isBlank(value)) return ''
+    if (typeof value !== 'string') return NOT_TEXT
+    if (LOST_WORD.test(value)) return LOST_LETTERS
+    const {data, error} = wording.safeParse(value.replace(/\r\n?/g, '\n').normalize('NFC'))
+    return data ?? new Refusal(error?.issues[0]?.message ?? NOT_TEXT.message)
+  }
+
+  return {
+    read(value) {
+      const given: Record<string, unknown> = typeof value === 'object' ? {...value} : {sr: value}
+      if (Object.keys(given).some((key) => key !== 'sr' && key !== 'en')) return NOT_TEXT
+      const [sr, en] = [readWording(given.sr), readWording(given.en)]
+      if (sr instanceof Refusal) return sr
+      if (en instanceof Refusal) return en
+      if (!sr) return en ? ONLY_ENGLISH : MISSING
+      return en ? {sr, en} : {sr}
+    },
+  }
+}
+
+export const line = textOf(200)
+export const paragraph = textOf(2000)
+export const article = textOf(20_000)

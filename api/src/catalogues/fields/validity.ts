@@ -1,0 +1,23 @@
+import {fault} from '@roadside/core/fault'
+import * as z from 'zod/mini'
+
+import {end, start} from './dates'
+import {optional} from './field'
+
+export interface Validity {
+  validFrom: string | null
+  validTo: string | null
+}
+
+export const validity = {validFrom: optional(start), validTo: optional(end)}
+
+export const endsAfterStart = z.refine<Validity>(
+  ({validFrom, validTo}) => !validFrom || !validTo || validFrom < validTo,
+  {
+    path: ['validTo'],
+    error: fault({
+      sr: 'Крај мора да буде после почетка.',
+      en: 'The end must come after the start.',
+    }),
+  }
+)

@@ -1,0 +1,69 @@
+import {phoneNumberField} from '@roadside/core/contract/config'
+import {searchKey} from '@roadside/core/script'
+
+import {refusal, type Refusal, type Spelling} from './field'
+
+/** The form in which "Traffic stop", "traffic_stop" and "trafficStop" are equal. */
+export const wordKey = (word: string): string => searchKey(word).replace(/[\s_.()-]/g, '')
+
+export function oneOf<Word extends string>(words: readonly Word[]): Spelling<Word> {
+  const byKey = new Map(words.map((word) => [wordKey(word), word]))
+  const list = words.join(', ')
+  const unknown = refusal(`Дозвољене вредности су: ${list}.`, `The allowed values are: ${list}.`)
+  return {read: (value) => (typeof value === 'string' && byKey.get(wordKey(value))) || unknown}
+}
+
+const YES = ['true', 'yes', 'y', '1', 'da', 'tacno']
+const NO = ['false', 'no', 'n', '0', 'ne', 'netacno']
+const NOT_YES_OR_NO = refusal('Упишите „да“ или „не“.', 'Write "yes" or "no".')
+
+export const yesOrNo: Spelling<boolean> = {
+  read(value) {
+    const word = typeof value === 'object' ? '' : searchKey(String(value))
+    return YES.includes(word) || (NO.includes(word) ? false : NOT_YES_OR_NO)
+  },
+}
+
+function code(isValid: (text: string) => boolean, otherwise: Refusal): Spelling<string> {
+  return {
+    read(value) {
+      const text = typeof value === 'string' || Number.isSafeInteger(value) ? String(value) : ''
+      return isValid(text) ? text.normalize('NFC') : otherwise
+    },
+  }
+}
+
+export const identifier = code(
+  (text) => /^[\p{L}\p{N}][\p{L}\p{M}\p{N}._:-]{0,63}$/u.test(text),
+  refusal(
+    'Ознака има до 64 слова, цифре, цртице или тачке, без размака, на пример horgos-izlaz.',
+    'An id has up to 64 letters, digits, hyphens or dots and no spaces, as in horgos-izlaz.'
+  )
+)
+
+export const shortNumber = code(
+  (text) => phoneNumberField.safeParse(text).success,
+  refusal('Број садржи само цифре, на пример 9111.', 'The number holds only digits, as in 9111.')
+)
+
+// A browser reads a backslash as a slash, which would turn the path "/\host" into another host.
+const isAddress = (text: string): boolean => /^[^\s\\\p{C}]{1,2000}$/u.test(text)
+const isHttps = (text: string): boolean =>
+  isAddress(text) && text.startsWith('https://') && URL.canParse(text)
+
+export const httpsLink = code(
+  isHttps,
+  refusal(
+    'Адреса мора да почиње са https:// и не сме да садржи размаке.',
+    'The address must start with https:// and hold no spaces.'
+  )
+)
+
+/** Phones refuse plain http, so such a camera would only ever show as offline. */
+export const mediaAddress = code(
+  (text) => isHttps(text) || (isAddress(text) && /^\/[^/]/.test(text)),
+  refusal(
+    'Адреса мора да почиње са https://, или са / ако је на овом серверу, и не сме да садржи размаке.',
+    'The address must start with https://, or with / for a path on this server, and hold no spaces.'
+  )
+)

@@ -1,0 +1,63 @@
+import {
+  INSURANCE_CATEGORIES,
+  insuranceProductSchema,
+  type InsuranceProduct,
+} from '@roadside/core/contract/insuranceProducts'
+import {fault} from '@roadside/core/fault'
+import {LANGUAGES} from '@roadside/core/language'
+import {toDinars} from '@roadside/core/money'
+import * as z from 'zod/mini'
+
+import type {Catalogue} from '../catalogue'
+import {listOf, optional, record, required} from '../fields/field'
+import {price} from '../fields/numbers'
+import {article, line, paragraph, say} from '../fields/texts'
+import {identifier, oneOf} from '../fields/words'
+
+const tier = record({name: required(line), description: optional(line), priceRsd: required(price)})
+
+/** A purchase names its tier in the buyer's language, so no name may fit two tiers. */
+function haveDistinctNames(tiers: z.output<typeof tier>[]): boolean {
+  const names = tiers.flatMap(({name}) => [
+    ...new Set(LANGUAGES.map((language) => say(name, language))),
+  ])
+  return new Set(names).size === names.length
+}
+
+const stored = record({
+  id: required(identifier),
+  name: required(line),
+  category: required(oneOf(INSURANCE_CATEGORIES)),
+  summary: optional(paragraph),
+  coverage: listOf(required(paragraph), 1),
+  exclusions: listOf(required(paragraph)),
+  terms: required(article),
+  tiers: listOf(tier, 1),
+}).check(
+  z.refine(({tiers}) => haveDistinctNames(tiers), {
+    path: ['tiers'],
+    error: fault({sr: 'Два пакета имају исти назив.', en: 'Two tiers have the same name.'}),
+  })
+)
+export type StoredProduct = z.output<typeof stored>
+
+export const insuranceProducts: Catalogue<StoredProduct, InsuranceProduct> = {
+  name: 'insurance-products',
+  summary: 'Insurance products on sale, with their tiers and terms',
+  stored,
+  served: insuranceProductSchema,
+  serve: (product, language) => ({
+    id: product.id,
+    name: say(product.name, language),
+    category: product.category,
+    summary: say(product.summary, language),
+    coverage: product.coverage.map((covered) => say(covered, language)),
+    exclusions: product.exclusions.map((excluded) => say(excluded, language)),
+    terms: say(product.terms, language),
+    tiers: product.tiers.map(({name, description, priceRsd}) => ({
+      name: say(name, language),
+      description: say(description, language),
+      priceRsd: toDinars(priceRsd.para),
+    })),
+  }),
+}

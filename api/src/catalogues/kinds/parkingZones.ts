@@ -1,0 +1,86 @@
+import {
+  PARKING_TICKETS,
+  parkingZoneSchema,
+  type ParkingZone,
+} from '@roadside/core/contract/parkingZones'
+import {fault} from '@roadside/core/fault'
+import {toDinars} from '@roadside/core/money'
+import {searchKey} from '@roadside/core/script'
+import * as z from 'zod/mini'
+
+import type {Catalogue} from '../catalogue'
+import {chargingHours, describeHours} from '../fields/chargingHours'
+import {calendarDay} from '../fields/dates'
+import {optional, record, Refusal, refusal, required, withDefault} from '../fields/field'
+import {fee, minutes} from '../fields/numbers'
+import {line, say} from '../fields/texts'
+import {identifier, oneOf, shortNumber} from '../fields/words'
+
+const duration = minutes(1, 24 * 60)
+const NOT_A_MAXIMUM = refusal(
+  'Упишите цео број минута, до 1440, или „неограничено“.',
+  'Write a whole number of minutes, up to 1440, or "unlimited".'
+)
+
+function readMaximum(value: unknown): number | 'unlimited' | Refusal {
+  if (typeof value === 'string' && ['unlimited', 'neograniceno'].includes(searchKey(value))) {
+    return 'unlimited'
+  }
+  const maximum = duration.read(value)
+  return maximum instanceof Refusal ? NOT_A_MAXIMUM : maximum
+}
+
+const stored = record({
+  id: required(identifier),
+  city: required(line),
+  zoneName: required(line),
+  shortNumber: required(shortNumber),
+  ticket: withDefault(oneOf(PARKING_TICKETS), 'timed' as const),
+  pricePerSms: optional(fee),
+  minutesPerSms: optional(duration),
+  maxMinutes: optional({read: readMaximum}),
+  activeHours: optional(chargingHours),
+  checkedOn: optional(calendarDay),
+}).check(
+  z.refine(
+    ({maxMinutes, minutesPerSms}) =>
+      typeof maxMinutes !== 'number' || maxMinutes >= (minutesPerSms ?? 15),
+    {
+      path: ['maxMinutes'],
+      error: fault({
+        sr: 'Најдуже задржавање се наводи у минутима и не може да буде краће од једне поруке.',
+        en: 'The maximum is given in minutes, and cannot be less than one SMS buys.',
+      }),
+    }
+  )
+)
+export type StoredParkingZone = z.output<typeof stored>
+
+function hourlyPrice({ticket, pricePerSms, minutesPerSms}: StoredParkingZone): number | null {
+  if (ticket === 'day' || !pricePerSms || !minutesPerSms) return null
+  return toDinars(Math.round((pricePerSms.para * 60) / minutesPerSms))
+}
+
+export const parkingZones: Catalogue<StoredParkingZone, ParkingZone> = {
+  name: 'parking-zones',
+  summary: 'Parking zones that are paid by SMS',
+  stored,
+  served: parkingZoneSchema,
+  sheet: {fields: Object.keys(stored.shape), texts: ['city', 'zoneName']},
+  serve: (zone, language) => ({
+    id: zone.id,
+    city: say(zone.city, language),
+    cityKey: searchKey(zone.city.sr),
+    zoneName: say(zone.zoneName, language),
+    shortNumber: zone.shortNumber,
+    ticket: zone.ticket,
+    minutesPerSms: zone.minutesPerSms,
+    pricePerSms: zone.pricePerSms && toDinars(zone.pricePerSms.para),
+    pricePerHour: hourlyPrice(zone),
+    maxHours: typeof zone.maxMinutes === 'number' ? zone.maxMinutes / 60 : null,
+    unlimited: zone.maxMinutes === 'unlimited',
+    activeHours: describeHours(zone.activeHours ?? [], language),
+    chargingHours: zone.activeHours,
+    checkedOn: zone.checkedOn,
+  }),
+}

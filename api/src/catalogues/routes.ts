@@ -1,0 +1,48 @@
+import {negotiate} from '@fastify/accept-negotiator'
+import type {FastifyReply, FastifyRequest} from 'fastify'
+import * as z from 'zod/mini'
+
+import type {Feature} from '../http/api'
+import {languageOf} from '../http/language'
+import {CATALOGUES} from './catalogues'
+import type {Answer} from './snapshot'
+import {Snapshots} from './snapshots'
+
+const ENCODINGS = ['br' as const, 'gzip' as const]
+const NOT_MODIFIED = z.null().register(z.globalRegistry, {description: 'The ETag still holds'})
+
+function send(answer: Answer, {headers}: FastifyRequest, reply: FastifyReply): FastifyReply {
+  // Without Origin here, a shared cache could hand one site the CORS headers meant for another.
+  reply.header('vary', 'Accept-Language, Accept-Encoding, Origin')
+  reply.header('cache-control', 'public, no-cache')
+  reply.header('etag', answer.etag)
+
+  const held = headers['if-none-match']
+  if (held === '*' || held?.includes(answer.etag.slice('W/'.length))) return reply.code(304).send()
+
+  const encoding = negotiate(headers['accept-encoding'] ?? '', ENCODINGS)
+  if (encoding) reply.header('content-encoding', encoding)
+  return reply.type('application/json; charset=utf-8').send(answer[encoding ?? 'identity'])
+}
+
+export const catalogues: Feature = (api, services) => {
+  const snapshots = new Snapshots(services)
+  api.addHook('onReady', async () => snapshots.watch())
+  api.addHook('onClose', () => snapshots.stop())
+
+  for (const catalogue of CATALOGUES) {
+    const {name, summary, served} = catalogue
+    api.get(
+      `/${name}`,
+      {
+        config: {public: true},
+        schema: {summary, response: {200: z.array(served), 304: NOT_MODIFIED}},
+      },
+      async (request, reply) => {
+        const snapshot = snapshots.of(catalogue) ?? (await snapshots.first(catalogue))
+        const answers = await snapshot.answersAt(services.now().getTime())
+        return send(answers[languageOf(request)], request, reply)
+      }
+    )
+  }
+}

@@ -1,0 +1,71 @@
+import {unavailable} from '../http/problem'
+import type {Services} from '../services'
+import type {Catalogue} from './catalogue'
+import {CATALOGUES} from './catalogues'
+import {Snapshot} from './snapshot'
+import {readRevisions, readRows} from './store'
+
+const POLL_MS = 1000
+
+/** Keeps a snapshot of each catalogue in step with the database, whichever process wrote to it. */
+export class Snapshots {
+  private readonly current = new Map<Catalogue, Snapshot>()
+  private lastRefresh = Promise.resolve()
+  private timer?: NodeJS.Timeout
+  private stopped = false
+  private failing = false
+
+  constructor(private readonly services: Services) {}
+
+  /** Undefined until the catalogue has been read once. */
+  of(catalogue: Catalogue): Snapshot | undefined {
+    return this.current.get(catalogue)
+  }
+
+  async first(catalogue: Catalogue): Promise<Snapshot> {
+    await this.lastRefresh
+    const snapshot = this.of(catalogue)
+    if (!snapshot) throw unavailable()
+    return snapshot
+  }
+
+  watch(): void {
+    void this.refresh().then(() => {
+      if (!this.stopped) this.timer = setTimeout(() => this.watch(), POLL_MS).unref()
+    })
+  }
+
+  async stop(): Promise<void> {
+    this.stopped = true
+    clearTimeout(this.timer)
+    await this.lastRefresh
+  }
+
+  /** Catches up with every write committed before the call. If it cannot, the old snapshots stay. */
+  refresh(): Promise<void> {
+    this.lastRefresh = this.lastRefresh.then(async () => {
+      try {
+        await this.replaceChanged()
+        this.failing = false
+      } catch (error) {
+        if (!this.failing) this.services.log.warn({err: error}, 'catalogues cannot be refreshed')
+        this.failing = true
+      }
+    })
+    return this.lastRefresh
+  }
+
+  private async replaceChanged(): Promise<void> {
+    const {db, now} = this.services
+    // Read before the rows: a write between the two then shows as one more change.
+    const revisions = await readRevisions(db)
+    for (const catalogue of CATALOGUES) {
+      const revision = revisions.get(catalogue.name)
+      const served = this.of(catalogue)
+      if (served && served.revision === revision) continue
+      const snapshot = new Snapshot(catalogue, revision, await readRows(db, catalogue))
+      await snapshot.answersAt(now().getTime())
+      this.current.set(catalogue, snapshot)
+    }
+  }
+}
