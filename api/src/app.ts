@@ -8,6 +8,7 @@ import type {Db} from './db/database'
 import {FEATURES} from './features'
 import type {Api} from './http/api'
 import {sendProblem} from './http/errors'
+import {addCommonHeaders} from './http/headers'
 import {loggedError} from './http/logging'
 import {describeRoutes} from './http/openapi'
 import {notFound} from './http/problem'
@@ -16,6 +17,7 @@ import {Jobs} from './jobs/jobs'
 import {createMail, type Deliver} from './mail/mail'
 import type {Services} from './services'
 import type {Settings} from './settings/settings'
+import {serveWebApp} from './web/webApp'
 
 const BODY_LIMIT_BYTES = 16 * 1024
 
@@ -24,6 +26,8 @@ export interface AppParts {
   settings: Settings
   deliverMail: Deliver
   now?: () => Date
+  /** The folder of the web build. Without it only the API is served. */
+  webRoot?: string
 }
 
 export interface App {
@@ -32,7 +36,8 @@ export interface App {
 }
 
 /** Assembles the server. It does not listen or run jobs until someone starts it. */
-export function createApp({db, settings, deliverMail, now = () => new Date()}: AppParts): App {
+export function createApp(parts: AppParts): App {
+  const {db, settings, deliverMail, now = () => new Date(), webRoot} = parts
   const server = fastify({
     logger: {level: settings.logLevel, serializers: {err: loggedError}},
     logController: new LogController({disableRequestLogging: true}),
@@ -57,6 +62,8 @@ export function createApp({db, settings, deliverMail, now = () => new Date()}: A
   server.setValidatorCompiler(validateWithZod)
   server.setSerializerCompiler(serializerCompiler)
   server.setErrorHandler(sendProblem)
+  addCommonHeaders(server, settings)
+  if (webRoot) server.register((scope) => serveWebApp(scope, webRoot, settings))
   server.register((api) => mountApi(api, services), {prefix: '/api'})
   return {server, services}
 }

@@ -15,6 +15,7 @@ interface Options {
   /** The clock stands here until a test moves it. */
   now?: string
   deliverMail?: Deliver
+  webRoot?: string
 }
 
 /** The real app and its stand-ins on a fresh database and a free port. Jobs run only on `runJobs`. */
@@ -27,6 +28,7 @@ export async function startApp(options: Options = {}) {
     settings: {...DEMO_SETTINGS, logLevel: 'error', ...options.settings},
     deliverMail: options.deliverMail ?? (async (message) => void mails.push(message)),
     now: () => new Date(time),
+    webRoot: options.webRoot,
   })
   if (options.seed) await seedDemo(services)
   const url = await server.listen({host: '127.0.0.1', port: 0})

@@ -3,9 +3,8 @@ import {mkdir, rename, writeFile} from 'node:fs/promises'
 import {dirname} from 'node:path'
 import {fileURLToPath} from 'node:url'
 
-import {PGlite} from '@electric-sql/pglite'
-
 import {dependencies} from '../../package.json'
+import {emptyCluster} from '../../src/db/embedded'
 
 const version = dependencies['@electric-sql/pglite']
 export const EMPTY_CLUSTER = fileURLToPath(
@@ -14,10 +13,7 @@ export const EMPTY_CLUSTER = fileURLToPath(
 
 export async function setup() {
   if (existsSync(EMPTY_CLUSTER)) return
-  const client = await PGlite.create()
-  const archive = await client.dumpDataDir('none')
-  await client.close()
   await mkdir(dirname(EMPTY_CLUSTER), {recursive: true})
-  await writeFile(`${EMPTY_CLUSTER}.${process.pid}`, archive.stream())
+  await writeFile(`${EMPTY_CLUSTER}.${process.pid}`, await emptyCluster('none'))
   await rename(`${EMPTY_CLUSTER}.${process.pid}`, EMPTY_CLUSTER)
 }

@@ -1,0 +1,24 @@
+import {Command, Option} from 'commander'
+
+import {createApp} from '../app'
+import {openPostgres} from '../db/postgres'
+import {smtpDelivery} from '../mail/smtp'
+import {WEB_ROOT} from '../paths'
+import {readProduction} from '../settings/environment'
+import {parsePort, run, type Address} from './run'
+
+export const serveCommand = new Command('serve')
+  .description('run the production server on PostgreSQL, with settings from the environment')
+  .addOption(
+    new Option('--port <number>', 'the port').env('PORT').argParser(parsePort).default(4000)
+  )
+  .addOption(
+    new Option('--host <address>', 'the address to listen on').env('HOST').default('127.0.0.1')
+  )
+  .action(async (address: Address) => {
+    const {databaseUrl, smtp, settings} = readProduction(process.env)
+    const database = await openPostgres(databaseUrl)
+    const deliverMail = smtpDelivery(smtp)
+    const app = createApp({db: database.db, settings, deliverMail, webRoot: WEB_ROOT})
+    await run(app, database, address)
+  })

@@ -1,0 +1,47 @@
+import type {SmtpSettings} from '../mail/smtp'
+import {readEnvironment, type Reader} from './reader'
+import * as rules from './rules'
+import type {Settings} from './settings'
+
+interface Production {
+  databaseUrl: string
+  smtp: SmtpSettings
+  settings: Settings
+}
+
+export function readProduction(env: NodeJS.ProcessEnv): Production {
+  return readEnvironment(env, (read) => ({
+    databaseUrl: read.required('DATABASE_URL', rules.databaseUrl),
+    smtp: {
+      url: read.required('SMTP_URL', rules.smtpUrl),
+      from: read.required('MAIL_FROM', rules.sender),
+    },
+    settings: {
+      demo: false,
+      publicUrl: read.required('PUBLIC_URL', rules.origin),
+      center: {
+        smsNumber: read.required('CENTER_SMS_NUMBER', rules.centerNumber),
+        phoneNumber: read.required('CENTER_PHONE_NUMBER', rules.centerNumber),
+      },
+      logLevel: read.optional('LOG_LEVEL', rules.logLevel) ?? 'info',
+      ...readOptional(read),
+    },
+  }))
+}
+
+type Optional = Pick<Settings, 'signInProvider' | 'corsOrigins' | 'trustedProxies'>
+
+/** The settings that the demo takes from the environment too. */
+export function readOptional(read: Reader): Optional {
+  return {
+    signInProvider: read.hasAny('OIDC_ISSUER', 'OIDC_CLIENT_ID', 'OIDC_NAME')
+      ? {
+          issuer: read.required('OIDC_ISSUER', rules.secureUrl),
+          clientId: read.required('OIDC_CLIENT_ID', rules.text),
+          name: read.required('OIDC_NAME', rules.text),
+        }
+      : null,
+    corsOrigins: read.optional('CORS_ORIGINS', rules.origins) ?? [],
+    trustedProxies: read.optional('TRUSTED_PROXIES', rules.networks) ?? [],
+  }
+}

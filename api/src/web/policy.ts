@@ -1,0 +1,31 @@
+import type {FastifyHelmetOptions} from '@fastify/helmet'
+
+import type {Settings} from '../settings/settings'
+
+export function pagePolicy({signInProvider}: Settings): FastifyHelmetOptions {
+  const anyMedia = ["'self'", 'https:', 'blob:', 'data:']
+  // An issuer's discovery document may put the token endpoint on another host.
+  const issuer = signInProvider ? [new URL(signInProvider.issuer).origin, 'https:'] : []
+  return {
+    contentSecurityPolicy: {
+      useDefaults: false,
+      directives: {
+        defaultSrc: ["'self'"],
+        // react-native-web writes its styles into the page.
+        styleSrc: ["'self'", "'unsafe-inline'"],
+        fontSrc: ["'self'", 'data:'],
+        imgSrc: anyMedia,
+        mediaSrc: anyMedia,
+        connectSrc: ["'self'", 'blob:', ...issuer],
+        objectSrc: ["'none'"],
+        baseUri: ["'self'"],
+        formAction: ["'self'"],
+        frameAncestors: ["'self'"],
+      },
+    },
+    // The provider's sign-in window reports back through `window.opener`.
+    crossOriginOpenerPolicy: false,
+    // Every answer of the server carries it already.
+    strictTransportSecurity: false,
+  }
+}
