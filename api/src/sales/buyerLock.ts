@@ -1,0 +1,46 @@
+import {eq} from 'drizzle-orm'
+
+import {users, type UserRow} from '../accounts/tables'
+import type {Db} from '../db/database'
+import {unauthorized} from '../http/problem'
+import type {Mail} from '../mail/mail'
+import type {Services} from '../services'
+
+/**
+ * A transaction that holds the buyer's row. Every write of a sale takes that lock first, as
+ * deleting the account does, so one buyer's changes happen one at a time and cannot deadlock.
+ */
+export interface Sale {
+  tx: Db
+  /** Undefined once the account is deleted. */
+  buyer: UserRow | undefined
+  now: Date
+  mail: Mail
+}
+
+export function withBuyerLocked<Result>(
+  {db, now, mail}: Services,
+  userId: string | null,
+  work: (sale: Sale) => Promise<Result>
+): Promise<Result> {
+  return db.transaction(async (tx) => {
+    const [buyer] = userId
+      ? await tx.select().from(users).where(eq(users.id, userId)).for('update')
+      : []
+    return work({tx, buyer, now: now(), mail})
+  })
+}
+
+export type OwnSale = Sale & {buyer: UserRow}
+
+/** For a signed-in request, which may have waited for the lock while its account was deleted. */
+export function asBuyer<Result>(
+  services: Services,
+  userId: string,
+  work: (sale: OwnSale) => Promise<Result>
+): Promise<Result> {
+  return withBuyerLocked(services, userId, ({buyer, ...sale}) => {
+    if (!buyer) throw unauthorized()
+    return work({...sale, buyer})
+  })
+}

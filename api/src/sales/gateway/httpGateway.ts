@@ -1,0 +1,58 @@
+import {
+  GatewayError,
+  orderReportSchema,
+  type Gateway,
+  type NewOrder,
+  type OrderReport,
+} from './protocol'
+import {isSignedLately} from './signature'
+
+/** Well inside the app's own 10 s, so that the buyer hears from us why nothing happened. */
+const TIMEOUT_MS = 6000
+
+export interface GatewaySettings {
+  /** A path means this same server, where the demo mounts its stand-in. */
+  url: string
+  /** Proves our calls to the gateway. */
+  key: string
+  /** Proves the gateway's callbacks to us. */
+  callbackSecret: string
+}
+
+/** The protocol of docs/gateway.md. */
+export function httpGateway(settings: GatewaySettings, ownOrigin: () => string): Gateway {
+  async function call(method: string, path: string, order?: NewOrder): Promise<OrderReport | null> {
+    const url = new URL(`${settings.url.replace(/\/$/, '')}/orders${path}`, ownOrigin())
+    try {
+      const response = await fetch(url, {
+        method,
+        headers: {
+          authorization: `Bearer ${settings.key}`,
+          ...(order && {'content-type': 'application/json'}),
+        },
+        body: order && JSON.stringify(order),
+        redirect: 'error',
+        signal: AbortSignal.timeout(TIMEOUT_MS),
+      })
+      const body = await response.text()
+      if (response.ok) return orderReportSchema.parse(JSON.parse(body))
+      // A bare 404 may be a proxy's, and must not pass for "no money was taken".
+      if (response.status === 404 && JSON.parse(body).error === 'unknown-order') return null
+      throw new Error(`HTTP ${response.status}`)
+    } catch (cause) {
+      throw new GatewayError(`The gateway did not answer ${method} /orders${path}`, {cause})
+    }
+  }
+
+  return {
+    async create(order) {
+      const report = await call('POST', '', order)
+      if (!report) throw new GatewayError(`The gateway did not create order ${order.orderId}`)
+      return report
+    },
+    status: (orderId) => call('GET', `/${orderId}`),
+    send: (command, orderId) => call('POST', `/${orderId}/${command}`),
+    isAuthentic: (body, signature, now) =>
+      isSignedLately(settings.callbackSecret, body, signature, now),
+  }
+}

@@ -1,0 +1,57 @@
+import {belgradeDay, type Day} from '@roadside/core/calendar'
+import {membershipSchema, type Membership} from '@roadside/core/contract/membership'
+import {MEMBERSHIP_TIERS} from '@roadside/core/contract/membershipTiers'
+import {renewedValidity} from '@roadside/core/membership'
+import {eq} from 'drizzle-orm'
+import * as z from 'zod/mini'
+
+import {users} from '../../accounts/tables'
+import type {Db} from '../../db/database'
+import type {Api} from '../../http/api'
+import {unauthorized} from '../../http/problem'
+import type {Services} from '../../services'
+import {openMembershipPayment} from '../payments/records'
+import {yearsOf} from './years'
+
+type Term = Omit<Membership, 'userId' | 'holderName' | 'memberNumber'>
+
+async function paidTerm(db: Db, userId: string, today: Day): Promise<Term | undefined> {
+  const years = await yearsOf(db, userId)
+  const latest = years.at(-1)
+  if (!latest) return undefined
+  const {id, validFrom, validTo, paymentId} = latest
+  // Renewing at a lower tier takes nothing from the days already paid at a higher one.
+  const running = years.filter((year) => year.validTo >= today).map(({tier}) => tier)
+  const tier = MEMBERSHIP_TIERS.filter((each) => running.includes(each)).at(-1) ?? latest.tier
+  return {id, tier, validFrom, validTo, paymentId, status: validTo < today ? 'expired' : 'active'}
+}
+
+async function pendingTerm(db: Db, userId: string, today: Day): Promise<Term | undefined> {
+  const payment = await openMembershipPayment(db, userId)
+  if (!payment?.tier) return undefined
+  const {id, tier} = payment
+  return {id, tier, ...renewedValidity(null, today), paymentId: id, status: 'pending'}
+}
+
+export function membershipRoutes(api: Api, {db, now}: Services): void {
+  api.get(
+    '/me/membership',
+    {
+      schema: {
+        summary: 'The member card, or null for one who never joined',
+        response: {200: z.nullable(membershipSchema)},
+      },
+    },
+    async ({userId}) => {
+      const today = belgradeDay(now())
+      const term = (await paidTerm(db, userId, today)) ?? (await pendingTerm(db, userId, today))
+      if (!term) return null
+      const [holder] = await db
+        .select({holderName: users.displayName, memberNumber: users.memberNumber})
+        .from(users)
+        .where(eq(users.id, userId))
+      if (!holder) throw unauthorized()
+      return {...term, ...holder, userId}
+    }
+  )
+}

@@ -1,0 +1,64 @@
+import {eq} from 'drizzle-orm'
+import * as z from 'zod/mini'
+
+import type {Api} from '../../http/api'
+import {notFound, problem} from '../../http/problem'
+import type {Services} from '../../services'
+import {CALLBACK_PATH, GatewayError, orderReportSchema, type Gateway} from '../gateway/protocol'
+import {SIGNATURE_HEADER} from '../gateway/signature'
+import {gatewayUnreachable} from '../problems'
+import {payments} from '../tables'
+import {isForOurAmount} from './nextStep'
+import {settle} from './settle'
+
+const badSignature = problem(403, 'bad-signature', {
+  sr: 'Потпис недостаје, није исправан или је застарео.',
+  en: 'The signature is missing, wrong or stale.',
+})
+const wrongAmount = problem(409, 'wrong-amount', {
+  sr: 'Износ или валута се не слажу са наруџбином.',
+  en: 'The amount or the currency differs from the order’s.',
+})
+
+/** Needs a scope of its own, because it replaces the body parsers. */
+export function callbackRoute(api: Api, services: Services, gateway: Gateway): void {
+  const {db, now} = services
+
+  // The signature covers the bytes as sent, and no body gets past this one parser without it.
+  const parseJson = api.getDefaultJsonParser('error', 'error')
+  api.removeAllContentTypeParsers()
+  api.addContentTypeParser<string>(
+    'application/json',
+    {parseAs: 'string'},
+    (request, body, done) => {
+      const signature = request.headers[SIGNATURE_HEADER]?.toString()
+      if (gateway.isAuthentic(body, signature, now().getTime())) parseJson(request, body, done)
+      else done(badSignature())
+    }
+  )
+
+  api.post(
+    CALLBACK_PATH,
+    {
+      config: {public: true},
+      schema: {
+        summary: 'The card gateway reports on an order, signed in Gateway-Signature',
+        body: orderReportSchema,
+        response: {204: z.undefined()},
+      },
+    },
+    async ({body: report, log}, reply) => {
+      const [payment] = await db.select().from(payments).where(eq(payments.orderId, report.orderId))
+      if (!payment || !isForOurAmount(report, payment)) {
+        log.error({orderId: report.orderId, state: report.state}, 'signed callback fits no order')
+        throw payment ? wrongAmount({field: 'amount'}) : notFound()
+      }
+      try {
+        await settle(services, gateway, payment, report)
+      } catch (error) {
+        throw error instanceof GatewayError ? gatewayUnreachable() : error
+      }
+      return reply.code(204).send()
+    }
+  )
+}

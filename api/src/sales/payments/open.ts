@@ -1,0 +1,105 @@
+import {randomInt} from 'node:crypto'
+
+import {belgradeDay, MINUTE_MS} from '@roadside/core/calendar'
+import type {PaymentInput} from '@roadside/core/contract/payments'
+import {toDinars} from '@roadside/core/money'
+import {eq} from 'drizzle-orm'
+
+import type {OwnSale} from '../buyerLock'
+import {coverOnSale, membershipOnSale, requireSeenPrice} from '../onSale'
+import {ownPolicy, requireUnpaid} from '../policies/records'
+import {startDatePassed} from '../problems'
+import {payments, policies, type PaymentRow} from '../tables'
+import {giveUp} from './endings'
+import {isOverdue} from './nextStep'
+import {openMembershipPayment, openPolicyPayment} from './records'
+import {nextCheck} from './settle'
+
+const CARD_PAGE_LIFE_MS = 20 * MINUTE_MS
+
+/** The payment that is already open for this purchase, or a new one. */
+export function openPayment(sale: OwnSale, input: PaymentInput): Promise<PaymentRow> {
+  return input.purpose === 'insurance'
+    ? openForPolicy(sale, input.policyId)
+    : openForMembership(sale, input)
+}
+
+const canContinue = (open: PaymentRow, now: Date): boolean =>
+  open.cardSubmitted || !isOverdue(open, now)
+
+async function openForPolicy(sale: OwnSale, policyId: string): Promise<PaymentRow> {
+  const {tx, buyer, now} = sale
+  const policy = requireUnpaid(await ownPolicy(tx, buyer.id, policyId))
+  const open = await openPolicyPayment(tx, policyId)
+  if (open && canContinue(open, now)) return open
+
+  const {productName, tierName} = policy.cover
+  const {pricePara} = await coverOnSale(tx, policy.productId, tierName.sr)
+  if (policy.startDate < belgradeDay(now)) throw startDatePassed({field: 'startDate'})
+  requireSeenPrice(pricePara, toDinars(policy.pricePara))
+
+  if (open) await giveUp(sale, open)
+  const payment = await insertPayment(sale, {
+    purpose: 'insurance',
+    policyId,
+    amountPara: pricePara,
+    description: {sr: `${productName.sr}, ${tierName.sr}`, en: `${productName.en}, ${tierName.en}`},
+  })
+  await tx
+    .update(policies)
+    .set({status: 'pending', paymentId: payment.id})
+    .where(eq(policies.id, policyId))
+  return payment
+}
+
+async function openForMembership(
+  sale: OwnSale,
+  {tier, priceRsd}: Extract<PaymentInput, {purpose: 'membership'}>
+): Promise<PaymentRow> {
+  const open = await openMembershipPayment(sale.tx, sale.buyer.id)
+  const isRepeat = open?.tier === tier && toDinars(open.amountPara) === priceRsd
+  if (isRepeat && canContinue(open, sale.now)) return open
+
+  const {name, pricePara} = await membershipOnSale(sale.tx, tier)
+  requireSeenPrice(pricePara, priceRsd)
+
+  if (open) await giveUp(sale, open)
+  return insertPayment(sale, {
+    purpose: 'membership',
+    tier,
+    amountPara: pricePara,
+    description: {sr: `Чланарина, ${name.sr}`, en: `Membership, ${name.en}`},
+  })
+}
+
+type Purchase = Pick<
+  typeof payments.$inferInsert,
+  'purpose' | 'policyId' | 'tier' | 'amountPara' | 'description'
+>
+
+async function insertPayment({tx, buyer, now}: OwnSale, purchase: Purchase): Promise<PaymentRow> {
+  const [payment] = await tx
+    .insert(payments)
+    .values({
+      ...purchase,
+      userId: buyer.id,
+      orderId: newOrderId(),
+      status: 'created',
+      createdAt: now,
+      expiresAt: new Date(now.getTime() + CARD_PAGE_LIFE_MS),
+      checkAt: nextCheck({createdAt: now}, now),
+    })
+    .returning()
+  if (!payment) throw new Error('The payment was not stored')
+  return payment
+}
+
+// No 0, 1, I, L, O or U, which are misread or misheard over the phone.
+const ORDER_ID_SIGNS = '23456789ABCDEFGHJKMNPQRSTVWXYZ'
+
+/** Random, because a counter would repeat the gateway's ids after a backup is restored. */
+function newOrderId(): string {
+  return 'xxxx-xxxx-xxxx'.replace(/x/g, () =>
+    ORDER_ID_SIGNS.charAt(randomInt(ORDER_ID_SIGNS.length))
+  )
+}

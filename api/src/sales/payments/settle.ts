@@ -1,0 +1,67 @@
+import {MINUTE_MS} from '@roadside/core/calendar'
+import {eq} from 'drizzle-orm'
+
+import type {Services} from '../../services'
+import {withBuyerLocked, type Sale} from '../buyerLock'
+import type {Gateway, OrderReport} from '../gateway/protocol'
+import {payments, type PaymentRow} from '../tables'
+import {capture, fail, refund} from './endings'
+import {endingOf, errandFor, type Errand} from './nextStep'
+import {updatePayment} from './records'
+
+/** Often while the buyer is likely to be watching, and seldom later. */
+export function nextCheck({createdAt}: Pick<PaymentRow, 'createdAt'>, now: Date): Date {
+  const age = now.getTime() - createdAt.getTime()
+  return new Date(now.getTime() + Math.min(Math.max(age / 10, 3000), 5 * MINUTE_MS))
+}
+
+/**
+ * Brings a payment in line with what the gateway says, and the gateway in line with the payment.
+ * Each report is recorded in one transaction and each command is sent between two, so a server may
+ * die anywhere here: `checkAt` stays set until nothing is left to do.
+ */
+export async function settle(
+  services: Services,
+  gateway: Gateway,
+  payment: PaymentRow,
+  report: OrderReport | null,
+  answering?: Errand
+): Promise<void> {
+  const errand = await withBuyerLocked(services, payment.userId, (sale) =>
+    record(sale, payment.id, report)
+  )
+  if (errand === 'watch' || errand === 'none' || errand === answering) return
+  await settle(services, gateway, payment, await gateway.send(errand, payment.orderId), errand)
+}
+
+async function record(sale: Sale, id: string, report: OrderReport | null): Promise<Errand> {
+  const {tx, now} = sale
+  // A deleted account has no row to lock, so the payment's own lock is what orders its reports.
+  const [stored] = await tx.select().from(payments).where(eq(payments.id, id)).for('update')
+  if (!stored) return 'none'
+  let payment = report ? await updatePayment(tx, stored, learnedFrom(report, stored, now)) : stored
+
+  const ending = endingOf(payment, report, now)
+  if (ending === 'captured') payment = await capture(sale, payment)
+  else if (ending === 'refunded') payment = await refund(sale, payment)
+  else if (ending) payment = await fail(sale, payment, ending)
+
+  const errand = errandFor(payment, report, now)
+  await updatePayment(tx, payment, {
+    status: errand === 'capture' ? 'approved' : payment.status,
+    checkAt: errand === 'none' ? null : nextCheck(payment, now),
+  })
+  return errand
+}
+
+/** Facts only add up, so an old report cannot take back what a newer one told. */
+function learnedFrom(report: OrderReport, payment: PaymentRow, now: Date): Partial<PaymentRow> {
+  const withoutCard = ['open', 'cancelled', 'expired'].includes(report.state)
+  return {
+    providerRef: payment.providerRef ?? report.reference,
+    pageUrl: payment.pageUrl ?? report.pageUrl,
+    authorisationCode: payment.authorisationCode ?? report.authorisationCode,
+    cardSubmitted: payment.cardSubmitted || !withoutCard,
+    capturedAt: payment.capturedAt ?? (report.state === 'captured' ? now : null),
+  }
+}

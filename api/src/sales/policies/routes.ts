@@ -1,0 +1,112 @@
+import {idField} from '@roadside/core/contract/fields'
+import {
+  MAX_LISTED_POLICIES,
+  policyChangeSchema,
+  policyInputSchema,
+  policySchema,
+  type Policy,
+} from '@roadside/core/contract/policies'
+import {and, desc, eq, isNotNull, ne, or} from 'drizzle-orm'
+import type {FastifyRequest} from 'fastify'
+import * as z from 'zod/mini'
+
+import type {Api} from '../../http/api'
+import {languageOf} from '../../http/language'
+import type {Services} from '../../services'
+import {asBuyer, type OwnSale} from '../buyerLock'
+import {ownPayment} from '../payments/records'
+import {noCertificate, purchasesUnavailable} from '../problems'
+import {policies, type PolicyRow} from '../tables'
+import {certificate} from './certificate'
+import {cancelPolicy, changePolicy, draftPolicy} from './drafts'
+import {ownPolicy, presentPolicy} from './records'
+
+const params = z.object({id: idField})
+const response = {200: policySchema}
+const PDF = 'application/pdf'
+
+const present = (policy: PolicyRow, request: FastifyRequest): Policy =>
+  presentPolicy(policy, request.userId, languageOf(request))
+
+export function policyRoutes(api: Api, services: Services): void {
+  const {db, settings} = services
+  const write = async (
+    request: FastifyRequest,
+    work: (sale: OwnSale) => Promise<PolicyRow>
+  ): Promise<Policy> => present(await asBuyer(services, request.userId, work), request)
+
+  api.post(
+    '/policies',
+    {
+      schema: {
+        summary: 'Draw up a policy to pay; the same id never makes a second',
+        body: policyInputSchema,
+        response: {201: policySchema},
+      },
+    },
+    async (request, reply) => {
+      if (!settings.gateway) throw purchasesUnavailable()
+      return reply.code(201).send(await write(request, (sale) => draftPolicy(sale, request.body)))
+    }
+  )
+
+  api.get(
+    '/policies',
+    {schema: {summary: 'The policies, newest first', response: {200: z.array(policySchema)}}},
+    async (request) => {
+      const notGivenUp = or(ne(policies.status, 'cancelled'), isNotNull(policies.policyNumber))
+      const held = await db
+        .select()
+        .from(policies)
+        .where(and(eq(policies.userId, request.userId), notGivenUp))
+        .orderBy(desc(policies.serial))
+        .limit(MAX_LISTED_POLICIES)
+      return held.map((policy) => present(policy, request))
+    }
+  )
+
+  api.get('/policies/:id', {schema: {summary: 'One policy', params, response}}, async (request) =>
+    present(await ownPolicy(db, request.userId, request.params.id), request)
+  )
+
+  api.patch(
+    '/policies/:id',
+    {
+      schema: {
+        summary: 'Give an unpaid policy new dates or the new price',
+        params,
+        body: policyChangeSchema,
+        response,
+      },
+    },
+    (request) => write(request, (sale) => changePolicy(sale, request.params.id, request.body))
+  )
+
+  api.post(
+    '/policies/:id/cancel',
+    {schema: {summary: 'Give up an unpaid policy', params, response}},
+    (request) => write(request, (sale) => cancelPolicy(sale, request.params.id))
+  )
+
+  api.get(
+    '/policies/:id/certificate',
+    {
+      schema: {
+        summary: 'A paid policy as a PDF',
+        params,
+        response: {200: {description: 'The certificate', content: {[PDF]: {schema: z.unknown()}}}},
+      },
+    },
+    async (request, reply) => {
+      const policy = await ownPolicy(db, request.userId, request.params.id)
+      if (policy.status !== 'paid' || !policy.paymentId) throw noCertificate()
+      const payment = await ownPayment(db, request.userId, policy.paymentId)
+      const pdf = await certificate(policy, payment, languageOf(request), settings.demo)
+      return reply
+        .type(PDF)
+        .header('content-disposition', `inline; filename="${policy.policyNumber}.pdf"`)
+        .header('cache-control', 'private, no-store')
+        .send(pdf)
+    }
+  )
+}

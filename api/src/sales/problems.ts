@@ -1,0 +1,44 @@
+import {MAX_UNPAID_POLICIES} from '@roadside/core/contract/policies'
+
+import {problem} from '../http/problem'
+
+export const priceChanged = problem(409, 'price-changed', {
+  sr: 'Цена је у међувремену промењена. Ништа није наплаћено.',
+  en: 'The price has changed in the meantime. Nothing was charged.',
+})
+export const startDatePassed = problem(409, 'start-date-passed', {
+  sr: 'Датум почетка осигурања је прошао. Изаберите нови.',
+  en: 'The start date has passed. Choose a new one.',
+})
+export const paymentInProgress = problem(409, 'payment-in-progress', {
+  sr: 'Банка још обрађује ваше плаћање. Сачекајте њен одговор.',
+  en: 'The bank is still working on your payment. Wait for its answer.',
+})
+export const alreadyPaid = problem(409, 'already-paid', {
+  sr: 'Ово је већ плаћено.',
+  en: 'This is already paid.',
+})
+export const notOnSale = problem(409, 'not-on-sale', {
+  sr: 'Овај производ или пакет није у понуди.',
+  en: 'This product or tier is not on sale.',
+})
+export const policyCancelled = problem(409, 'policy-cancelled', {
+  sr: 'Ова полиса је отказана.',
+  en: 'This policy is cancelled.',
+})
+export const noCertificate = problem(409, 'no-certificate', {
+  sr: 'Потврда се издаје само за плаћену полису.',
+  en: 'Only a paid policy has a certificate.',
+})
+export const tooManyUnpaid = problem(409, 'too-many-unpaid-policies', {
+  sr: `Имате ${MAX_UNPAID_POLICIES} неплаћених полиса. Платите или откажите неку од њих.`,
+  en: `You have ${MAX_UNPAID_POLICIES} unpaid policies. Pay or cancel one of them.`,
+})
+export const purchasesUnavailable = problem(503, 'purchases-unavailable', {
+  sr: 'Куповина у апликацији тренутно није могућа.',
+  en: 'Buying in the app is unavailable at present.',
+})
+export const gatewayUnreachable = problem(503, 'gateway-unreachable', {
+  sr: 'Банка се тренутно не одазива. Ништа није наплаћено; покушајте поново.',
+  en: 'The bank is not answering. Nothing was charged; try again.',
+})

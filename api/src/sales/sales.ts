@@ -1,0 +1,43 @@
+import {and, eq, isNull} from 'drizzle-orm'
+
+import type {Db} from '../db/database'
+import type {Feature} from '../http/api'
+import {loopbackOrigin} from '../http/loopback'
+import type {Services} from '../services'
+import {httpGateway} from './gateway/httpGateway'
+import {membershipRoutes} from './membership/routes'
+import {callbackRoute} from './payments/callback'
+import {fail} from './payments/endings'
+import {IS_OPEN} from './payments/records'
+import {paymentRoutes} from './payments/routes'
+import {SWEEP_EVERY_MS, sweepPayments} from './payments/sweep'
+import {policyRoutes} from './policies/routes'
+import {payments, policies} from './tables'
+
+export const sales: Feature = (api, services) => {
+  const {settings, jobs, beforeUserDeletion} = services
+  const gateway = settings.gateway && httpGateway(settings.gateway, () => loopbackOrigin(api))
+
+  policyRoutes(api, services)
+  paymentRoutes(api, services, gateway)
+  membershipRoutes(api, services)
+  beforeUserDeletion.push((tx, userId) => dropUnfinishedPurchases(services, tx, userId))
+  if (!gateway) return
+  api.register(async (scope) => callbackRoute(scope, services, gateway))
+  jobs.every('sweep-payments', SWEEP_EVERY_MS, () => sweepPayments(services, gateway))
+}
+
+/** Issued policies stay, and so does every payment: money that still arrives must be returned. */
+async function dropUnfinishedPurchases(
+  {now, mail}: Services,
+  tx: Db,
+  userId: string
+): Promise<void> {
+  const open = await tx
+    .select()
+    .from(payments)
+    .where(and(eq(payments.userId, userId), IS_OPEN))
+  const sale = {tx, buyer: undefined, now: now(), mail}
+  for (const payment of open) await fail(sale, payment, 'cancelled')
+  await tx.delete(policies).where(and(eq(policies.userId, userId), isNull(policies.policyNumber)))
+}
