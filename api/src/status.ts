@@ -7,7 +7,7 @@ import type {Settings} from './settings/settings'
 /** What the app may know of the settings. */
 export function publicConfig(settings: Settings): Config {
   const {center, demo, signInProvider} = settings
-  return {center, demo, signInProvider, purchasesAvailable: false}
+  return {center, demo, signInProvider, purchasesAvailable: settings.gateway !== null}
 }
 
 const okSchema = z.object({status: z.literal('ok')})

@@ -23,6 +23,13 @@ export function readProduction(env: NodeJS.ProcessEnv): Production {
         smsNumber: read.required('CENTER_SMS_NUMBER', rules.centerNumber),
         phoneNumber: read.required('CENTER_PHONE_NUMBER', rules.centerNumber),
       },
+      gateway: read.hasAny('GATEWAY_URL', 'GATEWAY_KEY', 'GATEWAY_CALLBACK_SECRET')
+        ? {
+            url: read.required('GATEWAY_URL', rules.secureUrl),
+            key: read.required('GATEWAY_KEY', rules.secret),
+            callbackSecret: read.required('GATEWAY_CALLBACK_SECRET', rules.secret),
+          }
+        : null,
       logLevel: read.optional('LOG_LEVEL', rules.logLevel) ?? 'info',
       ...readOptional(read),
     },

@@ -1,5 +1,7 @@
 import type {Center, Config} from '@roadside/core/contract/config'
 
+import type {GatewaySettings} from '../sales/gateway/httpGateway'
+
 /** `environment.ts` reads these for production, and `stand-in/settings.ts` fixes the demo's. */
 export interface Settings {
   demo: boolean
@@ -7,6 +9,8 @@ export interface Settings {
   /** Null where it is the address that the server listens on. Read it as `Services.publicUrl()`. */
   publicUrl: string | null
   signInProvider: Config['signInProvider']
+  /** Null where nothing is sold. */
+  gateway: GatewaySettings | null
   corsOrigins: string[]
   trustedProxies: string[]
   logLevel: string
