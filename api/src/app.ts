@@ -1,6 +1,6 @@
 import {randomUUID} from 'node:crypto'
 
-import fastify, {LogController} from 'fastify'
+import fastify from 'fastify'
 import {serializerCompiler, type ZodTypeProvider} from 'fastify-type-provider-zod'
 
 import {requireSessions} from './accounts/guard'
@@ -9,7 +9,7 @@ import {FEATURES} from './features'
 import type {Api} from './http/api'
 import {sendProblem} from './http/errors'
 import {addCommonHeaders} from './http/headers'
-import {loggedError} from './http/logging'
+import {loggedError, RequestLog} from './http/logging'
 import {describeRoutes} from './http/openapi'
 import {notFound} from './http/problem'
 import {validateWithZod} from './http/validation'
@@ -20,6 +20,8 @@ import type {Settings} from './settings/settings'
 import {serveWebApp} from './web/webApp'
 
 const BODY_LIMIT_BYTES = 16 * 1024
+/** For receiving a request, the largest import included. */
+const REQUEST_TIMEOUT_MS = 120_000
 
 export interface AppParts {
   db: Db
@@ -40,9 +42,12 @@ export function createApp(parts: AppParts): App {
   const {db, settings, deliverMail, now = () => new Date(), webRoot} = parts
   const server = fastify({
     logger: {level: settings.logLevel, serializers: {err: loggedError}},
-    logController: new LogController({disableRequestLogging: true}),
+    logController: new RequestLog(),
     genReqId: () => randomUUID(),
     bodyLimit: BODY_LIMIT_BYTES,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    // A request that arrives during shutdown, on a connection already open, is still answered.
+    return503OnClosing: false,
     trustProxy: settings.trustedProxies.length > 0 && settings.trustedProxies,
     frameworkErrors: sendProblem,
   }).withTypeProvider<ZodTypeProvider>()

@@ -1,8 +1,9 @@
 import {randomUUID} from 'node:crypto'
 
+import {sql} from 'drizzle-orm'
 import pg from 'pg'
 
-import type {Database} from '../../src/db/database'
+import type {Database, Db} from '../../src/db/database'
 import {openEmbedded} from '../../src/db/embedded'
 import {openPostgres} from '../../src/db/postgres'
 import {EMPTY_CLUSTER} from './globalSetup'
@@ -32,4 +33,19 @@ export async function freshDatabase(): Promise<Database & {url?: string}> {
   const {url, drop} = await createPostgresDatabase()
   const {db, close} = await openPostgres(url)
   return {db, url, close: () => close().then(drop)}
+}
+
+/** Every table's rows as JSON, by table name. */
+export async function everyRow(db: Db) {
+  const tables = await db.execute<{name: string}>(
+    sql`select tablename as name from pg_tables where schemaname = 'public' order by 1`
+  )
+  const content: Record<string, object[]> = {}
+  for (const {name} of tables.rows) {
+    const {rows} = await db.execute<{row: object}>(
+      sql`select to_jsonb(t) as row from ${sql.identifier(name)} t order by 1`
+    )
+    content[name] = rows.map(({row}) => row)
+  }
+  return content
 }

@@ -1,23 +1,33 @@
 import {DAY_MS} from '@roadside/core/calendar'
-import type {Session, User} from '@roadside/core/contract/account'
+import type {Session} from '@roadside/core/contract/account'
+import {desc, eq, inArray} from 'drizzle-orm'
 
 import type {Db} from '../db/database'
-import {sessions, type UserRow} from './tables'
+import {passwordResets, sessions, type UserRow} from './tables'
 import {hashToken, newToken} from './tokens'
+import {presentUser} from './users'
 
 /** A member may open the app only to renew, once a year. */
 const SESSION_LIFE_MS = 400 * DAY_MS
+const MAX_SESSIONS = 100
 
-export function presentUser(row: UserRow): User {
-  const {id, email, displayName, memberNumber, language} = row
-  const hasPassword = row.passwordHash !== null
-  const createdAt = row.createdAt.toISOString()
-  return {id, email, displayName, memberNumber, language, hasPassword, createdAt}
-}
+export async function startSession(tx: Db, user: UserRow, now: Date): Promise<Session> {
+  const oldest = tx
+    .select({tokenHash: sessions.tokenHash})
+    .from(sessions)
+    .where(eq(sessions.userId, user.id))
+    .orderBy(desc(sessions.expiresAt))
+    .offset(MAX_SESSIONS - 1)
+  await tx.delete(sessions).where(inArray(sessions.tokenHash, oldest))
 
-export async function startSession(db: Db, user: UserRow, now: Date): Promise<Session> {
   const token = newToken()
   const expiresAt = new Date(now.getTime() + SESSION_LIFE_MS)
-  await db.insert(sessions).values({tokenHash: hashToken(token), userId: user.id, expiresAt})
+  await tx.insert(sessions).values({tokenHash: hashToken(token), userId: user.id, expiresAt})
   return {token, user: presentUser(user)}
+}
+
+/** Ends every session and voids every reset link. */
+export async function revokeTokens(tx: Db, userId: string): Promise<void> {
+  await tx.delete(sessions).where(eq(sessions.userId, userId))
+  await tx.delete(passwordResets).where(eq(passwordResets.userId, userId))
 }

@@ -1,5 +1,15 @@
 import {LANGUAGES} from '@roadside/core/language'
-import {index, pgTable, text, uuid} from 'drizzle-orm/pg-core'
+import type {NotNull} from 'drizzle-orm'
+import {
+  boolean,
+  index,
+  integer,
+  pgTable,
+  primaryKey,
+  text,
+  uuid,
+  type PgUUIDBuilderInitial,
+} from 'drizzle-orm/pg-core'
 
 import {instant} from '../db/columns'
 
@@ -7,6 +17,8 @@ export const users = pgTable('users', {
   id: uuid().primaryKey().defaultRandom(),
   /** Trimmed and in lower case. */
   email: text().notNull().unique(),
+  /** By a reset link or the provider. Until then the account may be anyone's doing. */
+  emailProven: boolean().notNull().default(false),
   displayName: text().notNull(),
   /** Given with the first paid membership. */
   memberNumber: text().unique('users_member_number_unique'),
@@ -17,14 +29,43 @@ export const users = pgTable('users', {
 })
 export type UserRow = typeof users.$inferSelect
 
+/** The column of a table whose rows go with their user. */
+export const owner = (): NotNull<PgUUIDBuilderInitial<''>> =>
+  uuid()
+    .notNull()
+    .references(() => users.id, {onDelete: 'cascade'})
+
 export const sessions = pgTable(
   'sessions',
+  {tokenHash: text().primaryKey(), userId: owner(), expiresAt: instant().notNull()},
+  (table) => [index('sessions_user').on(table.userId), index('sessions_expiry').on(table.expiresAt)]
+)
+
+export const passwordResets = pgTable(
+  'password_resets',
+  {tokenHash: text().primaryKey(), userId: owner(), expiresAt: instant().notNull()},
+  (table) => [
+    index('password_resets_user').on(table.userId),
+    index('password_resets_expiry').on(table.expiresAt),
+  ]
+)
+
+export const identities = pgTable(
+  'identities',
+  {issuer: text().notNull(), subject: text().notNull(), userId: owner()},
+  (table) => [
+    primaryKey({columns: [table.issuer, table.subject]}),
+    index('identities_user').on(table.userId),
+  ]
+)
+
+export const attempts = pgTable(
+  'attempts',
   {
-    tokenHash: text().primaryKey(),
-    userId: uuid()
-      .notNull()
-      .references(() => users.id, {onDelete: 'cascade'}),
+    /** A hash of what is counted, such as an e-mail address with a network address. */
+    key: text().primaryKey(),
+    count: integer().notNull(),
     expiresAt: instant().notNull(),
   },
-  (table) => [index('sessions_user').on(table.userId), index('sessions_expiry').on(table.expiresAt)]
+  (table) => [index('attempts_expiry').on(table.expiresAt)]
 )

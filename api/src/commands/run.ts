@@ -5,6 +5,8 @@ import type {Database} from '../db/database'
 import {startWorker} from '../jobs/worker'
 import {OperatorError} from '../operatorError'
 
+const SHUTDOWN_LIMIT_MS = 25_000
+
 export interface Address {
   host: string
   port: number
@@ -29,6 +31,10 @@ export async function run(app: App, database: Database, {host, port}: Address): 
 
   let stopping: Promise<void> | undefined
   async function stop(): Promise<void> {
+    app.services.log.info('stopping')
+    // Node closes only the connections that are idle now, not those that become so.
+    setInterval(() => app.server.server.closeIdleConnections(), 100)
+    setTimeout(() => process.exit(1), SHUTDOWN_LIMIT_MS)
     await Promise.all([app.server.close(), stopWorker()])
     await database.close()
     process.exit()

@@ -6,6 +6,7 @@ import type {
   RawServerDefault,
 } from 'fastify'
 import type {ZodTypeProvider} from 'fastify-type-provider-zod'
+import * as z from 'zod/mini'
 
 import type {Services} from '../services'
 
@@ -20,10 +21,15 @@ export type Api = FastifyInstance<
 /** Adds routes under `/api` and defines jobs. Its hooks and parsers stay its own. */
 export type Feature = (api: Api, services: Services) => void | Promise<void>
 
+/** The `response` of a route that answers with no body. */
+export const NO_CONTENT = {204: z.undefined()}
+
 declare module 'fastify' {
   interface FastifyContextConfig {
     /** A route needs a signed-in user unless it sets this. */
     public?: boolean
+    /** The route's own queries test `isLiveSession`, and `userId` stays empty. */
+    sessionInQuery?: boolean
   }
   interface FastifyRequest {
     /** The signed-in user. Empty on a public route. */

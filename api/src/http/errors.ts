@@ -5,8 +5,9 @@ import {explainFault} from '@roadside/core/fault'
 import {inLanguage, type Language} from '@roadside/core/language'
 import type {FastifyReply, FastifyRequest} from 'fastify'
 
+import {isOutage, violatedConstraint} from '../db/errors'
 import {languageOf} from './language'
-import {problem, ProblemError} from './problem'
+import {problem, ProblemError, unauthorized, unavailable} from './problem'
 import {InvalidInput} from './validation'
 
 const tooLarge = problem(413, 'too-large', {
@@ -48,10 +49,13 @@ export function sendProblem(error: Error, request: FastifyRequest, reply: Fastif
 
 function asProblem(error: Error & {statusCode?: number}): ProblemError {
   if (error instanceof ProblemError) return error
+  // The account was deleted while this request was under way.
+  if (violatedConstraint(error)?.endsWith('_users_id_fk')) return unauthorized()
   const {statusCode = 500} = error
   if (statusCode === 413) return tooLarge()
   if (statusCode === 415) return unsupportedType()
-  return statusCode < 500 ? malformed() : internal()
+  if (statusCode < 500) return malformed()
+  return isOutage(error) ? unavailable({headers: {'retry-after': '5'}}) : internal()
 }
 
 function describe({status, type, text, particulars}: ProblemError, language: Language): Problem {

@@ -1,3 +1,5 @@
+import {LogController, type FastifyReply, type FastifyRequest} from 'fastify'
+
 import {driverError} from '../db/errors'
 
 interface LoggedError {
@@ -11,4 +13,20 @@ interface LoggedError {
 export function loggedError(thrown: unknown): LoggedError {
   const {name = 'Error', message = '', stack = '', code} = Object(driverError(thrown))
   return {type: name, message, stack, code}
+}
+
+/** One line a request, with the route's pattern and never the URL, which can hold a reset token. */
+export class RequestLog extends LogController {
+  constructor() {
+    super({disableRequestLogging: true})
+  }
+
+  override requestCompleted(_error: unknown, request: FastifyRequest, reply: FastifyReply): void {
+    const {method} = request
+    const status = reply.statusCode
+    // Catalogues, files and health checks: nearly all the traffic, and nothing to learn from it.
+    if (method === 'GET' && status < 400 && !request.userId) return
+    const ms = Math.round(reply.elapsedTime)
+    request.log.info({method, route: request.routeOptions.url, status, ms}, 'request')
+  }
 }

@@ -1,0 +1,51 @@
+import {MINUTE_MS} from '@roadside/core/calendar'
+import {expect, test} from 'vitest'
+
+import {appForFile, startApp} from '../support/app'
+import {PASSWORD} from '../support/client'
+
+const app = await appForFile({settings: {trustedProxies: ['127.0.0.1']}})
+
+const attempt = (email, password, from, on = app) =>
+  on.guest.post('/auth/session', {email, password}, {'x-forwarded-for': from})
+
+async function guesses(count, email, from, on = app) {
+  const answers = await Promise.all(
+    Array.from({length: count}, (_, index) => attempt(email, 'a guess', from(index), on))
+  )
+  return answers.filter(({status}) => status === 401).length
+}
+
+test('ten guesses, even in parallel, then a wait that ends', async () => {
+  const {user} = await app.newUser()
+  expect(await guesses(15, user.email, () => '192.0.2.1')).toBe(10)
+  app.clock.advance(5 * MINUTE_MS)
+  const refused = await attempt(user.email, PASSWORD, '192.0.2.1')
+  expect([refused.status, refused.headers.get('retry-after')]).toEqual([429, '600'])
+  app.clock.advance(10 * MINUTE_MS)
+  expect((await attempt(user.email, PASSWORD, '192.0.2.1')).status).toBe(200)
+})
+
+test('an unknown address is throttled alike, and an IPv6 /64 counts as one network', async () => {
+  expect(await guesses(12, 'nobody@example.com', (index) => `2001:db8::${index + 1}`)).toBe(10)
+})
+
+test('strangers on many networks get fewer guesses and do not lock the member out', async () => {
+  const {user} = await app.newUser()
+  await guesses(31, user.email, (index) => `198.51.100.${index}`)
+  expect(await guesses(6, user.email, () => '203.0.113.9')).toBe(3)
+  expect((await attempt(user.email, PASSWORD, '192.0.2.2')).status).toBe(200)
+})
+
+test("one phone's guesses do not stop another member behind the same carrier address", async () => {
+  const [target, neighbour] = [await app.newUser(), await app.newUser()]
+  await guesses(12, target.user.email, () => '192.0.2.3')
+  expect((await attempt(neighbour.user.email, PASSWORD, '192.0.2.3')).status).toBe(200)
+})
+
+test('X-Forwarded-For counts for nothing unless the proxy is trusted', async () => {
+  const direct = await startApp()
+  const allowed = await guesses(12, 'nobody@example.com', (index) => `192.0.2.${index}`, direct)
+  await direct.close()
+  expect(allowed).toBe(10)
+})

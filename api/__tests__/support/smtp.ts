@@ -1,0 +1,28 @@
+import {once} from 'node:events'
+
+import {simpleParser} from 'mailparser'
+import {SMTPServer} from 'smtp-server'
+
+/** A real SMTP server on a free loopback port. While `busy`, it defers every message. */
+export async function startSmtp() {
+  const state = {busy: false, received: []}
+  const server = new SMTPServer({
+    authOptional: true,
+    disabledCommands: ['STARTTLS'],
+    disableReverseLookup: true,
+    async onData(stream, _session, done) {
+      const {to, from, subject, text} = await simpleParser(stream)
+      if (state.busy) return done(Object.assign(new Error('Try later'), {responseCode: 451}))
+      state.received.push({to: to.text, from: from.value[0].address, subject, text})
+      done()
+    },
+  })
+  await once(server.listen(0, '127.0.0.1'), 'listening')
+  return Object.assign(state, {
+    url: `smtp://127.0.0.1:${server.server.address().port}`,
+    to: (email: string) => state.received.filter((mail) => mail.to === email),
+    close: () => new Promise((resolve) => server.close(resolve)),
+  })
+}
+
+export const resetTokenIn = ({text}) => /\/account\/reset\?token=(\S+)/.exec(text)[1]

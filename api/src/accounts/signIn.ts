@@ -1,0 +1,96 @@
+import {
+  registrationSchema,
+  sessionSchema,
+  signInSchema,
+  type PasswordSignIn,
+  type Session,
+} from '@roadside/core/contract/account'
+import {eq} from 'drizzle-orm'
+
+import {NO_CONTENT, type Feature} from '../http/api'
+import {languageOf} from '../http/language'
+import {problem} from '../http/problem'
+import {presentedTokenHash} from './guard'
+import {idTokenVerifier} from './idToken'
+import {hashPassword, passwordMatches} from './passwords'
+import {providerAccount} from './providerAccount'
+import {startSession} from './sessions'
+import {sessions, users} from './tables'
+import {countGuess, countRegistration, forgiveGuesses} from './throttle'
+import {findUserByEmail, lockUser} from './users'
+
+const emailTaken = problem(409, 'email-taken', {
+  sr: 'Налог са овом адресом већ постоји. Пријавите се или затражите нову лозинку.',
+  en: 'An account with this address already exists. Sign in, or reset the password.',
+})
+const wrongCredentials = problem(401, 'wrong-credentials', {
+  sr: 'Адреса е-поште или лозинка није тачна.',
+  en: 'The e-mail address or the password is wrong.',
+})
+
+export const signIn: Feature = (api, services) => {
+  const {db, now} = services
+  const verifyIdToken = idTokenVerifier(services)
+
+  async function withPassword({email, password}: PasswordSignIn, ip: string): Promise<Session> {
+    await countGuess(services, email, ip)
+    const found = await findUserByEmail(db, email)
+    const matches = await passwordMatches(found?.passwordHash ?? null, password)
+    if (!found || !matches) throw wrongCredentials()
+    await forgiveGuesses(services, email, ip)
+    return db.transaction(async (tx) => {
+      const user = await lockUser(tx, found.id)
+      // A reset while the old password was being checked must not leave this session behind.
+      if (user.passwordHash !== found.passwordHash) throw wrongCredentials()
+      return startSession(tx, user, now())
+    })
+  }
+
+  api.post(
+    '/auth/register',
+    {
+      config: {public: true},
+      schema: {summary: 'Register', body: registrationSchema, response: {201: sessionSchema}},
+    },
+    async (request, reply) => {
+      const {password, language = languageOf(request), ...profile} = request.body
+      await countRegistration(services, request.ip)
+      const passwordHash = await hashPassword(password)
+      const session = await db.transaction(async (tx) => {
+        const [user] = await tx
+          .insert(users)
+          .values({...profile, language, passwordHash, createdAt: now()})
+          .onConflictDoNothing()
+          .returning()
+        if (!user) throw emailTaken({field: 'email'})
+        return startSession(tx, user, now())
+      })
+      return reply.code(201).send(session)
+    }
+  )
+
+  api.post(
+    '/auth/session',
+    {
+      config: {public: true},
+      schema: {summary: 'Sign in', body: signInSchema, response: {200: sessionSchema}},
+    },
+    async (request) => {
+      if ('password' in request.body) return withPassword(request.body, request.ip)
+      const claims = await verifyIdToken(request.body.providerToken)
+      const defaults = {language: languageOf(request), createdAt: now()}
+      return db.transaction(async (tx) =>
+        startSession(tx, await providerAccount(tx, claims, defaults), now())
+      )
+    }
+  )
+
+  api.delete(
+    '/auth/session',
+    {schema: {summary: 'Sign out', response: NO_CONTENT}},
+    async (request, reply) => {
+      await db.delete(sessions).where(eq(sessions.tokenHash, presentedTokenHash(request)))
+      return reply.code(204).send()
+    }
+  )
+}

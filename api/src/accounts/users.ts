@@ -1,0 +1,37 @@
+import type {User} from '@roadside/core/contract/account'
+import {eq} from 'drizzle-orm'
+
+import type {Db} from '../db/database'
+import {unauthorized} from '../http/problem'
+import {users, type UserRow} from './tables'
+
+export function presentUser(row: UserRow): User {
+  const {id, email, displayName, memberNumber, language} = row
+  const hasPassword = row.passwordHash !== null
+  const createdAt = row.createdAt.toISOString()
+  return {id, email, displayName, memberNumber, language, hasPassword, createdAt}
+}
+
+/** An account can be deleted between the check of its session and the route's own query. */
+function stillThere([user]: UserRow[]): UserRow {
+  if (!user) throw unauthorized()
+  return user
+}
+
+export async function getUser(db: Db, id: string): Promise<UserRow> {
+  return stillThere(await db.select().from(users).where(eq(users.id, id)))
+}
+
+/** Makes the user's other transactions, and the account's deletion, wait for this one. */
+export async function lockUser(tx: Db, id: string): Promise<UserRow> {
+  return stillThere(await tx.select().from(users).where(eq(users.id, id)).for('update'))
+}
+
+export async function updateUser(db: Db, id: string, change: Partial<UserRow>): Promise<UserRow> {
+  return stillThere(await db.update(users).set(change).where(eq(users.id, id)).returning())
+}
+
+export async function findUserByEmail(db: Db, email: string): Promise<UserRow | undefined> {
+  const [user] = await db.select().from(users).where(eq(users.email, email))
+  return user
+}
