@@ -1,7 +1,16 @@
 import {accounts} from './accounts/routes'
 import {catalogues} from './catalogues/routes'
+import {helpRequestRoutes} from './helpRequests/routes'
 import type {Feature} from './http/api'
 import {sales} from './sales/sales'
 import {status} from './status'
+import {vehicleRoutes} from './vehicles/routes'
 
-export const FEATURES: Feature[] = [status, accounts, catalogues, sales]
+export const FEATURES: Feature[] = [
+  status,
+  accounts,
+  vehicleRoutes,
+  helpRequestRoutes,
+  catalogues,
+  sales,
+]

@@ -1,4 +1,5 @@
 import {configSchema, type Config} from '@roadside/core/contract/config'
+import {sql} from 'drizzle-orm'
 import * as z from 'zod/mini'
 
 import type {Feature} from './http/api'
@@ -12,13 +13,22 @@ export function publicConfig(settings: Settings): Config {
 
 const okSchema = z.object({status: z.literal('ok')})
 
-export const status: Feature = (api, {settings}) => {
+export const status: Feature = (api, {db, settings}) => {
   const config = {public: true}
 
   api.get(
     '/health',
     {config, schema: {summary: 'The server is up', response: {200: okSchema}}},
     () => ({status: 'ok' as const})
+  )
+
+  api.get(
+    '/ready',
+    {config, schema: {summary: 'The database answers too', response: {200: okSchema}}},
+    async () => {
+      await db.execute(sql`select 1`)
+      return {status: 'ok' as const}
+    }
   )
 
   api.get(

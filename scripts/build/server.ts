@@ -1,4 +1,3 @@
-import {existsSync} from 'node:fs'
 import {chmod, cp, writeFile} from 'node:fs/promises'
 
 import {build} from 'esbuild'
@@ -10,7 +9,7 @@ import type {Part} from './part'
 export const server: Part = {
   name: 'server',
   sources: ['api', 'core/src', 'package.json', 'pnpm-lock.yaml', 'scripts/build/server.ts'],
-  outputs: ['dist/cli.js', 'dist/migrations'],
+  outputs: ['dist/cli.js', 'dist/migrations', 'dist/assets'],
   async build() {
     await build({
       entryPoints: ['api/src/cli.ts'],
@@ -30,7 +29,7 @@ export const server: Part = {
     })
     await chmod('dist/cli.js', 0o755)
     await cp('api/migrations', 'dist/migrations', {recursive: true})
-    if (existsSync('api/assets')) await cp('api/assets', 'dist/assets', {recursive: true})
+    await cp('api/assets', 'dist/assets', {recursive: true})
   },
 }
 
