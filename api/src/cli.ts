@@ -3,12 +3,16 @@ import {program} from 'commander'
 
 import {description, version} from '../../package.json'
 import {demoCommand} from './commands/demo'
+import {exportCommand} from './commands/export'
+import {importCommand} from './commands/import'
 import {serveCommand} from './commands/serve'
 import {OperatorError} from './operatorError'
 
 program.name('roadside').description(description).version(version)
 program.addCommand(demoCommand)
 program.addCommand(serveCommand)
+program.addCommand(importCommand)
+program.addCommand(exportCommand)
 
 try {
   await program.parseAsync()

@@ -7,6 +7,7 @@ import {languageOf} from '../http/language'
 import {CATALOGUES} from './catalogues'
 import type {Answer} from './snapshot'
 import {Snapshots} from './snapshots'
+import {addStaffRoutes} from './staffRoutes'
 
 const ENCODINGS = ['br' as const, 'gzip' as const]
 const NOT_MODIFIED = z.null().register(z.globalRegistry, {description: 'The ETag still holds'})
@@ -29,6 +30,7 @@ export const catalogues: Feature = (api, services) => {
   const snapshots = new Snapshots(services)
   api.addHook('onReady', async () => snapshots.watch())
   api.addHook('onClose', () => snapshots.stop())
+  api.register(async (staff) => addStaffRoutes(staff, services, snapshots))
 
   for (const catalogue of CATALOGUES) {
     const {name, summary, served} = catalogue

@@ -18,7 +18,12 @@ export async function describeRoutes(api: Api): Promise<void> {
       openapi: '3.1.0',
       info: {title: 'Roadside API', version},
       servers: [{url: '/api'}],
-      components: {securitySchemes: {session: {type: 'http', scheme: 'bearer'}}},
+      components: {
+        securitySchemes: {
+          session: {type: 'http', scheme: 'bearer'},
+          staff: {type: 'http', scheme: 'bearer'},
+        },
+      },
     },
     transform: ({schema = {}, ...document}) =>
       jsonSchemaTransform({

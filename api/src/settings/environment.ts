@@ -36,7 +36,7 @@ export function readProduction(env: NodeJS.ProcessEnv): Production {
   }))
 }
 
-type Optional = Pick<Settings, 'signInProvider' | 'corsOrigins' | 'trustedProxies'>
+type Optional = Pick<Settings, 'signInProvider' | 'staffToken' | 'corsOrigins' | 'trustedProxies'>
 
 /** The settings that the demo takes from the environment too. */
 export function readOptional(read: Reader): Optional {
@@ -48,6 +48,7 @@ export function readOptional(read: Reader): Optional {
           name: read.required('OIDC_NAME', rules.text),
         }
       : null,
+    staffToken: read.optional('STAFF_TOKEN', rules.secret) ?? null,
     corsOrigins: read.optional('CORS_ORIGINS', rules.origins) ?? [],
     trustedProxies: read.optional('TRUSTED_PROXIES', rules.networks) ?? [],
   }

@@ -11,6 +11,8 @@ export interface Settings {
   signInProvider: Config['signInProvider']
   /** Null where nothing is sold. */
   gateway: GatewaySettings | null
+  /** Opens the content import over HTTP. Null keeps it off. */
+  staffToken: string | null
   corsOrigins: string[]
   trustedProxies: string[]
   logLevel: string

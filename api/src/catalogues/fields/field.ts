@@ -3,7 +3,11 @@ import * as z from 'zod/mini'
 
 /** What a reader answers in place of a value. */
 export class Refusal {
-  constructor(readonly message: string) {}
+  constructor(
+    readonly message: string,
+    /** The key at fault, where the value is an object. */
+    readonly key?: string
+  ) {}
 }
 
 /** Declares a refusal beside its rule. */
@@ -35,7 +39,9 @@ export function withDefault<Stored, Blank>(
         ? whenBlank
         : read(typeof input === 'string' ? input.trim() : input)
       if (!(value instanceof Refusal)) return value
-      context.issues.push({code: 'custom', message: value.message, input})
+      const {message, key} = value
+      const culprit = key ? {path: [key], input: Object(input)[key]} : {input}
+      context.issues.push({code: 'custom', message, ...culprit})
       return z.NEVER
     },
     encode: (stored: Stored | null) => (stored === null ? null : write(stored)),
@@ -73,7 +79,7 @@ export function listOf<Entry>(entry: Field<Entry>, minLength = 0): Field<Entry[]
     en: `A list of ${minLength} to ${MAX_LIST_LENGTH} entries belongs here: […].`,
   })
   const list = z
-    .array(entry, wrong)
+    .array(z.unknown(), wrong)
     .check(z.minLength(minLength, wrong), z.maxLength(MAX_LIST_LENGTH, wrong))
-  return z.prefault(list, [])
+  return z.prefault(z.pipe(list, z.array(entry)), [])
 }

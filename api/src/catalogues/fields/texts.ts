@@ -48,9 +48,9 @@ function textOf(maxLength: number): Spelling<Text> {
       const given: Record<string, unknown> = typeof value === 'object' ? {...value} : {sr: value}
       if (Object.keys(given).some((key) => key !== 'sr' && key !== 'en')) return NOT_TEXT
       const [sr, en] = [readWording(given.sr), readWording(given.en)]
-      if (sr instanceof Refusal) return sr
-      if (en instanceof Refusal) return en
-      if (!sr) return en ? ONLY_ENGLISH : MISSING
+      if (sr instanceof Refusal) return value === given.sr ? sr : new Refusal(sr.message, 'sr')
+      if (en instanceof Refusal) return new Refusal(en.message, 'en')
+      if (!sr) return new Refusal((en ? ONLY_ENGLISH : MISSING).message, 'sr')
       return en ? {sr, en} : {sr}
     },
   }

@@ -28,6 +28,7 @@ export type StoredGuide = z.output<typeof stored>
 
 export const documents: Catalogue<StoredGuide, DocumentGuide> = {
   name: 'documents',
+  aliases: ['guides'],
   summary: 'Guides to the documents for driving abroad',
   stored,
   served: documentGuideSchema,

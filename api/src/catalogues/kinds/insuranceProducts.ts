@@ -43,6 +43,7 @@ export type StoredProduct = z.output<typeof stored>
 
 export const insuranceProducts: Catalogue<StoredProduct, InsuranceProduct> = {
   name: 'insurance-products',
+  aliases: ['products'],
   summary: 'Insurance products on sale, with their tiers and terms',
   stored,
   served: insuranceProductSchema,

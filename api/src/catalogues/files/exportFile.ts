@@ -1,0 +1,32 @@
+import * as z from 'zod/mini'
+
+import {toCsv, type Cell} from '../../csv'
+import type {Db} from '../../db/database'
+import type {Catalogue, Sheet} from '../catalogue'
+import {readRows} from '../store'
+import {columnsOf} from './columns'
+
+type Spelled = Record<string, unknown>
+
+/** Every item, also those that have ended, as an import reads them. */
+async function spelledItems(db: Db, catalogue: Catalogue): Promise<Spelled[]> {
+  const rows = await readRows(db, catalogue)
+  return rows.map(({item}) => z.encode(catalogue.stored, item) as Spelled)
+}
+
+export async function exportJson(db: Db, catalogue: Catalogue): Promise<string> {
+  return `${JSON.stringify(await spelledItems(db, catalogue), null, 2)}\n`
+}
+
+export async function exportCsv(db: Db, catalogue: Catalogue, sheet: Sheet): Promise<string> {
+  const columns = columnsOf(sheet)
+  const rows = (await spelledItems(db, catalogue)).map((item) =>
+    columns.map(
+      ({field, language}): Cell => (language ? Object(item[field])[language] : item[field]) ?? null
+    )
+  )
+  return toCsv(
+    columns.map(({name}) => name),
+    rows
+  )
+}

@@ -1,0 +1,40 @@
+import {explainFault} from '@roadside/core/fault'
+import {inLanguage, type Language} from '@roadside/core/language'
+
+export interface Fault {
+  /** As a spreadsheet numbers it; in JSON, the place in the list, from 1. */
+  row?: number
+  /** As the file's header spells it; in JSON, the path inside the record. */
+  column?: string
+  value?: unknown
+  /** Declared with core's `fault`. */
+  cause: string
+}
+
+/** Nothing was imported. */
+export class RefusedFile extends Error {
+  constructor(readonly faults: Fault[]) {
+    super('refused file')
+  }
+}
+
+const MAX_QUOTED_LENGTH = 60
+
+/** `Row 7, column lat, "20,46": Latitude and longitude are swapped…` */
+export function describeFault({row, column, value, cause}: Fault, language: Language): string {
+  const isQuotable = value !== undefined && typeof value !== 'object' && value !== ''
+  const place = [
+    row && `${inLanguage({sr: 'Ред', en: 'Row'}, language)} ${row}`,
+    column && `${inLanguage({sr: 'колона', en: 'column'}, language)} ${printable(column)}`,
+    isQuotable && `"${printable(String(value))}"`,
+  ].filter(Boolean)
+  return (
+    (place.length > 0 ? `${place.join(', ')}: ` : '') + (explainFault(cause, language) ?? cause)
+  )
+}
+
+/** Short, and without the control characters that a terminal would obey. */
+function printable(text: string): string {
+  const start = text.slice(0, MAX_QUOTED_LENGTH).replace(/\p{C}/gu, '·')
+  return text.length > MAX_QUOTED_LENGTH ? `${start}…` : start
+}

@@ -1,0 +1,76 @@
+import {fault} from '@roadside/core/fault'
+
+import type {Catalogue} from '../catalogue'
+import type {ContentFile} from './contentFile'
+import {RefusedFile} from './faults'
+import {MAX_ITEMS, TOO_MANY_ITEMS} from './limits'
+import {readCsv} from './readCsv'
+
+const NOT_UTF8 = fault({
+  sr: 'Датотека није UTF-8 текст. У програму за табеле сачувајте је као „CSV UTF-8“.',
+  en: 'The file is not UTF-8 text. In a spreadsheet, save it as "CSV UTF-8".',
+})
+const EMPTY = fault({
+  sr: 'Датотека нема ниједан ред са подацима. Празна датотека никада не брише каталог.',
+  en: 'The file has no rows of data. An empty file never wipes a catalogue.',
+})
+const NOT_JSON = fault({sr: 'JSON није исправан.', en: 'The JSON is malformed.'})
+const NOT_A_LIST = fault({
+  sr: 'Очекује се JSON листа: [{…}, {…}].',
+  en: 'A JSON list is expected: [{…}, {…}].',
+})
+const JSON_ONLY = fault({
+  sr: 'Овај каталог садржи листе, па се увози само као JSON: [{…}, {…}].',
+  en: 'This catalogue holds lists, so it is imported only as JSON: [{…}, {…}].',
+})
+
+const STARTS_AS_JSON = /^\s*(\{|\[\s*([{\]]|$))/
+
+function decode(bytes: Uint8Array): string {
+  try {
+    return new TextDecoder('utf-8', {fatal: true}).decode(bytes)
+  } catch {
+    throw new RefusedFile([{cause: NOT_UTF8}])
+  }
+}
+
+function parseJson(text: string): unknown {
+  try {
+    return JSON.parse(text)
+  } catch (error) {
+    const {message} = error as SyntaxError
+    const position = /at position (\d+)/.exec(message)?.[1]
+    const line = position && `line ${text.slice(0, Number(position)).split('\n').length}`
+    throw new RefusedFile([{value: line ?? message, cause: NOT_JSON}])
+  }
+}
+
+function readJson(text: string): ContentFile {
+  const list = parseJson(text)
+  if (!Array.isArray(list)) throw new RefusedFile([{cause: NOT_A_LIST}])
+  if (list.length > MAX_ITEMS) throw new RefusedFile([{cause: TOO_MANY_ITEMS}])
+  return {
+    entries: list.map((fields: unknown, index) => ({row: index + 1, fields})),
+    faults: [],
+    columnAt: (path) =>
+      path.map((step) => (typeof step === 'number' ? step + 1 : String(step))).join('.') ||
+      undefined,
+  }
+}
+
+/** Reads CSV or JSON, whichever the bytes hold. With `partial`, a CSV may leave columns out. */
+export async function readContentFile(
+  bytes: Uint8Array,
+  catalogue: Catalogue,
+  partial: boolean
+): Promise<ContentFile> {
+  const text = decode(bytes)
+  if (!text.trim()) throw new RefusedFile([{cause: EMPTY}])
+  const {sheet} = catalogue
+  let file: ContentFile
+  if (STARTS_AS_JSON.test(text)) file = readJson(text)
+  else if (sheet) file = await readCsv(text, {catalogue, sheet, partial})
+  else throw new RefusedFile([{cause: JSON_ONLY}])
+  if (file.entries.length + file.faults.length === 0) throw new RefusedFile([{cause: EMPTY}])
+  return file
+}
