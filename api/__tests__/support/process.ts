@@ -1,0 +1,54 @@
+import {spawn} from 'node:child_process'
+import {once} from 'node:events'
+import {fileURLToPath} from 'node:url'
+
+import {apiClient} from './client'
+
+const CLI = fileURLToPath(new URL('../../src/cli.ts', import.meta.url))
+
+/** All that `roadside serve` requires, except DATABASE_URL and SMTP_URL. */
+export const PRODUCTION_ENV = {
+  PUBLIC_URL: 'https://app.example.com',
+  MAIL_FROM: 'help@example.com',
+  CENTER_SMS_NUMBER: '0000',
+  CENTER_PHONE_NUMBER: '0001',
+}
+
+/** Runs the command line from source in a process of its own, with only the given environment. */
+export function roadside(args: string[], env: Record<string, string> = {}) {
+  const child = spawn(process.execPath, ['--import=tsx', CLI, ...args], {env})
+  let output = ''
+  for (const stream of [child.stdout, child.stderr]) {
+    stream.setEncoding('utf8').on('data', (chunk) => {
+      output += chunk
+      child.emit('output')
+    })
+  }
+  const exitCode = once(child, 'close').then(([code]) => code)
+
+  return {
+    exitCode,
+    output: () => output,
+    stop(signal: NodeJS.Signals = 'SIGTERM') {
+      child.kill(signal)
+      return exitCode
+    },
+    async printed(pattern: RegExp) {
+      while (!pattern.test(output)) {
+        const hasEnded = await Promise.race([
+          once(child, 'output').then(() => false),
+          exitCode.then(() => true),
+        ])
+        if (hasEnded) throw new Error(`Ended before printing ${pattern}:\n${output}`)
+      }
+      return pattern.exec(output)
+    },
+  }
+}
+
+/** Starts `serve` or `demo` on a free port, and waits until it listens. */
+export async function startProcess(args: string[], env?: Record<string, string>) {
+  const running = roadside([...args, '--port=0'], env)
+  const [, url] = await running.printed(/(?:listening|running) at (http:[\w/.:]+)["\n]/)
+  return {...running, url, guest: apiClient(() => url)}
+}
