@@ -4,11 +4,14 @@ import {fault} from '../fault'
 import {normalisePlate, plateFault} from '../plate'
 
 // PostgreSQL stores neither NUL nor half a surrogate pair.
-const UNSTORABLE = /\0|[\ud800-\udbff](?![\udc00-\udfff])|(?:^|[^\ud800-\udbff])[\udc00-\udfff]/
+const UNSTORABLE = /[\0\ud800-\udfff]/gu
 const UNSTORABLE_FAULT = fault({
   sr: 'Текст садржи знак који не може да се сачува.',
   en: 'The text holds a character that cannot be stored.',
 })
+
+/** For text that must be kept, not refused: a field's length limit can cut an emoji in half. */
+export const storableText = (text: string): string => text.replace(UNSTORABLE, '').trim()
 
 /** What a person types: trimmed, bounded and safe to store. */
 export function typedText(maxLength: number): z.ZodMiniString<string> {
@@ -18,7 +21,7 @@ export function typedText(maxLength: number): z.ZodMiniString<string> {
       maxLength,
       fault({sr: `Највећи број знакова је ${maxLength}.`, en: `At most ${maxLength} characters.`})
     ),
-    z.refine((text) => !UNSTORABLE.test(text), UNSTORABLE_FAULT)
+    z.refine((text) => text.search(UNSTORABLE) === -1, UNSTORABLE_FAULT)
   )
 }
 

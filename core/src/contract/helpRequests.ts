@@ -8,6 +8,8 @@ export type HelpType = (typeof HELP_TYPES)[number]
 
 export const NOTE_MAX_LENGTH = 120
 export const PLACE_MAX_LENGTH = 100
+export const SMS_SEPTETS = 160
+export const MAX_ACCURACY_M = 40_000_000
 /** The phone and the server each keep this many, the newest. */
 export const MAX_HELP_REQUESTS = 1000
 
@@ -17,13 +19,13 @@ const fields = {
   /** Null with no GPS fix; never 0,0. */
   lat: z.nullable(latField),
   lon: z.nullable(lonField),
-  accuracyM: z.nullable(z.number().check(z.gte(0), z.lte(40_000_000))),
+  accuracyM: z.nullable(z.number().check(z.gte(0), z.lte(MAX_ACCURACY_M))),
   /** Where the driver said they were, in their own words. */
   place: typedText(PLACE_MAX_LENGTH),
   note: typedText(NOTE_MAX_LENGTH),
   plate: z.nullable(plateField),
   /** The SMS exactly as the composer got it; null for a call. */
-  text: z.nullable(typedText(160)),
+  text: z.nullable(typedText(SMS_SEPTETS)),
   sentAt: instantField,
   channel: z.enum(['sms', 'call']),
 }

@@ -1,0 +1,4 @@
+declare module 'split-sms/lib/gsmvalidator.js' {
+  export function validateCharacter(character: string): boolean
+  export function validateExtendedCharacter(character: string): boolean
+}
