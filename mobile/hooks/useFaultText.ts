@@ -1,0 +1,9 @@
+import {explainFault} from '@roadside/core/fault'
+
+import {useLanguageStore} from '@/stores/language'
+
+/** Turns a fault from a core schema into the driver's language; other text passes through. */
+export function useFaultText(): (message: string) => string {
+  const language = useLanguageStore()
+  return (message) => explainFault(message, language) ?? message
+}

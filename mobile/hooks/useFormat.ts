@@ -1,0 +1,37 @@
+import type {Day} from '@roadside/core/calendar'
+import {
+  formatAmount,
+  formatDay,
+  formatDayAndTime,
+  formatMoment,
+  formatMoney,
+} from '@roadside/core/format'
+import {useMemo} from 'react'
+
+import {useLanguageStore} from '@/stores/language'
+
+/** An ISO string from the server, or milliseconds. */
+type Instant = string | number
+
+export interface Format {
+  day: (day: Day) => string
+  dayAndTime: (instant: Instant) => string
+  /** The time alone today, and with its date on any other day. */
+  moment: (instant: Instant) => string
+  money: (dinars: number) => string
+  amount: (dinars: number) => string
+}
+
+export function useFormat(): Format {
+  const language = useLanguageStore()
+  return useMemo(
+    () => ({
+      day: (day) => formatDay(day, language),
+      dayAndTime: (instant) => formatDayAndTime(new Date(instant), language),
+      moment: (instant) => formatMoment(new Date(instant).getTime(), Date.now(), language),
+      money: (dinars) => formatMoney(dinars, language),
+      amount: (dinars) => formatAmount(dinars, language),
+    }),
+    [language]
+  )
+}

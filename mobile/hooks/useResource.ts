@@ -1,0 +1,33 @@
+import {useIsFocused} from '@react-navigation/native'
+import {useQuery} from '@tanstack/react-query'
+
+import {resourceQuery, type Resource} from '@/lib/api/resource'
+import {useUser} from '@/stores/session'
+
+export interface ResourceState<Data> {
+  /** The newest copy, from the first frame on. Undefined with none, or for a guest. */
+  data: Data | undefined
+  updatedAt: number | null
+  /** Why the last try failed, until one succeeds. */
+  failure: Error | null
+  refresh: () => Promise<unknown>
+}
+
+/**
+ * Server data for a screen. It is asked for whenever the screen comes into view or the connection
+ * returns, and never while the screen is hidden or the app is in the background.
+ */
+export function useResource<Data>(
+  resource: Resource<Data>,
+  {refreshEveryMs}: {refreshEveryMs?: number} = {}
+): ResourceState<Data> {
+  const userId = useUser((user) => user?.id)
+  const options = resourceQuery(resource, userId)
+  const query = useQuery({...options, subscribed: useIsFocused(), refetchInterval: refreshEveryMs})
+  return {
+    data: query.data,
+    updatedAt: query.data === undefined ? null : query.dataUpdatedAt,
+    failure: query.error,
+    refresh: async () => options.enabled && query.refetch({cancelRefetch: false}),
+  }
+}

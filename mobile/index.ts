@@ -1,0 +1,7 @@
+import '@/lib/pluralRules'
+
+import {registerRootComponent} from 'expo'
+
+import {App} from '@/app/App'
+
+registerRootComponent(App)

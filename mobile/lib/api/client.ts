@@ -1,0 +1,85 @@
+import {problemSchema, type Problem} from '@roadside/core/contract/problem'
+import type * as z from 'zod/mini'
+
+import {BUILD} from '@/lib/device/build'
+import {parseJson} from '@/lib/parse'
+import {useLanguageStore} from '@/stores/language'
+import {expireSession, readToken} from '@/stores/session'
+
+export const TIMEOUT_MS = 10_000
+
+/** Why a call failed. Only `refused` carries the server's own words. */
+export class ApiFailure extends Error {
+  constructor(
+    readonly kind: 'unreachable' | 'timeout' | 'refused',
+    readonly problem?: Problem
+  ) {
+    super(problem?.type ?? kind)
+  }
+}
+
+/** The server's problem when it refused the call, optionally only the one of that name. */
+export function refusalOf(error: unknown, name?: string): Problem | undefined {
+  const problem = error instanceof ApiFailure ? error.problem : undefined
+  return !name || problem?.type === `/problems/${name}` ? problem : undefined
+}
+
+/** An absolute address for a path or link that the server gave. */
+export const serverUrl = (url: string): string =>
+  url.startsWith('/') ? BUILD.apiOrigin + url : url
+
+export interface Call {
+  method?: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE'
+  body?: unknown
+  headers?: Record<string, string>
+}
+
+/** Every request goes through here. `read` runs inside the timeout, since a body can stall too. */
+export async function exchange<Result>(
+  path: string,
+  {method = 'GET', body, headers}: Call,
+  read: (response: Response) => Promise<Result>
+): Promise<Result> {
+  const token = await readToken()
+  const deadline = new AbortController()
+  const timer = setTimeout(() => deadline.abort(), TIMEOUT_MS)
+  try {
+    const response = await fetch(serverUrl(`/api${path}`), {
+      method,
+      signal: deadline.signal,
+      body: body === undefined ? undefined : JSON.stringify(body),
+      headers: {
+        'Accept-Language': useLanguageStore.getState(),
+        ...(body !== undefined && {'Content-Type': 'application/json'}),
+        ...(token && {Authorization: `Bearer ${token}`}),
+        ...headers,
+      },
+    })
+    // A page in place of an answer comes from a proxy or a captive portal.
+    if (response.headers.get('Content-Type')?.includes('html')) throw new ApiFailure('unreachable')
+    if (response.status < 400) return await read(response)
+    const problem = parseJson(await response.text(), problemSchema)
+    if (!problem || response.status >= 500) throw new ApiFailure('unreachable')
+    if (response.status === 401 && token) await expireSession(token)
+    throw new ApiFailure('refused', problem)
+  } catch (error) {
+    if (error instanceof ApiFailure) throw error
+    throw new ApiFailure(deadline.signal.aborted ? 'timeout' : 'unreachable')
+  } finally {
+    clearTimeout(timer)
+  }
+}
+
+/** A call whose answer is JSON of that shape. */
+export function request<Answer>(
+  path: string,
+  schema: z.ZodMiniType<Answer>,
+  call: Call = {}
+): Promise<Answer> {
+  return exchange(path, call, async (response) => schema.parse(await response.json()))
+}
+
+/** A call whose answer does not matter beyond its success. */
+export function command(path: string, call: Call): Promise<void> {
+  return exchange(path, call, async () => {})
+}

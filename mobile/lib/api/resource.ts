@@ -1,0 +1,62 @@
+import type {UseQueryOptions} from '@tanstack/react-query'
+import type * as z from 'zod/mini'
+
+import {parseJson} from '@/lib/parse'
+import {forgetCopies, keepCopy, readCopy} from '@/lib/storage/copies'
+import {useUser} from '@/stores/session'
+
+import {exchange} from './client'
+import {queryClient} from './queryClient'
+
+/** Something the server answers to a GET, of which the phone keeps a copy. */
+export interface Resource<Data> {
+  path: string
+  schema: z.ZodMiniType<Data>
+  /** Belongs to the signed-in user: never asked for as a guest, and forgotten at sign-out. */
+  personal?: boolean
+}
+
+const PERSONAL = 'personal'
+const signedInId = (): string | undefined => useUser.getState()?.id
+
+export function resourceQuery<Data>(
+  {path, schema, personal}: Resource<Data>,
+  userId = signedInId()
+): UseQueryOptions<Data> {
+  const queryKey = personal ? [PERSONAL, userId, path] : ['public', path]
+  const name = queryKey.join(':')
+  return {
+    queryKey,
+    enabled: !personal || userId !== undefined,
+    initialData: () => parseJson(readCopy(name)?.body, schema) as Data,
+    initialDataUpdatedAt: () => readCopy(name)?.updatedAt,
+    // Comparing thousands of events costs more than it saves; an unchanged answer is a 304.
+    structuralSharing: false,
+    queryFn: () => {
+      const shown = queryClient.getQueryData<Data>(queryKey)
+      const copy = shown === undefined ? undefined : readCopy(name)
+      const headers = copy?.etag ? {'If-None-Match': copy.etag} : undefined
+      return exchange(path, {headers}, async (response) => {
+        const body = response.status === 304 && copy ? copy.body : await response.text()
+        const data = body === copy?.body ? (shown as Data) : schema.parse(JSON.parse(body))
+        // An answer that arrives after sign-out must not stay on the phone.
+        if (!personal || userId === signedInId()) {
+          const etag = response.headers.get('ETag') ?? (body === copy?.body ? copy.etag : null)
+          keepCopy(name, {body, etag, updatedAt: Date.now()})
+        }
+        return data
+      })
+    },
+  }
+}
+
+/** Fetches it again now, on screen or not: call it after a write that changed it. */
+export function refreshResource<Data>(resource: Resource<Data>): Promise<void> {
+  const query = resourceQuery(resource)
+  return queryClient.cancelQueries(query).then(() => queryClient.prefetchQuery(query))
+}
+
+export async function forgetPersonalResources(): Promise<void> {
+  queryClient.removeQueries({queryKey: [PERSONAL]})
+  await forgetCopies(PERSONAL)
+}

@@ -1,0 +1,38 @@
+import {adSchema, type Ad} from '@roadside/core/contract/ads'
+import {cameraSchema, type Camera} from '@roadside/core/contract/cameras'
+import {documentGuideSchema, type DocumentGuide} from '@roadside/core/contract/documents'
+import {
+  insuranceProductSchema,
+  type InsuranceProduct,
+} from '@roadside/core/contract/insuranceProducts'
+import {membershipSchema, type Membership} from '@roadside/core/contract/membership'
+import {membershipTierSchema, type MembershipTier} from '@roadside/core/contract/membershipTiers'
+import {parkingZoneSchema, type ParkingZone} from '@roadside/core/contract/parkingZones'
+import {paymentSchema, type Payment} from '@roadside/core/contract/payments'
+import {policySchema, type Policy} from '@roadside/core/contract/policies'
+import {roadEventSchema, type RoadEvent} from '@roadside/core/contract/roadEvents'
+import * as z from 'zod/mini'
+
+import {listOf} from '@/lib/parse'
+
+import type {Resource} from './resource'
+
+function list<Item>(path: string, item: z.ZodMiniType<Item>): Resource<Item[]> {
+  return {path, schema: listOf(item)}
+}
+
+export const ADS = list<Ad>('/ads', adSchema)
+export const CAMERAS = list<Camera>('/cameras', cameraSchema)
+export const DOCUMENTS = list<DocumentGuide>('/documents', documentGuideSchema)
+export const MEMBERSHIP_OFFERS = list<MembershipTier>('/membership-tiers', membershipTierSchema)
+export const PARKING_ZONES = list<ParkingZone>('/parking-zones', parkingZoneSchema)
+export const PRODUCTS = list<InsuranceProduct>('/insurance-products', insuranceProductSchema)
+export const ROAD_EVENTS = list<RoadEvent>('/road-events', roadEventSchema)
+
+export const MY_PAYMENTS = {...list<Payment>('/payments', paymentSchema), personal: true}
+export const MY_POLICIES = {...list<Policy>('/policies', policySchema), personal: true}
+export const MY_MEMBERSHIP: Resource<Membership | null> = {
+  path: '/me/membership',
+  schema: z.nullable(membershipSchema),
+  personal: true,
+}

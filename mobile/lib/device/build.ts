@@ -1,0 +1,12 @@
+import Constants from 'expo-constants'
+
+import type {Build} from './types'
+
+const {apiUrl, center, demo} = Constants.expoConfig?.extra ?? {}
+// `pnpm dev` runs the API on the machine that serves the bundle.
+const developmentHost = Constants.expoConfig?.hostUri?.replace(/:\d+$/, '') ?? 'localhost'
+
+export const BUILD: Build = {
+  apiOrigin: apiUrl ?? `http://${developmentHost}:4000`,
+  config: {center, demo, purchasesAvailable: true, signInProvider: null},
+}

@@ -1,0 +1,24 @@
+import {enableScreens} from 'react-native-screens'
+
+import {openStorage} from '@/lib/storage/records'
+import {useLanguageStore} from '@/stores/language'
+
+/** What a browser needs. The query client follows its focus and connection by itself. */
+export function connectPlatform(): void {
+  // Takes hidden tabs out of the page, and so out of the keyboard's and screen reader's way.
+  enableScreens()
+
+  const showLanguage = (): void => {
+    document.documentElement.lang = useLanguageStore.getState()
+  }
+  showLanguage()
+  useLanguageStore.subscribe(showLanguage)
+
+  // Without this, a save here would overwrite what another tab has saved since.
+  window.addEventListener('storage', ({key}) => {
+    if (key?.startsWith('record/')) void openStorage()
+  })
+
+  // A plain-http page has no service workers, and simply does not open offline.
+  if (!__DEV__) navigator.serviceWorker?.register('/sw.js').catch(() => {})
+}

@@ -1,0 +1,39 @@
+import type {Config} from '@roadside/core/contract/config'
+import type {Fix, LocationAccess} from '@roadside/core/help/fix'
+import type {Position} from '@roadside/core/position'
+
+export interface Build {
+  apiOrigin: string
+  /** What the phone build or the web page came with, so Help needs no request. */
+  config: Config
+}
+
+export interface LocationListener {
+  /** Whether the system may show its permission dialog. */
+  ask: boolean
+  onAccess: (access: LocationAccess) => void
+  onFix: (fix: Fix) => void
+  onFailure: () => void
+}
+
+export interface Locator {
+  /** Reports the last known fix and then every new one, until the returned function is called. */
+  follow: (listener: LocationListener) => () => void
+  /** A rough position for sorting by distance. Never prompts; null unless already allowed. */
+  positionIfAllowed: () => Promise<Position | null>
+  /** Opens the settings that lift this obstacle. Null in a browser, where a page cannot. */
+  openSettings: ((access: LocationAccess) => void) | null
+}
+
+/** `unknown` is Android's and a browser's only answer; `unavailable` means nothing opened. */
+export type ComposerResult = 'sent' | 'cancelled' | 'unknown' | 'unavailable'
+export type OpenComposer = (number: string, text: string) => Promise<ComposerResult>
+
+/** Hands an address to another app. False when none took it. */
+export type OpenLink = (url: string) => Promise<boolean>
+
+export interface TokenVault {
+  read: () => Promise<string | null>
+  write: (token: string) => Promise<void>
+  erase: () => Promise<void>
+}

@@ -1,0 +1,62 @@
+import {inLanguage, type Bilingual, type Language} from '@roadside/core/language'
+import {createInstance} from 'i18next'
+import {initReactI18next} from 'react-i18next'
+
+import {useLanguageStore} from '@/stores/language'
+import {TEXTS} from '@/translations'
+import type {Counted} from '@/translations/define'
+
+type Texts = typeof TEXTS
+type English<Text> = Text extends {en: infer En}
+  ? En extends {other: infer Many}
+    ? Many
+    : En
+  : never
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: {
+      translation: {[Area in keyof Texts]: {[Key in keyof Texts[Area]]: English<Texts[Area][Key]>}}
+    }
+  }
+}
+
+function formsOf(key: string, text: Bilingual | Counted, language: Language): [string, string][] {
+  if (typeof text.en === 'string') return [[key, inLanguage(text as Bilingual, language)]]
+  const {sr, en} = text as Counted
+  return [
+    [`${key}_one`, inLanguage({sr: sr.one, en: en.one}, language)],
+    [`${key}_few`, inLanguage({sr: sr.few, en: en.other}, language)],
+    [`${key}_other`, inLanguage({sr: sr.other, en: en.other}, language)],
+  ]
+}
+
+// Latin is derived from the texts, not from finished sentences, so a name keeps its own script.
+function bundleFor(language: Language): Record<string, string> {
+  return Object.fromEntries(
+    Object.entries(TEXTS).flatMap(([area, texts]) =>
+      Object.entries<Bilingual | Counted>(texts).flatMap(([key, text]) =>
+        formsOf(`${area}.${key}`, text, language)
+      )
+    )
+  )
+}
+
+export const i18n = createInstance().use(initReactI18next)
+
+void i18n.init({
+  resources: {},
+  initAsync: false,
+  fallbackLng: false,
+  load: 'currentOnly',
+  keySeparator: false,
+  interpolation: {escapeValue: false},
+})
+
+function speak(language: Language): void {
+  i18n.addResourceBundle(language, 'translation', bundleFor(language))
+  void i18n.changeLanguage(language)
+}
+
+speak(useLanguageStore.getState())
+useLanguageStore.subscribe(speak)

@@ -1,0 +1,26 @@
+import * as z from 'zod/mini'
+
+/** Undefined for text that is not JSON of that shape. */
+export function parseJson<Value>(
+  text: string | undefined,
+  schema: z.ZodMiniType<Value>
+): Value | undefined {
+  try {
+    return schema.parse(JSON.parse(text ?? ''))
+  } catch {
+    return undefined
+  }
+}
+
+/** A list in which a malformed item costs only itself. */
+export function listOf<Item>(item: z.ZodMiniType<Item>): z.ZodMiniType<Item[]> {
+  return z.pipe(
+    z.array(z.unknown()),
+    z.transform((items) =>
+      items.flatMap((candidate) => {
+        const parsed = item.safeParse(candidate)
+        return parsed.success ? [parsed.data] : []
+      })
+    )
+  )
+}

@@ -1,0 +1,2 @@
+// Hermes has no Intl.PluralRules, without which Serbian plurals fall back to English ones.
+import 'intl-pluralrules'

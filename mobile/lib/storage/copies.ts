@@ -1,0 +1,43 @@
+import * as z from 'zod/mini'
+
+import {decode, disk, encode, eraseDisk, writeDisk} from './disk'
+
+// Android reads back at most 2 MB a value and holds 6 MB in all. Serbian takes up to two bytes a
+// character, so a long answer is stored in parts, and one too long to leave room is not stored.
+const PART_LENGTH = 600_000
+const MAX_PARTS = 4
+
+const labelSchema = z.object({updatedAt: z.number(), etag: z.nullable(z.string())})
+type Label = z.infer<typeof labelSchema>
+
+/** The server's last answer to one GET, as it came. */
+export interface Copy extends Label {
+  body: string
+}
+
+const keyOf = (name: string, part: number | 'label'): string => `copy/${name}/${part}`
+const PARTS = Array.from({length: MAX_PARTS}, (_, part) => part)
+
+export function readCopy(name: string): Copy | undefined {
+  const label = decode(keyOf(name, 'label'), labelSchema)
+  return label && {...label, body: PARTS.map((part) => disk.get(keyOf(name, part))).join('')}
+}
+
+// A copy is a convenience: the app goes on without it.
+const ignore = (): void => {}
+
+export function keepCopy(name: string, {body, ...label}: Copy): void {
+  if (body.length > PART_LENGTH * MAX_PARTS) return void forgetCopies(`${name}/`).catch(ignore)
+  // Never between the halves of an emoji, which a store may mangle.
+  const cutAt = (part: number): number =>
+    part * PART_LENGTH - Number(/[\udc00-\udfff]/.test(body.charAt(part * PART_LENGTH)))
+  const changedParts = PARTS.map((part): [string, string] => [
+    keyOf(name, part),
+    body.slice(cutAt(part), cutAt(part + 1)),
+  ]).filter(([key, text]) => (disk.get(key) ?? '') !== text)
+  writeDisk([...changedParts, [keyOf(name, 'label'), encode(label)]]).catch(() =>
+    forgetCopies(`${name}/`).catch(ignore)
+  )
+}
+
+export const forgetCopies = (namePrefix = ''): Promise<void> => eraseDisk(`copy/${namePrefix}`)

@@ -1,0 +1,20 @@
+import {common} from './common'
+import {help} from './help'
+import {history} from './history'
+import {home} from './home'
+import {location} from './location'
+import {screens, tabs} from './screens'
+import {sms} from './sms'
+import {vehicles} from './vehicles'
+
+export const TEXTS = {
+  common,
+  help,
+  history,
+  home,
+  location,
+  screens,
+  sms,
+  tabs,
+  vehicles,
+}
