@@ -1,0 +1,57 @@
+import {QueryClientProvider} from '@tanstack/react-query'
+import {useFonts} from 'expo-font'
+import {StatusBar} from 'expo-status-bar'
+import {useEffect, useState, type ReactElement} from 'react'
+import {I18nextProvider} from 'react-i18next'
+import {Platform, View} from 'react-native'
+import {initialWindowMetrics, SafeAreaProvider} from 'react-native-safe-area-context'
+
+import {ICON_FONT_FILE} from '@/components/ui/Icon'
+import {queryClient} from '@/lib/api/queryClient'
+import {i18n} from '@/lib/i18n'
+import {openStorage} from '@/lib/storage/records'
+import {COLUMN_WIDTH} from '@/styles/metrics'
+import {themedStyles} from '@/styles/theme'
+import {FONT_FILES} from '@/styles/typography'
+
+import {startBackgroundWork} from './backgroundWork'
+import {CrashGuard} from './CrashGuard'
+import {Navigation} from './navigation/Navigation'
+
+export function App(): ReactElement {
+  const styles = useStyles()
+  const [fontsLoaded, fontError] = useFonts({...FONT_FILES, ...ICON_FONT_FILE})
+  const [storageOpen, setStorageOpen] = useState(false)
+  useEffect(() => {
+    const started = openStorage().then(() => {
+      const stop = startBackgroundWork()
+      setStorageOpen(true)
+      return stop
+    })
+    return () => void started.then((stop) => stop())
+  }, [])
+
+  // A phone's fonts are on its disk and must precede the text; a browser swaps them in later.
+  const fontsSettled = fontsLoaded || fontError !== null || Platform.OS === 'web'
+  return (
+    <SafeAreaProvider initialMetrics={initialWindowMetrics} style={styles.window}>
+      <StatusBar style="auto" />
+      {storageOpen && fontsSettled && (
+        <View style={styles.column}>
+          <I18nextProvider i18n={i18n}>
+            <QueryClientProvider client={queryClient}>
+              <CrashGuard>
+                <Navigation />
+              </CrashGuard>
+            </QueryClientProvider>
+          </I18nextProvider>
+        </View>
+      )}
+    </SafeAreaProvider>
+  )
+}
+
+const useStyles = themedStyles((palette) => ({
+  window: {alignItems: 'center', backgroundColor: palette.well},
+  column: {flex: 1, width: '100%', maxWidth: COLUMN_WIDTH, backgroundColor: palette.page},
+}))

@@ -1,0 +1,64 @@
+import {Component, type ReactElement, type ReactNode} from 'react'
+import {useTranslation} from 'react-i18next'
+import {ScrollView} from 'react-native'
+import {SafeAreaView} from 'react-native-safe-area-context'
+
+import {EmergencyNumbers} from '@/components/help/EmergencyNumbers'
+import {Button} from '@/components/ui/Button'
+import {Outcome} from '@/components/ui/Outcome'
+import {Text} from '@/components/ui/Text'
+import {queryClient} from '@/lib/api/queryClient'
+import {dial} from '@/lib/device/dialer'
+import {forgetCopies} from '@/lib/storage/copies'
+import {useConfig} from '@/stores/config'
+import {SPACE} from '@/styles/metrics'
+
+function Crashed({onRetry}: {onRetry: () => void}): ReactElement {
+  const {t} = useTranslation()
+  const {phoneNumber} = useConfig().center
+  return (
+    <SafeAreaView role="main" style={{flex: 1}}>
+      <ScrollView contentContainerStyle={{padding: SPACE.lg, gap: SPACE.md}}>
+        <Outcome
+          icon="alert-outline"
+          tone="danger"
+          title={t('common.crashed')}
+          text={t('common.crashedAdvice')}
+        >
+          <Text variant="figureLarge" selectable>
+            {phoneNumber}
+          </Text>
+        </Outcome>
+        <Button
+          label={t('help.call')}
+          icon="phone"
+          tone="danger"
+          onPress={() => void dial(phoneNumber)}
+          testID="crash-call"
+        />
+        <Button label={t('common.retry')} look="outlined" onPress={onRetry} />
+        <EmergencyNumbers />
+      </ScrollView>
+    </SafeAreaView>
+  )
+}
+
+/** Whatever breaks in a screen, the driver can still call. */
+export class CrashGuard extends Component<{children: ReactNode}, {crashed: boolean}> {
+  override state = {crashed: false}
+
+  static getDerivedStateFromError(): {crashed: boolean} {
+    return {crashed: true}
+  }
+
+  // Server data is the likeliest cause, and the one thing that can be dropped without loss.
+  private readonly retry = (): void => {
+    queryClient.removeQueries({type: 'inactive'})
+    forgetCopies().catch(() => {})
+    this.setState({crashed: false})
+  }
+
+  override render(): ReactNode {
+    return this.state.crashed ? <Crashed onRetry={this.retry} /> : this.props.children
+  }
+}

@@ -1,0 +1,67 @@
+import {MINUTE_MS} from '@roadside/core/calendar'
+import {isStillWaiting} from '@roadside/core/help/request'
+import type {ReactElement} from 'react'
+import {useTranslation} from 'react-i18next'
+
+import {CallNotice} from '@/components/help/CallNotice'
+import {HistoryCard} from '@/components/help/HistoryCard'
+import {WaitingAdvice} from '@/components/help/WaitingAdvice'
+import {Button} from '@/components/ui/Button'
+import {List} from '@/components/ui/List'
+import {Outcome} from '@/components/ui/Outcome'
+import {Screen} from '@/components/ui/Screen'
+import {Stack} from '@/components/ui/Stack'
+import {useCallCenter} from '@/hooks/useCallCenter'
+import {useNow} from '@/hooks/useNow'
+import {useHelpHistory} from '@/stores/helpHistory'
+
+import {openTab} from '../navigation/navigate'
+
+export function HelpHistoryScreen(): ReactElement {
+  const {t} = useTranslation()
+  const history = useHelpHistory()
+  const center = useCallCenter()
+  const now = useNow(MINUTE_MS)
+  const [newest] = history
+
+  if (!newest) {
+    return (
+      <Screen>
+        <Outcome icon="history" title={t('history.emptyTitle')} text={t('history.emptyText')}>
+          <Button label={t('history.askForHelp')} onPress={() => openTab('Help')} />
+        </Outcome>
+      </Screen>
+    )
+  }
+
+  const waiting = isStillWaiting(newest, now)
+  return (
+    <Screen
+      scrolls={false}
+      footer={
+        waiting && (
+          <>
+            <CallNotice center={center} />
+            <Button
+              label={t('help.call')}
+              icon="phone"
+              onPress={() => void center.callAbout(newest)}
+              testID="history-call"
+            />
+          </>
+        )
+      }
+    >
+      <List
+        data={history}
+        extraData={waiting}
+        renderItem={({item, index}) => (
+          <Stack>
+            <HistoryCard request={item} />
+            {index === 0 && waiting && <WaitingAdvice />}
+          </Stack>
+        )}
+      />
+    </Screen>
+  )
+}

@@ -1,0 +1,62 @@
+import type {BottomTabBarProps} from '@react-navigation/bottom-tabs'
+import {findFocusedRoute} from '@react-navigation/native'
+import type {ReactElement} from 'react'
+import {useTranslation} from 'react-i18next'
+import {View} from 'react-native'
+
+import {Icon, type IconName} from '@/components/ui/Icon'
+import {Touchable} from '@/components/ui/Touchable'
+import {Text} from '@/components/ui/Text'
+import {themedStyles} from '@/styles/theme'
+import {TAB_LABEL} from '@/styles/typography'
+
+import {openTab} from './navigate'
+import {TAB_ROOTS, tabOf, type TabRoot} from './routes'
+
+const ICONS: Record<TabRoot, IconName> = {
+  Home: 'home-outline',
+  Map: 'map-outline',
+  Help: 'lifebuoy',
+  Insurance: 'shield-car',
+}
+
+export function TabBar({state, navigation, insets}: BottomTabBarProps): ReactElement {
+  const {t} = useTranslation()
+  const styles = useStyles()
+  const isPaying = findFocusedRoute(state)?.name === 'Payment'
+  return (
+    <View role="navigation" style={[styles.bar, {paddingBottom: insets.bottom}]}>
+      {!isPaying && (
+        <View role="tablist" style={styles.tabs}>
+          {TAB_ROOTS.map((root, index) => {
+            const isCurrent = index === state.index
+            const ink = isCurrent ? 'brand' : 'soft'
+            // Help always opens on its form. The other tabs keep a half-done task where it was.
+            const toRoot = isCurrent || root === 'Help'
+            return (
+              <Touchable
+                key={root}
+                role="tab"
+                aria-selected={isCurrent}
+                onPress={() => (toRoot ? openTab(root) : navigation.navigate(tabOf(root)))}
+                style={styles.tab}
+                testID={`tab-${root.toLowerCase()}`}
+              >
+                <Icon name={ICONS[root]} ink={ink} />
+                <Text ink={ink} allowFontScaling={false} style={TAB_LABEL}>
+                  {t(`tabs.${root}`)}
+                </Text>
+              </Touchable>
+            )
+          })}
+        </View>
+      )}
+    </View>
+  )
+}
+
+const useStyles = themedStyles((palette) => ({
+  bar: {backgroundColor: palette.card},
+  tabs: {flexDirection: 'row', borderTopWidth: 1, borderTopColor: palette.line},
+  tab: {flex: 1, height: 63, alignItems: 'center', gap: 4},
+}))

@@ -1,0 +1,30 @@
+import {
+  findFocusedRoute,
+  getPathFromState,
+  getStateFromPath,
+  type LinkingOptions,
+} from '@react-navigation/native'
+
+import {isTabRoot, PATHS, TAB_ROOTS, tabOf, type RouteName} from './routes'
+
+const FLAT = {screens: PATHS}
+
+/** Every tab can show every screen, but a screen has one address, which opens in one tab. */
+export const linking: LinkingOptions<ReactNavigation.RootParamList> = {
+  prefixes: ['roadside://'],
+
+  getStateFromPath(path) {
+    const {name = 'Home', params} = getStateFromPath(path, FLAT)?.routes[0] ?? {}
+    const section = PATHS[name as RouteName].split('/')[0]
+    const root = TAB_ROOTS.find((candidate) => PATHS[candidate] === section) ?? 'Home'
+    const routes = isTabRoot(name) ? [{name, params}] : [{name: root}, {name, params}]
+    return {routes: [{name: tabOf(root), state: {index: routes.length - 1, routes}}]}
+  },
+
+  getPathFromState(state) {
+    const {name = 'Home', params} = findFocusedRoute(state) ?? {}
+    // A tab that has not drawn yet has no screen of its own in the state.
+    const root = TAB_ROOTS.find((candidate) => tabOf(candidate) === name)
+    return getPathFromState({routes: [root ? {name: root} : {name, params}]}, FLAT)
+  },
+}

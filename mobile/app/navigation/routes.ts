@@ -1,0 +1,94 @@
+import type {RoadEvent} from '@roadside/core/contract/roadEvents'
+
+/** Every screen and its parameters. They are strings, because each is part of a URL. */
+export type Routes = {
+  Home: undefined
+  Map: {eventId?: string; guideId?: string; office?: string} | undefined
+  Help: undefined
+  Insurance: undefined
+
+  HelpHistory: undefined
+  HelpEntry: {id: string}
+  Vehicles: undefined
+  Vehicle: {id: string}
+
+  Info: {kind?: RoadEvent['kind']; eventId?: string} | undefined
+  Cameras: undefined
+  Camera: {id: string}
+  Parking: undefined
+  Documents: undefined
+  Guide: {id: string}
+
+  Product: {id: string}
+  Compare: {ids: string}
+  Purchase: {productId: string; tierName?: string; policyId?: string}
+  Policies: undefined
+  Policy: {id: string}
+  Payment: {id: string}
+  Membership: undefined
+
+  Account: undefined
+  SignIn: undefined
+  Register: undefined
+  ForgotPassword: undefined
+  ResetPassword: {token?: string} | undefined
+  ChangePassword: undefined
+  DeleteAccount: undefined
+}
+export type RouteName = keyof Routes
+
+/** A screen's address on the web, and under `roadside://`. */
+export const PATHS: Record<RouteName, string> = {
+  Home: '',
+  Map: 'map',
+  Help: 'help',
+  Insurance: 'insurance',
+
+  HelpHistory: 'help/history',
+  HelpEntry: 'help/history/:id',
+  Vehicles: 'vehicles',
+  Vehicle: 'vehicles/:id',
+
+  Info: 'info',
+  Cameras: 'cameras',
+  Camera: 'cameras/:id',
+  Parking: 'parking',
+  Documents: 'documents',
+  Guide: 'documents/:id',
+
+  Product: 'insurance/products/:id',
+  Compare: 'insurance/compare',
+  Purchase: 'insurance/buy/:productId',
+  Policies: 'insurance/policies',
+  Policy: 'insurance/policies/:id',
+  Payment: 'payment/:id',
+  Membership: 'membership',
+
+  Account: 'account',
+  SignIn: 'account/sign-in',
+  Register: 'account/register',
+  ForgotPassword: 'account/forgot',
+  ResetPassword: 'account/reset',
+  ChangePassword: 'account/password',
+  DeleteAccount: 'account/delete',
+}
+
+export const TAB_ROOTS = ['Home', 'Map', 'Help', 'Insurance'] as const
+export type TabRoot = (typeof TAB_ROOTS)[number]
+
+export const isTabRoot = (name: string): name is TabRoot => TAB_ROOTS.some((root) => root === name)
+export const tabOf = (root: TabRoot): `${TabRoot}Tab` => `${root}Tab`
+
+/** The screens that any tab can open, so Back always returns to the task in hand. */
+export type InnerRoute = Exclude<RouteName, TabRoot>
+
+type TabRoutes = {
+  [Root in TabRoot as `${Root}Tab`]: {screen: RouteName; params?: object; pop?: boolean} | undefined
+}
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace -- React Navigation's own hook for this
+  namespace ReactNavigation {
+    interface RootParamList extends Pick<Routes, InnerRoute>, TabRoutes {}
+  }
+}

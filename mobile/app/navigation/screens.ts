@@ -1,0 +1,25 @@
+import type {ComponentType} from 'react'
+
+import {HelpEntryScreen} from '../help/HelpEntryScreen'
+import {HelpHistoryScreen} from '../help/HelpHistoryScreen'
+import {HelpScreen} from '../help/HelpScreen'
+import {HomeScreen} from '../home/HomeScreen'
+
+import {laterScreen} from './laterScreen'
+import type {RouteName} from './routes'
+
+// On the web these come with the page, so that no request stands between a driver and Help.
+const FIRST_SCREENS = {
+  Home: () => HomeScreen,
+  Help: () => HelpScreen,
+  HelpHistory: () => HelpHistoryScreen,
+  HelpEntry: () => HelpEntryScreen,
+}
+
+export type LaterRoute = Exclude<RouteName, keyof typeof FIRST_SCREENS>
+
+const isLater = (name: RouteName): name is LaterRoute => !(name in FIRST_SCREENS)
+
+export function screenFor(name: RouteName): ComponentType {
+  return isLater(name) ? laterScreen(name) : FIRST_SCREENS[name]()
+}

@@ -1,0 +1,50 @@
+import {useNavigation} from '@react-navigation/native'
+import type {ReactElement} from 'react'
+import {useTranslation} from 'react-i18next'
+
+import {Button} from '@/components/ui/Button'
+import {Outcome} from '@/components/ui/Outcome'
+import {Row, RowList} from '@/components/ui/Row'
+import {Screen} from '@/components/ui/Screen'
+import {useVehicles} from '@/stores/vehicles'
+
+export function VehiclesScreen(): ReactElement {
+  const {t} = useTranslation()
+  const navigation = useNavigation()
+  const vehicles = useVehicles()
+  const open = (id: string): void => navigation.navigate('Vehicle', {id})
+  return (
+    <Screen
+      footer={
+        <Button
+          label={t('vehicles.add')}
+          icon="plus"
+          onPress={() => open('new')}
+          testID="vehicle-add"
+        />
+      }
+    >
+      {vehicles.length === 0 ? (
+        <Outcome
+          icon="car-outline"
+          title={t('vehicles.emptyTitle')}
+          text={t('vehicles.emptyText')}
+        />
+      ) : (
+        <RowList>
+          {vehicles.map(({id, plate, nickname, foreign}) => (
+            <Row
+              key={id}
+              icon="car-outline"
+              title={plate}
+              titleVariant="figure"
+              caption={nickname ?? (foreign ? t('vehicles.foreignShort') : null)}
+              onPress={() => open(id)}
+              testID="vehicle-row"
+            />
+          ))}
+        </RowList>
+      )}
+    </Screen>
+  )
+}

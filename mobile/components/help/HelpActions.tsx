@@ -1,0 +1,22 @@
+import type {ReactElement} from 'react'
+import {useTranslation} from 'react-i18next'
+
+import {Button} from '@/components/ui/Button'
+import type {Action} from '@/components/ui/Notice'
+import {Inline} from '@/components/ui/Stack'
+
+interface Props {
+  send: Action
+  call: Omit<Action, 'label'>
+}
+
+/** The pinned pair: text in red, Call beside it. */
+export function HelpActions({send, call}: Props): ReactElement {
+  const {t} = useTranslation()
+  return (
+    <Inline wrap align="stretch">
+      <Button {...send} icon="message-text-outline" tone="danger" style={{flexGrow: 3}} />
+      <Button {...call} label={t('help.call')} icon="phone" look="outlined" style={{flexGrow: 1}} />
+    </Inline>
+  )
+}

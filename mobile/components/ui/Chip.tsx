@@ -1,0 +1,85 @@
+import type {ReactElement} from 'react'
+import type {StyleProp, ViewStyle} from 'react-native'
+
+import {CORNER, SPACE} from '@/styles/metrics'
+import {themedStyles} from '@/styles/theme'
+import type {TextVariant} from '@/styles/typography'
+
+import {Icon, type IconName} from './Icon'
+import {Stack} from './Stack'
+import {Text} from './Text'
+import {Touchable} from './Touchable'
+
+interface Props {
+  label: string
+  onPress: () => void
+  /** A radio is one of a set, a checkbox toggles alone, and a button only acts. */
+  role?: 'radio' | 'checkbox' | 'button'
+  chosen?: boolean
+  icon?: IconName
+  /** A second line, such as a price. */
+  detail?: string
+  variant?: TextVariant
+  detailVariant?: TextVariant
+  style?: StyleProp<ViewStyle>
+  testID?: string
+}
+
+export function Chip({
+  label,
+  role = 'radio',
+  chosen = false,
+  icon,
+  detail,
+  variant = 'smallStrong',
+  detailVariant = 'caption',
+  style,
+  ...props
+}: Props): ReactElement {
+  const styles = useStyles()
+  const ink = chosen ? 'brand' : 'strong'
+  return (
+    <Touchable
+      {...props}
+      role={role}
+      aria-checked={role === 'button' ? undefined : chosen}
+      style={[styles.chip, chosen && styles.chosen, style]}
+    >
+      {icon && <Icon name={icon} size={22} ink={ink} />}
+      <Stack gap="none" align="center" style={styles.words}>
+        <Text variant={variant} ink={ink} centered>
+          {label}
+        </Text>
+        {detail ? (
+          <Text variant={detailVariant} ink={chosen ? 'brand' : 'soft'} centered>
+            {detail}
+          </Text>
+        ) : null}
+      </Stack>
+    </Touchable>
+  )
+}
+
+const useStyles = themedStyles((palette) => ({
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.sm,
+    maxWidth: '100%',
+    paddingHorizontal: SPACE.md,
+    paddingVertical: SPACE.xs,
+    borderRadius: CORNER.control,
+    borderWidth: 1,
+    borderColor: palette.line,
+    backgroundColor: palette.card,
+  },
+  // The thicker line marks the choice without colour, and takes its room from the padding.
+  chosen: {
+    paddingHorizontal: SPACE.md - 1,
+    paddingVertical: SPACE.xs - 1,
+    borderWidth: 2,
+    borderColor: palette.brand.text,
+    backgroundColor: palette.brand.tint,
+  },
+  words: {flexShrink: 1},
+}))

@@ -1,0 +1,39 @@
+import type {ReactElement} from 'react'
+import {Text as NativeText, type TextProps} from 'react-native'
+
+import {inkColor, type Ink} from '@/styles/palette'
+import {usePalette} from '@/styles/theme'
+import {TYPE, type TextVariant} from '@/styles/typography'
+
+interface Props extends TextProps {
+  variant?: TextVariant
+  ink?: Ink
+  centered?: boolean
+  /** Takes the free width of a row, and wraps inside it. */
+  fill?: boolean
+}
+
+export function Text({
+  variant = 'body',
+  ink = 'strong',
+  centered,
+  fill,
+  style,
+  ...props
+}: Props): ReactElement {
+  const color = inkColor(usePalette(), ink)
+  return (
+    <NativeText
+      maxFontSizeMultiplier={2}
+      aria-level={props.role === 'heading' ? 2 : undefined}
+      {...props}
+      style={[
+        TYPE[variant],
+        {color, maxWidth: '100%'},
+        centered && {textAlign: 'center'},
+        fill && {flex: 1},
+        style,
+      ]}
+    />
+  )
+}

@@ -1,0 +1,24 @@
+import type {ReactElement, ReactNode} from 'react'
+import {Pressable, type PressableProps, type StyleProp, type ViewStyle} from 'react-native'
+
+import {TOUCH_TARGET} from '@/styles/metrics'
+
+export interface TouchableProps extends Omit<PressableProps, 'style' | 'children'> {
+  children: ReactNode
+  style?: StyleProp<ViewStyle>
+}
+
+/** The base of every control: a role, a thumb-sized target and a pressed look. */
+export function Touchable({style, ...props}: TouchableProps): ReactElement {
+  return (
+    <Pressable
+      role="button"
+      {...props}
+      style={({pressed}) => [
+        {minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET, justifyContent: 'center'},
+        style,
+        pressed && {opacity: 0.7},
+      ]}
+    />
+  )
+}

@@ -1,0 +1,30 @@
+import {HELP_TYPES} from '@roadside/core/contract/helpRequests'
+import {memo, type ReactElement} from 'react'
+import {useTranslation} from 'react-i18next'
+
+import {HELP_ICONS} from '@/components/help/helpIcons'
+import {Chip} from '@/components/ui/Chip'
+import {Grid} from '@/components/ui/Grid'
+import {useHelpDraft} from '@/stores/helpDraft'
+import {BUTTON_HEIGHT} from '@/styles/metrics'
+
+export const TypeChoice = memo(function TypeChoice(): ReactElement {
+  const {t} = useTranslation()
+  const chosen = useHelpDraft((draft) => draft.type)
+  return (
+    <Grid role="radiogroup" aria-label={t('help.type')}>
+      {HELP_TYPES.map((type) => (
+        <Chip
+          key={type}
+          label={t(`help.${type}`)}
+          variant="strong"
+          icon={HELP_ICONS[type]}
+          chosen={type === chosen}
+          onPress={() => useHelpDraft.setState({type})}
+          style={{minHeight: BUTTON_HEIGHT, justifyContent: 'flex-start'}}
+          testID={`help-type-${type}`}
+        />
+      ))}
+    </Grid>
+  )
+})

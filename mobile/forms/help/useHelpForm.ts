@@ -1,0 +1,39 @@
+import {locationState, type LocationState} from '@roadside/core/help/fix'
+import {writeHelpMessage, type HelpDetails, type HelpMessage} from '@roadside/core/help/message'
+import {describeHelpRequest} from '@roadside/core/help/request'
+
+import {useLocating} from '@/hooks/useLocating'
+import {useNow} from '@/hooks/useNow'
+import type {ComposerResult} from '@/lib/device/types'
+import {newId} from '@/lib/id'
+import {useConfig} from '@/stores/config'
+import {helpSms, useHelpDraft} from '@/stores/helpDraft'
+import {useLastPlate, useUsualPlate} from '@/stores/vehicles'
+
+export interface HelpForm {
+  details: HelpDetails
+  message: HelpMessage
+  location: {state: LocationState; now: number; onRetry: () => void}
+  send: () => Promise<ComposerResult | 'repeat'>
+}
+
+/** The draft, the position and the time, as the one message that is both shown and sent. */
+export function useHelpForm(): HelpForm {
+  const {smsNumber} = useConfig().center
+  const usualPlate = useUsualPlate()
+  const {plate = usualPlate, ...draft} = useHelpDraft()
+  const locating = useLocating()
+  const now = useNow(1000)
+  const details = {...draft, plate, fix: locating.fix}
+  const message = writeHelpMessage(details, now)
+
+  const send = (): Promise<ComposerResult | 'repeat'> => {
+    const {text} = message
+    if (plate) void useLastPlate.save(plate)
+    const kept = describeHelpRequest(details, {id: newId(), text, now: Date.now()})
+    return helpSms.send({subject: 'help', number: smsNumber, text, kept})
+  }
+
+  const location = {state: locationState(locating, now), now, onRetry: locating.retry}
+  return {details, message, location, send}
+}
