@@ -66,7 +66,10 @@ export default defineConfig([
     // Metro finds assets, and Jest its doubles, through require.
     rules: {'@typescript-eslint/no-require-imports': 'off'},
   },
-  {files: ['e2e/**', 'api/**', 'bench/**'], rules: {'react-hooks/rules-of-hooks': 'off'}},
+  {
+    files: ['e2e/**', 'api/**', 'bench/**'],
+    rules: {'react-hooks/rules-of-hooks': 'off', 'no-empty-pattern': 'off'},
+  },
   {
     files: ['core/src/**', 'mobile/**/*.{ts,tsx}'],
     ignores: TESTS,

@@ -1,0 +1,49 @@
+import {act, cleanupAsync, fireEvent, render, screen} from '@testing-library/react-native'
+
+import {App} from '@/app/App'
+import {queryClient} from '@/lib/api/queryClient'
+
+import {composer} from './phone/composer'
+import {gps} from './phone/gps'
+import {keychain} from './phone/keychain'
+import {wipeMemory} from './phone/memory'
+import {network} from './phone/network'
+import {storage} from './phone/storage'
+import {system} from './phone/system'
+
+export function resetPhone() {
+  for (const part of [system, network, storage, keychain, gps, composer]) part.reset()
+}
+
+/** Starts the app on that address. Calling it again kills the app first; the disk survives. */
+export async function launch(path = '') {
+  await cleanupAsync()
+  queryClient.clear()
+  wipeMemory()
+  system.startWith(`roadside://${path}`)
+  render(<App />)
+  await screen.findAllByRole('heading')
+}
+
+export async function tap(target) {
+  const element = await (typeof target === 'string' ? screen.findByTestId(target) : target)
+  await act(async () => fireEvent.press(element))
+}
+
+export const tapText = (text) => tap(screen.findByText(text))
+
+export async function type(testId, text) {
+  const field = await screen.findByTestId(testId)
+  await act(async () => fireEvent.changeText(field, text))
+}
+
+/** Lets a test skip ahead with `pass`, while requests to the real server still complete. */
+export function controlTime(now = Date.now()) {
+  jest.useFakeTimers({
+    now,
+    advanceTimers: true,
+    doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'],
+  })
+}
+
+export const pass = (ms) => act(() => jest.advanceTimersByTimeAsync(ms))

@@ -1,0 +1,37 @@
+import {configure} from '@testing-library/react-native'
+
+import {resetPhone} from './launch'
+
+// Only what is native is replaced, each as its platform behaves.
+jest.mock('@react-native-async-storage/async-storage', () => require('./phone/storage').native)
+jest.mock('@react-native-community/netinfo', () => require('./phone/network').netInfo)
+jest.mock('expo-location/build/ExpoLocation', () => require('./phone/gps').native)
+jest.mock('expo-sms/build/ExpoSMS', () => require('./phone/composer').native)
+jest.mock('expo-secure-store/build/ExpoSecureStore', () => require('./phone/keychain').native)
+jest.mock('expo-crypto', () => ({
+  ...jest.requireActual('expo-crypto'),
+  getRandomValues: (bytes) => require('node:crypto').randomFillSync(bytes),
+}))
+jest.mock('expo-constants', () => ({
+  ...jest.requireActual('expo-constants'),
+  __esModule: true,
+  default: {expoConfig: require('./phone/build').expoConfig},
+}))
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default
+)
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const box = (height) => () => ({x: 0, y: 0, width: 390, height})
+  return {
+    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+    measureParentSize: box(844),
+    measureFirstChildLayout: box(844),
+    measureItemLayout: box(100),
+  }
+})
+jest.mock('zustand', () => require('./phone/memory').zustand)
+
+configure({asyncUtilTimeout: 10_000})
+beforeEach(() => resetPhone())
+afterEach(() => jest.useRealTimers())
