@@ -1,7 +1,6 @@
 import type {Language} from '@roadside/core/language'
+import type {Validity} from '@roadside/core/validity'
 import type * as z from 'zod/mini'
-
-import type {Validity} from './fields/validity'
 
 export interface Item {
   id: string

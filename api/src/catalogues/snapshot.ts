@@ -3,6 +3,7 @@ import {promisify} from 'node:util'
 import zlib from 'node:zlib'
 
 import type {Language} from '@roadside/core/language'
+import {endOf, isInForce, startOf} from '@roadside/core/validity'
 
 import {inBatches} from './batches'
 import type {Catalogue} from './catalogue'
@@ -57,14 +58,13 @@ export class Snapshot {
     this.from = -Infinity
     this.until = Infinity
     const listed = this.rows.filter(({item}) => {
-      const {validFrom, validTo} = this.catalogue.listed?.(item) ?? {}
-      const start = validFrom ? Date.parse(validFrom) : -Infinity
-      const end = validTo ? Date.parse(validTo) : Infinity
-      for (const edge of [start, end]) {
+      const period = this.catalogue.listed?.(item)
+      if (!period) return true
+      for (const edge of [startOf(period), endOf(period)]) {
         if (edge <= now) this.from = Math.max(this.from, edge)
         else this.until = Math.min(this.until, edge)
       }
-      return start <= now && now < end
+      return isInForce(period, now)
     })
     return {
       'sr-Latn': await answerIn('sr-Latn', this.catalogue, listed),

@@ -1,13 +1,9 @@
 import {fault} from '@roadside/core/fault'
+import type {Validity} from '@roadside/core/validity'
 import * as z from 'zod/mini'
 
 import {end, start} from './dates'
 import {optional} from './field'
-
-export interface Validity {
-  validFrom: string | null
-  validTo: string | null
-}
 
 export const validity = {validFrom: optional(start), validTo: optional(end)}
 
