@@ -3,6 +3,7 @@ import {help} from './help'
 import {history} from './history'
 import {home} from './home'
 import {location} from './location'
+import {roads} from './roads'
 import {screens, tabs} from './screens'
 import {sms} from './sms'
 import {vehicles} from './vehicles'
@@ -13,6 +14,7 @@ export const TEXTS = {
   history,
   home,
   location,
+  roads,
   screens,
   sms,
   tabs,
