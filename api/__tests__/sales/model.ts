@@ -14,6 +14,7 @@ export class Attempt {
 
   /** The server hears `told`. If it acts on that, it finds the order `actually` so. */
   hear(told: OrderState, actually: OrderState) {
+    if (told === 'open' && this.status === 'failed') told = actually
     if (told === 'processing') this.cardSubmitted = true
     if (told === 'refunded') this.status = 'refunded'
     else if (told === 'approved' || told === 'captured') {

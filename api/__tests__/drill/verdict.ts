@@ -1,0 +1,51 @@
+import {and, isNotNull} from 'drizzle-orm'
+
+import {users} from '../../src/accounts/tables'
+import type {Db} from '../../src/db/database'
+import {payments, policies} from '../../src/sales/tables'
+import type {Promises} from './buyer'
+import type {Stage} from './stage'
+
+/** Orders on which the servers, the gateway or the mail still have work. */
+export async function unfinished(db: Db, {bank, smtp}: Stage): Promise<string[]> {
+  const mailed = smtp.received.map(({text}) => text).join()
+  const toCheck = and(isNotNull(payments.checkAt), isNotNull(payments.providerRef))
+  const receipts = await db.select().from(payments).where(isNotNull(payments.userId))
+  return [
+    ...(await db.select().from(payments).where(toCheck)).map(
+      ({orderId}) => `unsettled: ${orderId}`
+    ),
+    ...bank.ledger.orders
+      .filter(({state, announced}) => state !== announced)
+      .map(({orderId}) => `callback not taken: ${orderId}`),
+    ...receipts
+      .filter(({status, orderId}) => status === 'captured' && !mailed.includes(orderId))
+      .map(({orderId}) => `no receipt by mail: ${orderId}`),
+  ]
+}
+
+export async function brokenPromises(db: Db, promises: Promises): Promise<string[]> {
+  const byId = <Row extends {id: string}>(rows: Row[]) => new Map(rows.map((row) => [row.id, row]))
+  const storedPolicies = byId(await db.select().from(policies))
+  const storedPayments = byId(await db.select().from(payments))
+  const storedUsers = byId(await db.select().from(users))
+  const faults: string[] = []
+
+  for (const [id, {userId, number, cancelled}] of promises.policies) {
+    const policy = storedPolicies.get(id)
+    if (!policy && !number && promises.deletedUsers.has(userId)) continue
+    if (!policy) faults.push(`policy lost: ${id}`)
+    else if (number && policy.policyNumber !== number) faults.push(`number changed: ${number}`)
+    else if (cancelled && policy.status !== 'cancelled') faults.push(`cancellation lost: ${id}`)
+  }
+  for (const [id, {captured}] of promises.payments) {
+    const status = storedPayments.get(id)?.status
+    const promised = promises.refundedByStaff.has(id) ? 'refunded' : 'captured'
+    if (!status) faults.push(`payment lost: ${id}`)
+    else if (captured && status !== promised) faults.push(`${promised} became ${status}: ${id}`)
+  }
+  for (const id of promises.deletedUsers) {
+    if (storedUsers.has(id)) faults.push(`deletion lost: ${id}`)
+  }
+  return faults
+}

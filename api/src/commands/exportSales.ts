@@ -1,0 +1,33 @@
+import type {Day} from '@roadside/core/calendar'
+import {InvalidArgumentError, Option, type Command} from 'commander'
+
+import {calendarDay} from '../catalogues/fields/dates'
+import {Refusal} from '../catalogues/fields/field'
+import {OperatorError} from '../operatorError'
+import {paymentsCsv, policiesCsv, type DayRange} from '../sales/exports'
+import {exportKind, type ExportOptions} from './export'
+
+function parseDay(text: string): Day {
+  const day = calendarDay.read(text.trim())
+  if (day instanceof Refusal) throw new InvalidArgumentError(day.message)
+  return day
+}
+
+const dayOption = (flags: string, description: string, fallback: Day, meaning: string): Option =>
+  new Option(flags, description).argParser(parseDay).default(fallback, meaning)
+
+function byDayRange(name: string, render: typeof policiesCsv): Command {
+  return exportKind<ExportOptions & DayRange>(name, (db, range) => {
+    if (range.to < range.from) throw new OperatorError('--to is a day before --from.')
+    return render(db, range)
+  })
+    .addOption(dayOption('--from <day>', 'the first day, as 1.3.2027.', '1970-01-01', 'the start'))
+    .addOption(dayOption('--to <day>', 'the last day, which is included', '2199-12-31', 'no end'))
+}
+
+export const salesExports = [
+  byDayRange('policies', policiesCsv).description('those issued or refunded in a range, as CSV'),
+  byDayRange('payments', paymentsCsv).description(
+    'those started, paid or refunded in a range, as CSV'
+  ),
+]
