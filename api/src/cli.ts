@@ -4,6 +4,7 @@ import {program} from 'commander'
 import {description, version} from '../../package.json'
 import {demoCommand} from './commands/demo'
 import {exportCommand} from './commands/export'
+import {salesExports} from './commands/exportSales'
 import {importCommand} from './commands/import'
 import {serveCommand} from './commands/serve'
 import {OperatorError} from './operatorError'
@@ -13,6 +14,8 @@ program.addCommand(demoCommand)
 program.addCommand(serveCommand)
 program.addCommand(importCommand)
 program.addCommand(exportCommand)
+
+for (const kind of salesExports) exportCommand.addCommand(kind)
 
 try {
   await program.parseAsync()

@@ -1,36 +1,41 @@
 import {chmod, cp, writeFile} from 'node:fs/promises'
+import {join} from 'node:path'
 
 import {build} from 'esbuild'
 
 import {emptyCluster} from '../../api/src/db/embedded'
 import {dependencies} from '../../package.json'
+import {ROOT} from '../shell'
 import type {Part} from './part'
+
+export async function bundleServer(folder: string): Promise<void> {
+  await build({
+    absWorkingDir: ROOT,
+    entryPoints: ['api/src/cli.ts'],
+    outfile: join(folder, 'cli.js'),
+    bundle: true,
+    platform: 'node',
+    format: 'esm',
+    target: 'node20.19',
+    // These load native code, WebAssembly or data files from beside themselves.
+    external: Object.keys(dependencies),
+    define: {'process.env.ROADSIDE_BUNDLED': '"true"'},
+    // The bundled CommonJS libraries require Node's own modules.
+    banner: {
+      js: `const require = process.getBuiltinModule('module').createRequire(import.meta.url);`,
+    },
+    logLevel: 'warning',
+  })
+  await chmod(join(folder, 'cli.js'), 0o755)
+  await cp(join(ROOT, 'api/migrations'), join(folder, 'migrations'), {recursive: true})
+  await cp(join(ROOT, 'api/assets'), join(folder, 'assets'), {recursive: true})
+}
 
 export const server: Part = {
   name: 'server',
   sources: ['api', 'core/src', 'package.json', 'pnpm-lock.yaml', 'scripts/build/server.ts'],
   outputs: ['dist/cli.js', 'dist/migrations', 'dist/assets'],
-  async build() {
-    await build({
-      entryPoints: ['api/src/cli.ts'],
-      outfile: 'dist/cli.js',
-      bundle: true,
-      platform: 'node',
-      format: 'esm',
-      target: 'node20.19',
-      // These load native code, WebAssembly or data files from beside themselves.
-      external: Object.keys(dependencies),
-      define: {'process.env.ROADSIDE_BUNDLED': '"true"'},
-      // The bundled CommonJS libraries require Node's own modules.
-      banner: {
-        js: `const require = process.getBuiltinModule('module').createRequire(import.meta.url);`,
-      },
-      logLevel: 'warning',
-    })
-    await chmod('dist/cli.js', 0o755)
-    await cp('api/migrations', 'dist/migrations', {recursive: true})
-    await cp('api/assets', 'dist/assets', {recursive: true})
-  },
+  build: () => bundleServer(join(ROOT, 'dist')),
 }
 
 export const database: Part = {

@@ -4,7 +4,7 @@ import {fileURLToPath} from 'node:url'
 
 import {apiClient} from './client'
 
-const CLI = fileURLToPath(new URL('../../src/cli.ts', import.meta.url))
+const FROM_SOURCE = ['--import=tsx', fileURLToPath(new URL('../../src/cli.ts', import.meta.url))]
 
 /** All that `roadside serve` requires, except DATABASE_URL and SMTP_URL. */
 export const PRODUCTION_ENV = {
@@ -15,8 +15,8 @@ export const PRODUCTION_ENV = {
 }
 
 /** Runs the command line from source in a process of its own, with only the given environment. */
-export function roadside(args: string[], env: Record<string, string> = {}) {
-  const child = spawn(process.execPath, ['--import=tsx', CLI, ...args], {env})
+export function roadside(args: string[], env: Record<string, string> = {}, entry = FROM_SOURCE) {
+  const child = spawn(process.execPath, [...entry, ...args], {env})
   let output = ''
   for (const stream of [child.stdout, child.stderr]) {
     stream.setEncoding('utf8').on('data', (chunk) => {
@@ -47,8 +47,8 @@ export function roadside(args: string[], env: Record<string, string> = {}) {
 }
 
 /** Starts `serve` or `demo` on a free port, and waits until it listens. */
-export async function startProcess(args: string[], env?: Record<string, string>) {
-  const running = roadside([...args, '--port=0'], env)
+export async function startProcess(args: string[], env?: Record<string, string>, entry?: string[]) {
+  const running = roadside([...args, '--port=0'], env, entry)
   const [, url] = await running.printed(/(?:listening|running) at (http:[\w/.:]+)["\n]/)
   return {...running, url, guest: apiClient(() => url)}
 }
