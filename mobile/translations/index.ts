@@ -3,6 +3,7 @@ import {help} from './help'
 import {history} from './history'
 import {home} from './home'
 import {location} from './location'
+import {parking} from './parking'
 import {roads} from './roads'
 import {screens, tabs} from './screens'
 import {sms} from './sms'
@@ -14,6 +15,7 @@ export const TEXTS = {
   history,
   home,
   location,
+  parking,
   roads,
   screens,
   sms,

@@ -8,11 +8,13 @@ import {gps} from './phone/gps'
 import {keychain} from './phone/keychain'
 import {wipeMemory} from './phone/memory'
 import {network} from './phone/network'
+import {notifications} from './phone/notifications'
 import {storage} from './phone/storage'
 import {system} from './phone/system'
 
 export function resetPhone() {
-  for (const part of [system, network, storage, keychain, gps, composer]) part.reset()
+  for (const part of [system, network, storage, keychain, gps, composer, notifications])
+    part.reset()
 }
 
 /** Starts the app on that address. Calling it again kills the app first; the disk survives. */

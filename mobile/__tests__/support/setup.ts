@@ -7,6 +7,18 @@ jest.mock('@react-native-async-storage/async-storage', () => require('./phone/st
 jest.mock('@react-native-community/netinfo', () => require('./phone/network').netInfo)
 jest.mock('expo-location/build/ExpoLocation', () => require('./phone/gps').native)
 jest.mock('expo-sms/build/ExpoSMS', () => require('./phone/composer').native)
+jest.mock(
+  'expo-notifications/build/NotificationScheduler',
+  () => require('./phone/notifications').scheduler
+)
+jest.mock(
+  'expo-notifications/build/NotificationPermissionsModule',
+  () => require('./phone/notifications').permissions
+)
+jest.mock(
+  'expo-notifications/build/NotificationChannelManager',
+  () => require('./phone/notifications').channels
+)
 jest.mock('expo-secure-store/build/ExpoSecureStore', () => require('./phone/keychain').native)
 jest.mock('expo-crypto', () => ({
   ...jest.requireActual('expo-crypto'),

@@ -37,3 +37,9 @@ export interface TokenVault {
   write: (token: string) => Promise<void>
   erase: () => Promise<void>
 }
+
+export interface Notifier {
+  /** Asks for permission the first time. Null when no reminder will come; never rejects. */
+  schedule: (at: number, title: string, body: string) => Promise<string | null>
+  cancel: (id: string) => Promise<void>
+}
