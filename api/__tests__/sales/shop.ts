@@ -21,10 +21,13 @@ export const CASCO = {
 }
 
 /** The app beside a gateway whose callbacks arrive only when a test delivers them. */
-export async function shopForFile() {
+export async function shopForFile(settings: object = {}) {
   const now = (): number => app.services.now().getTime()
   const bank = await startBank(now, async () => true)
-  const app = await startApp({seed: true, settings: {gateway: bank.settings, logLevel: 'silent'}})
+  const app = await startApp({
+    seed: true,
+    settings: {gateway: bank.settings, logLevel: 'silent', ...settings},
+  })
   afterAll(() => Promise.all([app.close(), bank.close()]))
   const tiers = (await app.guest.get('/membership-tiers')).body
 

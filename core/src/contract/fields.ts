@@ -31,7 +31,10 @@ export const lonField = z.number().check(z.gte(-180), z.lte(180))
 
 const DATE_FAULT = fault({sr: 'Датум није исправан.', en: 'That is not a valid date.'})
 // The bounds keep out years that ISO allows and PostgreSQL does not.
-const inOurEra = z.refine<string>((date) => date >= '1970' && date < '2200', DATE_FAULT)
+const inOurEra = z.refine<string>(
+  (date) => Date.parse(date) >= 0 && Date.parse(date) < Date.UTC(2200, 0),
+  DATE_FAULT
+)
 
 export const dayField = z.iso.date(DATE_FAULT).check(inOurEra)
 export const instantField = z.iso.datetime({offset: true, error: DATE_FAULT}).check(inOurEra)
