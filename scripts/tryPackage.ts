@@ -13,6 +13,9 @@ import {DEMO_ACCOUNT} from '../api/src/stand-in/seed'
 import {name, version} from '../package.json'
 import {ROOT, sh} from './shell'
 
+// npm would inherit pnpm's name, and scripts/prepare.js would then not build.
+delete process.env.npm_config_user_agent
+
 function install(folder: string): void {
   let source = `git+${pathToFileURL(ROOT).href}`
   if (!process.argv.includes('--git')) {
@@ -24,7 +27,7 @@ function install(folder: string): void {
   assert(!existsSync(join(folder, 'node_modules/expo')), 'Expo must not be a runtime dependency')
 }
 
-async function useDemo(origin: string): Promise<void> {
+async function visitDemo(origin: string): Promise<void> {
   async function get(path: string, init?: RequestInit): Promise<Response> {
     const response = await fetch(new URL(path, origin), init)
     assert(response.ok, `${path} answered ${response.status}`)
@@ -58,7 +61,7 @@ async function tryDemo(folder: string): Promise<void> {
   try {
     for await (const line of createInterface(demo.stdout)) {
       const [, origin] = /running at (\S+)/.exec(line) ?? []
-      if (origin) return await useDemo(origin)
+      if (origin) return await visitDemo(origin)
     }
     assert.fail('The demo ended before it listened')
   } finally {

@@ -16,13 +16,15 @@ interface Options {
   now?: string
   deliverMail?: Deliver
   webRoot?: string
+  /** In place of an empty one. The app closes it. */
+  database?: Awaited<ReturnType<typeof freshDatabase>>
 }
 
 /** The real app and its stand-ins on a fresh database and a free port. Jobs run only on `runJobs`. */
 export async function startApp(options: Options = {}) {
   let time = Date.parse(options.now ?? '2027-03-05T10:00:00Z')
   const mails: Message[] = []
-  const database = await freshDatabase()
+  const database = options.database ?? (await freshDatabase())
   const {server, services} = createDemoApp({
     db: database.db,
     settings: {...DEMO_SETTINGS, logLevel: 'error', ...options.settings},

@@ -1,0 +1,61 @@
+// version-1.json holds the rows of a database in the first format, and what the API answered from
+// them. Every later release must give the same answers.
+import {readMigrationFiles} from 'drizzle-orm/migrator'
+import {sql} from 'drizzle-orm'
+import {expect, test} from 'vitest'
+
+import {migrate} from '../../src/db/migrate'
+import {packagedPath} from '../../src/paths'
+import {appForFile} from '../support/app'
+import {PASSWORD} from '../support/client'
+import {everyRow, freshDatabase} from '../support/database'
+import sample from './version-1.json'
+
+const database = await freshDatabase()
+await database.db.transaction(async (tx) => {
+  const [first] = readMigrationFiles({migrationsFolder: packagedPath('migrations')})
+  for (const statement of [
+    'drop schema public cascade',
+    'create schema public',
+    'create table format_versions (version integer primary key)',
+    ...first.sql,
+    // Policies and payments refer to each other, so no order of loading satisfies the foreign keys.
+    'set local session_replication_role = replica',
+  ]) {
+    await tx.execute(sql.raw(statement))
+  }
+  for (const [name, rows] of Object.entries(sample.tables)) {
+    const table = sql.identifier(name)
+    const columns = sql.join(Object.keys(rows[0]).map(sql.identifier), sql`, `)
+    await tx.execute(sql`insert into ${table} (${columns}) overriding system value select ${columns}
+      from jsonb_populate_recordset(null::${table}, ${JSON.stringify(rows)}::text::jsonb)`)
+  }
+  for (const [name, value] of Object.entries(sample.sequences)) {
+    await tx.execute(sql`select setval(${name}, ${value})`)
+  }
+})
+const loaded = await everyRow(database.db)
+await migrate(database.db)
+
+const app = await appForFile({database, now: sample.now})
+const member = app.withToken(sample.token)
+const {email} = sample.answers['/me']
+
+test('the sample has rows in every table of the first format', () => {
+  expect(Object.keys(loaded).filter((name) => loaded[name].length === 0)).toEqual([])
+})
+
+test.each(Object.entries(sample.answers))('%s answers as it did', async (path, answer) => {
+  expect((await member.get(path)).body).toMatchObject(answer)
+})
+
+test('the waiting mail is sent', async () => {
+  await app.runJobs()
+  expect(app.mails).toContainEqual({to: email, subject: 'Порука на чекању', text: 'Текст'})
+})
+
+test('the password and the reset link still work', async () => {
+  expect((await app.guest.post('/auth/session', {email, password: PASSWORD})).status).toBe(200)
+  const reset = {token: sample.resetToken, password: 'a new password'}
+  expect((await app.guest.post('/auth/password-reset/confirm', reset)).status).toBe(200)
+})
