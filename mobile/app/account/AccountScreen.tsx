@@ -1,0 +1,65 @@
+import {useNavigation} from '@react-navigation/native'
+import type {ReactElement} from 'react'
+import {useTranslation} from 'react-i18next'
+
+import {LanguageChoice} from '@/components/account/LanguageChoice'
+import {ProfileCard} from '@/components/account/ProfileCard'
+import {SignOutButton} from '@/components/account/SignOutButton'
+import type {IconName} from '@/components/ui/Icon'
+import {Row, RowList} from '@/components/ui/Row'
+import {Screen} from '@/components/ui/Screen'
+import {Section} from '@/components/ui/Section'
+import {useUser} from '@/stores/session'
+import type {Tone} from '@/styles/palette'
+
+const LINKS = {
+  Vehicles: {icon: 'car-outline'},
+  HelpHistory: {icon: 'history'},
+  Policies: {icon: 'shield-check-outline'},
+  Membership: {icon: 'card-account-details-outline'},
+  ChangeName: {icon: 'account-outline', tone: 'neutral'},
+  ChangePassword: {icon: 'lock-outline', tone: 'neutral'},
+  DeleteAccount: {icon: 'account-remove-outline', tone: 'neutral'},
+} satisfies Record<string, {icon: IconName; tone?: Tone}>
+
+function Link({to}: {to: keyof typeof LINKS}): ReactElement {
+  const {t} = useTranslation()
+  const navigation = useNavigation()
+  return (
+    <Row
+      {...LINKS[to]}
+      title={t(`screens.${to}`)}
+      onPress={() => navigation.navigate(to)}
+      testID={`account-to-${to}`}
+    />
+  )
+}
+
+export function AccountScreen(): ReactElement {
+  const {t} = useTranslation()
+  const user = useUser()
+  return (
+    <Screen>
+      <ProfileCard user={user} />
+      <RowList>
+        <Link to="Vehicles" />
+        <Link to="HelpHistory" />
+        <Link to="Policies" />
+        <Link to="Membership" />
+      </RowList>
+      <LanguageChoice />
+      {user && (
+        <>
+          <Section title={t('account.settings')}>
+            <RowList>
+              <Link to="ChangeName" />
+              {user.hasPassword && <Link to="ChangePassword" />}
+              <Link to="DeleteAccount" />
+            </RowList>
+          </Section>
+          <SignOutButton />
+        </>
+      )}
+    </Screen>
+  )
+}

@@ -1,0 +1,69 @@
+import {useMutation} from '@tanstack/react-query'
+import {useState, type ReactElement} from 'react'
+import {useTranslation} from 'react-i18next'
+
+import {FailureNotice} from '@/components/account/FailureNotice'
+import {Finished} from '@/components/account/Finished'
+import {SignInFirst} from '@/components/account/SignInFirst'
+import {Bullet} from '@/components/ui/Bullet'
+import {Button} from '@/components/ui/Button'
+import {Card} from '@/components/ui/Card'
+import {Confirm} from '@/components/ui/Confirm'
+import {Outcome} from '@/components/ui/Outcome'
+import {Screen} from '@/components/ui/Screen'
+import {Section} from '@/components/ui/Section'
+import {deleteAccount} from '@/lib/account'
+import {useUser} from '@/stores/session'
+
+export function DeleteAccountScreen(): ReactElement {
+  const {t} = useTranslation()
+  const user = useUser()
+  const [asking, setAsking] = useState(false)
+  const deletion = useMutation({mutationFn: deleteAccount})
+
+  if (deletion.isSuccess) return <Finished title={t('account.deleted')} />
+  if (!user && !deletion.isPending) return <SignInFirst />
+  return (
+    <Screen
+      footer={
+        <>
+          <FailureNotice failure={deletion.error} />
+          <Button
+            label={t('account.deleteAccount')}
+            tone="danger"
+            busy={deletion.isPending}
+            onPress={() => setAsking(true)}
+            testID="delete-submit"
+          />
+        </>
+      }
+    >
+      <Outcome icon="account-remove-outline" tone="danger" title={t('account.deleteTitle')} />
+      <Card>
+        <Section title={t('account.whatGoes')}>
+          {(['goesAccount', 'goesRecords', 'goesMembership'] as const).map((key) => (
+            <Bullet key={key} icon="close" ink="danger" text={t(`account.${key}`)} />
+          ))}
+        </Section>
+      </Card>
+      <Card>
+        <Section title={t('account.whatStays')}>
+          <Bullet text={t('account.staysPolicies')} />
+          <Bullet icon="information-outline" ink="note" text={t('account.staysAdvice')} />
+        </Section>
+      </Card>
+      {asking && user && (
+        <Confirm
+          title={t('account.deleteQuestion')}
+          text={t('account.deleteText', {email: user.email})}
+          confirmLabel={t('common.delete')}
+          onConfirm={() => {
+            setAsking(false)
+            deletion.mutate()
+          }}
+          onCancel={() => setAsking(false)}
+        />
+      )}
+    </Screen>
+  )
+}

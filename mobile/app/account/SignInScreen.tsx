@@ -1,0 +1,42 @@
+import {useNavigation} from '@react-navigation/native'
+import {passwordSignInSchema} from '@roadside/core/contract/account'
+import type {ReactElement} from 'react'
+import {useTranslation} from 'react-i18next'
+
+import {Button} from '@/components/ui/Button'
+import {Outcome} from '@/components/ui/Outcome'
+import {Screen} from '@/components/ui/Screen'
+import {EmailField, PasswordField} from '@/forms/account/fields'
+import {SubmitButton} from '@/forms/account/SubmitButton'
+import {useServerForm} from '@/forms/account/useServerForm'
+import {useReturnAfterSignIn} from '@/hooks/useReturnAfterSignIn'
+import {signIn} from '@/lib/account'
+
+export function SignInScreen(): ReactElement {
+  const {t} = useTranslation()
+  const navigation = useNavigation()
+  const form = useServerForm(passwordSignInSchema, {email: '', password: ''}, signIn)
+  useReturnAfterSignIn()
+  return (
+    <Screen
+      footer={<SubmitButton form={form} label={t('account.signIn')} testID="sign-in-submit" />}
+    >
+      <Outcome icon="login" title={t('account.welcome')} />
+      <EmailField form={form} name="email" next="password" />
+      <PasswordField form={form} name="password" label={t('account.password')} />
+      <Button
+        label={t('account.forgot')}
+        look="plain"
+        compact
+        onPress={() => navigation.navigate('ForgotPassword')}
+        testID="sign-in-forgot"
+      />
+      <Button
+        label={t('account.register')}
+        look="outlined"
+        onPress={() => navigation.navigate('Register')}
+        testID="sign-in-register"
+      />
+    </Screen>
+  )
+}

@@ -1,0 +1,31 @@
+import {LANGUAGES, type Language} from '@roadside/core/language'
+import type {ReactElement} from 'react'
+import {useTranslation} from 'react-i18next'
+
+import {Chip} from '@/components/ui/Chip'
+import {Grid} from '@/components/ui/Grid'
+import {Section} from '@/components/ui/Section'
+import {useLanguageStore} from '@/stores/language'
+
+// Each in its own words, so that someone lost in the wrong language finds theirs.
+const NAMES: Record<Language, string> = {'sr-Latn': 'Srpski', 'sr-Cyrl': 'Српски', en: 'English'}
+
+export function LanguageChoice(): ReactElement {
+  const {t} = useTranslation()
+  const chosen = useLanguageStore()
+  return (
+    <Section title={t('account.language')}>
+      <Grid role="radiogroup" aria-label={t('account.language')} cellWidth={88}>
+        {LANGUAGES.map((language) => (
+          <Chip
+            key={language}
+            label={NAMES[language]}
+            chosen={language === chosen}
+            onPress={() => void useLanguageStore.save(language)}
+            testID={`language-${language}`}
+          />
+        ))}
+      </Grid>
+    </Section>
+  )
+}

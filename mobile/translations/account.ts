@@ -1,0 +1,102 @@
+import {defineTexts} from './define'
+
+export const account = defineTexts({
+  guest: {sr: 'Гост', en: 'Guest'},
+  guestText: {
+    sr: 'Помоћ, мапа и паркинг раде и без налога.',
+    en: 'Help, the map and parking work without an account.',
+  },
+  benefit: {
+    sr: 'Уз налог купујете осигурање и чланство, а возила и историја помоћи прате вас на сваки телефон.',
+    en: 'With an account you can buy insurance and membership, and your vehicles and help history follow you to any phone.',
+  },
+  memberNumber: {sr: 'Број члана: {{number}}', en: 'Member number: {{number}}'},
+  language: {sr: 'Језик', en: 'Language'},
+  settings: {sr: 'Подешавања налога', en: 'Account settings'},
+
+  name: {sr: 'Име и презиме', en: 'Full name'},
+  email: {sr: 'Е-пошта', en: 'E-mail'},
+  password: {sr: 'Лозинка', en: 'Password'},
+  currentPassword: {sr: 'Тренутна лозинка', en: 'Current password'},
+  newPassword: {sr: 'Нова лозинка', en: 'New password'},
+  passwordHint: {sr: 'Најмање {{length}} знакова.', en: 'At least {{length}} characters.'},
+  showPassword: {sr: 'Прикажи лозинку', en: 'Show the password'},
+  hidePassword: {sr: 'Сакриј лозинку', en: 'Hide the password'},
+  needsConnection: {
+    sr: 'За ово је потребна веза са интернетом. Покушајте поново када је буде.',
+    en: 'This needs an internet connection. Try again when you have one.',
+  },
+
+  welcome: {sr: 'Добро дошли', en: 'Welcome'},
+  signIn: {sr: 'Пријави се', en: 'Sign in'},
+  signInWith: {sr: 'Настави преко: {{provider}}', en: 'Continue with {{provider}}'},
+  providerFailed: {
+    sr: 'Пријава преко спољног налога није успела. Проверите везу и покушајте поново.',
+    en: 'Signing in with the provider did not work. Check your connection and try again.',
+  },
+  forgot: {sr: 'Заборавили сте лозинку?', en: 'Forgot your password?'},
+  register: {sr: 'Направи налог', en: 'Create an account'},
+
+  forgotText: {
+    sr: 'Унесите адресу свог налога и послаћемо вам линк за нову лозинку.',
+    en: 'Enter your account’s address, and we will send you a link to set a new password.',
+  },
+  sendLink: {sr: 'Пошаљи линк', en: 'Send the link'},
+  linkSent: {sr: 'Проверите е-пошту', en: 'Check your e-mail'},
+  linkSentText: {
+    sr: 'Ако постоји налог са адресом {{email}}, линк је послат. Важи сат времена.',
+    en: 'If {{email}} has an account, the link is on its way. It works for an hour.',
+  },
+  brokenLink: {sr: 'Овај линк не важи', en: 'This link does not work'},
+  newLink: {sr: 'Затражи нови линк', en: 'Ask for a new link'},
+  savePassword: {sr: 'Сачувај лозинку', en: 'Save the password'},
+  otherDevices: {
+    sr: 'Бићете одјављени на свим другим уређајима.',
+    en: 'You will be signed out on all other devices.',
+  },
+  passwordChanged: {sr: 'Лозинка је промењена', en: 'Your password is changed'},
+  done: {sr: 'Готово', en: 'Done'},
+
+  signInFirst: {sr: 'Нисте пријављени', en: 'You are not signed in'},
+  expired: {
+    sr: 'Пријава је истекла. Пријавите се поново да бисте видели своја возила и историју и послали измене које чекају.',
+    en: 'Your session has ended. Sign in again to see your vehicles and history and to send any changes that wait.',
+  },
+  signOut: {sr: 'Одјави се', en: 'Sign out'},
+  signOutTitle: {sr: 'Одјавити се?', en: 'Sign out?'},
+  signOutText: {
+    sr: 'Возила, историја помоћи и паркирања бришу се са овог телефона. Возила и историја остају на вашем налогу.',
+    en: 'Your vehicles, help history and parking leave this phone. The vehicles and history stay in your account.',
+  },
+
+  deleteTitle: {sr: 'Ово се не може опозвати', en: 'This cannot be undone'},
+  whatGoes: {sr: 'Шта се брише', en: 'What is deleted'},
+  goesAccount: {
+    sr: 'Ваш налог, име и адреса е-поште',
+    en: 'Your account, name and e-mail address',
+  },
+  goesRecords: {
+    sr: 'Возила и историја помоћи, са сервера и са овог телефона',
+    en: 'Your vehicles and help history, from the server and from this phone',
+  },
+  goesMembership: {
+    sr: 'Чланство и чланска карта у апликацији',
+    en: 'Your membership and its card in the app',
+  },
+  whatStays: {sr: 'Шта осигуравач задржава', en: 'What the insurer keeps'},
+  staysPolicies: {
+    sr: 'Плаћене полисе и даље важе. Осигуравач их чува, са именом осигураника и регистарском ознаком, без везе са налогом.',
+    en: 'Paid policies stay in force. The insurer keeps them, with the insured name and the plate, unlinked from the account.',
+  },
+  staysAdvice: {
+    sr: 'Више их нећете видети у апликацији, па прво сачувајте потврде.',
+    en: 'You will no longer see them in the app, so save their certificates first.',
+  },
+  deleteAccount: {sr: 'Обриши налог', en: 'Delete the account'},
+  deleteQuestion: {sr: 'Трајно обрисати налог?', en: 'Delete the account for good?'},
+  deleteText: {
+    sr: 'Бришу се налог {{email}}, возила и историја помоћи. Плаћене полисе остају код осигуравача.',
+    en: 'The account {{email}}, its vehicles and its help history go. The insurer keeps paid policies.',
+  },
+  deleted: {sr: 'Налог је обрисан', en: 'The account is deleted'},
+})
