@@ -1,3 +1,4 @@
+import {account} from './account'
 import {common} from './common'
 import {help} from './help'
 import {history} from './history'
@@ -10,6 +11,7 @@ import {sms} from './sms'
 import {vehicles} from './vehicles'
 
 export const TEXTS = {
+  account,
   common,
   help,
   history,

@@ -34,6 +34,7 @@ export const screens = defineTexts({
   Register: {sr: 'Нови налог', en: 'New account'},
   ForgotPassword: {sr: 'Заборављена лозинка', en: 'Forgotten password'},
   ResetPassword: {sr: 'Нова лозинка', en: 'New password'},
+  ChangeName: {sr: 'Промена имена', en: 'Change name'},
   ChangePassword: {sr: 'Промена лозинке', en: 'Change password'},
   DeleteAccount: {sr: 'Брисање налога', en: 'Delete account'},
 })

@@ -1,5 +1,13 @@
 import type {ComponentType} from 'react'
 
+import {AccountScreen} from '../account/AccountScreen'
+import {ChangeNameScreen} from '../account/ChangeNameScreen'
+import {ChangePasswordScreen} from '../account/ChangePasswordScreen'
+import {DeleteAccountScreen} from '../account/DeleteAccountScreen'
+import {ForgotPasswordScreen} from '../account/ForgotPasswordScreen'
+import {RegisterScreen} from '../account/RegisterScreen'
+import {ResetPasswordScreen} from '../account/ResetPasswordScreen'
+import {SignInScreen} from '../account/SignInScreen'
 import {VehicleScreen} from '../vehicles/VehicleScreen'
 import {VehiclesScreen} from '../vehicles/VehiclesScreen'
 
@@ -7,6 +15,14 @@ import type {LaterRoute} from './screens'
 
 /** Behind functions, so that a screen's code runs only when it is first opened. */
 export const LATER_SCREENS: Partial<Record<LaterRoute, () => ComponentType>> = {
+  Account: () => AccountScreen,
+  ChangeName: () => ChangeNameScreen,
+  ChangePassword: () => ChangePasswordScreen,
+  DeleteAccount: () => DeleteAccountScreen,
+  ForgotPassword: () => ForgotPasswordScreen,
+  Register: () => RegisterScreen,
+  ResetPassword: () => ResetPasswordScreen,
+  SignIn: () => SignInScreen,
   Vehicles: () => VehiclesScreen,
   Vehicle: () => VehicleScreen,
 }

@@ -32,6 +32,7 @@ export type Routes = {
   Register: undefined
   ForgotPassword: undefined
   ResetPassword: {token?: string} | undefined
+  ChangeName: undefined
   ChangePassword: undefined
   DeleteAccount: undefined
 }
@@ -69,6 +70,7 @@ export const PATHS: Record<RouteName, string> = {
   Register: 'account/register',
   ForgotPassword: 'account/forgot',
   ResetPassword: 'account/reset',
+  ChangeName: 'account/name',
   ChangePassword: 'account/password',
   DeleteAccount: 'account/delete',
 }
