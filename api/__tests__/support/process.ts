@@ -17,6 +17,9 @@ export const PRODUCTION_ENV = {
 /** Runs the command line from source in a process of its own, with only the given environment. */
 export function roadside(args: string[], env: Record<string, string> = {}, entry = FROM_SOURCE) {
   const child = spawn(process.execPath, [...entry, ...args], {env})
+  const leaveNoOrphan = () => child.kill('SIGKILL')
+  process.once('exit', leaveNoOrphan)
+  child.once('exit', () => process.off('exit', leaveNoOrphan))
   let output = ''
   for (const stream of [child.stdout, child.stderr]) {
     stream.setEncoding('utf8').on('data', (chunk) => {

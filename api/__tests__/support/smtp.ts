@@ -17,6 +17,8 @@ export async function startSmtp() {
       done()
     },
   })
+  // A sender that is killed resets its connection.
+  server.on('error', () => {})
   await once(server.listen(0, '127.0.0.1'), 'listening')
   return Object.assign(state, {
     url: `smtp://127.0.0.1:${server.server.address().port}`,
