@@ -28,11 +28,17 @@ describe('a file as an office saves it means the same as a clean one', () => {
   })
 })
 
+test('a column of staff notes is ignored, and the answer says so', async () => {
+  const {body} = await replace('road-events', `${HEADER},Напомена\n${ROW},proveriti`)
+  expect(body.ignoredColumns).toEqual(['Напомена'])
+})
+
 const withEnd = (date) => [{id: 'a', kind: 'toll', title: 'A', lat: 44, lon: 20, validTo: date}]
 
 test.each([
   ['5. 7. 2027. 14.00', '2027-07-05T12:00:00.000Z'],
   ['05.12.2027 9:05:30', '2027-12-05T08:05:30.000Z'],
+  ['5. мај 2027. 14:00', '2027-05-05T12:00:00.000Z'],
   ['5.4.2027.', '2027-04-05T21:59:59.000Z'],
   ['5.4.2027. 24:00', '2027-04-05T22:00:00.000Z'],
   ['25/12/2027 00:30', '2027-12-24T23:30:00.000Z'],

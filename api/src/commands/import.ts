@@ -4,7 +4,7 @@ import {buffer} from 'node:stream/consumers'
 import {Command} from 'commander'
 
 import {CATALOGUES} from '../catalogues/catalogues'
-import {describeFault, RefusedFile} from '../catalogues/files/faults'
+import {describeFault, printable, RefusedFile} from '../catalogues/files/faults'
 import {importFile, type Report} from '../catalogues/files/importFile'
 import {MAX_FILE_BYTES, TOO_LARGE} from '../catalogues/files/limits'
 import {OperatorError} from '../operatorError'
@@ -34,7 +34,8 @@ function showProgress(text: string): void {
   process.stderr.write(`${text}\r`)
 }
 
-function describeReport(name: string, {dryRun, unchanged, ...ids}: Report): string {
+function describeReport(name: string, report: Report): string {
+  const {dryRun, unchanged, ignoredColumns, ...ids} = report
   const changes = Object.entries(ids)
   const counts = changes.map(([change, {length}]) => `${length} ${change}`).join(', ')
   const lists = changes
@@ -43,6 +44,8 @@ function describeReport(name: string, {dryRun, unchanged, ...ids}: Report): stri
       const more = list.length > MAX_LISTED_IDS ? ` and ${list.length - MAX_LISTED_IDS} more` : ''
       return `  ${change}: ${list.slice(0, MAX_LISTED_IDS).join(', ')}${more}`
     })
+  if (ignoredColumns.length > 0)
+    lists.push(`  ignored columns: ${printable(ignoredColumns.join(', '))}`)
   const ending = dryRun ? ['This was a dry run: nothing was saved.'] : []
   return [`${name}: ${counts}, ${unchanged} unchanged`, ...lists, ...ending].join('\n')
 }

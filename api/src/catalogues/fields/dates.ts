@@ -1,5 +1,6 @@
 import {addDays, belgradeClock, HOUR_MS, type Day} from '@roadside/core/calendar'
 import {dayField, instantField} from '@roadside/core/contract/fields'
+import {searchKey} from '@roadside/core/script'
 
 import {Refusal, refusal, type Spelling} from './field'
 
@@ -27,9 +28,22 @@ const TIME =
 
 const twoDigits = (value: string | number = 0): string => String(value).padStart(2, '0')
 
+const MONTHS = 'jan feb mar apr ma[jy] jun jul a[vu]g sep o[kc]t nov dec'
+  .split(' ')
+  .map((start) => new RegExp(`^${start}`))
+
+/** "5. mart 2027." as "5.3.2027." */
+function numberTheMonth(text: string): string {
+  return text.replace(/^(\d\d?)[-.\s]+(\p{L}{3,10})[-.\s]+/u, (written, date, name: string) => {
+    const month = MONTHS.findIndex((start) => start.test(searchKey(name))) + 1
+    return month ? `${date}.${month}.` : written
+  })
+}
+
 /** The day that the text starts with, and what follows it. */
-function splitDay(value: unknown): [Day, string] | Refusal {
-  if (typeof value !== 'string') return NOT_A_DATE
+function splitDay(given: unknown): [Day, string] | Refusal {
+  if (typeof given !== 'string') return NOT_A_DATE
+  const value = numberTheMonth(given)
   let [written, year, month, date] = YEAR_FIRST.exec(value) ?? []
   if (!written) {
     let mark

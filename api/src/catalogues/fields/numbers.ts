@@ -8,7 +8,7 @@ const AMBIGUOUS = refusal(
   'It is ambiguous whether the mark separates thousands or decimals. Leave it out (1200) or add two decimals (1.200,00).'
 )
 
-const PLAIN = /^[+-]?\d+([.,]\d+)?$/
+const PLAIN = /^[+-]?\d+([.,]\d+)?(e[+-]?\d+)?$/i
 const ONE_MARK_BEFORE_THREE_DIGITS = /^[+-]?[1-9]\d{0,2}[.,]\d{3}$/
 const GROUPED = /^([+-]?[1-9]\d{0,2}([.,\s'’])\d{3}(?:\2\d{3})*)(?:(?!\2)[.,](\d+))?$/
 

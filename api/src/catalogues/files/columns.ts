@@ -40,27 +40,39 @@ function unknownColumn(columns: Column[]): string {
   })
 }
 
-/** The column under each heading, named as the file names it; undefined under an empty heading. */
-export function matchColumns(
-  headings: string[],
-  row: number,
-  sheet: Sheet
-): (Column | undefined)[] {
-  const known: Column[] = [...columnsOf(sheet), {name: SET_BY_THE_SERVER, field: SET_BY_THE_SERVER}]
-  const seen = new Set<Column>()
+const STAFF_NOTES = /^(napomen[ae]|komentari?|notes?|remarks?|comments?)$/
+
+export interface Header {
+  /** The column under each heading, named as the file names it. */
+  columns: (Column | undefined)[]
+  ignored: string[]
+}
+
+/** An unknown heading is ignored only where it cannot be the misspelling of an absent column. */
+export function matchColumns(headings: string[], row: number, sheet: Sheet): Header {
+  const known = columnsOf(sheet)
+  // A text's bare name finds its Serbian column, which comes first.
+  const matches = headings
+    .map(wordKey)
+    .map((key) => known.find(({name, field}) => wordKey(name) === key || wordKey(field) === key))
+  const isComplete = known.every((column) => matches.includes(column))
+
+  const ignored: string[] = []
   const faults: Fault[] = []
-  const columns = headings.map((heading) => {
-    if (!heading) return undefined
-    const key = wordKey(heading)
-    // A text's bare name finds its Serbian column, which comes first.
-    const column = known.find(({name, field}) => wordKey(name) === key || wordKey(field) === key)
-    if (!column) faults.push({row, column: heading, cause: unknownColumn(columnsOf(sheet))})
-    else if (seen.has(column)) faults.push({row, column: heading, cause: REPEATED})
-    else seen.add(column)
+  const columns = headings.map((heading, index) => {
+    const column = matches[index]
+    if (column && matches.indexOf(column) < index) {
+      faults.push({row, column: heading, cause: REPEATED})
+    } else if (!column && heading) {
+      const key = wordKey(heading)
+      if (isComplete || STAFF_NOTES.test(key) || key === wordKey(SET_BY_THE_SERVER))
+        ignored.push(heading)
+      else faults.push({row, column: heading, cause: unknownColumn(known)})
+    }
     return column && {...column, name: heading}
   })
   if (faults.length > 0) throw new RefusedFile(faults)
-  return columns
+  return {columns, ignored}
 }
 
 /** Says once that a required column is missing, where every row would otherwise say it. */

@@ -11,6 +11,7 @@ export interface ContentFile {
   entries: Entry[]
   /** Rows that could not even be split into fields. */
   faults: Fault[]
+  ignoredColumns: string[]
   /** The file's own name for the field at that path. */
   columnAt(path: PropertyKey[]): string | undefined
 }

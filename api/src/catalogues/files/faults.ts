@@ -9,6 +9,8 @@ export interface Fault {
   value?: unknown
   /** Declared with core's `fault`. */
   cause: string
+  /** The parser's own words. */
+  hint?: string
 }
 
 /** Nothing was imported. */
@@ -21,20 +23,20 @@ export class RefusedFile extends Error {
 const MAX_QUOTED_LENGTH = 60
 
 /** `Row 7, column lat, "20,46": Latitude and longitude are swapped…` */
-export function describeFault({row, column, value, cause}: Fault, language: Language): string {
+export function describeFault(fault: Fault, language: Language): string {
+  const {row, column, value, cause, hint} = fault
   const isQuotable = value !== undefined && typeof value !== 'object' && value !== ''
   const place = [
     row && `${inLanguage({sr: 'Ред', en: 'Row'}, language)} ${row}`,
     column && `${inLanguage({sr: 'колона', en: 'column'}, language)} ${printable(column)}`,
     isQuotable && `"${printable(String(value))}"`,
   ].filter(Boolean)
-  return (
-    (place.length > 0 ? `${place.join(', ')}: ` : '') + (explainFault(cause, language) ?? cause)
-  )
+  const start = place.length > 0 ? `${place.join(', ')}: ` : ''
+  return start + (explainFault(cause, language) ?? cause) + (hint ? ` ${hint}` : '')
 }
 
 /** Short, and without the control characters that a terminal would obey. */
-function printable(text: string): string {
+export function printable(text: string): string {
   const start = text.slice(0, MAX_QUOTED_LENGTH).replace(/\p{C}/gu, '·')
   return text.length > MAX_QUOTED_LENGTH ? `${start}…` : start
 }

@@ -18,8 +18,10 @@ export const reportSchema = z.object({
   changed: ids,
   removed: ids,
   unchanged: z.int(),
+  ignoredColumns: z.array(z.string()),
 })
 export type Report = z.infer<typeof reportSchema>
+type Changes = Omit<Report, 'ignoredColumns'>
 
 interface Options {
   /** Changes only the rows and fields that the file names, where the default replaces everything. */
@@ -33,9 +35,9 @@ async function planEdit(
   rows: Row[],
   items: Item[],
   {update, dryRun, now}: Options
-): Promise<Edit & {report: Report}> {
+): Promise<Edit & {report: Changes}> {
   const unnamed = new Map(rows.map((row) => [row.item.id, row]))
-  const report: Report = {dryRun, added: [], changed: [], removed: [], unchanged: 0}
+  const report: Changes = {dryRun, added: [], changed: [], removed: [], unchanged: 0}
   const save: Row[] = []
   let nextPosition = update ? (rows.at(-1)?.position ?? -1) + 1 : 0
 
@@ -83,5 +85,5 @@ export async function importFile(
     },
     (done, total) => onProgress?.('Saving', done, total)
   )
-  return report
+  return {...report, ignoredColumns: file.ignoredColumns}
 }

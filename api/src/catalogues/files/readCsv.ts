@@ -9,16 +9,9 @@ import type {Catalogue, Sheet} from '../catalogue'
 import {matchColumns, requireColumns, type Column} from './columns'
 import type {ContentFile} from './contentFile'
 import {RefusedFile} from './faults'
+import {findHeader} from './findHeader'
 import {MAX_ITEMS, TOO_MANY_ITEMS} from './limits'
 
-const NO_HEADER = fault({
-  sr: 'Нема реда са називима колона, међу којима је id. Очекује се CSV или JSON, сачуван као UTF-8.',
-  en: 'No row names the columns, with id among them. CSV or JSON is expected, saved as UTF-8.',
-})
-const DATA_ABOVE_HEADER = fault({
-  sr: 'Овај ред са подацима стоји изнад назива колона. Вратите називе колона на врх.',
-  en: 'This row of data stands above the column names. Move the names back to the top.',
-})
 const STRAY_QUOTE = fault({
   sr: 'Наводници нису исправни. Ћелија која их садржи ставља се под наводнике, а они у њој се удвајају.',
   en: 'A quotation mark is unclosed or out of place. A cell that holds one is quoted, with the mark doubled.',
@@ -32,28 +25,7 @@ const CELL_WITHOUT_COLUMN = fault({
   en: 'This cell has no column name. Perhaps a comma or semicolon in the row is not quoted.',
 })
 
-const HEADER_SEARCH_LENGTH = 64 * 1024
 const CHUNK_BYTES = 256 * 1024
-const ID_HEADING = /([;,\t|])[ "]*id[ "]*(?:[;,\t|]|$)|^[ "]*id[ "]*([;,\t|])/i
-
-/** The first line with an `id` cell. Whatever stands above it is a title. */
-function findHeader(text: string): {offset: number; row: number; delimiter: string} {
-  const lines = text.slice(0, HEADER_SEARCH_LENGTH).split(/(?<=\n|\r(?!\n))/)
-  const index = lines.findIndex((line) => ID_HEADING.test(line.trimEnd()))
-  const [, before, after] = ID_HEADING.exec(lines[index]?.trimEnd() ?? '') ?? []
-  const delimiter = before ?? after
-  if (!delimiter) throw new RefusedFile([{cause: NO_HEADER}])
-
-  // Sorting a sheet can sink its header, and the rows above would then be dropped as a title.
-  const filledCells = (line = ''): number =>
-    line.split(delimiter).filter((cell) => /[^\s"]/.test(cell)).length
-  const titles = lines.slice(0, index)
-  const dataAt = titles.findIndex(
-    (line) => filledCells(line) >= Math.min(3, filledCells(lines[index]))
-  )
-  if (dataAt >= 0) throw new RefusedFile([{row: dataAt + 1, cause: DATA_ABOVE_HEADER}])
-  return {offset: titles.join('').length, row: index + 1, delimiter}
-}
 
 async function* inChunks(bytes: Buffer): AsyncGenerator<Buffer> {
   for (let start = 0; start < bytes.length; start += CHUNK_BYTES) {
@@ -87,10 +59,12 @@ export async function readCsv(
   {catalogue, sheet, partial}: Options
 ): Promise<ContentFile> {
   const header = findHeader(text)
+  let headings: string[] = []
   let columns: (Column | undefined)[] = []
   const file: ContentFile = {
     entries: [],
     faults: [],
+    ignoredColumns: [],
     columnAt([field, language]) {
       const named = columns.filter((column) => column?.field === field)
       const column = named.find((each) => each?.language === language) ?? named[0]
@@ -98,18 +72,17 @@ export async function readCsv(
     },
   }
 
-  function take(cells: string[], row: number): void {
-    if (row === header.row) {
-      columns = matchColumns(
-        cells.map((cell) => cell.trim()),
-        row,
-        sheet
-      )
-      if (!partial) requireColumns(columns, row, catalogue)
-      return
-    }
+  function takeHeader(cells: string[]): void {
+    headings = cells.map((cell) => cell.trim())
+    const matched = matchColumns(headings, header.row, sheet)
+    columns = matched.columns
+    file.ignoredColumns = matched.ignored
+    if (!partial) requireColumns(columns, header.row, catalogue)
+  }
+
+  function takeRow(cells: string[], row: number): void {
     if (!cells.some((cell) => cell.trim())) return
-    const stray = cells.findIndex((cell, index) => !columns[index] && cell.trim())
+    const stray = cells.findIndex((cell, index) => !headings[index] && cell.trim())
     if (stray >= 0) {
       file.faults.push({
         row,
@@ -117,7 +90,7 @@ export async function readCsv(
         value: cells[stray],
         cause: CELL_WITHOUT_COLUMN,
       })
-    } else if (cells.length <= columns.findLastIndex(Boolean)) {
+    } else if (cells.length <= headings.findLastIndex(Boolean)) {
       file.faults.push({row, cause: TOO_FEW_CELLS})
     } else {
       file.entries.push({row, fields: fieldsOf(cells, columns)})
@@ -132,7 +105,8 @@ export async function readCsv(
     record_delimiter: ['\r\n', '\n', '\r'],
     relax_column_count: true,
     trim: true,
-    on_record: (cells: string[], {records}) => void take(cells, header.row + records - 1),
+    on_record: (cells: string[], {records}) =>
+      void (records === 1 ? takeHeader(cells) : takeRow(cells, header.row + records - 1)),
   })
   try {
     await pipeline(inChunks(Buffer.from(text.slice(header.offset))), parser.resume())

@@ -40,8 +40,8 @@ function parseJson(text: string): unknown {
   } catch (error) {
     const {message} = error as SyntaxError
     const position = /at position (\d+)/.exec(message)?.[1]
-    const line = position && `line ${text.slice(0, Number(position)).split('\n').length}`
-    throw new RefusedFile([{value: line ?? message, cause: NOT_JSON}])
+    const line = position ? ` (line ${text.slice(0, Number(position)).split('\n').length})` : ''
+    throw new RefusedFile([{cause: NOT_JSON, hint: message.replace(/[\s\p{C}]+/gu, ' ') + line}])
   }
 }
 
@@ -52,6 +52,7 @@ function readJson(text: string): ContentFile {
   return {
     entries: list.map((fields: unknown, index) => ({row: index + 1, fields})),
     faults: [],
+    ignoredColumns: [],
     columnAt: (path) =>
       path.map((step) => (typeof step === 'number' ? step + 1 : String(step))).join('.') ||
       undefined,
