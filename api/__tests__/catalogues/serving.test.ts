@@ -108,7 +108,7 @@ test('a sale reads an offer in both languages, with its price in para', async ()
 
 test('a write by another process shows by itself, and changes the ETag', async () => {
   const before = await app.guest.get('/membership-tiers')
-  await editCatalogue(app.db, membershipTiers, () => ({save: [], remove: ['premium']}))
+  await editCatalogue(app.db, membershipTiers, async () => ({save: [], remove: ['premium']}))
   await expect.poll(() => list('membership-tiers'), {timeout: 20_000}).toHaveLength(2)
   const held = {'if-none-match': before.headers.get('etag')}
   expect((await app.guest.get('/membership-tiers', held)).status).toBe(200)

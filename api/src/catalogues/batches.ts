@@ -1,6 +1,6 @@
 import {setImmediate as nextTurn} from 'node:timers/promises'
 
-const BATCH_SIZE = 1000
+const BATCH_SIZE = 250
 
 /** Hands out a long list in parts, and lets the server answer requests between them. */
 export async function* inBatches<Entry>(entries: Entry[]): AsyncGenerator<Entry[]> {

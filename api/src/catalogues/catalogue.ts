@@ -20,7 +20,7 @@ export interface Catalogue<Stored extends Item = Item, Served = unknown> {
   aliases?: string[]
   summary: string
   /** Decodes a file's record into what is stored, and encodes it back. */
-  stored: z.ZodMiniType<Stored>
+  stored: z.ZodMiniType<Stored> & {shape: {id: z.ZodMiniType<string>}}
   served: z.ZodMiniType<Served>
   /** Only a flat catalogue has a CSV form. */
   sheet?: Sheet

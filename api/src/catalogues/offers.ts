@@ -6,7 +6,7 @@ import type {Db} from '../db/database'
 import {bothLanguages} from './fields/texts'
 import {insuranceProducts} from './kinds/insuranceProducts'
 import {membershipTiers} from './kinds/membershipTiers'
-import {readItem} from './store'
+import {readRows} from './store'
 
 // A sale reads the database, because a snapshot's price can be a second out of date.
 
@@ -21,8 +21,9 @@ export interface ProductOffer {
 }
 
 export async function findProduct(db: Db, id: string): Promise<ProductOffer | undefined> {
-  const product = await readItem(db, insuranceProducts, id)
-  if (!product) return undefined
+  const [row] = await readRows(db, insuranceProducts, [id])
+  if (!row) return undefined
+  const product = row.item
   return {
     id,
     name: bothLanguages(product.name),
@@ -48,6 +49,6 @@ export async function findMembershipTier(
   db: Db,
   id: MembershipTierId
 ): Promise<MembershipOffer | undefined> {
-  const tier = await readItem(db, membershipTiers, id)
-  return tier && {id, name: bothLanguages(tier.name), pricePara: tier.priceRsd.para}
+  const [row] = await readRows(db, membershipTiers, [id])
+  return row && {id, name: bothLanguages(row.item.name), pricePara: row.item.priceRsd.para}
 }

@@ -5,25 +5,28 @@ import * as z from 'zod/mini'
 import type {Feature} from '../http/api'
 import {languageOf} from '../http/language'
 import {CATALOGUES} from './catalogues'
-import type {Answer} from './snapshot'
+import type {Answers} from './snapshot'
 import {Snapshots} from './snapshots'
 import {addStaffRoutes} from './staffRoutes'
 
 const ENCODINGS = ['br' as const, 'gzip' as const]
 const NOT_MODIFIED = z.null().register(z.globalRegistry, {description: 'The ETag still holds'})
 
-function send(answer: Answer, {headers}: FastifyRequest, reply: FastifyReply): FastifyReply {
+function send(answers: Answers, request: FastifyRequest, reply: FastifyReply): void {
+  const answer = answers[languageOf(request)]
   // Without Origin here, a shared cache could hand one site the CORS headers meant for another.
   reply.header('vary', 'Accept-Language, Accept-Encoding, Origin')
   reply.header('cache-control', 'public, no-cache')
   reply.header('etag', answer.etag)
 
-  const held = headers['if-none-match']
-  if (held === '*' || held?.includes(answer.etag.slice('W/'.length))) return reply.code(304).send()
-
-  const encoding = negotiate(headers['accept-encoding'] ?? '', ENCODINGS)
+  const held = request.headers['if-none-match']
+  if (held === '*' || held?.includes(answer.etag.slice('W/'.length))) {
+    reply.code(304).send()
+    return
+  }
+  const encoding = negotiate(request.headers['accept-encoding'] ?? '', ENCODINGS)
   if (encoding) reply.header('content-encoding', encoding)
-  return reply.type('application/json; charset=utf-8').send(answer[encoding ?? 'identity'])
+  reply.type('application/json; charset=utf-8').send(answer[encoding ?? 'identity'])
 }
 
 export const catalogues: Feature = (api, services) => {
@@ -40,10 +43,13 @@ export const catalogues: Feature = (api, services) => {
         config: {public: true},
         schema: {summary, response: {200: z.array(served), 304: NOT_MODIFIED}},
       },
-      async (request, reply) => {
-        const snapshot = snapshots.of(catalogue) ?? (await snapshots.first(catalogue))
-        const answers = await snapshot.answersAt(services.now().getTime())
-        return send(answers[languageOf(request)], request, reply)
+      (request, reply) => {
+        const ready = snapshots.ready(catalogue)
+        if (ready) return send(ready, request, reply)
+        snapshots
+          .answers(catalogue)
+          .then((answers) => send(answers, request, reply))
+          .catch((error) => reply.send(error))
       }
     )
   }

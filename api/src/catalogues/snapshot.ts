@@ -10,19 +10,20 @@ import type {Catalogue} from './catalogue'
 import type {Row} from './store'
 
 /** One language's answer, ready to send in each encoding. */
-export interface Answer {
+interface Answer {
   /** Made from the content, so every server gives the same one. Weak, as it spans the encodings. */
   etag: string
   identity: Buffer
   gzip: Buffer
   br: Buffer
 }
-type Answers = Record<Language, Answer>
+export type Answers = Record<Language, Answer>
 
 const gzip = promisify(zlib.gzip)
 const brotli = promisify(zlib.brotliCompress)
-// Higher qualities take seconds on a large catalogue, to save a few percent.
-const BROTLI = {params: {[zlib.constants.BROTLI_PARAM_QUALITY]: 5}}
+const {BROTLI_PARAM_QUALITY, BROTLI_PARAM_LGWIN} = zlib.constants
+// The defaults take seconds and tens of megabytes on a large catalogue.
+const BROTLI = {params: {[BROTLI_PARAM_QUALITY]: 5, [BROTLI_PARAM_LGWIN]: 18}}
 
 async function answerIn(language: Language, catalogue: Catalogue, rows: Row[]): Promise<Answer> {
   const parts = [Buffer.from('[')]
@@ -38,7 +39,8 @@ async function answerIn(language: Language, catalogue: Catalogue, rows: Row[]): 
 
 /** A catalogue at one revision. It needs no database to drop an item whose time is up. */
 export class Snapshot {
-  private answers?: Promise<Answers>
+  private building?: Promise<Answers>
+  private built?: Answers
   /** No item starts or ends inside this stretch of time, so the answers hold throughout it. */
   private from = 0
   private until = 0
@@ -49,9 +51,24 @@ export class Snapshot {
     private readonly rows: Row[]
   ) {}
 
+  /** The answers if they stand ready, which spares nearly every request a promise. */
+  readyAt(now: number): Answers | undefined {
+    return this.holdsAt(now) ? this.built : undefined
+  }
+
   answersAt(now: number): Promise<Answers> {
-    if (!this.answers || now < this.from || now >= this.until) this.answers = this.build(now)
-    return this.answers
+    if (this.building && this.holdsAt(now)) return this.building
+    this.built = undefined
+    const building = this.build(now).then((answers) => {
+      if (this.building === building) this.built = answers
+      return answers
+    })
+    this.building = building
+    return building
+  }
+
+  private holdsAt(now: number): boolean {
+    return this.from <= now && now < this.until
   }
 
   private async build(now: number): Promise<Answers> {

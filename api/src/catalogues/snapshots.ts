@@ -2,7 +2,7 @@ import {unavailable} from '../http/problem'
 import type {Services} from '../services'
 import type {Catalogue} from './catalogue'
 import {CATALOGUES} from './catalogues'
-import {Snapshot} from './snapshot'
+import {Snapshot, type Answers} from './snapshot'
 import {readRevisions, readRows} from './store'
 
 const POLL_MS = 1000
@@ -17,16 +17,16 @@ export class Snapshots {
 
   constructor(private readonly services: Services) {}
 
-  /** Undefined until the catalogue has been read once. */
-  of(catalogue: Catalogue): Snapshot | undefined {
-    return this.current.get(catalogue)
+  ready(catalogue: Catalogue): Answers | undefined {
+    return this.current.get(catalogue)?.readyAt(this.services.now().getTime())
   }
 
-  async first(catalogue: Catalogue): Promise<Snapshot> {
-    await this.lastRefresh
-    const snapshot = this.of(catalogue)
+  /** For when none is `ready`: just after the start, or when an item has begun or ended. */
+  async answers(catalogue: Catalogue): Promise<Answers> {
+    if (!this.current.has(catalogue)) await this.lastRefresh
+    const snapshot = this.current.get(catalogue)
     if (!snapshot) throw unavailable()
-    return snapshot
+    return snapshot.answersAt(this.services.now().getTime())
   }
 
   watch(): void {
@@ -61,7 +61,7 @@ export class Snapshots {
     const revisions = await readRevisions(db)
     for (const catalogue of CATALOGUES) {
       const revision = revisions.get(catalogue.name)
-      const served = this.of(catalogue)
+      const served = this.current.get(catalogue)
       if (served && served.revision === revision) continue
       const snapshot = new Snapshot(catalogue, revision, await readRows(db, catalogue))
       await snapshot.answersAt(now().getTime())

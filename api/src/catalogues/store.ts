@@ -1,4 +1,4 @@
-import {and, eq, sql} from 'drizzle-orm'
+import {and, eq, sql, type SQL} from 'drizzle-orm'
 
 import type {Db} from '../db/database'
 import {inBatches} from './batches'
@@ -12,29 +12,27 @@ export interface Row<Stored extends Item = Item> {
   updatedAt: Date
 }
 
+const amongIds = (ids: string[]): SQL =>
+  sql`id in (select jsonb_array_elements_text(${JSON.stringify(ids)}::text::jsonb))`
+
+/** The whole catalogue in its order, or only the items with those ids. */
 export async function readRows<Stored extends Item>(
   db: Db,
-  {name}: Catalogue<Stored>
+  {name}: Catalogue<Stored>,
+  ids?: string[]
 ): Promise<Row<Stored>[]> {
   const {item, position, sample, updatedAt} = catalogueItems
   const rows = await db
     .select({item, position, sample, updatedAt})
     .from(catalogueItems)
-    .where(eq(catalogueItems.catalogue, name))
+    .where(and(eq(catalogueItems.catalogue, name), ids && amongIds(ids)))
     .orderBy(position)
   return rows as Row<Stored>[]
 }
 
-export async function readItem<Stored extends Item>(
-  db: Db,
-  {name}: Catalogue<Stored>,
-  id: string
-): Promise<Stored | undefined> {
-  const [row] = await db
-    .select({item: catalogueItems.item})
-    .from(catalogueItems)
-    .where(and(eq(catalogueItems.catalogue, name), eq(catalogueItems.id, id)))
-  return row?.item as Stored | undefined
+/** Also the next free position, since positions run from 0 without a gap. */
+export function countRows(db: Db, {name}: Catalogue): Promise<number> {
+  return db.$count(catalogueItems, eq(catalogueItems.catalogue, name))
 }
 
 /** By catalogue name. One that was never written has none. */
@@ -49,24 +47,24 @@ export interface Edit {
 }
 
 /**
- * Applies the edit that `plan` makes of the current rows, whole or not at all. Edits of one
+ * Applies the edit that `plan` returns, whole or not at all. Edits of one
  * catalogue take turns, across servers too, so none is planned on rows that have since changed.
  */
 export function editCatalogue<Planned extends Edit>(
   db: Db,
   catalogue: Catalogue,
-  plan: (rows: Row[]) => Planned | Promise<Planned>,
+  plan: (tx: Db) => Promise<Planned>,
   onSaved?: (saved: number, total: number) => void
 ): Promise<Planned> {
   const {name} = catalogue
   return db.transaction(async (tx) => {
     await tx.execute(sql`select pg_advisory_xact_lock(hashtext(${`catalogue ${name}`}))`)
-    const edit = await plan(await readRows(tx, catalogue))
+    const edit = await plan(tx)
     if (edit.save.length + edit.remove.length === 0) return edit
 
-    await tx.execute(sql`
-      delete from catalogue_items where catalogue = ${name}
-        and id in (select jsonb_array_elements_text(${JSON.stringify(edit.remove)}::text::jsonb))`)
+    await tx
+      .delete(catalogueItems)
+      .where(and(eq(catalogueItems.catalogue, name), amongIds(edit.remove)))
     let saved = 0
     for await (const rows of inBatches(edit.save)) {
       await saveRows(tx, name, rows)

@@ -27,14 +27,15 @@ interface Options {
 const isRecord = (value: unknown): value is Record<string, unknown> =>
   typeof value === 'object' && value !== null && !Array.isArray(value)
 
-function checkEntry(
-  {row, fields}: Entry,
-  file: ContentFile,
-  {catalogue, base}: Options
-): Item | Fault[] {
+export function idOf({fields}: Entry, {stored}: Catalogue): string | undefined {
+  return z.safeParse(stored.shape.id, Object(fields).id).data
+}
+
+function checkEntry(entry: Entry, file: ContentFile, {catalogue, base}: Options): Item | Fault[] {
+  const {row, fields} = entry
   const {[SET_BY_THE_SERVER]: _, ...given} = isRecord(fields) ? fields : {}
-  const id = typeof given.id === 'object' ? '' : String(given.id ?? '').trim()
-  const old = base?.get(id)
+  const id = base && idOf(entry, catalogue)
+  const old = id ? base?.get(id) : undefined
   const input = isRecord(fields)
     ? {...(old && (z.encode(catalogue.stored, old) as object)), ...given}
     : fields
@@ -43,7 +44,7 @@ function checkEntry(
   if (data) return data
   const isAbsent = ({message, input}: z.core.$ZodIssue): boolean =>
     message === MISSING.message && input === undefined
-  if (base && id && !old && error.issues.some(isAbsent)) {
+  if (id && !old && error.issues.some(isAbsent)) {
     return [{row, column: file.columnAt(['id']), value: id, cause: UNKNOWN_ID}]
   }
   return error.issues.flatMap((issue) => {

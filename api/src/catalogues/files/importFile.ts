@@ -5,8 +5,8 @@ import * as z from 'zod/mini'
 import type {Db} from '../../db/database'
 import {inBatches} from '../batches'
 import type {Catalogue, Item} from '../catalogue'
-import {editCatalogue, type Edit, type Row} from '../store'
-import {checkEntries} from './checkEntries'
+import {countRows, editCatalogue, readRows, type Edit, type Row} from '../store'
+import {checkEntries, idOf} from './checkEntries'
 import {RefusedFile} from './faults'
 import {MAX_ITEMS, TOO_MANY_ITEMS} from './limits'
 import {readContentFile} from './readFile'
@@ -34,12 +34,13 @@ interface Options {
 async function planEdit(
   rows: Row[],
   items: Item[],
+  firstFreePosition: number,
   {update, dryRun, now}: Options
 ): Promise<Edit & {report: Changes}> {
   const unnamed = new Map(rows.map((row) => [row.item.id, row]))
   const report: Changes = {dryRun, added: [], changed: [], removed: [], unchanged: 0}
   const save: Row[] = []
-  let nextPosition = update ? (rows.at(-1)?.position ?? -1) + 1 : 0
+  let nextPosition = firstFreePosition
 
   for await (const batch of inBatches(items)) {
     for (const item of batch) {
@@ -57,9 +58,8 @@ async function planEdit(
       }
     }
   }
-  if (!update) report.removed = [...unnamed.keys()]
-  else if (rows.length + report.added.length > MAX_ITEMS)
-    throw new RefusedFile([{cause: TOO_MANY_ITEMS}])
+  if (nextPosition > MAX_ITEMS) throw new RefusedFile([{cause: TOO_MANY_ITEMS}])
+  report.removed = [...unnamed.keys()]
   return dryRun ? {report, save: [], remove: []} : {report, save, remove: report.removed}
 }
 
@@ -75,13 +75,17 @@ export async function importFile(
   const {report} = await editCatalogue(
     db,
     catalogue,
-    async (rows) => {
+    async (tx) => {
+      const named = update
+        ? file.entries.flatMap((entry) => idOf(entry, catalogue) ?? [])
+        : undefined
+      const rows = await readRows(tx, catalogue, named)
       const items = await checkEntries(file, {
         catalogue,
         base: update ? new Map(rows.map(({item}) => [item.id, item])) : undefined,
         onChecked: (done, total) => onProgress?.('Checking', done, total),
       })
-      return planEdit(rows, items, options)
+      return planEdit(rows, items, update ? await countRows(tx, catalogue) : 0, options)
     },
     (done, total) => onProgress?.('Saving', done, total)
   )
