@@ -36,7 +36,10 @@ export async function startCluster() {
   async function boot() {
     const args = ['-D', folder, '-k', folder, '-c', 'listen_addresses=']
     const postgres = spawn(join(programs, 'postgres'), args, options)
-    const exited = once(postgres, 'exit')
+    // On SIGQUIT it stops with no checkpoint, so the next start is a crash recovery.
+    const quit = () => postgres.kill('SIGQUIT')
+    process.once('exit', quit)
+    const exited = once(postgres, 'exit').then(() => process.off('exit', quit))
     let log = ''
     await new Promise((resolve, reject) => {
       postgres.stderr.on('data', (chunk) => {
@@ -45,9 +48,8 @@ export async function startCluster() {
       })
       exited.then(() => reject(new Error(`PostgreSQL did not start:\n${log}`)))
     })
-    // On SIGQUIT it stops with no checkpoint, so the next start is a crash recovery.
     return async () => {
-      postgres.kill('SIGQUIT')
+      quit()
       await exited
     }
   }

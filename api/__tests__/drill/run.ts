@@ -17,6 +17,9 @@ const plan = program
   .parse()
   .opts<Plan>()
 
+// Exiting, unlike dying of the signal, stops the servers and the database.
+for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => process.exit(1))
+
 const {faults, figures} = await runDrill(plan)
 console.table({...plan, ...figures, seconds: Math.round(process.uptime())})
 

@@ -1,4 +1,6 @@
-import {membershipSchema} from '@roadside/core/contract/membership'
+import {DAY_MS} from '@roadside/core/calendar'
+import {MAX_YEARS_AHEAD, membershipSchema} from '@roadside/core/contract/membership'
+import {MAX_FAILED_PAYMENTS_A_DAY} from '@roadside/core/contract/payments'
 import {beforeEach, expect, test} from 'vitest'
 
 import {PASSWORD, type Member} from '../support/client'
@@ -101,6 +103,20 @@ test('a price other than ours starts nothing', async () => {
   const answer = await member.post('/payments', {...body, priceRsd: 1})
   expect(answer).toMatchObject(problem(409, 'price-changed', {priceRsd}))
   expect((await member.get('/payments')).body).toEqual([])
+})
+
+test('years paid ahead and failures in a day are limited', async () => {
+  const [keen, unlucky] = [await shop.newUser(), await shop.newUser()]
+  const again = (member: Member) => member.post('/payments', shop.membershipBody())
+  for (let year = 0; year < MAX_YEARS_AHEAD; year++) await shop.pay(await shop.join(keen))
+  expect(await again(keen)).toMatchObject(problem(409, 'paid-far-ahead'))
+
+  for (let tries = 0; tries < MAX_FAILED_PAYMENTS_A_DAY; tries++) {
+    await unlucky.post(`/payments/${(await shop.join(unlucky)).paymentId}/cancel`)
+  }
+  expect(await again(unlucky)).toMatchObject(problem(429, 'too-many-failed-payments'))
+  shop.clock.advance(DAY_MS)
+  expect((await again(unlucky)).status).toBe(201)
 })
 
 test('a refund takes back its own year and no other', async () => {

@@ -1,3 +1,4 @@
+import {MAX_YEARS_AHEAD} from '@roadside/core/contract/membership'
 import {MAX_UNPAID_POLICIES} from '@roadside/core/contract/policies'
 
 import {problem} from '../http/problem'
@@ -33,6 +34,14 @@ export const noCertificate = problem(409, 'no-certificate', {
 export const tooManyUnpaid = problem(409, 'too-many-unpaid-policies', {
   sr: `Имате ${MAX_UNPAID_POLICIES} неплаћених полиса. Платите или откажите неку од њих.`,
   en: `You have ${MAX_UNPAID_POLICIES} unpaid policies. Pay or cancel one of them.`,
+})
+export const tooManyFailures = problem(429, 'too-many-failed-payments', {
+  sr: 'Превише неуспелих плаћања у једном дану. Покушајте поново сутра.',
+  en: 'Too many failed payments in one day. Try again tomorrow.',
+})
+export const paidFarAhead = problem(409, 'paid-far-ahead', {
+  sr: `Чланарина може да се плати највише ${MAX_YEARS_AHEAD} година унапред.`,
+  en: `Membership can be paid at most ${MAX_YEARS_AHEAD} years ahead.`,
 })
 export const purchasesUnavailable = problem(503, 'purchases-unavailable', {
   sr: 'Куповина у апликацији тренутно није могућа.',

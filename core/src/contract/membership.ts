@@ -3,6 +3,8 @@ import * as z from 'zod/mini'
 import {dayField, idField} from './fields'
 import {MEMBERSHIP_TIERS} from './membershipTiers'
 
+export const MAX_YEARS_AHEAD = 50
+
 /**
  * `GET /me/membership`, or null for one who never joined. It is `pending` only while a first
  * payment is open; a renewal shows here once it is captured, and not before.

@@ -9,6 +9,7 @@ export const PAYMENT_STATUSES = ['created', 'approved', 'captured', 'failed', 'r
 export const PAYMENT_FAILURES = ['refused', 'cancelled', 'expired'] as const
 export type PaymentFailure = (typeof PAYMENT_FAILURES)[number]
 export const MAX_LISTED_PAYMENTS = 50
+export const MAX_FAILED_PAYMENTS_A_DAY = 100
 
 /** The price that the buyer saw. The server only compares it with its own. */
 export const seenPriceField = z.number().check(z.gte(0), z.lte(1_000_000_000))

@@ -1,14 +1,16 @@
 import {randomInt} from 'node:crypto'
 
-import {belgradeDay, MINUTE_MS} from '@roadside/core/calendar'
-import type {PaymentInput} from '@roadside/core/contract/payments'
+import {belgradeDay, DAY_MS, MINUTE_MS} from '@roadside/core/calendar'
+import {MAX_YEARS_AHEAD} from '@roadside/core/contract/membership'
+import {MAX_FAILED_PAYMENTS_A_DAY, type PaymentInput} from '@roadside/core/contract/payments'
 import {toDinars} from '@roadside/core/money'
-import {eq} from 'drizzle-orm'
+import {and, eq, gt} from 'drizzle-orm'
 
 import type {OwnSale} from '../buyerLock'
+import {yearsOf} from '../membership/years'
 import {coverOnSale, membershipOnSale, requireSeenPrice} from '../onSale'
 import {ownPolicy, requireUnpaid} from '../policies/records'
-import {startDatePassed} from '../problems'
+import {paidFarAhead, startDatePassed, tooManyFailures} from '../problems'
 import {payments, policies, type PaymentRow} from '../tables'
 import {giveUp} from './endings'
 import {isOverdue} from './nextStep'
@@ -62,6 +64,9 @@ async function openForMembership(
 
   const {name, pricePara} = await membershipOnSale(sale.tx, tier)
   requireSeenPrice(pricePara, priceRsd)
+  const today = belgradeDay(sale.now)
+  const ahead = (await yearsOf(sale.tx, sale.buyer.id)).filter(({validTo}) => validTo > today)
+  if (ahead.length >= MAX_YEARS_AHEAD) throw paidFarAhead()
 
   if (open) await giveUp(sale, open)
   return insertPayment(sale, {
@@ -78,6 +83,11 @@ type Purchase = Pick<
 >
 
 async function insertPayment({tx, buyer, now}: OwnSale, purchase: Purchase): Promise<PaymentRow> {
+  const dayAgo = new Date(now.getTime() - DAY_MS)
+  const failedLately = and(eq(payments.userId, buyer.id), gt(payments.failedAt, dayAgo))
+  if ((await tx.$count(payments, failedLately)) >= MAX_FAILED_PAYMENTS_A_DAY)
+    throw tooManyFailures()
+
   const [payment] = await tx
     .insert(payments)
     .values({

@@ -19,7 +19,8 @@ const TEXT = {
   terms: {sr: 'Услови осигурања', en: 'Terms of insurance'},
 } satisfies Record<string, Bilingual>
 
-// The fonts built into PDF readers have no Cyrillic, and no č, ć or đ.
+// The fonts built into PDF readers have no Cyrillic, and no č, ć or đ. These copies of Inter have
+// no OpenType features, because parsing those for each document takes far longer than the rest.
 const REGULAR = packagedPath('assets/fonts/Inter-Regular.ttf')
 const BOLD = packagedPath('assets/fonts/Inter-SemiBold.ttf')
 const BEYOND_THE_FONT = /[^\p{sc=Latin}\p{sc=Cyrillic}\p{sc=Greek}\p{sc=Common}\p{sc=Inherited}]+/gu
