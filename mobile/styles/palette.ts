@@ -16,6 +16,7 @@ export interface Palette extends Record<Tone, ToneColors> {
   line: string
   fieldOutline: string
   scrim: string
+  map: Record<'water' | 'abroad' | 'home' | 'border', string>
   ink: Record<'strong' | 'soft' | 'faint', string>
 }
 
@@ -29,6 +30,7 @@ const light: Palette = {
   line: '#E2E8F0',
   fieldOutline: '#7C8BA1',
   scrim: 'rgba(15, 23, 42, 0.5)',
+  map: {water: '#BFDBF2', abroad: '#EBEFF4', home: WHITE, border: '#B4C0D0'},
   ink: {strong: SLATE, soft: '#475569', faint: '#5B6B82'},
   brand: {fill: '#2F54C5', onFill: WHITE, tint: '#EEF2FF', text: '#2F54C5'},
   navy: {fill: '#082E8E', onFill: WHITE, tint: '#EEF2FF', text: '#082E8E'},
@@ -47,6 +49,7 @@ const dark: Palette = {
   line: '#334155',
   fieldOutline: '#8494AB',
   scrim: 'rgba(0, 0, 0, 0.65)',
+  map: {water: '#1B4468', abroad: '#141D31', home: '#222E44', border: '#42526B'},
   ink: {strong: '#F1F5F9', soft: '#CBD5E1', faint: '#A8B5C8'},
   brand: {fill: '#4166DB', onFill: WHITE, tint: '#1F2F5E', text: '#A5B8FC'},
   navy: {fill: '#2745A8', onFill: WHITE, tint: '#1F2F5E', text: '#A5B8FC'},

@@ -13,8 +13,8 @@ import {Touchable} from './Touchable'
 interface Props {
   label: string
   onPress: () => void
-  /** A radio is one of a set, a checkbox toggles alone, and a button only acts. */
-  role?: 'radio' | 'checkbox' | 'button'
+  /** A radio or a tab is one of a set, a checkbox toggles alone, and a button only acts. */
+  role?: 'radio' | 'tab' | 'checkbox' | 'button'
   chosen?: boolean
   icon?: IconName
   /** A second line, such as a price. */
@@ -42,7 +42,8 @@ export function Chip({
     <Touchable
       {...props}
       role={role}
-      aria-checked={role === 'button' ? undefined : chosen}
+      aria-checked={role === 'radio' || role === 'checkbox' ? chosen : undefined}
+      aria-selected={role === 'tab' ? chosen : undefined}
       style={[styles.chip, chosen && styles.chosen, style]}
     >
       {icon && <Icon name={icon} size={22} ink={ink} />}

@@ -7,4 +7,5 @@ const written = document.getElementById(CONFIG_ELEMENT_ID)?.textContent ?? ''
 export const BUILD: Build = {
   apiOrigin: window.location.origin,
   config: configSchema.parse(JSON.parse(written)),
+  googleMaps: false,
 }

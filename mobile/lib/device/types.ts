@@ -6,6 +6,8 @@ export interface Build {
   apiOrigin: string
   /** What the phone build or the web page came with, so Help needs no request. */
   config: Config
+  /** Whether this platform was built with a Google Maps key. */
+  googleMaps: boolean
 }
 
 export interface LocationListener {
