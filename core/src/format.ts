@@ -48,3 +48,9 @@ export function formatMoney(dinars: number, language: Language): string {
 export function formatAmount(dinars: number, language: Language): string {
   return formatNumber(dinars, language, toPara(dinars) % 100 === 0 ? 0 : 2)
 }
+
+/** `45 min`, `2 h` or `2 h 10 min`, the same in every language. */
+export function formatMinutes(total: number): string {
+  const [hours, minutes] = [Math.floor(total / 60), total % 60]
+  return [hours && `${hours} h`, minutes && `${minutes} min`].filter(Boolean).join(' ')
+}

@@ -1,4 +1,4 @@
-import {formatMoment, formatNumber} from '@roadside/core/format'
+import {formatMinutes, formatMoment, formatNumber} from '@roadside/core/format'
 import {endOf, hasStarted, startOf, type Validity} from '@roadside/core/validity'
 import {useMemo} from 'react'
 import {useTranslation} from 'react-i18next'
@@ -22,8 +22,7 @@ export function useRoadWords(): RoadWords {
       wait(total) {
         if (total === null) return t('roads.waitUnknown')
         if (total === 0) return t('roads.noWait')
-        const [hours, minutes] = [Math.floor(total / 60), total % 60]
-        return [hours && `${hours} h`, minutes && `${minutes} min`].filter(Boolean).join(' ')
+        return formatMinutes(total)
       },
       distance: (km) => `${formatNumber(km, language, km < 9.95 ? 1 : 0)} km`,
       validity(item, now) {
