@@ -25,6 +25,15 @@ export function useTextScale(): number {
   return useWindowDimensions().fontScale * BROWSER_TEXT_SCALE
 }
 
+/** `maxFontSizeMultiplier` for a browser, which ignores that prop. */
+export function limitedTo(
+  maxScale: number,
+  {fontSize = 0, lineHeight = 0}: TextStyle
+): TextStyle | null {
+  const shrink = maxScale / BROWSER_TEXT_SCALE
+  return shrink < 1 ? {fontSize: fontSize * shrink, lineHeight: lineHeight * shrink} : null
+}
+
 function type(family: keyof typeof FONT_FILES, size: number, lineHeight: number): TextStyle {
   const fallback = family.startsWith('Inter') ? 'sans-serif' : 'monospace'
   return {
@@ -51,6 +60,3 @@ export const TYPE = {
   figureSmall: type('JetBrainsMono-SemiBold', 13, 20),
 }
 export type TextVariant = keyof typeof TYPE
-
-/** Four labels share the narrowest phone, so like the systems' own tab bars they do not scale. */
-export const TAB_LABEL: TextStyle = {...TYPE.captionStrong, fontSize: 12, lineHeight: 16}

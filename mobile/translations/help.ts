@@ -37,8 +37,8 @@ export const help = defineTexts({
     en: 'This device cannot call. Dial {{number}} from another phone.',
   },
   demo: {
-    sr: 'Демо: бројеви центра су измишљени и помоћ неће стићи.',
-    en: 'Demo: the center’s numbers are fictional and no help will come.',
+    sr: 'Демо: број је измишљен, помоћ не стиже.',
+    en: 'Demo: a fictional number. No help comes.',
   },
   emergency: {sr: 'Има повређених или прети опасност?', en: 'Is anyone hurt or in danger?'},
   ambulance: {sr: 'Хитна', en: 'Ambulance'},

@@ -2,4 +2,73 @@ import {defineTexts} from './define'
 
 export const home = defineTexts({
   helpCaption: {sr: 'SMS са вашом локацијом', en: 'An SMS with your location'},
+
+  guest: {sr: 'Гост', en: 'Guest'},
+  guestJoin: {sr: 'Гост · Учланите се', en: 'Guest · Join'},
+  active: {sr: 'Активно', en: 'Active'},
+  expired: {sr: 'Истекло', en: 'Expired'},
+  expiresToday: {sr: 'Истиче данас', en: 'Expiring today'},
+  expiresIn: {
+    sr: {
+      one: 'Истиче за {{count}} дан',
+      few: 'Истиче за {{count}} дана',
+      other: 'Истиче за {{count}} дана',
+    },
+    en: {one: 'Expiring in {{count}} day', other: 'Expiring in {{count}} days'},
+  },
+  chip: {sr: 'Чланство: {{standing}}', en: 'Membership: {{standing}}'},
+
+  MapCaption: {sr: 'Стање на путу', en: 'Conditions'},
+  CamerasCaption: {sr: 'Слика уживо', en: 'Live views'},
+  ParkingCaption: {sr: 'Плати SMS-ом', en: 'Pay by SMS'},
+  InsuranceCaption: {sr: 'Упореди и купи', en: 'Compare, buy'},
+  MembershipCaption: {sr: 'Погодности', en: 'Benefits'},
+  DocumentsCaption: {sr: 'За иностранство', en: 'For trips abroad'},
+  InfoCaption: {sr: 'Границе, радови, обуставе, путарине', en: 'Borders, works, stops and tolls'},
+  closures: {
+    sr: {one: '{{count}} обустава', few: '{{count}} обуставе', other: '{{count}} обустава'},
+    en: {one: '{{count}} closure', other: '{{count}} closures'},
+  },
+  camerasOnline: {sr: '{{online}} од {{total}} уживо', en: '{{online}} of {{total}} live'},
+  validPolicies: {
+    sr: {
+      one: '{{count}} важећа полиса',
+      few: '{{count}} важеће полисе',
+      other: '{{count}} важећих полиса',
+    },
+    en: {one: '{{count}} valid policy', other: '{{count}} valid policies'},
+  },
+  join: {sr: 'Учланите се', en: 'Join'},
+  renew: {sr: 'Обнови', en: 'Renew'},
+  memberCard: {sr: 'Чланска карта', en: 'Your card'},
+
+  showMore: {
+    sr: {
+      one: 'Још {{count}} обавештење',
+      few: 'Још {{count}} обавештења',
+      other: 'Још {{count}} обавештења',
+    },
+    en: {one: '{{count}} more', other: '{{count}} more'},
+  },
+  showLess: {sr: 'Прикажи мање', en: 'Show less'},
+  helpAsked: {sr: 'Тражили сте помоћ', en: 'You asked for help'},
+  unfinished: {sr: 'Незавршено плаћање', en: 'Unfinished payment'},
+  unfinishedAction: {sr: 'Настави', en: 'Resume'},
+  checking: {sr: 'Плаћање се проверава', en: 'Checking your payment'},
+  checkingAction: {sr: 'Погледај', en: 'View'},
+  refused: {sr: 'Плаћање није успело', en: 'Payment refused'},
+  refusedAction: {sr: 'Понови', en: 'Retry'},
+  membershipExpiring: {sr: 'Чланство истиче', en: 'Membership is expiring'},
+  membershipExpired: {sr: 'Чланство је истекло', en: 'Membership has expired'},
+  policyEnding: {sr: 'Полиса истиче', en: 'A policy is ending'},
+  lastDay: {sr: 'Последњи дан: {{day}}', en: 'Last day: {{day}}'},
+
+  onTheRoad: {sr: 'На путу', en: 'On the road'},
+  dataAsOf: {sr: 'Стање: {{time}}', en: 'As of {{time}}'},
+  carsWait: {sr: 'Чекање за аутомобиле', en: 'Wait for cars'},
+  roadsClear: {
+    sr: 'Нема пријављених обустава, радова ни чекања.',
+    en: 'No closures, works or waits are reported.',
+  },
+  ad: {sr: 'Оглас', en: 'Ad'},
 })

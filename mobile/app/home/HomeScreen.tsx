@@ -1,43 +1,34 @@
-import {useNavigation} from '@react-navigation/native'
 import type {ReactElement} from 'react'
-import {useTranslation} from 'react-i18next'
+import {View} from 'react-native'
 
-import {Button} from '@/components/ui/Button'
-import {Row, RowList} from '@/components/ui/Row'
+import {CallNotice} from '@/components/help/CallNotice'
+import {HelpBlock} from '@/components/home/HelpBlock'
+import {MembershipChip} from '@/components/home/MembershipChip'
+import {NowCards} from '@/components/home/NowCards'
+import {OnTheRoad} from '@/components/home/OnTheRoad'
+import {Tiles} from '@/components/home/Tiles'
 import {Screen} from '@/components/ui/Screen'
-
-import {openTab} from '../navigation/navigate'
+import {useCallCenter} from '@/hooks/useCallCenter'
+import {useHome} from '@/hooks/useHome'
+import {useIsCramped} from '@/hooks/useIsCramped'
+import {useOfflinePreparation} from '@/hooks/useOfflinePreparation'
+import {SPACE} from '@/styles/metrics'
 
 export function HomeScreen(): ReactElement {
-  const {t} = useTranslation()
-  const navigation = useNavigation()
+  const home = useHome()
+  const center = useCallCenter()
+  // A longer chip could wrap a narrow header, and push Help down as the data arrives.
+  const isCramped = useIsCramped()
+  const chip = <MembershipChip standing={home.standing} />
+  useOfflinePreparation()
   return (
-    <Screen>
-      <Button
-        label={t('screens.Help')}
-        icon="tow-truck"
-        tone="danger"
-        onPress={() => openTab('Help')}
-        testID="tile-help"
-      />
-      <RowList>
-        {(['Map', 'Insurance'] as const).map((name) => (
-          <Row
-            key={name}
-            title={t(`screens.${name}`)}
-            onPress={() => openTab(name)}
-            testID={`tile-${name.toLowerCase()}`}
-          />
-        ))}
-        {(['Cameras', 'Parking', 'Membership', 'Documents', 'Info'] as const).map((name) => (
-          <Row
-            key={name}
-            title={t(`screens.${name}`)}
-            onPress={() => navigation.navigate(name)}
-            testID={`tile-${name.toLowerCase()}`}
-          />
-        ))}
-      </RowList>
+    <Screen headerAccessory={!isCramped && chip} onPull={home.refresh}>
+      <HelpBlock onCall={() => void center.call()} />
+      <CallNotice center={center} />
+      {isCramped && <View style={{marginVertical: -SPACE.md}}>{chip}</View>}
+      <NowCards cards={home.cards} center={center} />
+      <Tiles home={home} />
+      <OnTheRoad home={home} />
     </Screen>
   )
 }

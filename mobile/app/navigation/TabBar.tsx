@@ -8,7 +8,6 @@ import {Icon, type IconName} from '@/components/ui/Icon'
 import {Touchable} from '@/components/ui/Touchable'
 import {Text} from '@/components/ui/Text'
 import {themedStyles} from '@/styles/theme'
-import {TAB_LABEL} from '@/styles/typography'
 
 import {openTab} from './navigate'
 import {TAB_ROOTS, tabOf, type TabRoot} from './routes'
@@ -43,7 +42,8 @@ export function TabBar({state, navigation, insets}: BottomTabBarProps): ReactEle
                 testID={`tab-${root.toLowerCase()}`}
               >
                 <Icon name={ICONS[root]} ink={ink} />
-                <Text ink={ink} allowFontScaling={false} style={TAB_LABEL}>
+                {/* Four labels share the narrowest phone; the systems' own do not scale either. */}
+                <Text variant="captionStrong" ink={ink} maxFontSizeMultiplier={1}>
                   {t(`tabs.${root}`)}
                 </Text>
               </Touchable>

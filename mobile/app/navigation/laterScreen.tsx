@@ -5,3 +5,6 @@ import type {LaterRoute} from './screens'
 
 export const laterScreen = (name: LaterRoute): ComponentType =>
   LATER_SCREENS[name]?.() ?? (() => null)
+
+/** A phone's bundle holds every screen already. */
+export function preloadLaterScreens(): void {}

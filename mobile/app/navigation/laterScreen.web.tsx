@@ -1,22 +1,27 @@
 import {useRoute} from '@react-navigation/native'
-import {useQuery} from '@tanstack/react-query'
+import {queryOptions, useQuery} from '@tanstack/react-query'
 import {createElement, type ComponentType, type ReactElement} from 'react'
 
 import {Loaded} from '@/components/ui/Loaded'
 import {Screen} from '@/components/ui/Screen'
 import {ApiFailure} from '@/lib/api/client'
+import {queryClient} from '@/lib/api/queryClient'
 
 import type {LaterRoute} from './screens'
 
 // One file for all of them: with several, Metro would load what they share before Home.
 // A query, not React.lazy, which delays every reveal by 300 ms and cannot retry.
+const download = queryOptions({
+  queryKey: ['later-screens'],
+  queryFn: () => import('./laterScreens').then(({LATER_SCREENS}) => LATER_SCREENS),
+  staleTime: 'static',
+})
+
+export const preloadLaterScreens = (): void => void queryClient.prefetchQuery(download)
+
 function LaterScreen(): ReactElement {
   const name = useRoute().name as LaterRoute
-  const {data, error, refetch} = useQuery({
-    queryKey: ['later-screens'],
-    queryFn: () => import('./laterScreens').then(({LATER_SCREENS}) => LATER_SCREENS),
-    staleTime: 'static',
-  })
+  const {data, error, refetch} = useQuery(download)
   const screen = data?.[name]?.()
   if (screen) return createElement(screen)
   const failure = error && new ApiFailure('unreachable')

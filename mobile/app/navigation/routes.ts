@@ -75,6 +75,9 @@ export const PATHS: Record<RouteName, string> = {
   DeleteAccount: 'account/delete',
 }
 
+/** An ad shows nowhere else. Never list Help, the camera player or any step of a payment. */
+export const SCREENS_WITH_ADS: RouteName[] = ['Home']
+
 export const TAB_ROOTS = ['Home', 'Map', 'Help', 'Insurance'] as const
 export type TabRoot = (typeof TAB_ROOTS)[number]
 

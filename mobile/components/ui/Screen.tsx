@@ -8,6 +8,7 @@ import {useSaveFailed} from '@/lib/storage/records'
 import {SPACE} from '@/styles/metrics'
 import {themedStyles} from '@/styles/theme'
 
+import {AdBanner} from './AdBanner'
 import {Header} from './Header'
 import {Notice} from './Notice'
 
@@ -68,6 +69,7 @@ export function Screen({
         <View style={styles.screen}>{children}</View>
       )}
       {footer ? <View style={styles.footer}>{footer}</View> : null}
+      <AdBanner />
     </KeyboardAvoidingView>
   )
 }

@@ -3,7 +3,7 @@ import {Text as NativeText, type TextProps} from 'react-native'
 
 import {inkColor, type Ink} from '@/styles/palette'
 import {usePalette} from '@/styles/theme'
-import {TYPE, type TextVariant} from '@/styles/typography'
+import {limitedTo, TYPE, type TextVariant} from '@/styles/typography'
 
 interface Props extends TextProps {
   variant?: TextVariant
@@ -18,17 +18,20 @@ export function Text({
   ink = 'strong',
   centered,
   fill,
+  maxFontSizeMultiplier,
   style,
   ...props
 }: Props): ReactElement {
   const color = inkColor(usePalette(), ink)
+  const maxScale = maxFontSizeMultiplier ?? 2
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={maxScale}
       aria-level={props.role === 'heading' ? 2 : undefined}
       {...props}
       style={[
         TYPE[variant],
+        limitedTo(maxScale, TYPE[variant]),
         {color, maxWidth: '100%'},
         centered && {textAlign: 'center'},
         fill && {flex: 1},

@@ -1,0 +1,121 @@
+import {describe, expect, test} from 'vitest'
+
+import {nowCards} from '../src/home/nowCards'
+import {roadDigest} from '../src/home/roadDigest'
+
+const NOW = Date.parse('2027-01-06T12:00:00Z')
+const inHours = (hours) => new Date(NOW + hours * 3_600_000).toISOString()
+
+describe('the "now" cards', () => {
+  const NOTHING = {unanswered: [], helpHistory: [], parking: []}
+  const kinds = (situation, now = NOW) =>
+    nowCards({...NOTHING, ...situation}, now).map(({kind, need}) => need ?? kind)
+  const payment = (fields) => ({
+    policyId: 'a',
+    status: 'failed',
+    failure: 'refused',
+    createdAt: inHours(-1),
+    ...fields,
+  })
+  const policy = (fields) => ({
+    id: 'a',
+    productId: 'casco',
+    category: 'vehicle',
+    insuredName: 'Ime',
+    plate: null,
+    status: 'failed',
+    startDate: '2026-02-01',
+    endDate: '2027-02-01',
+    ...fields,
+  })
+  const expiring = {status: 'active', validTo: '2027-01-26'}
+
+  test('come most urgent first', () => {
+    const everything = {
+      policies: [policy({id: 'b', status: 'paid'}), policy()],
+      membership: expiring,
+      payments: [payment()],
+      parking: [{status: 'active', endsAt: inHours(1)}],
+      helpHistory: [{sentAt: inHours(-1)}, {sentAt: inHours(-2)}],
+      unanswered: ['an SMS'],
+    }
+    expect(kinds(everything)).toEqual(['sms', 'help', 'parking', 'refused', 'membership', 'policy'])
+  })
+
+  test('are absent when nothing is known, or nothing is pressing', () => {
+    expect(kinds({})).toEqual([])
+    const calm = {
+      helpHistory: [{sentAt: inHours(-5)}],
+      parking: [
+        {status: 'active', endsAt: inHours(-1)},
+        {status: 'ended', endsAt: inHours(1)},
+      ],
+      membership: {status: 'active', validTo: '2027-02-06'},
+      policies: [policy({status: 'paid', endDate: '2027-02-06'})],
+    }
+    expect(kinds(calm)).toEqual([])
+    expect(kinds(calm, Date.parse('2027-01-06T23:00:00Z'))).toEqual(['membership', 'policy'])
+  })
+
+  test.each([
+    [{status: 'created', failure: null, cardSubmitted: false}, ['unfinished']],
+    [{status: 'created', failure: null, cardSubmitted: true}, ['checking']],
+    [{failure: 'expired'}, ['unfinished']],
+    [{failure: 'cancelled'}, []],
+    [{status: 'refunded'}, []],
+    [{createdAt: inHours(-73)}, []],
+  ])('for a payment that is %j are %j', (fields, expected) => {
+    expect(kinds({payments: [payment(fields)]})).toEqual(expected)
+  })
+
+  test('drop a refusal once it is paid on retry, or its policy is given up', () => {
+    expect(kinds({payments: [payment({status: 'captured'}), payment()]})).toEqual([])
+    expect(kinds({payments: [payment()], policies: []})).toEqual([])
+  })
+
+  test('say one thing about a membership whose renewal was refused', () => {
+    expect(kinds({membership: expiring, payments: [payment({policyId: null})]})).toEqual([
+      'refused',
+    ])
+  })
+})
+
+describe('the road digest', () => {
+  const event = (id, kind, fields) => ({
+    id,
+    kind,
+    lat: 44,
+    lon: 20,
+    validFrom: null,
+    validTo: null,
+    waitCarMin: null,
+    updatedAt: inHours(-9),
+    ...fields,
+  })
+  const events = [
+    event('short', 'border', {waitCarMin: 10}),
+    event('unknown', 'border'),
+    event('long', 'border', {waitCarMin: 240}),
+    event('middling', 'border', {waitCarMin: 45}),
+    event('far', 'condition', {lat: 46, updatedAt: inHours(-1)}),
+    event('near', 'roadwork', {updatedAt: inHours(-3)}),
+    event('between', 'trafficStop', {lat: 45, updatedAt: inHours(-2)}),
+    event('over', 'condition', {validTo: inHours(-1)}),
+    event('planned', 'condition', {validFrom: inHours(1)}),
+    event('toll', 'toll'),
+  ]
+  const ids = (list) => list.map(({id}) => id)
+
+  test('has the longest waits, the nearest incidents and the closures in force', () => {
+    const {waits, incidents, closures} = roadDigest(events, {lat: 44, lon: 20}, NOW)
+    expect([ids(waits), ids(incidents), closures]).toEqual([
+      ['long', 'middling'],
+      ['near', 'between', 'far'],
+      2,
+    ])
+  })
+
+  test('has the newest incidents without a position', () => {
+    expect(ids(roadDigest(events, null, NOW).incidents)).toEqual(['far', 'between', 'near'])
+  })
+})

@@ -1,0 +1,47 @@
+import type {ReactElement, ReactNode} from 'react'
+import {StyleSheet} from 'react-native'
+
+import {Card} from '@/components/ui/Card'
+import {Inline, Stack} from '@/components/ui/Stack'
+import {Text} from '@/components/ui/Text'
+import {SPACE} from '@/styles/metrics'
+import type {Tone} from '@/styles/palette'
+import {useTextScale} from '@/styles/typography'
+
+interface Props {
+  stripe: Tone
+  title: string
+  /** Joined with dots; absent ones are left out. */
+  details: (string | null | undefined)[]
+  /** A figure or a button. */
+  children?: ReactNode
+  onPress?: () => void
+  testID: string
+}
+
+/** Home's striped one-liner. */
+export function Headline({title, details, children, ...card}: Props): ReactElement {
+  return (
+    <Card {...card} style={styles.card}>
+      <Inline wrap spread>
+        <Stack gap="none" style={[styles.words, {flexBasis: 130 * useTextScale()}]}>
+          <Text variant="smallStrong">{title}</Text>
+          <Text variant="caption" ink="soft">
+            {details.filter(Boolean).join(' · ')}
+          </Text>
+        </Stack>
+        {children}
+      </Inline>
+    </Card>
+  )
+}
+
+const styles = StyleSheet.create({
+  card: {
+    minHeight: 64,
+    justifyContent: 'center',
+    paddingVertical: SPACE.sm,
+    paddingRight: SPACE.md,
+  },
+  words: {flexGrow: 1, flexShrink: 1},
+})

@@ -1,0 +1,47 @@
+import {useNavigation} from '@react-navigation/native'
+import type {MembershipStanding} from '@roadside/core/membership'
+import type {ReactElement} from 'react'
+import {useTranslation} from 'react-i18next'
+
+import {Badge} from '@/components/ui/Badge'
+import {Touchable} from '@/components/ui/Touchable'
+import {useUser} from '@/stores/session'
+import type {Tone} from '@/styles/palette'
+
+const TONES: Record<MembershipStanding['kind'], Tone> = {
+  active: 'good',
+  expiring: 'gold',
+  expired: 'caution',
+  guest: 'neutral',
+}
+
+/** With no standing yet, it names only where it leads: a member is never called a guest. */
+export function MembershipChip({
+  standing,
+}: {
+  standing: MembershipStanding | undefined
+}): ReactElement {
+  const {t} = useTranslation()
+  const navigation = useNavigation()
+  const isSignedIn = useUser((user) => user !== null)
+
+  function wordsFor(known: MembershipStanding): string {
+    if (known.kind === 'guest') return t(isSignedIn ? 'home.guestJoin' : 'home.guest')
+    if (known.kind !== 'expiring') return t(`home.${known.kind}`)
+    return known.daysLeft === 0
+      ? t('home.expiresToday')
+      : t('home.expiresIn', {count: known.daysLeft})
+  }
+
+  const label = standing ? wordsFor(standing) : t('screens.Membership')
+  return (
+    <Touchable
+      aria-label={standing ? t('home.chip', {standing: label}) : label}
+      onPress={() => navigation.navigate('Membership')}
+      style={{alignItems: 'flex-end'}}
+      testID="membership-chip"
+    >
+      <Badge label={label} tone={TONES[standing?.kind ?? 'guest']} />
+    </Touchable>
+  )
+}

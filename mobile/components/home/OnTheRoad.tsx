@@ -1,0 +1,67 @@
+import {useNavigation} from '@react-navigation/native'
+import type {RoadEvent} from '@roadside/core/contract/roadEvents'
+import {distanceKm} from '@roadside/core/position'
+import type {ReactElement} from 'react'
+import {useTranslation} from 'react-i18next'
+
+import {EVENT_KINDS} from '@/components/roads/eventKinds'
+import {SampleNotice} from '@/components/ui/SampleNotice'
+import {Section} from '@/components/ui/Section'
+import {Skeleton} from '@/components/ui/Skeleton'
+import {StaleBanner} from '@/components/ui/StaleBanner'
+import {Text} from '@/components/ui/Text'
+import {useFormat} from '@/hooks/useFormat'
+import type {Home} from '@/hooks/useHome'
+import {useRoadWords} from '@/hooks/useRoadWords'
+
+import {Headline} from './Headline'
+
+export function OnTheRoad({home: {road, position, now}}: {home: Home}): ReactElement {
+  const {t} = useTranslation()
+  const format = useFormat()
+  const words = useRoadWords()
+  const navigation = useNavigation()
+  const events = road.data && [...road.data.waits, ...road.data.incidents]
+
+  function headline(event: RoadEvent): ReactElement {
+    const {id, kind, title} = event
+    const [details, figure] =
+      kind === 'border'
+        ? [[t('home.carsWait')], words.wait(event.waitCarMin)]
+        : [
+            [t(`roads.${kind}`), words.validity(event, now)],
+            position && words.distance(distanceKm(position, event)),
+          ]
+    return (
+      <Headline
+        key={id}
+        stripe={EVENT_KINDS[kind].tone}
+        title={title}
+        details={details}
+        onPress={() => navigation.navigate('Info', {kind, eventId: id})}
+        testID="home-event"
+      >
+        {figure ? <Text variant="figure">{figure}</Text> : null}
+      </Headline>
+    )
+  }
+
+  return (
+    <Section
+      title={t('home.onTheRoad')}
+      aside={
+        road.updatedAt !== null && (
+          <Text variant="caption" ink="faint" testID="home-data-time">
+            {t('home.dataAsOf', {time: format.moment(road.updatedAt)})}
+          </Text>
+        )
+      }
+    >
+      <StaleBanner resource={road} />
+      {!events && !road.failure && <Skeleton count={3} height={64} />}
+      {events?.map(headline)}
+      {events?.length === 0 && <Text ink="soft">{t('home.roadsClear')}</Text>}
+      {events && <SampleNotice />}
+    </Section>
+  )
+}

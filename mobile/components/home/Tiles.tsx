@@ -1,0 +1,60 @@
+import {useNavigation} from '@react-navigation/native'
+import type {ReactElement} from 'react'
+import {useTranslation} from 'react-i18next'
+
+import {openTab} from '@/app/navigation/navigate'
+import {isTabRoot} from '@/app/navigation/routes'
+import {Grid} from '@/components/ui/Grid'
+import type {Home} from '@/hooks/useHome'
+import {useIsCramped} from '@/hooks/useIsCramped'
+import {useTextScale} from '@/styles/typography'
+
+import {Tile} from './Tile'
+
+const TILES = [
+  {screen: 'Map', icon: 'map-outline', tone: 'brand'},
+  {screen: 'Cameras', icon: 'cctv', tone: 'navy'},
+  {screen: 'Parking', icon: 'parking', tone: 'note'},
+  {screen: 'Insurance', icon: 'shield-car', tone: 'good'},
+  {screen: 'Membership', icon: 'card-account-details-outline', tone: 'gold'},
+  {screen: 'Documents', icon: 'file-document-outline', tone: 'neutral'},
+  {screen: 'Info', icon: 'boom-gate-outline', tone: 'brand'},
+] as const
+
+const NEXT_STEP = {
+  guest: 'join',
+  active: 'memberCard',
+  expiring: 'renew',
+  expired: 'renew',
+} as const
+
+export function Tiles({home}: {home: Home}): ReactElement {
+  const {t} = useTranslation()
+  const navigation = useNavigation()
+  const isCramped = useIsCramped()
+  // With much larger text the grid has one column, and so room again.
+  const stacked = useTextScale() < 1.3 && isCramped
+  const {road, cameras, validPolicyCount, standing} = home
+  const closures = road.data?.closures
+  const live: Partial<Record<(typeof TILES)[number]['screen'], string | 0>> = {
+    Map: closures && t('home.closures', {count: closures}),
+    Cameras: cameras?.total && t('home.camerasOnline', cameras),
+    Insurance: validPolicyCount && t('home.validPolicies', {count: validPolicyCount}),
+    Membership: standing && t(`home.${NEXT_STEP[standing.kind]}`),
+  }
+  return (
+    <Grid cellWidth={stacked ? 138 : 160}>
+      {TILES.map(({screen, ...look}) => (
+        <Tile
+          key={screen}
+          {...look}
+          title={t(`screens.${screen}`)}
+          caption={live[screen] || t(`home.${screen}Caption`)}
+          stacked={stacked && screen !== 'Info'}
+          onPress={() => (isTabRoot(screen) ? openTab(screen) : navigation.navigate(screen))}
+          testID={`tile-${screen.toLowerCase()}`}
+        />
+      ))}
+    </Grid>
+  )
+}
