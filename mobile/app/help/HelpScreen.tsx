@@ -13,6 +13,7 @@ import {SendByHand, type ByHandReason} from '@/components/sms/SendByHand'
 import {Button} from '@/components/ui/Button'
 import {Notice} from '@/components/ui/Notice'
 import {Screen} from '@/components/ui/Screen'
+import {Stack} from '@/components/ui/Stack'
 import {Text} from '@/components/ui/Text'
 import {PlatePicker} from '@/components/vehicles/PlatePicker'
 import {NoteField} from '@/forms/help/NoteField'
@@ -32,6 +33,7 @@ export function HelpScreen(): ReactElement {
   const [unanswered] = helpSms.useUnanswered()
   const [byHand, setByHand] = useState<ByHandReason | null>(null)
   const page = useRef<ScrollView>(null)
+  const isObstructed = location.state !== 'searching' && location.state !== 'good'
 
   const openHistory = (): void => navigation.navigate('HelpHistory')
   // Whatever Send and Call have to say appears at the top.
@@ -80,8 +82,11 @@ export function HelpScreen(): ReactElement {
       {byHand && <SendByHand reason={byHand} number={numbers.smsNumber} text={message.text} />}
       {demo && <Notice tone="gold" text={t('help.demo')} testID="demo-notice" />}
       <LocationCard {...location} fix={details.fix} />
-      <TypeChoice />
-      <PlaceField needed={location.state !== 'good'} />
+      {/* A search usually ends in a moment, and must not move the types under the thumb. */}
+      <Stack style={{flexDirection: isObstructed ? 'column-reverse' : 'column'}}>
+        <TypeChoice />
+        <PlaceField needed={location.state !== 'good'} />
+      </Stack>
       <PlatePicker plate={details.plate} onChange={(plate) => useHelpDraft.setState({plate})} />
       <NoteField />
       <MessagePreview number={numbers.smsNumber} message={message} />

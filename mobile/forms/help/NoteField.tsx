@@ -6,6 +6,7 @@ import {Chip} from '@/components/ui/Chip'
 import {Inline, Stack} from '@/components/ui/Stack'
 import {TextField} from '@/components/ui/TextField'
 import {useHelpDraft} from '@/stores/helpDraft'
+import {SPACE} from '@/styles/metrics'
 
 const COMMON_FAULTS = ['battery', 'tyre', 'fuel', 'keys'] as const
 
@@ -19,13 +20,14 @@ function addToNote(phrase: string): void {
 const FaultChips = memo(function FaultChips(): ReactElement {
   const {t} = useTranslation()
   return (
-    <Inline wrap>
+    <Inline wrap gap="xs">
       {COMMON_FAULTS.map((fault) => (
         <Chip
           key={fault}
           role="button"
           label={t(`help.${fault}`)}
           variant="small"
+          style={{flexGrow: 1, paddingHorizontal: SPACE.xs}}
           onPress={() => addToNote(t(`help.${fault}Note`))}
           testID={`help-fault-${fault}`}
         />
