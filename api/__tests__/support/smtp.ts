@@ -11,7 +11,9 @@ export async function startSmtp() {
     disabledCommands: ['STARTTLS'],
     disableReverseLookup: true,
     async onData(stream, _session, done) {
-      const {to, from, subject, text} = await simpleParser(stream)
+      const mail = await simpleParser(stream).catch(done)
+      if (!mail) return
+      const {to, from, subject, text} = mail
       if (state.busy) return done(Object.assign(new Error('Try later'), {responseCode: 451}))
       state.received.push({to: to.text, from: from.value[0].address, subject, text})
       done()
