@@ -11,7 +11,7 @@ export const VEHICLE_NEEDED = fault({sr: 'Изаберите возило.', en:
 export const needsVehicle = (category: InsuranceCategory): boolean => category === 'vehicle'
 
 type Dated = Period & Pick<Policy, 'status'>
-type Subject = Period & Pick<Policy, 'productId' | 'category' | 'insuredName' | 'plate'>
+export type Subject = Period & Pick<Policy, 'productId' | 'category' | 'insuredName' | 'plate'>
 
 /** The status, with `paid` told apart by the calendar. */
 export type PolicyStanding = Exclude<Policy['status'], 'paid'> | 'upcoming' | 'valid' | 'ended'
@@ -46,21 +46,30 @@ function insureTheSame(one: Subject, other: Subject): boolean {
   )
 }
 
-/**
- * A paid policy for the same product, person and vehicle that shares days with the wanted one.
- * A year that starts on the day another ends is its renewal, not a second policy.
- */
+/** A year that starts on the day another ends is its renewal, not a second policy. */
+function duplicates(wanted: Subject, held: Subject): boolean {
+  const sharedDaysAllowed = coversTrip(wanted.category) ? 0 : 1
+  return (
+    insureTheSame(wanted, held) &&
+    daysBetween(wanted.startDate, held.endDate) >= sharedDaysAllowed &&
+    daysBetween(held.startDate, wanted.endDate) >= sharedDaysAllowed
+  )
+}
+
+/** A paid policy for the same product, person and vehicle that shares days with the wanted one. */
 export function overlappingPolicy<P extends Subject & Dated>(
   wanted: Subject,
   policies: readonly P[]
 ): P | undefined {
-  const sharedDaysAllowed = coversTrip(wanted.category) ? 0 : 1
-  const overlaps = (held: Period): boolean =>
-    daysBetween(wanted.startDate, held.endDate) >= sharedDaysAllowed &&
-    daysBetween(held.startDate, wanted.endDate) >= sharedDaysAllowed
-  return policies.find(
-    (held) => held.status === 'paid' && insureTheSame(wanted, held) && overlaps(held)
-  )
+  return policies.find((held) => held.status === 'paid' && duplicates(wanted, held))
+}
+
+/** An earlier try at the same purchase. Continuing it, not adding another, rules out paying both. */
+export function unpaidAttempt<P extends Subject & Dated>(
+  wanted: Subject,
+  policies: readonly P[]
+): P | undefined {
+  return policies.find((held) => isUnpaid(held) && duplicates(wanted, held))
 }
 
 /**

@@ -6,6 +6,7 @@ import {
   formatMoment,
   formatMoney,
 } from '@roadside/core/format'
+import type {Period} from '@roadside/core/policyPeriod'
 import {useMemo} from 'react'
 
 import {useLanguageStore} from '@/stores/language'
@@ -15,6 +16,7 @@ type Instant = string | number
 
 export interface Format {
   day: (day: Day) => string
+  period: (period: Period) => string
   dayAndTime: (instant: Instant) => string
   /** The time alone today, and with its date on any other day. */
   moment: (instant: Instant) => string
@@ -27,6 +29,8 @@ export function useFormat(): Format {
   return useMemo(
     () => ({
       day: (day) => formatDay(day, language),
+      period: ({startDate, endDate}) =>
+        `${formatDay(startDate, language)} – ${formatDay(endDate, language)}`,
       dayAndTime: (instant) => formatDayAndTime(new Date(instant), language),
       moment: (instant) => formatMoment(new Date(instant).getTime(), Date.now(), language),
       money: (dinars) => formatMoney(dinars, language),

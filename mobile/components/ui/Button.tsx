@@ -11,6 +11,8 @@ import {Touchable} from './Touchable'
 
 interface Props {
   label: string
+  /** What a screen reader says, where several buttons share a label. */
+  spokenLabel?: string
   onPress: () => void
   look?: 'filled' | 'outlined' | 'plain'
   tone?: Tone
@@ -25,6 +27,7 @@ interface Props {
 
 export function Button({
   label,
+  spokenLabel = label,
   look = 'filled',
   tone = 'brand',
   icon,
@@ -40,7 +43,7 @@ export function Button({
   return (
     <Touchable
       {...props}
-      aria-label={label}
+      aria-label={spokenLabel}
       aria-busy={busy}
       disabled={disabled || busy}
       style={[

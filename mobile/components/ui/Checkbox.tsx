@@ -7,15 +7,18 @@ import {Touchable} from './Touchable'
 
 interface Props {
   label: string
+  /** What a screen reader says, where several boxes share a label. */
+  spokenLabel?: string
   checked: boolean
   onChange: (checked: boolean) => void
   testID?: string
 }
 
-export function Checkbox({label, checked, onChange, testID}: Props): ReactElement {
+export function Checkbox({label, spokenLabel, checked, onChange, testID}: Props): ReactElement {
   return (
     <Touchable
       role="checkbox"
+      aria-label={spokenLabel}
       aria-checked={checked}
       onPress={() => onChange(!checked)}
       testID={testID}

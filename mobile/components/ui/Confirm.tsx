@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react'
+import type {ReactElement, ReactNode} from 'react'
 import {useTranslation} from 'react-i18next'
 import {Modal, ScrollView} from 'react-native'
 
@@ -17,6 +17,8 @@ interface Props {
   tone?: Tone
   onConfirm: () => void
   onCancel: () => void
+  /** A field that the answer needs. */
+  children?: ReactNode
 }
 
 /** A question over the screen; mount it to ask. Alert.alert would do nothing on web. */
@@ -27,6 +29,7 @@ export function Confirm({
   tone = 'danger',
   onConfirm,
   onCancel,
+  children,
 }: Props): ReactElement {
   const {t} = useTranslation()
   const styles = useStyles()
@@ -38,6 +41,7 @@ export function Confirm({
             {title}
           </Text>
           <Text ink="soft">{text}</Text>
+          {children}
           <Button label={confirmLabel} tone={tone} onPress={onConfirm} testID="confirm-yes" />
           <Button label={t('common.back')} look="outlined" onPress={onCancel} testID="confirm-no" />
         </Card>

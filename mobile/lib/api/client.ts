@@ -12,7 +12,9 @@ export const TIMEOUT_MS = 10_000
 export class ApiFailure extends Error {
   constructor(
     readonly kind: 'unreachable' | 'timeout' | 'refused',
-    readonly problem?: Problem
+    readonly problem?: Problem,
+    /** What a 5xx said. It is no refusal: the same call may succeed later. */
+    readonly outage?: Problem
   ) {
     super(problem?.type ?? kind)
   }
@@ -59,7 +61,7 @@ export async function exchange<Result>(
     if (response.headers.get('Content-Type')?.includes('html')) throw new ApiFailure('unreachable')
     if (response.status < 400) return await read(response)
     const problem = parseJson(await response.text(), problemSchema)
-    if (!problem || response.status >= 500) throw new ApiFailure('unreachable')
+    if (!problem || response.status >= 500) throw new ApiFailure('unreachable', undefined, problem)
     if (response.status === 401 && token) await expireSession(token)
     throw new ApiFailure('refused', problem)
   } catch (error) {
