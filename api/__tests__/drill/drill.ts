@@ -14,6 +14,7 @@ import {brokenPromises, unfinished} from './verdict'
 
 const PURCHASES_PER_BUYER = 4
 const BUYERS_AT_ONCE = 16
+const BUYERS_PER_DELETION = 10
 const PURCHASES_PER_FAULT = 25
 const SETTLING_SECONDS = 60
 
@@ -64,34 +65,32 @@ async function storm({purchases, seed}: Plan, stage: Stage, db: Db) {
   const promises = new Promises()
   const sessions = await signUp(db, Math.ceil(purchases / PURCHASES_PER_BUYER))
   const queue = sessions.entries()
-  let [started, isOver] = [0, false]
+  const strikes: Promise<void>[] = []
+  let started = 0
+
+  /** Buyers go on during a fault, but never get two ahead, so a slow machine skips none. */
+  async function nextPurchase() {
+    if (++started % PURCHASES_PER_FAULT === 0) {
+      const count = strikes.length
+      strikes.push(Promise.all(strikes).then(() => stage.strike(count)))
+    }
+    await strikes.at(-2)
+  }
 
   async function shop() {
     for (const [index, session] of queue) {
       const luck = dice(seed, `buyer ${index}`)
       const {purchase, deleteAccount} = buyer(stage, session, luck, promises)
       for (let count = 0; count < PURCHASES_PER_BUYER && started < purchases; count++) {
-        started++
-        await purchase()
+        await nextPurchase().then(purchase)
       }
-      if (luck.chance(0.1)) await deleteAccount()
+      if (index % BUYERS_PER_DELETION === 0) await deleteAccount()
     }
   }
 
-  async function strikeAsTheyBuy() {
-    for (let count = 0; (count + 1) * PURCHASES_PER_FAULT <= purchases; count++) {
-      while (!isOver && started < (count + 1) * PURCHASES_PER_FAULT) await sleep(20)
-      if (isOver) return
-      await stage.strike(count)
-    }
-  }
-
-  const shopping = Promise.all(Array.from({length: BUYERS_AT_ONCE}, shop))
-  // Both are awaited to their end, so that no server is started after the cleanup.
-  const ends = await Promise.allSettled([
-    shopping.finally(() => (isOver = true)),
-    strikeAsTheyBuy(),
-  ])
+  const ends = await Promise.allSettled(Array.from({length: BUYERS_AT_ONCE}, shop))
+  // Even after a buyer's failure, so that no server is started after the cleanup.
+  await Promise.all(strikes)
   for (const end of ends) if (end.status === 'rejected') throw end.reason
   return promises
 }
