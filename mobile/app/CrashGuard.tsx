@@ -19,6 +19,9 @@ function Crashed({onRetry}: {onRetry: () => void}): ReactElement {
   return (
     <SafeAreaView role="main" style={{flex: 1}}>
       <ScrollView contentContainerStyle={{padding: SPACE.lg, gap: SPACE.md}}>
+        <Text role="heading" aria-level={1} variant="heading">
+          {t('screens.Home')}
+        </Text>
         <Outcome
           icon="alert-outline"
           tone="danger"
