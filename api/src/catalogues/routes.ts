@@ -41,6 +41,8 @@ export const catalogues: Feature = (api, services) => {
       `/${name}`,
       {
         config: {public: true},
+        // A read that succeeds logs nothing, and a logger of its own is a fifth of a 304's cost.
+        childLoggerFactory: (logger) => logger,
         schema: {summary, response: {200: z.array(served), 304: NOT_MODIFIED}},
       },
       (request, reply) => {
