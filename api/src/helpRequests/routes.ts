@@ -6,7 +6,7 @@ import {
   MAX_HELP_REQUESTS,
   type HelpRequest,
 } from '@roadside/core/contract/helpRequests'
-import {and, desc, eq, getTableColumns, inArray, sql} from 'drizzle-orm'
+import {and, desc, eq, getTableColumns, sql} from 'drizzle-orm'
 import * as z from 'zod/mini'
 
 import {isLiveSession, sessionOf} from '../accounts/guard'
@@ -24,13 +24,15 @@ const NEWEST_FIRST = [desc(helpRequests.sentAt), desc(helpRequests.id)]
 const present = (row: HelpRequestRow): HelpRequest => ({...row, sentAt: row.sentAt.toISOString()})
 
 async function trimHistory(db: Db, userId: string): Promise<void> {
+  // Two trims of one history would deadlock, so the second finds nothing to do.
+  const isOnlyTrim = sql`(select pg_try_advisory_xact_lock(hashtextextended(${userId}, 0)))`
   const excess = db
     .select({id: helpRequests.id})
     .from(helpRequests)
-    .where(eq(helpRequests.userId, userId))
+    .where(and(isOnlyTrim, eq(helpRequests.userId, userId)))
     .orderBy(...NEWEST_FIRST)
     .offset(MAX_HELP_REQUESTS)
-  await db.delete(helpRequests).where(inArray(helpRequests.id, excess))
+  await db.delete(helpRequests).where(sql`${helpRequests.id} = any(array${excess})`)
 }
 
 export const helpRequestRoutes: Feature = (api, {db, now}) => {
