@@ -20,8 +20,14 @@ import {helpRequests, type HelpRequestRow} from './tables'
 const TRIM_CHANCE = 1 / 50
 const NEWEST_FIRST = [desc(helpRequests.sentAt), desc(helpRequests.id)]
 
-/** The response's schema drops `userId`. */
-const present = (row: HelpRequestRow): HelpRequest => ({...row, sentAt: row.sentAt.toISOString()})
+const {userId: OWNER, ...SERVED} = getTableColumns(helpRequests)
+
+function present(row: Omit<HelpRequestRow, 'userId'>): HelpRequest {
+  return {...row, sentAt: row.sentAt.toISOString()}
+}
+
+/** Every field passed the same schema on its way in, so it is not checked again on its way out. */
+const serializerCompiler = () => JSON.stringify
 
 async function trimHistory(db: Db, userId: string): Promise<void> {
   // Two trims of one history would deadlock, so the second finds nothing to do.
@@ -29,7 +35,7 @@ async function trimHistory(db: Db, userId: string): Promise<void> {
   const excess = db
     .select({id: helpRequests.id})
     .from(helpRequests)
-    .where(and(isOnlyTrim, eq(helpRequests.userId, userId)))
+    .where(and(isOnlyTrim, eq(OWNER, userId)))
     .orderBy(...NEWEST_FIRST)
     .offset(MAX_HELP_REQUESTS)
   await db.delete(helpRequests).where(sql`${helpRequests.id} = any(array${excess})`)
@@ -44,24 +50,27 @@ export const helpRequestRoutes: Feature = (api, {db, now}) => {
     .insert(helpRequests)
     .select(sql`select ${sql.join(values, sql`, `)} from ${sessions} where ${isLiveSession}`)
     .onConflictDoNothing()
-    .returning({userId: helpRequests.userId})
+    .returning({userId: OWNER})
     .prepare('add_help_request')
 
   const findOwn = db
-    .select(getTableColumns(helpRequests))
+    .select(SERVED)
     .from(helpRequests)
-    .innerJoin(sessions, eq(sessions.userId, helpRequests.userId))
+    .innerJoin(sessions, eq(sessions.userId, OWNER))
     .where(and(eq(helpRequests.id, sql.placeholder('id')), isLiveSession))
     .prepare('find_help_request')
 
   api.get(
     '/help-requests',
-    {schema: {summary: 'Help history, newest first', response: {200: z.array(helpRequestSchema)}}},
+    {
+      serializerCompiler,
+      schema: {summary: 'Help history, newest first', response: {200: z.array(helpRequestSchema)}},
+    },
     async ({userId}) => {
       const rows = await db
-        .select()
+        .select(SERVED)
         .from(helpRequests)
-        .where(eq(helpRequests.userId, userId))
+        .where(eq(OWNER, userId))
         .orderBy(...NEWEST_FIRST)
         .limit(MAX_HELP_REQUESTS)
       return rows.map(present)
@@ -72,6 +81,7 @@ export const helpRequestRoutes: Feature = (api, {db, now}) => {
     '/help-requests',
     {
       config: {sessionInQuery: true},
+      serializerCompiler,
       schema: {
         summary: 'Record an SMS or a call to the center; a repeated id answers the stored one',
         body: helpRequestInputSchema,
