@@ -1,4 +1,5 @@
 #!/usr/bin/env node
+import {SettingsError} from '@roadside/core/settings'
 import {program} from 'commander'
 
 import {description, version} from '../../package.json'
@@ -20,6 +21,6 @@ for (const kind of salesExports) exportCommand.addCommand(kind)
 try {
   await program.parseAsync()
 } catch (error) {
-  if (!(error instanceof OperatorError)) throw error
+  if (!(error instanceof OperatorError || error instanceof SettingsError)) throw error
   program.error(error.message)
 }

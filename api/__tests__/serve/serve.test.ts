@@ -10,6 +10,8 @@ import {PRODUCTION_ENV, roadside, startProcess} from '../support/process'
 import {resetTokenIn, startSmtp} from '../support/smtp'
 import {startRelay} from './relay'
 
+const STAFF_TOKEN = 's'.repeat(32)
+
 describe.runIf(onPostgres)('two production servers on one database', () => {
   let database, relay, smtp, env, first, second
 
@@ -21,6 +23,7 @@ describe.runIf(onPostgres)('two production servers on one database', () => {
       ...PRODUCTION_ENV,
       DATABASE_URL: relay.url,
       SMTP_URL: smtp.url,
+      STAFF_TOKEN,
       CORS_ORIGINS: 'https://www.example.com',
     }
     // Together, so that both find the database empty and try to migrate it.
@@ -66,6 +69,15 @@ describe.runIf(onPostgres)('two production servers on one database', () => {
       statuses.push((await [first, second][count % 2].guest.post('/auth/session', guess)).status)
     }
     expect(statuses).toEqual([...Array(10).fill(401), 429, 429])
+  })
+
+  test('a content change through one server shows on the other', async () => {
+    const file =
+      'id;title_sr;title_en;kind;lat;lon\ntoll-1;Наплатна станица;Toll station;toll;44,7;20,6'
+    const imported = await signedIn(() => first.url, STAFF_TOKEN).put('/staff/road-events', file)
+    expect(imported.body).toMatchObject({added: ['toll-1']})
+    const titles = async () => (await second.guest.get('/road-events')).body.map(({title}) => title)
+    await expect.poll(titles, {timeout: 5000}).toEqual(['Toll station'])
   })
 
   test('each job runs once', async () => {

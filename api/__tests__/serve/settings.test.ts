@@ -36,6 +36,7 @@ test.each([
   ['CENTER_PHONE_NUMBER', 'call us', 'must be digits'],
   ['PUBLIC_URL', 'https://example.com/app', 'must have no path'],
   ['CORS_ORIGINS', '*', 'must be a URL'],
+  ['TRUSTED_PROXIES', '', 'is missing'],
   ['TRUSTED_PROXIES', 'true', 'must list IP addresses'],
   ['TRUSTED_PROXIES', '10.0.0.1, 0.0.0.0/0', 'must not trust every address'],
   ['LOG_LEVEL', 'loud', 'must be one of'],
@@ -43,7 +44,7 @@ test.each([
   expect(() => readProduction({...complete, [name]: value})).toThrow(`${name} ${cause}`)
 })
 
-test('values are tidied, and by default nothing is trusted', () => {
+test('values are tidied, and by default no other origin is admitted', () => {
   const {settings} = readProduction({
     ...complete,
     PUBLIC_URL: ' https://App.example.com/ ',
@@ -55,6 +56,5 @@ test('values are tidied, and by default nothing is trusted', () => {
     publicUrl: 'https://app.example.com',
     center: {smsNumber: '0000000'},
     corsOrigins: [],
-    trustedProxies: [],
   })
 })

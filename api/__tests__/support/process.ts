@@ -9,6 +9,7 @@ const FROM_SOURCE = ['--import=tsx', fileURLToPath(new URL('../../src/cli.ts', i
 /** All that `roadside serve` requires, except DATABASE_URL and SMTP_URL. */
 export const PRODUCTION_ENV = {
   PUBLIC_URL: 'https://app.example.com',
+  TRUSTED_PROXIES: '127.0.0.1',
   MAIL_FROM: 'help@example.com',
   CENTER_SMS_NUMBER: '0000',
   CENTER_PHONE_NUMBER: '0001',

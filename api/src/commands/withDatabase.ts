@@ -1,13 +1,13 @@
 import {existsSync} from 'node:fs'
 import {join} from 'node:path'
 
+import {readEnvironment} from '@roadside/core/settings'
 import {Option} from 'commander'
 
 import type {Database, Db} from '../db/database'
 import {openEmbedded} from '../db/embedded'
 import {openPostgres} from '../db/postgres'
 import {OperatorError} from '../operatorError'
-import {readEnvironment} from '../settings/reader'
 import {databaseUrl} from '../settings/rules'
 
 export interface DatabaseChoice {

@@ -1,5 +1,6 @@
+import {readCenter, readEnvironment, type Reader} from '@roadside/core/settings'
+
 import type {SmtpSettings} from '../mail/smtp'
-import {readEnvironment, type Reader} from './reader'
 import * as rules from './rules'
 import type {Settings} from './settings'
 
@@ -19,10 +20,7 @@ export function readProduction(env: NodeJS.ProcessEnv): Production {
     settings: {
       demo: false,
       publicUrl: read.required('PUBLIC_URL', rules.origin),
-      center: {
-        smsNumber: read.required('CENTER_SMS_NUMBER', rules.centerNumber),
-        phoneNumber: read.required('CENTER_PHONE_NUMBER', rules.centerNumber),
-      },
+      center: readCenter(read),
       gateway: read.hasAny('GATEWAY_URL', 'GATEWAY_KEY', 'GATEWAY_CALLBACK_SECRET')
         ? {
             url: read.required('GATEWAY_URL', rules.secureUrl),
@@ -31,12 +29,17 @@ export function readProduction(env: NodeJS.ProcessEnv): Production {
           }
         : null,
       logLevel: read.optional('LOG_LEVEL', rules.logLevel) ?? 'info',
+      // The server speaks no TLS, so an https address means a proxy. Unless it is trusted, every
+      // driver has the proxy's address, and a stranger's guesses would lock a member out.
+      trustedProxies: /^\s*https:/.test(env.PUBLIC_URL ?? '')
+        ? read.required('TRUSTED_PROXIES', rules.networks)
+        : (read.optional('TRUSTED_PROXIES', rules.networks) ?? []),
       ...readOptional(read),
     },
   }))
 }
 
-type Optional = Pick<Settings, 'signInProvider' | 'staffToken' | 'corsOrigins' | 'trustedProxies'>
+type Optional = Pick<Settings, 'signInProvider' | 'staffToken' | 'corsOrigins'>
 
 /** The settings that the demo takes from the environment too. */
 export function readOptional(read: Reader): Optional {
@@ -50,6 +53,5 @@ export function readOptional(read: Reader): Optional {
       : null,
     staffToken: read.optional('STAFF_TOKEN', rules.secret) ?? null,
     corsOrigins: read.optional('CORS_ORIGINS', rules.origins) ?? [],
-    trustedProxies: read.optional('TRUSTED_PROXIES', rules.networks) ?? [],
   }
 }

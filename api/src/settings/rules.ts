@@ -1,11 +1,8 @@
-import {isFictionalNumber, phoneNumberField} from '@roadside/core/contract/config'
+import {rule} from '@roadside/core/settings'
 import * as z from 'zod/mini'
 
 export const isLoopback = (url: string): boolean =>
   ['localhost', '127.0.0.1', '[::1]'].includes(new URL(url).hostname)
-
-const rule = (holds: (text: string) => boolean, error: string): z.core.$ZodCheck<string> =>
-  z.refine(holds, {error, abort: true})
 
 const urlOf = (...schemes: string[]): z.ZodMiniString<string> =>
   z
@@ -50,12 +47,6 @@ export const networks = listOf(
 export const sender = z
   .string()
   .check(z.regex(/\S@\S/, 'must be an address such as "Name <help@example.com>"'))
-
-export const centerNumber = z.string().check(
-  z.overwrite((number) => number.replace(/[\s/-]/g, '')),
-  rule((number) => phoneNumberField.safeParse(number).success, 'must be digits with an optional +'),
-  rule((number) => !isFictionalNumber(number), "is a demo's number, which reaches no one")
-)
 
 export const secret = z.string().check(
   rule((value) => !/demo|stand-in/i.test(value), "is a demo's secret, which everyone knows"),
