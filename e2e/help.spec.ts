@@ -135,8 +135,8 @@ test('a screen that crashes still offers Call, and recovers', async ({page}) => 
   await expect(shown(page, 'home-event').first()).toBeVisible()
   await page.evaluate(() => {
     const {normalize} = String.prototype
-    window.mend = () => (String.prototype.normalize = normalize)
-    String.prototype.normalize = undefined
+    window.mend = () => Object.assign(String.prototype, {normalize})
+    Object.assign(String.prototype, {normalize: undefined})
   })
   await shown(page, 'tile-help').click()
   await shown(page, 'crash-call').click()
