@@ -34,7 +34,7 @@ const forbidImports = (...patterns) => ({'no-restricted-imports': ['error', {pat
 const missingFromHermes = (names) => ({...names, message: 'Hermes does not have it.'})
 
 export default defineConfig([
-  {ignores: ['**/dist/', '**/.expo/', '**/test-results/', '.data/']},
+  {ignores: ['**/dist/', '**/.expo/', 'mobile/generated/', '**/test-results/', '.data/']},
   expo,
   {files: ['**/*.{ts,tsx}'], extends: [typescript.configs.recommended]},
   prettier,

@@ -1,7 +1,6 @@
 import {HOUR_MS} from '@roadside/core/calendar'
 import {useCallback} from 'react'
 
-import {preloadLaterScreens} from '@/app/navigation/laterScreen'
 import {queryClient} from '@/lib/api/queryClient'
 import {resourceQuery, type Resource} from '@/lib/api/resource'
 import {DOCUMENTS, MEMBERSHIP_OFFERS, PARKING_ZONES, PRODUCTS} from '@/lib/api/resources'
@@ -13,7 +12,6 @@ const IDLE_AFTER_MS = 700
 const SELDOM_CHANGED: Resource<unknown>[] = [PARKING_ZONES, PRODUCTS, MEMBERSHIP_OFFERS, DOCUMENTS]
 
 function prepare(): void {
-  preloadLaterScreens()
   for (const resource of SELDOM_CHANGED) {
     void queryClient.prefetchQuery({...resourceQuery(resource), staleTime: 6 * HOUR_MS})
   }

@@ -7,6 +7,7 @@ import {useTranslation} from 'react-i18next'
 import {PALETTES} from '@/styles/palette'
 import {usePalette} from '@/styles/theme'
 
+import {preloadLaterScreens} from './laterScreen'
 import {linking} from './linking'
 import {navigator} from './navigate'
 import {
@@ -50,6 +51,7 @@ export function Navigation(): ReactElement {
     <NavigationContainer
       ref={navigator}
       linking={linking}
+      onReady={preloadLaterScreens}
       theme={theme}
       documentTitle={{formatter: (_, route) => titleOf(route?.name)}}
     >

@@ -17,7 +17,12 @@ const download = queryOptions({
   staleTime: 'static',
 })
 
-export const preloadLaterScreens = (): void => void queryClient.prefetchQuery(download)
+// Soon enough to be there when the connection drops, and after the first screen has drawn.
+const PRELOAD_AFTER_MS = 400
+
+export function preloadLaterScreens(): void {
+  setTimeout(() => void queryClient.prefetchQuery(download), PRELOAD_AFTER_MS)
+}
 
 function LaterScreen(): ReactElement {
   const name = useRoute().name as LaterRoute

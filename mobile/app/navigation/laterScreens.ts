@@ -8,6 +8,8 @@ import {ForgotPasswordScreen} from '../account/ForgotPasswordScreen'
 import {RegisterScreen} from '../account/RegisterScreen'
 import {ResetPasswordScreen} from '../account/ResetPasswordScreen'
 import {SignInScreen} from '../account/SignInScreen'
+import {HelpEntryScreen} from '../help/HelpEntryScreen'
+import {HelpHistoryScreen} from '../help/HelpHistoryScreen'
 import {VehicleScreen} from '../vehicles/VehicleScreen'
 import {VehiclesScreen} from '../vehicles/VehiclesScreen'
 
@@ -23,6 +25,8 @@ export const LATER_SCREENS: Partial<Record<LaterRoute, () => ComponentType>> = {
   Register: () => RegisterScreen,
   ResetPassword: () => ResetPasswordScreen,
   SignIn: () => SignInScreen,
+  HelpHistory: () => HelpHistoryScreen,
+  HelpEntry: () => HelpEntryScreen,
   Vehicles: () => VehiclesScreen,
   Vehicle: () => VehicleScreen,
 }

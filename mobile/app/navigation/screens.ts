@@ -1,7 +1,5 @@
 import type {ComponentType} from 'react'
 
-import {HelpEntryScreen} from '../help/HelpEntryScreen'
-import {HelpHistoryScreen} from '../help/HelpHistoryScreen'
 import {HelpScreen} from '../help/HelpScreen'
 import {HomeScreen} from '../home/HomeScreen'
 
@@ -12,8 +10,6 @@ import type {RouteName} from './routes'
 const FIRST_SCREENS = {
   Home: () => HomeScreen,
   Help: () => HelpScreen,
-  HelpHistory: () => HelpHistoryScreen,
-  HelpEntry: () => HelpEntryScreen,
 }
 
 export type LaterRoute = Exclude<RouteName, keyof typeof FIRST_SCREENS>
