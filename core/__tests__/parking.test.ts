@@ -3,7 +3,6 @@ import {expect, test} from 'vitest'
 import {MINUTE_MS} from '../src/calendar'
 import {
   formatTimeLeft,
-  isOutsideChargingHours,
   isRunning,
   quoteParking,
   reminderTime,
@@ -16,6 +15,7 @@ const at = (minutes) => NOON + minutes * MINUTE_MS
 const iso = (minutes) => new Date(at(minutes)).toISOString()
 
 const ZONE = {id: 'yellow', shortNumber: '9112', ticket: 'timed', minutesPerSms: 60, maxHours: 2}
+const FRIDAYS = {chargingHours: [{weekday: 4, fromMinute: 7 * 60, toMinute: 21 * 60}]}
 const sms = (minute, {plate = 'BG123AB', ...zone} = {}) => ({
   id: `${plate}-${minute}`,
   plate,
@@ -85,9 +85,13 @@ test.each([
   ['2027-03-06T12:00:00+01:00', true],
   ['2027-07-02T05:00:00Z', false],
 ])('at %s, outside Friday 07–21 is %s', (time, outside) => {
-  const chargingHours = [{weekday: 4, fromMinute: 7 * 60, toMinute: 21 * 60}]
-  expect(isOutsideChargingHours({chargingHours}, Date.parse(time))).toBe(outside)
-  expect(isOutsideChargingHours({chargingHours: null}, Date.parse(time))).toBe(false)
+  expect(quoteParking([], sms(0, FRIDAYS), Date.parse(time)).outsideHours).toBe(outside)
+  expect(quoteParking([], sms(0), Date.parse(time)).outsideHours).toBe(false)
+})
+
+test('an extension is outside the hours when the time already paid reaches their end', () => {
+  const evening = sms(8.5 * 60, FRIDAYS)
+  expect(quoteParking(confirm(evening), evening, at(8.6 * 60)).outsideHours).toBe(true)
 })
 
 test.each([

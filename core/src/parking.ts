@@ -44,11 +44,24 @@ export function shownUntil({startedAt, endsAt}: ParkingSession): number {
 export const isRunning = (session: ParkingSession, now: number): boolean =>
   session.status === 'active' && now < shownUntil(session)
 
+/** False when the zone's hours are not known. */
+function isOutsideChargingHours({chargingHours}: ParkingZone, now: number): boolean {
+  if (!chargingHours) return false
+  const {day, hour, minute} = belgradeClock(now)
+  const minuteOfDay = hour * 60 + minute
+  return !chargingHours.some(
+    ({weekday, fromMinute, toMinute}) =>
+      weekday === weekdayOf(day) && fromMinute <= minuteOfDay && minuteOfDay < toMinute
+  )
+}
+
 export interface ParkingQuote {
   /** The running session that the SMS would add to. */
   extended: ParkingSession | undefined
   endsAt: number | null
   overMaximum: boolean
+  /** The time bought would start when parking is free, so the operator may sell the next morning. */
+  outsideHours: boolean
 }
 
 /** What an SMS sent at `now` would buy. */
@@ -57,7 +70,10 @@ export function quoteParking(
   {plate, zone}: {plate: string | null; zone: ParkingZone},
   now: number
 ): ParkingQuote {
-  if (zone.ticket === 'day') return {extended: undefined, endsAt: null, overMaximum: false}
+  if (zone.ticket === 'day') {
+    const outsideHours = isOutsideChargingHours(zone, now)
+    return {extended: undefined, endsAt: null, overMaximum: false, outsideHours}
+  }
   // By number, because a zone typed from a street sign has an id of its own.
   const extended = sessions.find(
     (session) =>
@@ -66,12 +82,13 @@ export function quoteParking(
       session.endsAt !== null &&
       isRunning(session, now)
   )
-  const endsAt = (extended ? shownUntil(extended) : now) + minutesPerSms(zone) * MINUTE_MS
+  const startsAt = extended ? shownUntil(extended) : now
+  const endsAt = startsAt + minutesPerSms(zone) * MINUTE_MS
   const overMaximum =
     extended !== undefined &&
     zone.maxHours !== null &&
     endsAt - Date.parse(extended.startedAt) > Math.round(zone.maxHours * HOUR_MS)
-  return {extended, endsAt, overMaximum}
+  return {extended, endsAt, overMaximum, outsideHours: isOutsideChargingHours(zone, startsAt)}
 }
 
 /** The session as this SMS leaves it: new, extended, or unchanged when it was counted before. */
@@ -103,17 +120,6 @@ export function withSession(
 /** Null for a day ticket, whose end is not known. */
 export function reminderTime({endsAt}: ParkingSession): number | null {
   return endsAt ? Date.parse(endsAt) - REMINDER_LEAD_MS : null
-}
-
-/** False when the zone's hours are not known. */
-export function isOutsideChargingHours({chargingHours}: ParkingZone, now: number): boolean {
-  if (!chargingHours) return false
-  const {day, hour, minute} = belgradeClock(now)
-  const minuteOfDay = hour * 60 + minute
-  return !chargingHours.some(
-    ({weekday, fromMinute, toMinute}) =>
-      weekday === weekdayOf(day) && fromMinute <= minuteOfDay && minuteOfDay < toMinute
-  )
 }
 
 /** `60:00` up to an hour and `1:59:30` beyond it. */

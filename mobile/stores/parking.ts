@@ -9,15 +9,24 @@ import {
   withSession,
   type ParkingSession,
 } from '@roadside/core/parking'
+import * as z from 'zod/mini'
 
 import {notifier} from '@/lib/device/notifier'
+import type {ComposerResult} from '@/lib/device/types'
 import {i18n} from '@/lib/i18n'
+import {newId} from '@/lib/id'
 import {listOf} from '@/lib/parse'
 import {createSmsFlow} from '@/lib/smsFlow'
 import {storedRecord} from '@/lib/storage/records'
 
+import {useLastPlate} from './vehicles'
+
 /** Soonest end first, finished ones included: `useRunningParking` has those to show. */
 export const useParkingSessions = storedRecord('parking', listOf(parkingSessionSchema), [])
+
+/** In place of a `cityKey`, which has no capitals: the driver types the number from the sign. */
+export const OTHER_TOWN = 'OTHER'
+export const useParkingTown = storedRecord('parking-town', z.nullable(z.string()), null)
 
 export function zoneTitle({city, zoneName, shortNumber}: ParkingZone): string {
   return city ? `${city}, ${zoneName}` : i18n.t('parking.signZone', {number: shortNumber})
@@ -57,6 +66,13 @@ export const parkingSms = createSmsFlow('parking', parkingSmsSchema, async (sms)
   void moveReminder(session)
 })
 
+/** The body is the plate exactly: with its accents folded it would pay for another town's car. */
+export function textOperator(zone: ParkingZone, plate: string): Promise<ComposerResult | 'repeat'> {
+  void useLastPlate.save(plate)
+  const kept = {id: newId(), plate, zone, sentAt: new Date().toISOString()}
+  return parkingSms.send({subject: plate, number: zone.shortNumber, text: plate, kept})
+}
+
 export async function endParking(id: string): Promise<void> {
   const session = sessionWithId(id)
   if (!session) return
@@ -70,6 +86,7 @@ export async function forgetParking(): Promise<void> {
   await Promise.all([
     ...useParkingSessions.getState().map(({reminderId}) => cancelReminder(reminderId)),
     useParkingSessions.save([]),
+    useParkingTown.save(null),
     parkingSms.forgetAll(),
   ])
 }

@@ -1,0 +1,25 @@
+import {useRoute, type RouteProp} from '@react-navigation/native'
+import type {ReactElement} from 'react'
+
+import type {Routes} from '@/app/navigation/routes'
+import {CameraPlayer} from '@/components/cameras/CameraPlayer'
+import {Loaded} from '@/components/ui/Loaded'
+import {NotFound} from '@/components/ui/NotFound'
+import {SampleNotice} from '@/components/ui/SampleNotice'
+import {Screen} from '@/components/ui/Screen'
+import {useResource} from '@/hooks/useResource'
+import {CAMERAS} from '@/lib/api/resources'
+
+export function CameraScreen(): ReactElement {
+  const {id} = useRoute<RouteProp<Routes, 'Camera'>>().params
+  const catalogue = useResource(CAMERAS)
+  const camera = catalogue.data?.find((listed) => listed.id === id)
+  return (
+    <Screen title={camera?.name}>
+      <Loaded resource={catalogue}>
+        {() => (camera ? <CameraPlayer key={id} camera={camera} /> : <NotFound />)}
+      </Loaded>
+      <SampleNotice />
+    </Screen>
+  )
+}

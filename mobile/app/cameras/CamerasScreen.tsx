@@ -1,0 +1,44 @@
+import {CAMERA_GROUPS, type Camera} from '@roadside/core/contract/cameras'
+import type {ReactElement} from 'react'
+import {useTranslation} from 'react-i18next'
+
+import {CameraTile} from '@/components/cameras/CameraTile'
+import {Grid} from '@/components/ui/Grid'
+import {Loaded} from '@/components/ui/Loaded'
+import {Outcome} from '@/components/ui/Outcome'
+import {SampleNotice} from '@/components/ui/SampleNotice'
+import {Screen} from '@/components/ui/Screen'
+import {Section} from '@/components/ui/Section'
+import {useResource} from '@/hooks/useResource'
+import {CAMERAS} from '@/lib/api/resources'
+
+function Groups({cameras}: {cameras: Camera[]}): ReactElement {
+  const {t} = useTranslation()
+  if (cameras.length === 0) return <Outcome icon="cctv" tone="neutral" title={t('cameras.none')} />
+  const groups = CAMERA_GROUPS.filter((group) => cameras.some((camera) => camera.group === group))
+  return (
+    <>
+      {groups.map((group) => (
+        <Section key={group} title={t(`cameras.${group}`)}>
+          <Grid testID={`cameras-${group}`}>
+            {cameras
+              .filter((camera) => camera.group === group)
+              .map((camera) => (
+                <CameraTile key={camera.id} camera={camera} />
+              ))}
+          </Grid>
+        </Section>
+      ))}
+    </>
+  )
+}
+
+export function CamerasScreen(): ReactElement {
+  const catalogue = useResource(CAMERAS)
+  return (
+    <Screen onPull={catalogue.refresh}>
+      <SampleNotice />
+      <Loaded resource={catalogue}>{(cameras) => <Groups cameras={cameras} />}</Loaded>
+    </Screen>
+  )
+}

@@ -1,0 +1,78 @@
+import type {Camera} from '@roadside/core/contract/cameras'
+import {useCallback, useState, type ReactElement} from 'react'
+import {useTranslation} from 'react-i18next'
+import {View} from 'react-native'
+
+import {Badge} from '@/components/ui/Badge'
+import {Button} from '@/components/ui/Button'
+import {Card} from '@/components/ui/Card'
+import {Notice} from '@/components/ui/Notice'
+import {Stack} from '@/components/ui/Stack'
+import {Text} from '@/components/ui/Text'
+import {canPlayStreams} from '@/components/video/Stream'
+import {WatchedStream} from '@/components/video/WatchedStream'
+import {useWhileVisible} from '@/hooks/useWhileVisible'
+import {serverUrl} from '@/lib/api/client'
+
+import {PICTURE_SHAPE, Snapshot} from './Snapshot'
+
+const TONES = {connecting: 'neutral', live: 'good', offline: 'caution'} as const
+type Status = keyof typeof TONES
+
+function LivePlayer({camera}: {camera: Camera}): ReactElement {
+  const {t} = useTranslation()
+  const opening = camera.online ? 'connecting' : 'offline'
+  const [status, setStatus] = useState<Status>(opening)
+  const [visible, setVisible] = useState(false)
+  useWhileVisible(
+    useCallback(() => {
+      setVisible(true)
+      setStatus(opening)
+      return () => setVisible(false)
+    }, [opening])
+  )
+  return (
+    <>
+      <Card style={{padding: 0}}>
+        <View style={{aspectRatio: PICTURE_SHAPE}}>
+          {visible && status !== 'offline' && (
+            <WatchedStream
+              key={camera.streamUrl}
+              url={serverUrl(camera.streamUrl)}
+              onPlaying={() => setStatus('live')}
+              onFailure={() => setStatus('offline')}
+            />
+          )}
+          {status !== 'live' && <Snapshot camera={camera} />}
+        </View>
+      </Card>
+      <Stack gap="sm" align="flex-start" aria-live="polite">
+        <Badge label={t(`cameras.${status}`)} tone={TONES[status]} testID="camera-status" />
+        {status === 'offline' && <Text ink="soft">{t('cameras.offlineText')}</Text>}
+      </Stack>
+      {status === 'offline' && (
+        <Button
+          label={t('common.retry')}
+          icon="refresh"
+          look="outlined"
+          onPress={() => setStatus('connecting')}
+          testID="camera-retry"
+        />
+      )}
+    </>
+  )
+}
+
+/** The stream while the screen is in view, and the snapshot until it plays or once it fails. */
+export function CameraPlayer({camera}: {camera: Camera}): ReactElement {
+  const {t} = useTranslation()
+  if (canPlayStreams()) return <LivePlayer camera={camera} />
+  return (
+    <>
+      <Card style={{padding: 0}}>
+        <Snapshot camera={camera} />
+      </Card>
+      <Notice text={t('cameras.cannotPlay')} />
+    </>
+  )
+}

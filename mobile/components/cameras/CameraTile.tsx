@@ -1,0 +1,42 @@
+import {useNavigation} from '@react-navigation/native'
+import type {Camera} from '@roadside/core/contract/cameras'
+import type {ReactElement} from 'react'
+import {useTranslation} from 'react-i18next'
+import {StyleSheet, View} from 'react-native'
+
+import {Badge} from '@/components/ui/Badge'
+import {Card} from '@/components/ui/Card'
+import {Text} from '@/components/ui/Text'
+import {SPACE} from '@/styles/metrics'
+
+import {Snapshot} from './Snapshot'
+
+export function CameraTile({camera}: {camera: Camera}): ReactElement {
+  const {t} = useTranslation()
+  const navigation = useNavigation()
+  return (
+    <Card
+      onPress={() => navigation.navigate('Camera', {id: camera.id})}
+      style={styles.tile}
+      testID={`camera-${camera.id}`}
+    >
+      <View aria-hidden>
+        <Snapshot camera={camera} />
+      </View>
+      <Text variant="smallStrong" style={styles.name}>
+        {camera.name}
+      </Text>
+      {!camera.online && (
+        <View style={styles.corner}>
+          <Badge label={t('cameras.offline')} tone="caution" />
+        </View>
+      )}
+    </Card>
+  )
+}
+
+const styles = StyleSheet.create({
+  tile: {flexGrow: 1, justifyContent: 'flex-start', padding: 0, gap: 0},
+  name: {paddingHorizontal: SPACE.md, paddingVertical: SPACE.sm},
+  corner: {position: 'absolute', top: SPACE.sm, left: SPACE.sm},
+})

@@ -1,0 +1,66 @@
+import type {ParkingZone} from '@roadside/core/contract/parkingZones'
+import type {ComponentProps, ReactElement} from 'react'
+import {useTranslation} from 'react-i18next'
+
+import {Button} from '@/components/ui/Button'
+import {Inline, Stack} from '@/components/ui/Stack'
+import {Text} from '@/components/ui/Text'
+import {useParkingOffer} from '@/hooks/useParkingOffer'
+import {zoneTitle} from '@/stores/parking'
+
+import {RealSmsWarning} from './RealSmsWarning'
+
+interface Props {
+  zone: ParkingZone | null
+  plate: string | null
+  onPay: () => void
+}
+
+function Offer({zone, plate, onPay}: Props & {zone: ParkingZone}): ReactElement {
+  const {t} = useTranslation()
+  const {price, period, warning, extended, overMaximum} = useParkingOffer(zone, plate)
+  return (
+    <>
+      {warning && (
+        <Text role="alert" variant="small" ink="caution" testID="parking-warning">
+          {warning}
+        </Text>
+      )}
+      {!overMaximum && (
+        <>
+          <Stack gap="none" testID="parking-offer">
+            <Inline wrap spread gap="none">
+              <Text variant={plate ? 'figure' : 'smallStrong'} ink={plate ? 'strong' : 'caution'}>
+                {plate ?? t('parking.noPlate')}
+              </Text>
+              <Text variant={zone.pricePerSms === null ? 'smallStrong' : 'figure'}>{price}</Text>
+            </Inline>
+            <Inline wrap spread gap="none">
+              <Text variant="small" ink="soft">
+                {zoneTitle(zone)}
+              </Text>
+              <Text variant="smallStrong">{period}</Text>
+            </Inline>
+          </Stack>
+          <RealSmsWarning />
+        </>
+      )}
+      <PayButton
+        label={t(extended ? 'parking.extend' : 'parking.pay')}
+        disabled={overMaximum}
+        onPress={onPay}
+      />
+    </>
+  )
+}
+
+const PayButton = (props: ComponentProps<typeof Button>): ReactElement => (
+  <Button {...props} icon="message-text-outline" testID="parking-pay" />
+)
+
+/** Plate, zone, price and end stand together above Pay, as soon as there is a zone. */
+export function PayBar({zone, ...props}: Props): ReactElement {
+  const {t} = useTranslation()
+  if (zone) return <Offer zone={zone} {...props} />
+  return <PayButton label={t('parking.pay')} onPress={props.onPay} />
+}
