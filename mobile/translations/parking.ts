@@ -51,16 +51,16 @@ export const parking = defineTexts({
     en: 'Parking is not charged now. An SMS may buy the first hour of the next charging day.',
   },
   extendsOutsideHours: {
-    sr: 'Плаћено је до краја наплате. Нови SMS може да купи први сат следеће наплате.',
-    en: 'You have paid until charging ends. Another SMS may buy the first hour of the next charging day.',
+    sr: 'Плаћено време истиче када се паркинг не наплаћује. Нови SMS може да купи први сат следеће наплате.',
+    en: 'Your time ends outside charging hours. Another SMS may buy the first hour of the next charging day.',
   },
   atMaximum: {
     sr: 'Плаћено је најдуже задржавање у овој зони. Померите возило пре истека.',
     en: 'You have paid for this zone’s maximum stay. Move the vehicle before it ends.',
   },
   realSms: {
-    sr: 'И у демо верзији овај SMS је прави и биће наплаћен.',
-    en: 'Even in the demo, this SMS is real and will be charged.',
+    sr: 'Демо: овај SMS је прави и биће наплаћен.',
+    en: 'Demo: this SMS is real and will be charged.',
   },
 
   end: {sr: 'Заврши', en: 'End'},

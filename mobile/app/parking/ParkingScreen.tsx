@@ -1,7 +1,7 @@
 import type {ParkingZone} from '@roadside/core/contract/parkingZones'
 import {useRef, useState, type ComponentProps, type ReactElement} from 'react'
 import {useTranslation} from 'react-i18next'
-import {Keyboard, type ScrollView} from 'react-native'
+import {Keyboard, useWindowDimensions, type ScrollView} from 'react-native'
 
 import {ParkingQuestion} from '@/components/parking/ParkingQuestion'
 import {PayBar} from '@/components/parking/PayBar'
@@ -18,6 +18,10 @@ import {useResource} from '@/hooks/useResource'
 import {useRunningParking} from '@/hooks/useRunningParking'
 import {PARKING_ZONES} from '@/lib/api/resources'
 import {parkingSms, textOperator} from '@/stores/parking'
+import {useTextScale} from '@/styles/typography'
+
+// On a shorter screen, or with larger text, the pay bar and a keyboard would leave no room to type.
+const HEIGHT_TO_PIN = 700
 
 export function ParkingScreen(): ReactElement {
   const {t} = useTranslation()
@@ -28,6 +32,7 @@ export function ParkingScreen(): ReactElement {
   const unanswered = parkingSms.useUnanswered()
   const [byHand, setByHand] = useState<ComponentProps<typeof SendByHand> | null>(null)
   const page = useRef<ScrollView>(null)
+  const pinsPayBar = useWindowDimensions().height / useTextScale() >= HEIGHT_TO_PIN
 
   // The question and the new session appear at the top.
   const send = async (zone: ParkingZone, plate: string): Promise<void> => {
@@ -44,13 +49,12 @@ export function ParkingScreen(): ReactElement {
     form.change({showFaults: true})
   }
 
+  const payBar = (form.zone !== null || form.number !== '') && (
+    <PayBar zone={form.zone} plate={form.plate} onPay={pay} />
+  )
+
   return (
-    <Screen
-      scrollRef={page}
-      footer={
-        (form.zone || form.number) && <PayBar zone={form.zone} plate={form.plate} onPay={pay} />
-      }
-    >
+    <Screen scrollRef={page} footer={pinsPayBar && payBar}>
       {unanswered.map((attempt) => (
         <ParkingQuestion
           key={attempt.subject}
@@ -85,6 +89,7 @@ export function ParkingScreen(): ReactElement {
       ) : (
         <TownChoice catalogue={catalogue} onChoose={form.chooseTown} />
       )}
+      {!pinsPayBar && payBar}
     </Screen>
   )
 }

@@ -34,7 +34,8 @@ export function Snapshot({camera: {name, snapshotUrl}}: {camera: Camera}): React
       ) : (
         <Image
           source={{uri}}
-          alt={t('cameras.snapshotOf', {name})}
+          accessible
+          accessibilityLabel={t('cameras.snapshotOf', {name})}
           cachePolicy="memory"
           contentFit="contain"
           onError={() => setFailedUri(uri)}

@@ -7,6 +7,7 @@ import {Inline, Stack} from '@/components/ui/Stack'
 import {Text} from '@/components/ui/Text'
 import {useParkingOffer} from '@/hooks/useParkingOffer'
 import {zoneTitle} from '@/stores/parking'
+import {SPACE} from '@/styles/metrics'
 
 import {RealSmsWarning} from './RealSmsWarning'
 
@@ -29,13 +30,13 @@ function Offer({zone, plate, onPay}: Props & {zone: ParkingZone}): ReactElement 
       {!overMaximum && (
         <>
           <Stack gap="none" testID="parking-offer">
-            <Inline wrap spread gap="none">
+            <Inline wrap spread gap="none" style={{columnGap: SPACE.lg}}>
               <Text variant={plate ? 'figure' : 'smallStrong'} ink={plate ? 'strong' : 'caution'}>
                 {plate ?? t('parking.noPlate')}
               </Text>
               <Text variant={zone.pricePerSms === null ? 'smallStrong' : 'figure'}>{price}</Text>
             </Inline>
-            <Inline wrap spread gap="none">
+            <Inline wrap spread gap="none" style={{columnGap: SPACE.lg}}>
               <Text variant="small" ink="soft">
                 {zoneTitle(zone)}
               </Text>

@@ -33,7 +33,7 @@ export function WatchedStream({url, onPlaying, onFailure}: Props): ReactElement 
   const onTime = (seconds: number): void => {
     const step = seconds - playhead.current
     playhead.current = seconds
-    // With no picture at all, the playhead still leaps to the live edge and slides back with the playlist.
+    // Even with no picture, the playhead leaps to the live edge and slides back with the playlist.
     if (step > 0 && step < LONGEST_STEP_SECONDS) {
       restartWatch.current()
       onPlaying()

@@ -1,0 +1,68 @@
+import {expect, expectAccessible, lastSms, shown, test} from './support/test'
+
+async function addPlate(page, plate) {
+  await page.getByTestId('plate-add').click()
+  await page.getByTestId('vehicle-plate').fill(plate)
+  await page.getByTestId('vehicle-save').click()
+}
+
+async function chooseYellowZone(page) {
+  await page.clock.install({time: new Date('2027-03-05T12:00:00+01:00')})
+  await page.goto('/parking')
+  await page.getByTestId('parking-town-search').fill('беог')
+  await page.getByTestId('parking-town-beograd').click()
+  await page.getByTestId('parking-zone-9112').click()
+  await addPlate(page, 'ša 045-kl')
+}
+
+test('check 5: a sent SMS starts a 60-minute countdown, which survives a reload', async ({
+  page,
+}) => {
+  await chooseYellowZone(page)
+  await expect(page.getByTestId('parking-offer')).toHaveText(/ŠA045KL65,00 RSD.*Zona 2.*do 13:00/)
+  await expect(page.getByTestId('parking-real-sms')).toBeInViewport()
+  await expectAccessible(page)
+  await page.getByTestId('parking-pay').click()
+  expect(await lastSms(page)).toEqual({number: '9112', text: 'ŠA045KL'})
+  await page.getByTestId('sms-sent').click()
+  await expect(shown(page, 'parking-countdown')).toHaveText(/^(60:00|59:\d\d)$/)
+  await expectAccessible(page)
+
+  await page.clock.fastForward('20:00')
+  await page.reload()
+  await expect(shown(page, 'parking-countdown')).toHaveText(/^39:\d\d$/)
+  await page.getByTestId('parking-extend').click()
+  await shown(page, 'sms-sent').click()
+  await expect(page.getByTestId('parking-session')).toContainText('do 14:00')
+
+  await page.getByTestId('header-back').click()
+  await expect(shown(page, 'tile-parking')).toBeVisible()
+  await expect(shown(page, 'parking-countdown')).toHaveText(/^1:39:\d\d$/)
+})
+
+test('check 6: an SMS that was not sent saves no session', async ({page}) => {
+  await chooseYellowZone(page)
+  await page.getByTestId('parking-pay').click()
+  await page.getByTestId('sms-not-sent').click()
+  await expect(page.getByTestId('sms-by-hand')).toBeVisible()
+  await page.reload()
+  await expect(page.getByTestId('parking-zone-9112')).toBeVisible()
+  await expect(page.getByTestId('parking-session')).toHaveCount(0)
+  await expect(page.getByTestId('sms-question')).toHaveCount(0)
+})
+
+test('"Another town" pays a day ticket when the list never loaded', async ({page, standIn}) => {
+  await standIn({offline: true})
+  await page.goto('/parking')
+  await expect(page.getByTestId('load-failed')).toBeVisible()
+  await page.getByTestId('parking-other-town').click()
+  await page.getByTestId('parking-sign-number').fill('7001')
+  await page.getByTestId('parking-sign-day').click()
+  await addPlate(page, 'BG123AB')
+  await expect(page.getByTestId('parking-offer')).toHaveText(/Cena nije poznata.*Dnevna karta/)
+  await expectAccessible(page)
+  await page.getByTestId('parking-pay').click()
+  expect(await lastSms(page)).toEqual({number: '7001', text: 'BG123AB'})
+  await page.getByTestId('sms-sent').click()
+  await expect(page.getByTestId('parking-session')).toContainText('Dnevna karta')
+})
