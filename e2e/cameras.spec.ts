@@ -63,9 +63,9 @@ test('check 8: a stream that freezes gives way within 10 s', async ({page}) => {
   await page.goto('/cameras/gazela')
   await expect(status(page)).toHaveText('Uživo')
   sending = false
-  // Faster through what is already buffered.
-  await ofVideo(page, (video) => (video.playbackRate = 8))
-  await expect.poll(() => ofVideo(page, (video) => video.readyState)).toBeLessThan(3)
+  // It plays out its buffer, and then waits with no error.
+  const isStuck = (video) => video.readyState < video.HAVE_FUTURE_DATA && !video.error
+  await expect.poll(() => ofVideo(page, isStuck), {timeout: 30_000}).toBe(true)
   await page.clock.fastForward(9500)
   await expectFallback(page)
 })

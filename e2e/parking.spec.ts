@@ -24,7 +24,7 @@ test('check 5: a sent SMS starts a 60-minute countdown, which survives a reload'
   await expectAccessible(page)
   await page.getByTestId('parking-pay').click()
   expect(await lastSms(page)).toEqual({number: '9112', text: 'ŠA045KL'})
-  await page.getByTestId('sms-sent').click()
+  await shown(page, 'sms-sent').click()
   await expect(shown(page, 'parking-countdown')).toHaveText(/^(60:00|59:\d\d)$/)
   await expectAccessible(page)
 
@@ -33,7 +33,7 @@ test('check 5: a sent SMS starts a 60-minute countdown, which survives a reload'
   await expect(shown(page, 'parking-countdown')).toHaveText(/^39:\d\d$/)
   await page.getByTestId('parking-extend').click()
   await shown(page, 'sms-sent').click()
-  await expect(page.getByTestId('parking-session')).toContainText('do 14:00')
+  await expect(shown(page, 'parking-session')).toContainText('do 14:00')
 
   await page.getByTestId('header-back').click()
   await expect(shown(page, 'tile-parking')).toBeVisible()
@@ -43,12 +43,12 @@ test('check 5: a sent SMS starts a 60-minute countdown, which survives a reload'
 test('check 6: an SMS that was not sent saves no session', async ({page}) => {
   await chooseYellowZone(page)
   await page.getByTestId('parking-pay').click()
-  await page.getByTestId('sms-not-sent').click()
+  await shown(page, 'sms-not-sent').click()
   await expect(page.getByTestId('sms-by-hand')).toBeVisible()
   await page.reload()
   await expect(page.getByTestId('parking-zone-9112')).toBeVisible()
-  await expect(page.getByTestId('parking-session')).toHaveCount(0)
-  await expect(page.getByTestId('sms-question')).toHaveCount(0)
+  await expect(shown(page, 'parking-session')).toHaveCount(0)
+  await expect(shown(page, 'sms-question')).toHaveCount(0)
 })
 
 test('"Another town" pays a day ticket when the list never loaded', async ({page, standIn}) => {
@@ -63,6 +63,6 @@ test('"Another town" pays a day ticket when the list never loaded', async ({page
   await expectAccessible(page)
   await page.getByTestId('parking-pay').click()
   expect(await lastSms(page)).toEqual({number: '7001', text: 'BG123AB'})
-  await page.getByTestId('sms-sent').click()
-  await expect(page.getByTestId('parking-session')).toContainText('Dnevna karta')
+  await shown(page, 'sms-sent').click()
+  await expect(shown(page, 'parking-session')).toContainText('Dnevna karta')
 })

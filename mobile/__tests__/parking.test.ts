@@ -8,6 +8,10 @@ import {network} from './support/phone/network'
 import {notifications} from './support/phone/notifications'
 import {storage} from './support/phone/storage'
 
+jest.mock('expo-notifications/build/DevicePushTokenAutoRegistration.fx', () => {
+  throw new Error('Remote-push registration must never be loaded.')
+})
+
 const MINUTE = 60_000
 const FRIDAY_NOON = Date.parse('2027-03-05T12:00:00+01:00')
 
