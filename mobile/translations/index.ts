@@ -1,4 +1,5 @@
 import {account} from './account'
+import {cameras} from './cameras'
 import {common} from './common'
 import {help} from './help'
 import {history} from './history'
@@ -12,6 +13,7 @@ import {vehicles} from './vehicles'
 
 export const TEXTS = {
   account,
+  cameras,
   common,
   help,
   history,

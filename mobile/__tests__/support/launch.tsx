@@ -11,9 +11,10 @@ import {network} from './phone/network'
 import {notifications} from './phone/notifications'
 import {storage} from './phone/storage'
 import {system} from './phone/system'
+import {video} from './phone/video'
 
 export function resetPhone() {
-  for (const part of [system, network, storage, keychain, gps, composer, notifications])
+  for (const part of [system, network, storage, keychain, gps, composer, notifications, video])
     part.reset()
 }
 

@@ -7,6 +7,7 @@ jest.mock('@react-native-async-storage/async-storage', () => require('./phone/st
 jest.mock('@react-native-community/netinfo', () => require('./phone/network').netInfo)
 jest.mock('expo-location/build/ExpoLocation', () => require('./phone/gps').native)
 jest.mock('expo-sms/build/ExpoSMS', () => require('./phone/composer').native)
+jest.mock('expo-video/build/NativeVideoModule', () => require('./phone/video').native)
 jest.mock(
   'expo-notifications/build/NotificationScheduler',
   () => require('./phone/notifications').scheduler

@@ -8,8 +8,11 @@ import {ForgotPasswordScreen} from '../account/ForgotPasswordScreen'
 import {RegisterScreen} from '../account/RegisterScreen'
 import {ResetPasswordScreen} from '../account/ResetPasswordScreen'
 import {SignInScreen} from '../account/SignInScreen'
+import {CameraScreen} from '../cameras/CameraScreen'
+import {CamerasScreen} from '../cameras/CamerasScreen'
 import {HelpEntryScreen} from '../help/HelpEntryScreen'
 import {HelpHistoryScreen} from '../help/HelpHistoryScreen'
+import {ParkingScreen} from '../parking/ParkingScreen'
 import {VehicleScreen} from '../vehicles/VehicleScreen'
 import {VehiclesScreen} from '../vehicles/VehiclesScreen'
 
@@ -27,6 +30,9 @@ export const LATER_SCREENS: Partial<Record<LaterRoute, () => ComponentType>> = {
   SignIn: () => SignInScreen,
   HelpHistory: () => HelpHistoryScreen,
   HelpEntry: () => HelpEntryScreen,
+  Cameras: () => CamerasScreen,
+  Camera: () => CameraScreen,
+  Parking: () => ParkingScreen,
   Vehicles: () => VehiclesScreen,
   Vehicle: () => VehicleScreen,
 }
