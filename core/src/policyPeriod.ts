@@ -50,14 +50,19 @@ export function daysCovered({startDate, endDate}: Period): number {
   return daysBetween(startDate, endDate) + 1
 }
 
+export function startFault(startDate: Day, today: Day): string | null {
+  if (startDate < today) return FAULTS.past
+  return startDate > latestStart(today) ? FAULTS.farAhead : null
+}
+
 /** Why these dates cannot be insured, or null. `today` is Belgrade's. */
 export function periodFault(
   category: InsuranceCategory,
   {startDate, endDate}: ChosenDates,
   today: Day
 ): PeriodFault | null {
-  if (startDate < today) return {field: 'startDate', message: FAULTS.past}
-  if (startDate > latestStart(today)) return {field: 'startDate', message: FAULTS.farAhead}
+  const message = startFault(startDate, today)
+  if (message) return {field: 'startDate', message}
   if (!coversTrip(category)) return null
   if (!endDate) return {field: 'endDate', message: FAULTS.noReturn}
   if (endDate < startDate) return {field: 'endDate', message: FAULTS.returnFirst}
@@ -70,4 +75,10 @@ export function policyPeriod(
   {startDate, endDate}: ChosenDates
 ): Period {
   return {startDate, endDate: coversTrip(category) ? (endDate ?? startDate) : addYear(startDate)}
+}
+
+/** A renewal starts when the old policy ends, or as near to that as a policy can. */
+export function renewalStart({endDate}: Period, today: Day): Day {
+  if (endDate < today) return today
+  return endDate > latestStart(today) ? latestStart(today) : endDate
 }

@@ -1,0 +1,46 @@
+import {act, screen} from '@testing-library/react-native'
+
+import {salesOf} from '../../../e2e/support/sales'
+
+import {callAs} from './accounts'
+import {tap} from './launch'
+import {network} from './phone/network'
+
+export {DEMO_MEMBER, inDays} from '../../../e2e/support/sales'
+
+export const {buy, visitBank} = salesOf(callAs, network.fetch)
+
+/** For a test's own calls while the app runs, since the app goes on drawing meanwhile. */
+export async function meanwhile(work) {
+  let result
+  await act(async () => void (result = await work()))
+  return result
+}
+
+export const stored = (session, path) => meanwhile(() => callAs(session, 'GET', path))
+
+export const see = async (testId) => expect(await screen.findByTestId(testId)).toBeVisible()
+
+export async function submitPurchase() {
+  await tap('purchase-terms')
+  await tap('purchase-submit')
+}
+
+/** Answers one call in the server's place, with a problem that a shared server cannot be made to have. */
+export function refuseOnce(path, status, name, detail) {
+  network.intercept = (pathname, {method}) => {
+    if (pathname !== path || method !== 'POST') return undefined
+    network.intercept = null
+    return Response.json({type: `/problems/${name}`, title: name, status, detail}, {status})
+  }
+}
+
+/** Makes the app see another answer to a GET, as an outdated copy would show it. */
+export function alterAnswer(path, alter) {
+  network.intercept = async (pathname, {method, headers}) => {
+    if (pathname !== path || method !== 'GET') return undefined
+
+    const answer = await network.fetch(path, {headers: {...headers, 'If-None-Match': ''}})
+    return Response.json(alter(await answer.json()))
+  }
+}

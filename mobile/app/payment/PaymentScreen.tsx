@@ -1,0 +1,74 @@
+import {useNavigation} from '@react-navigation/native'
+import {useEffect, type ReactElement} from 'react'
+import {useTranslation} from 'react-i18next'
+
+import {PolicySummary} from '@/components/insurance/PolicySummary'
+import {FeeSummary} from '@/components/membership/FeeSummary'
+import {PaymentActions} from '@/components/payment/PaymentActions'
+import {PaymentOutcome} from '@/components/payment/PaymentOutcome'
+import {Receipt} from '@/components/payment/Receipt'
+import {SignInFirst} from '@/components/payment/SignInFirst'
+import {NotFound} from '@/components/ui/NotFound'
+import {Notice} from '@/components/ui/Notice'
+import {Screen} from '@/components/ui/Screen'
+import {useFailureText} from '@/hooks/useFailureText'
+import {usePayment} from '@/hooks/usePayment'
+import {useResource} from '@/hooks/useResource'
+import {refusalOf} from '@/lib/api/client'
+import {MY_POLICIES} from '@/lib/api/resources'
+import {CardPage} from '@/lib/device/CardPage'
+import {closeCardPage, useCardPage} from '@/stores/cardPage'
+import {useUser} from '@/stores/session'
+
+import {useParams} from '../navigation/navigate'
+
+function OwnPayment({id}: {id: string}): ReactElement {
+  const {t} = useTranslation()
+  const navigation = useNavigation()
+  const failureText = useFailureText()
+  const {payment, stage, failure, recheck} = usePayment(id)
+  const policy = useResource(MY_POLICIES).data?.find((held) => held.id === payment?.policyId)
+  const checkout = useCardPage((asked) => (asked?.paymentId === id ? asked : null))
+  useEffect(() => () => closeCardPage(id), [id])
+
+  // A bank's app may finish the payment while its page never sends the buyer back.
+  if (checkout && (stage === 'awaitingCard' || stage === 'checking')) {
+    const leave = (): void => {
+      void recheck()
+      closeCardPage(id)
+    }
+    return <CardPage checkout={checkout} onLeave={leave} />
+  }
+  if (!payment && (refusalOf(failure, 'not-found') || refusalOf(failure, 'invalid-input'))) {
+    return (
+      <Screen>
+        <NotFound />
+      </Screen>
+    )
+  }
+  return (
+    <Screen
+      onClose={navigation.goBack}
+      footer={
+        <PaymentActions stage={stage} payment={payment} policy={policy} onGivenUp={recheck} />
+      }
+    >
+      {failure && stage === 'checking' && (
+        <Notice
+          tone="caution"
+          icon="cloud-off-outline"
+          text={`${failureText(failure)} ${t('payment.stillTrying')}`}
+        />
+      )}
+      <PaymentOutcome stage={stage} payment={payment} />
+      {policy && <PolicySummary policy={policy} />}
+      {payment?.tier && <FeeSummary tier={payment.tier} paymentId={id} />}
+      {payment && <Receipt payment={payment} />}
+    </Screen>
+  )
+}
+
+export function PaymentScreen(): ReactElement {
+  const {id = ''} = useParams<'Payment'>()
+  return useUser() ? <OwnPayment key={id} id={id} /> : <SignInFirst />
+}

@@ -1,0 +1,131 @@
+import {compareCoverage, lowestPrice} from '@roadside/core/comparison'
+import type {InsuranceProduct} from '@roadside/core/contract/insuranceProducts'
+import type {ReactElement, ReactNode} from 'react'
+import {useTranslation} from 'react-i18next'
+import {ScrollView} from 'react-native'
+
+import {Icon, IconSquare} from '@/components/ui/Icon'
+import {Section} from '@/components/ui/Section'
+import {Inline, Stack} from '@/components/ui/Stack'
+import {Text} from '@/components/ui/Text'
+import {useFormat} from '@/hooks/useFormat'
+import {CORNER, SPACE} from '@/styles/metrics'
+import {themedStyles} from '@/styles/theme'
+import type {TextVariant} from '@/styles/typography'
+
+import {CATEGORY_LOOKS, durationKey} from './categories'
+import {ComparisonRow, useColumnsFit} from './ComparisonRow'
+
+function Mark({covered, text}: {covered: boolean; text: string}): ReactElement {
+  const styles = useStyles()
+  const ink = covered ? 'good' : 'faint'
+  return (
+    <Inline gap="xs" style={[styles.cell, covered && styles.covered]}>
+      <Icon name={covered ? 'check' : 'minus'} size={18} ink={ink} />
+      <Text variant="captionStrong" ink={ink}>
+        {text}
+      </Text>
+    </Inline>
+  )
+}
+
+interface Props {
+  products: InsuranceProduct[]
+  /** Stands above the first row. */
+  banner: ReactElement
+  /** Stands below the last. */
+  children: ReactNode
+}
+
+/** The products' names stay in place while the rows scroll under them. */
+export function Comparison({products, banner, children}: Props): ReactElement {
+  const {t} = useTranslation()
+  const styles = useStyles()
+  const format = useFormat()
+  const rows = compareCoverage(products)
+
+  const facts = (
+    label: string,
+    variant: TextVariant,
+    of: (product: InsuranceProduct) => string
+  ): ReactElement => (
+    <ComparisonRow
+      label={label}
+      products={products}
+      cell={(product) => ({
+        spoken: of(product),
+        shown: (
+          <Inline style={styles.cell}>
+            <Text variant={variant} centered fill>
+              {of(product)}
+            </Text>
+          </Inline>
+        ),
+      })}
+    />
+  )
+
+  return (
+    <>
+      {useColumnsFit() && (
+        <Inline align="flex-start" style={styles.names}>
+          {products.map(({id, name, category}) => (
+            <Stack key={id} gap="xs" align="center" fill testID="comparison-name">
+              <IconSquare {...CATEGORY_LOOKS[category]} size={32} />
+              <Text variant="label" centered>
+                {name}
+              </Text>
+            </Stack>
+          ))}
+        </Inline>
+      )}
+      <ScrollView tabIndex={0} style={styles.sheet} contentContainerStyle={styles.rows}>
+        {banner}
+        <Stack gap="xs">
+          {facts(t('insurance.priceFrom'), 'figure', (each) => format.amount(lowestPrice(each)))}
+          {facts(t('insurance.lasts'), 'caption', ({category}) => t(durationKey(category)))}
+          {facts(t('insurance.topTier'), 'caption', ({tiers}) => tiers.at(-1)?.description ?? '')}
+        </Stack>
+        {(['different', 'shared'] as const)
+          .filter((group) => rows[group].length > 0)
+          .map((group) => (
+            <Section key={group} title={t(`insurance.${group}`)}>
+              {rows[group].map(({text, covered}) => (
+                <ComparisonRow
+                  key={text}
+                  label={text}
+                  products={products}
+                  cell={(_, index) => {
+                    const spoken = t(covered[index] ? 'insurance.covered' : 'insurance.notCovered')
+                    return {spoken, shown: <Mark covered={!!covered[index]} text={spoken} />}
+                  }}
+                />
+              ))}
+            </Section>
+          ))}
+        {children}
+      </ScrollView>
+    </>
+  )
+}
+
+const useStyles = themedStyles((palette) => ({
+  names: {
+    paddingHorizontal: SPACE.lg,
+    paddingVertical: SPACE.md,
+    borderBottomWidth: 1,
+    borderBottomColor: palette.line,
+    backgroundColor: palette.card,
+  },
+  sheet: {backgroundColor: palette.card},
+  rows: {padding: SPACE.lg, paddingTop: SPACE.md, gap: SPACE.lg},
+  cell: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    minHeight: 32,
+    padding: SPACE.xs,
+    borderRadius: CORNER.tag,
+    backgroundColor: palette.well,
+  },
+  covered: {backgroundColor: palette.good.tint},
+}))

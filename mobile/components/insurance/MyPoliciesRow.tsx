@@ -1,0 +1,30 @@
+import {useNavigation} from '@react-navigation/native'
+import {validPolicies} from '@roadside/core/policy'
+import type {ReactElement} from 'react'
+import {useTranslation} from 'react-i18next'
+
+import {Badge} from '@/components/ui/Badge'
+import {Row, RowList} from '@/components/ui/Row'
+import {useResource} from '@/hooks/useResource'
+import {useToday} from '@/hooks/useToday'
+import {MY_POLICIES} from '@/lib/api/resources'
+
+export function MyPoliciesRow(): ReactElement {
+  const {t} = useTranslation()
+  const navigation = useNavigation()
+  const policies = useResource(MY_POLICIES).data ?? []
+  const count = validPolicies(policies, useToday()).length
+  const hasFailed = policies.some(({status}) => status === 'failed')
+  return (
+    <RowList>
+      <Row
+        icon="shield-check-outline"
+        title={t('screens.Policies')}
+        caption={count > 0 ? t('policies.validCount', {count}) : null}
+        trailing={hasFailed && <Badge label={t('policies.failed')} tone="danger" />}
+        onPress={() => navigation.navigate('Policies')}
+        testID="my-policies"
+      />
+    </RowList>
+  )
+}

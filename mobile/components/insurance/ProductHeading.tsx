@@ -1,0 +1,25 @@
+import type {InsuranceProduct} from '@roadside/core/contract/insuranceProducts'
+import type {ReactElement} from 'react'
+import {useTranslation} from 'react-i18next'
+
+import {IconSquare} from '@/components/ui/Icon'
+import {Inline, Stack} from '@/components/ui/Stack'
+import {Text} from '@/components/ui/Text'
+
+import {CATEGORY_LOOKS, durationKey} from './categories'
+
+export function ProductHeading({product}: {product: InsuranceProduct}): ReactElement {
+  const {t} = useTranslation()
+  const {name, category} = product
+  return (
+    <Inline gap="md">
+      <IconSquare {...CATEGORY_LOOKS[category]} />
+      <Stack gap="none" fill>
+        <Text variant="strong">{name}</Text>
+        <Text variant="small" ink="soft">
+          {t(`insurance.${category}`)} · {t(durationKey(category))}
+        </Text>
+      </Stack>
+    </Inline>
+  )
+}

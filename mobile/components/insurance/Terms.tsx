@@ -1,0 +1,33 @@
+import {useState, type ReactElement} from 'react'
+import {useTranslation} from 'react-i18next'
+
+import {Card} from '@/components/ui/Card'
+import {Icon} from '@/components/ui/Icon'
+import {Inline} from '@/components/ui/Stack'
+import {Text} from '@/components/ui/Text'
+import {Touchable} from '@/components/ui/Touchable'
+import {SPACE} from '@/styles/metrics'
+
+/** The terms, folded until asked for. */
+export function Terms({terms}: {terms: string}): ReactElement {
+  const {t} = useTranslation()
+  const [open, setOpen] = useState(false)
+  return (
+    <Card style={{paddingVertical: 0, gap: 0}}>
+      <Touchable aria-expanded={open} onPress={() => setOpen(!open)} testID="terms-toggle">
+        <Inline gap="md">
+          <Icon name="file-document-outline" size={20} ink="brand" />
+          <Text variant="smallStrong" ink="brand" fill>
+            {t('insurance.terms')}
+          </Text>
+          <Icon name={open ? 'chevron-up' : 'chevron-down'} size={20} ink="faint" />
+        </Inline>
+      </Touchable>
+      {open && (
+        <Text variant="small" selectable style={{paddingBottom: SPACE.lg}} testID="terms-text">
+          {terms}
+        </Text>
+      )}
+    </Card>
+  )
+}

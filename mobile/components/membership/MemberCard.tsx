@@ -1,0 +1,95 @@
+import type {Membership} from '@roadside/core/contract/membership'
+import type {ReactElement} from 'react'
+import {useTranslation} from 'react-i18next'
+import {View} from 'react-native'
+import QRCode from 'react-native-qrcode-svg'
+
+import {Badge} from '@/components/ui/Badge'
+import {Inline, Stack} from '@/components/ui/Stack'
+import {Text} from '@/components/ui/Text'
+import {useFormat} from '@/hooks/useFormat'
+import {CORNER, SPACE} from '@/styles/metrics'
+import {PALETTES} from '@/styles/palette'
+import {themedStyles} from '@/styles/theme'
+import {useTextScale, type TextVariant} from '@/styles/typography'
+
+const TONES = {active: 'good', expiring: 'caution', expired: 'danger'} as const
+
+interface Props {
+  membership: Membership
+  standing: keyof typeof TONES
+  tierName: string | undefined
+}
+
+export function MemberCard({membership, standing, tierName}: Props): ReactElement {
+  const {t} = useTranslation()
+  const styles = useStyles()
+  const format = useFormat()
+  const {holderName, memberNumber, validTo} = membership
+  const line = (
+    label: string,
+    value: string,
+    variant: TextVariant,
+    testID: string
+  ): ReactElement => (
+    <Stack gap="none">
+      <Text variant="caption" style={styles.ink}>
+        {label}
+      </Text>
+      <Text variant={variant} selectable style={styles.ink} testID={testID}>
+        {value}
+      </Text>
+    </Stack>
+  )
+  return (
+    <Stack style={styles.card} testID="member-card">
+      <Inline spread wrap>
+        <Text variant="label" style={styles.gold}>
+          {[t('membership.card'), tierName].filter(Boolean).join(' · ')}
+        </Text>
+        <Badge
+          label={t(`membership.${standing}`)}
+          tone={TONES[standing]}
+          testID="member-standing"
+        />
+      </Inline>
+      <Text variant="heading" style={styles.ink}>
+        {holderName}
+      </Text>
+      <Inline spread wrap align="flex-end" gap="md">
+        <Stack style={{flexBasis: 110 * useTextScale(), flexGrow: 1}}>
+          {line(t('membership.number'), memberNumber ?? '', 'figure', 'member-number')}
+          {line(t('membership.validTo'), format.day(validTo), 'strong', 'member-valid-to')}
+        </Stack>
+        {memberNumber && (
+          <View
+            accessible
+            role="img"
+            aria-label={t('membership.qr', {number: memberNumber})}
+            style={styles.qr}
+            testID="member-qr"
+          >
+            <QRCode value={memberNumber} size={84} />
+          </View>
+        )}
+      </Inline>
+    </Stack>
+  )
+}
+
+// The card keeps its colours at night, as a printed one would: a scanner needs dark on white.
+const {navy, gold, card} = PALETTES.light
+
+const useStyles = themedStyles((palette) => ({
+  card: {
+    padding: SPACE.lg,
+    borderRadius: CORNER.sheet,
+    borderWidth: 1,
+    borderColor: palette.navy.fill,
+    backgroundColor: navy.fill,
+  },
+  ink: {color: navy.onFill},
+  gold: {color: gold.fill},
+  // Four modules of white around the code, as the standard asks.
+  qr: {padding: SPACE.lg, borderRadius: CORNER.control, backgroundColor: card},
+}))

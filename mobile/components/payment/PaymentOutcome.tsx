@@ -1,0 +1,48 @@
+import type {Payment, PaymentFailure} from '@roadside/core/contract/payments'
+import type {PaymentStage} from '@roadside/core/payment'
+import type {ReactElement} from 'react'
+import {useTranslation} from 'react-i18next'
+import {ActivityIndicator, View} from 'react-native'
+
+import type {IconName} from '@/components/ui/Icon'
+import {Outcome} from '@/components/ui/Outcome'
+import {useFormat} from '@/hooks/useFormat'
+import type {Tone} from '@/styles/palette'
+import {usePalette} from '@/styles/theme'
+
+type Ending = Exclude<PaymentStage, 'failed'> | PaymentFailure
+
+const LOOKS: Record<Ending, {icon: IconName; tone: Tone}> = {
+  paid: {icon: 'check-circle-outline', tone: 'good'},
+  refused: {icon: 'credit-card-remove-outline', tone: 'danger'},
+  expired: {icon: 'timer-outline', tone: 'caution'},
+  cancelled: {icon: 'cancel', tone: 'neutral'},
+  awaitingCard: {icon: 'credit-card-outline', tone: 'caution'},
+  checking: {icon: 'credit-card-clock-outline', tone: 'brand'},
+  refunded: {icon: 'cash-refund', tone: 'note'},
+}
+
+interface Props {
+  stage: PaymentStage
+  payment: Payment | undefined
+}
+
+/** What happened, and whether the card was charged. */
+export function PaymentOutcome({stage, payment}: Props): ReactElement {
+  const {t} = useTranslation()
+  const format = useFormat()
+  const spinner = usePalette().brand.text
+  const ending = stage === 'failed' ? (payment?.failure ?? 'refused') : stage
+  return (
+    <View aria-live="polite">
+      <Outcome
+        {...LOOKS[ending]}
+        title={t(`payment.${ending}Title`)}
+        text={t(`payment.${ending}Text`, {time: payment ? format.moment(payment.expiresAt) : ''})}
+        testID={`payment-${ending}`}
+      >
+        {ending === 'checking' && <ActivityIndicator aria-hidden color={spinner} />}
+      </Outcome>
+    </View>
+  )
+}

@@ -1,0 +1,26 @@
+import type {Payment} from '@roadside/core/contract/payments'
+import type {ReactElement} from 'react'
+import {useTranslation} from 'react-i18next'
+
+import {Card} from '@/components/ui/Card'
+import {Fact} from '@/components/ui/Fact'
+import {useFormat} from '@/hooks/useFormat'
+
+/** What Serbian acquirers require on screen, for a failure too. */
+export function Receipt({payment}: {payment: Payment}): ReactElement {
+  const {t} = useTranslation()
+  const format = useFormat()
+  const {orderId, authorisationCode, capturedAt, failedAt, refundedAt, createdAt} = payment
+  return (
+    <Card testID="receipt">
+      <Fact label={t('payment.amount')} value={format.money(payment.amountRsd)} figure />
+      <Fact label={t('payment.order')} value={orderId} figure />
+      <Fact label={t('payment.authorisation')} value={authorisationCode} figure />
+      <Fact
+        label={t('payment.date')}
+        value={format.dayAndTime(capturedAt ?? failedAt ?? createdAt)}
+      />
+      <Fact label={t('payment.refundedOn')} value={refundedAt && format.dayAndTime(refundedAt)} />
+    </Card>
+  )
+}

@@ -1,0 +1,58 @@
+import {addDays, daysBetween, type Day} from '@roadside/core/calendar'
+import {daysCovered, latestStart, latestTripEnd} from '@roadside/core/policyPeriod'
+import type {ReactElement} from 'react'
+import {useController, type Control} from 'react-hook-form'
+import {useTranslation} from 'react-i18next'
+
+import {DateField} from '@/components/date/DateField'
+import {Grid} from '@/components/ui/Grid'
+
+import {isDay, type PurchaseValues} from './schema'
+
+interface Props {
+  control: Control<PurchaseValues>
+  today: Day
+}
+
+export function PeriodFields({control, today}: Props): ReactElement {
+  const {t} = useTranslation()
+  const start = useController({control, name: 'startDate', rules: {deps: 'endDate'}})
+  const end = useController({control, name: 'endDate'})
+  const [startDate, endDate] = [start.field.value, end.field.value]
+  const departure = isDay(startDate) ? startDate : today
+  const count = isDay(endDate) ? daysCovered({startDate: departure, endDate}) : 0
+
+  function changeStart(day: Day): void {
+    // A departure moved past the return takes the trip along, at the same length.
+    if (isDay(day) && isDay(endDate) && day > endDate && day <= latestStart(today)) {
+      end.field.onChange(addDays(day, Math.max(0, daysBetween(departure, endDate))))
+    }
+    start.field.onChange(day)
+  }
+
+  return (
+    <Grid cellWidth={150}>
+      <DateField
+        label={t(endDate === null ? 'insurance.start' : 'insurance.departure')}
+        value={startDate}
+        min={today}
+        max={latestStart(today)}
+        onChange={changeStart}
+        error={start.fieldState.error?.message}
+        testID="purchase-start"
+      />
+      {endDate !== null && (
+        <DateField
+          label={t('insurance.return')}
+          counter={count > 0 ? t('insurance.days', {count}) : undefined}
+          value={endDate}
+          min={departure}
+          max={latestTripEnd(departure)}
+          onChange={end.field.onChange}
+          error={end.fieldState.error?.message}
+          testID="purchase-end"
+        />
+      )}
+    </Grid>
+  )
+}

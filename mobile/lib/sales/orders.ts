@@ -1,0 +1,74 @@
+import type {Day} from '@roadside/core/calendar'
+import type {InsuranceCategory} from '@roadside/core/contract/insuranceProducts'
+import type {MembershipTierId} from '@roadside/core/contract/membershipTiers'
+import {checkoutSchema, type Checkout, type PaymentInput} from '@roadside/core/contract/payments'
+import type {Policy, PolicyInput} from '@roadside/core/contract/policies'
+import {overlappingPolicy, unpaidAttempt} from '@roadside/core/policy'
+import {policyPeriod} from '@roadside/core/policyPeriod'
+
+import {command, request} from '@/lib/api/client'
+import {queryClient} from '@/lib/api/queryClient'
+import {resourceQuery} from '@/lib/api/resource'
+import {MY_POLICIES} from '@/lib/api/resources'
+
+/** What the buyer has agreed to since the first try. */
+export interface Consent {
+  priceRsd?: number
+  startDate?: Day
+  secondPolicy?: boolean
+}
+
+/** Something to pay for. Placing it again never makes a second policy or a second open payment. */
+export interface Order {
+  /** The price that the buyer saw. */
+  priceRsd: number
+  place: (consent: Consent) => Promise<Checkout>
+}
+
+export class AlreadyInsured extends Error {
+  constructor(readonly policy: Policy) {
+    super('already-insured')
+  }
+}
+
+const openPayment = (body: PaymentInput): Promise<Checkout> =>
+  request('/payments', checkoutSchema, {method: 'POST', body})
+
+export function membershipOrder(tier: MembershipTierId, seenRsd: number): Order {
+  return {
+    priceRsd: seenRsd,
+    place: ({priceRsd = seenRsd}) => openPayment({purpose: 'membership', tier, priceRsd}),
+  }
+}
+
+export function unpaidPolicyOrder({id, priceRsd: seenRsd}: Policy): Order {
+  return {
+    priceRsd: seenRsd,
+    async place({priceRsd, startDate}) {
+      if (priceRsd !== undefined || startDate) {
+        await command(`/policies/${id}`, {method: 'PATCH', body: {priceRsd, startDate}})
+      }
+      return openPayment({purpose: 'insurance', policyId: id})
+    },
+  }
+}
+
+export function newPolicyOrder(
+  input: PolicyInput & {id: string; plate: string | null},
+  category: InsuranceCategory
+): Order {
+  return {
+    priceRsd: input.priceRsd,
+    async place({priceRsd = input.priceRsd, startDate = input.startDate, secondPolicy}) {
+      // Asked afresh, because the first policy may have been bought on another phone.
+      const held = await queryClient.fetchQuery(resourceQuery(MY_POLICIES))
+      const others = held.filter(({id}) => id !== input.id)
+      const wanted = {...input, category, ...policyPeriod(category, {...input, startDate})}
+      const paid = overlappingPolicy(wanted, others)
+      if (paid && !secondPolicy) throw new AlreadyInsured(paid)
+      const id = unpaidAttempt(wanted, held)?.id ?? input.id
+      await command('/policies', {method: 'POST', body: {...input, id, startDate, priceRsd}})
+      return openPayment({purpose: 'insurance', policyId: id})
+    },
+  }
+}

@@ -1,0 +1,14 @@
+import type {Checkout} from '@roadside/core/contract/payments'
+import {create} from 'zustand'
+
+/**
+ * The card page that the buyer has just asked for. It is in neither the URL nor the storage, so no
+ * reload, restart or Back opens the bank's page unasked.
+ */
+export const useCardPage = create<Checkout | null>(() => null)
+
+export const openCardPage = (checkout: Checkout): void => useCardPage.setState(checkout, true)
+
+export function closeCardPage(paymentId: string): void {
+  if (useCardPage.getState()?.paymentId === paymentId) useCardPage.setState(null, true)
+}

@@ -1,0 +1,92 @@
+import {defineTexts} from './define'
+
+export const payment = defineTexts({
+  paidTitle: {sr: 'Плаћање је успело', en: 'Payment complete'},
+  paidText: {
+    sr: 'Картица је задужена. Потврду шаљемо и е-поштом.',
+    en: 'Your card was charged. A confirmation follows by e-mail.',
+  },
+  refusedTitle: {sr: 'Плаћање није успело', en: 'The payment failed'},
+  refusedText: {
+    sr: 'Банка је одбила картицу. Новац није наплаћен, а ваши подаци су сачувани.',
+    en: 'The bank refused the card. You were not charged, and your details are saved.',
+  },
+  expiredTitle: {sr: 'Време за плаћање је истекло', en: 'The time to pay ran out'},
+  expiredText: {
+    sr: 'Новац није наплаћен, а ваши подаци су сачувани.',
+    en: 'You were not charged, and your details are saved.',
+  },
+  cancelledTitle: {sr: 'Плаћање је отказано', en: 'The payment was cancelled'},
+  cancelledText: {sr: 'Новац није наплаћен.', en: 'You were not charged.'},
+  awaitingCardTitle: {sr: 'Плаћање није завршено', en: 'The payment is not finished'},
+  awaitingCardText: {
+    sr: 'Новац још није наплаћен. Можете да наставите до {{time}} или да одустанете.',
+    en: 'You have not been charged yet. Continue by {{time}}, or cancel.',
+  },
+  checkingTitle: {sr: 'Проверавамо плаћање', en: 'Checking the payment'},
+  checkingText: {
+    sr: 'Не плаћајте поново. Слободно затворите овај екран: исход ће вас чекати у апликацији.',
+    en: 'Do not pay again. It is safe to leave: the result will be waiting in the app.',
+  },
+  refundedTitle: {sr: 'Новац је враћен', en: 'The money was returned'},
+  refundedText: {
+    sr: 'Цео износ је враћен на картицу, па ова уплата више ништа не покрива.',
+    en: 'The full amount went back to your card, so this payment no longer buys anything.',
+  },
+  stillTrying: {sr: 'Покушавамо и даље.', en: 'We keep trying.'},
+
+  amount: {sr: 'Износ', en: 'Amount'},
+  order: {sr: 'Број наруџбине', en: 'Order number'},
+  authorisation: {sr: 'Код одобрења', en: 'Authorisation code'},
+  date: {sr: 'Датум', en: 'Date'},
+  refundedOn: {sr: 'Враћено', en: 'Returned'},
+
+  resume: {sr: 'Настави плаћање', en: 'Continue the payment'},
+  done: {sr: 'Готово', en: 'Done'},
+  view: {sr: 'Прикажи', en: 'View'},
+  status: {sr: 'Стање плаћања', en: 'Payment status'},
+
+  cardPage: {sr: 'Плаћање картицом', en: 'Card payment'},
+  pageFailedTitle: {sr: 'Страница банке се није отворила', en: 'The bank’s page did not open'},
+  pageFailedText: {
+    sr: 'Проверите везу. Исто плаћање не може да се наплати два пута.',
+    en: 'Check your connection. The same payment cannot be charged twice.',
+  },
+  noBankApp: {
+    sr: 'Апликација банке се није отворила. Отворите је сами или изаберите други начин потврде.',
+    en: 'The bank’s app did not open. Open it yourself, or choose another way to confirm.',
+  },
+
+  unavailable: {
+    sr: 'Куповина у апликацији тренутно није могућа.',
+    en: 'Buying in the app is unavailable at present.',
+  },
+  needsConnection: {
+    sr: 'За овај корак је потребан интернет; ваши подаци остају.',
+    en: 'This step needs a connection; your details are kept.',
+  },
+  newPriceTitle: {sr: 'Цена је промењена', en: 'The price has changed'},
+  newPriceText: {
+    sr: 'Нова цена је {{price}}, уместо {{seen}}. Ништа није наплаћено.',
+    en: 'The new price is {{price}}, in place of {{seen}}. Nothing was charged.',
+  },
+  payPrice: {sr: 'Плати {{price}}', en: 'Pay {{price}}'},
+  newDateTitle: {sr: 'Изаберите нови датум', en: 'Choose a new date'},
+  newDateText: {
+    sr: 'Датум почетка је прошао. Трајање и остали подаци остају исти.',
+    en: 'The start date has passed. The length and all other details stay the same.',
+  },
+  duplicateTitle: {sr: 'Већ имате ову полису', en: 'You already have this policy'},
+  duplicateText: {
+    sr: 'Полиса {{number}} ({{period}}) већ покрива истог осигураника у том периоду.',
+    en: 'Policy {{number}} ({{period}}) already covers the same person in that period.',
+  },
+  buyAnyway: {sr: 'Ипак купи још једну', en: 'Buy another anyway'},
+
+  signInTitle: {sr: 'Пријавите се', en: 'Sign in'},
+  signInText: {
+    sr: 'Полисе и плаћања види само њихов власник.',
+    en: 'Only their owner can see policies and payments.',
+  },
+  signIn: {sr: 'Пријави се', en: 'Sign in'},
+})
