@@ -3,5 +3,6 @@ import '@/lib/pluralRules'
 import {registerRootComponent} from 'expo'
 
 import {App} from '@/app/App'
+import {rewindPastBank} from '@/lib/device/bankHistory'
 
-registerRootComponent(App)
+if (!rewindPastBank()) registerRootComponent(App)

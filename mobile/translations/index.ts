@@ -4,8 +4,11 @@ import {common} from './common'
 import {help} from './help'
 import {history} from './history'
 import {home} from './home'
+import {insurance, policies} from './insurance'
 import {location} from './location'
+import {membership} from './membership'
 import {parking} from './parking'
+import {payment} from './payment'
 import {roads} from './roads'
 import {screens, tabs} from './screens'
 import {sms} from './sms'
@@ -18,8 +21,12 @@ export const TEXTS = {
   help,
   history,
   home,
+  insurance,
   location,
+  membership,
   parking,
+  payment,
+  policies,
   roads,
   screens,
   sms,

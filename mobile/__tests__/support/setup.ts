@@ -21,6 +21,29 @@ jest.mock(
   () => require('./phone/notifications').channels
 )
 jest.mock('expo-secure-store/build/ExpoSecureStore', () => require('./phone/keychain').native)
+jest.mock(
+  'react-native-webview/lib/RNCWebViewNativeComponent',
+  () => require('./phone/webView').native
+)
+jest.mock(
+  'react-native-webview/lib/NativeRNCWebViewModule',
+  () => require('./phone/webView').nativeModule
+)
+jest.mock(
+  '@react-native-community/datetimepicker/src/specs/NativeModuleDatePicker',
+  () => require('./phone/calendar').dialog
+)
+jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleTimePicker', () => ({}))
+jest.mock(
+  '@react-native-community/datetimepicker/src/specs/NativeModuleMaterialDatePicker',
+  () => ({})
+)
+jest.mock(
+  '@react-native-community/datetimepicker/src/specs/NativeModuleMaterialTimePicker',
+  () => ({})
+)
+jest.mock('expo-file-system', () => require('./phone/files').fileSystem)
+jest.mock('expo-sharing', () => require('./phone/files').sharing)
 jest.mock('expo-crypto', () => ({
   ...jest.requireActual('expo-crypto'),
   getRandomValues: (bytes) => require('node:crypto').randomFillSync(bytes),

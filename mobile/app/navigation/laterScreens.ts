@@ -12,7 +12,15 @@ import {CameraScreen} from '../cameras/CameraScreen'
 import {CamerasScreen} from '../cameras/CamerasScreen'
 import {HelpEntryScreen} from '../help/HelpEntryScreen'
 import {HelpHistoryScreen} from '../help/HelpHistoryScreen'
+import {CompareScreen} from '../insurance/CompareScreen'
+import {InsuranceScreen} from '../insurance/InsuranceScreen'
+import {PoliciesScreen} from '../insurance/PoliciesScreen'
+import {PolicyScreen} from '../insurance/PolicyScreen'
+import {ProductScreen} from '../insurance/ProductScreen'
+import {PurchaseScreen} from '../insurance/PurchaseScreen'
+import {MembershipScreen} from '../membership/MembershipScreen'
 import {ParkingScreen} from '../parking/ParkingScreen'
+import {PaymentScreen} from '../payment/PaymentScreen'
 import {VehicleScreen} from '../vehicles/VehicleScreen'
 import {VehiclesScreen} from '../vehicles/VehiclesScreen'
 
@@ -21,18 +29,26 @@ import type {LaterRoute} from './screens'
 /** Behind functions, so that a screen's code runs only when it is first opened. */
 export const LATER_SCREENS: Partial<Record<LaterRoute, () => ComponentType>> = {
   Account: () => AccountScreen,
+  Camera: () => CameraScreen,
+  Cameras: () => CamerasScreen,
   ChangeName: () => ChangeNameScreen,
   ChangePassword: () => ChangePasswordScreen,
+  Compare: () => CompareScreen,
   DeleteAccount: () => DeleteAccountScreen,
   ForgotPassword: () => ForgotPasswordScreen,
+  HelpEntry: () => HelpEntryScreen,
+  HelpHistory: () => HelpHistoryScreen,
+  Insurance: () => InsuranceScreen,
+  Membership: () => MembershipScreen,
+  Parking: () => ParkingScreen,
+  Payment: () => PaymentScreen,
+  Policies: () => PoliciesScreen,
+  Policy: () => PolicyScreen,
+  Product: () => ProductScreen,
+  Purchase: () => PurchaseScreen,
   Register: () => RegisterScreen,
   ResetPassword: () => ResetPasswordScreen,
   SignIn: () => SignInScreen,
-  HelpHistory: () => HelpHistoryScreen,
-  HelpEntry: () => HelpEntryScreen,
-  Cameras: () => CamerasScreen,
-  Camera: () => CameraScreen,
-  Parking: () => ParkingScreen,
-  Vehicles: () => VehiclesScreen,
   Vehicle: () => VehicleScreen,
+  Vehicles: () => VehiclesScreen,
 }
