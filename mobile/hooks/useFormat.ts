@@ -29,8 +29,11 @@ export function useFormat(): Format {
   return useMemo(
     () => ({
       day: (day) => formatDay(day, language),
+      // A line may break between the two dates, and not inside one.
       period: ({startDate, endDate}) =>
-        `${formatDay(startDate, language)} – ${formatDay(endDate, language)}`,
+        [startDate, endDate]
+          .map((day) => formatDay(day, language).replace(/ /g, '\u00a0'))
+          .join(' – '),
       dayAndTime: (instant) => formatDayAndTime(new Date(instant), language),
       moment: (instant) => formatMoment(new Date(instant).getTime(), Date.now(), language),
       money: (dinars) => formatMoney(dinars, language),

@@ -1,3 +1,5 @@
+import {MAX_TRIP_DAYS} from '@roadside/core/policyPeriod'
+
 import {defineTexts} from './define'
 
 export const insurance = defineTexts({
@@ -8,11 +10,10 @@ export const insurance = defineTexts({
   personal: {sr: 'Лично', en: 'Personal'},
   family: {sr: 'Породица', en: 'Family'},
   forYear: {sr: 'годину дана', en: 'one year'},
-  forTrip: {sr: 'једно путовање', en: 'one trip'},
+  forTrip: {sr: `до ${MAX_TRIP_DAYS} дана`, en: `up to ${MAX_TRIP_DAYS} days`},
   from: {sr: 'од', en: 'from'},
   noProducts: {sr: 'Овде тренутно нема понуде', en: 'Nothing is on offer here yet'},
   tier: {sr: 'Пакет', en: 'Tier'},
-  tierInDinars: {sr: 'Пакет (RSD)', en: 'Tier (RSD)'},
   coverage: {sr: 'Шта покрива', en: 'What is covered'},
   exclusions: {sr: 'Шта не покрива', en: 'What is not covered'},
   terms: {sr: 'Услови осигурања', en: 'Terms of insurance'},
@@ -25,7 +26,7 @@ export const insurance = defineTexts({
   compareChosen: {sr: 'Упореди ({{number}})', en: 'Compare ({{number}})'},
   compareSimilar: {sr: 'Упореди са сличним', en: 'Compare with similar'},
   chooseAnother: {sr: 'Изаберите још једно', en: 'Choose one more'},
-  clear: {sr: 'Поништи', en: 'Clear'},
+  clear: {sr: 'Поништи избор', en: 'Clear the choice'},
   compareLimit: {
     sr: 'Пореде се највише {{max}} осигурања. Прво уклоните једно.',
     en: 'Up to {{max}} products can be compared. Remove one first.',
@@ -75,7 +76,7 @@ export const policies = defineTexts({
   browse: {sr: 'Погледај понуду', en: 'See what is on offer'},
   view: {sr: 'Прикажи полису', en: 'View the policy'},
   renew: {sr: 'Обнови полису', en: 'Renew the policy'},
-  certificate: {sr: 'Потврда о осигурању (PDF)', en: 'Certificate (PDF)'},
+  certificate: {sr: 'Преузми полису (PDF)', en: 'Certificate (PDF)'},
   receipt: {sr: 'Потврда о плаћању', en: 'Payment receipt'},
   giveUp: {sr: 'Одустани од куповине', en: 'Cancel the purchase'},
   giveUpTitle: {sr: 'Одустати од куповине?', en: 'Cancel this purchase?'},

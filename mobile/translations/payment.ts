@@ -3,7 +3,7 @@ import {defineTexts} from './define'
 export const payment = defineTexts({
   paidTitle: {sr: 'Плаћање је успело', en: 'Payment complete'},
   paidText: {
-    sr: 'Картица је задужена. Потврду шаљемо и е-поштом.',
+    sr: 'Картица је задужена. Потврду шаљемо и имејлом.',
     en: 'Your card was charged. A confirmation follows by e-mail.',
   },
   refusedTitle: {sr: 'Плаћање није успело', en: 'The payment failed'},
@@ -20,7 +20,7 @@ export const payment = defineTexts({
   cancelledText: {sr: 'Новац није наплаћен.', en: 'You were not charged.'},
   awaitingCardTitle: {sr: 'Плаћање није завршено', en: 'The payment is not finished'},
   awaitingCardText: {
-    sr: 'Новац још није наплаћен. Можете да наставите до {{time}} или да одустанете.',
+    sr: 'Новац још није наплаћен. Наставите до {{time}} или одустаните.',
     en: 'You have not been charged yet. Continue by {{time}}, or cancel.',
   },
   checkingTitle: {sr: 'Проверавамо плаћање', en: 'Checking the payment'},

@@ -7,7 +7,7 @@ import {CategoryFilter, type Filter} from '@/components/insurance/CategoryFilter
 import {MyPoliciesRow} from '@/components/insurance/MyPoliciesRow'
 import {ProductCard} from '@/components/insurance/ProductCard'
 import {OpenPaymentNotice} from '@/components/payment/OpenPaymentNotice'
-import {Button} from '@/components/ui/Button'
+import {Button, IconButton} from '@/components/ui/Button'
 import {Loaded} from '@/components/ui/Loaded'
 import {Notice} from '@/components/ui/Notice'
 import {Outcome} from '@/components/ui/Outcome'
@@ -40,18 +40,17 @@ export function InsuranceScreen(): ReactElement {
       {overLimit && (
         <Notice tone="caution" text={t('insurance.compareLimit', {max: MAX_COMPARED})} />
       )}
-      <Inline wrap>
-        <Button label={t('insurance.clear')} look="plain" onPress={() => compare([])} />
+      <Inline>
+        <IconButton icon="close" label={t('insurance.clear')} onPress={() => compare([])} />
         <Button
           label={
             compared.length > 1
               ? t('insurance.compareChosen', {number: compared.length})
               : t('insurance.chooseAnother')
           }
-          icon="compare-horizontal"
           disabled={compared.length < 2}
           onPress={() => navigation.navigate('Compare', {ids: compared.join(',')})}
-          style={{flexGrow: 1}}
+          style={{flex: 1}}
           testID="compare-open"
         />
       </Inline>

@@ -16,7 +16,6 @@ import {Loaded} from '@/components/ui/Loaded'
 import {Outcome} from '@/components/ui/Outcome'
 import {SampleNotice} from '@/components/ui/SampleNotice'
 import {Screen} from '@/components/ui/Screen'
-import {Section} from '@/components/ui/Section'
 import {Text} from '@/components/ui/Text'
 import {useFormat} from '@/hooks/useFormat'
 import {useResource} from '@/hooks/useResource'
@@ -65,8 +64,9 @@ export function MembershipScreen(): ReactElement {
   )
 
   const choice = tier ? (
-    <Section title={t(held ? 'membership.chooseToRenew' : 'membership.chooseToJoin')}>
+    <>
       <TierChoice
+        label={t(held ? 'membership.chooseToRenew' : 'membership.chooseToJoin')}
         tiers={tiers}
         chosen={tiers.indexOf(tier)}
         onChoose={(index) => setChosen(tiers[index]?.id)}
@@ -78,7 +78,7 @@ export function MembershipScreen(): ReactElement {
         ))}
       </Card>
       <SampleNotice />
-    </Section>
+    </>
   ) : (
     <Outcome icon="card-account-details-outline" tone="neutral" title={t('insurance.noProducts')} />
   )

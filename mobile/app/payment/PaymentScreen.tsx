@@ -11,6 +11,7 @@ import {SignInFirst} from '@/components/payment/SignInFirst'
 import {NotFound} from '@/components/ui/NotFound'
 import {Notice} from '@/components/ui/Notice'
 import {Screen} from '@/components/ui/Screen'
+import {StaleBanner} from '@/components/ui/StaleBanner'
 import {useFailureText} from '@/hooks/useFailureText'
 import {usePayment} from '@/hooks/usePayment'
 import {useResource} from '@/hooks/useResource'
@@ -27,7 +28,8 @@ function OwnPayment({id}: {id: string}): ReactElement {
   const navigation = useNavigation()
   const failureText = useFailureText()
   const {payment, stage, failure, recheck} = usePayment(id)
-  const policy = useResource(MY_POLICIES).data?.find((held) => held.id === payment?.policyId)
+  const policies = useResource(MY_POLICIES)
+  const policy = policies.data?.find((held) => held.id === payment?.policyId)
   const checkout = useCardPage((asked) => (asked?.paymentId === id ? asked : null))
   useEffect(() => () => closeCardPage(id), [id])
 
@@ -60,6 +62,7 @@ function OwnPayment({id}: {id: string}): ReactElement {
           text={`${failureText(failure)} ${t('payment.stillTrying')}`}
         />
       )}
+      {stage !== 'checking' && payment?.policyId && <StaleBanner resource={policies} />}
       <PaymentOutcome stage={stage} payment={payment} />
       {policy && <PolicySummary policy={policy} />}
       {payment?.tier && <FeeSummary tier={payment.tier} paymentId={id} />}

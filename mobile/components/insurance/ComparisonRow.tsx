@@ -23,7 +23,7 @@ export function ComparisonRow({label, products, cell}: Props): ReactElement {
   const Cells = columnsFit ? Inline : Stack
   return (
     <Stack gap="xs" style={{paddingVertical: SPACE.xs}} testID="comparison-row">
-      <Text variant="small">{label}</Text>
+      <Text variant={columnsFit ? 'small' : 'smallStrong'}>{label}</Text>
       <Cells align="stretch">
         {products.map((product, index) => {
           const {spoken, shown} = cell(product, index)

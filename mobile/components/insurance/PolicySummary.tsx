@@ -14,6 +14,7 @@ import {useFormat} from '@/hooks/useFormat'
 import {useToday} from '@/hooks/useToday'
 import {SPACE} from '@/styles/metrics'
 import type {Tone} from '@/styles/palette'
+import {useTextScale} from '@/styles/typography'
 
 const TONES: Record<PolicyStanding, Tone> = {
   pending: 'caution',
@@ -42,7 +43,10 @@ export function PolicySummary({policy, detailed, onOpen, children}: Props): Reac
     <Card stripe={onOpen && TONES[standing]}>
       <Facts {...(onOpen && {onPress: onOpen})} style={{gap: SPACE.sm}} testID="policy-summary">
         <Inline spread wrap>
-          <Text variant="strong">
+          <Text
+            variant="strong"
+            style={{flexGrow: 1, flexShrink: 1, flexBasis: 140 * useTextScale()}}
+          >
             {policy.productName}, {policy.tierName}
           </Text>
           <Badge label={t(`policies.${standing}`)} tone={TONES[standing]} testID="policy-status" />

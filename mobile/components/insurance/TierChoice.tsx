@@ -8,6 +8,7 @@ import {useFormat} from '@/hooks/useFormat'
 import {SPACE} from '@/styles/metrics'
 
 interface Props {
+  label?: string
   tiers: {name: string; priceRsd: number}[]
   chosen: number
   onChoose: (index: number) => void
@@ -17,11 +18,11 @@ interface Props {
 
 const CHIP = {minHeight: 60, paddingHorizontal: SPACE.xs}
 
-export function TierChoice({tiers, chosen, onChoose, hint}: Props): ReactElement {
+export function TierChoice({label, tiers, chosen, onChoose, hint}: Props): ReactElement {
   const {t} = useTranslation()
   const format = useFormat()
   return (
-    <Field label={t('insurance.tierInDinars')} hint={hint}>
+    <Field label={`${label ?? t('insurance.tier')} (RSD)`} hint={hint}>
       <Grid cellWidth={88} role="radiogroup" aria-label={t('insurance.tier')}>
         {tiers.map(({name, priceRsd}, index) => (
           <Chip

@@ -45,7 +45,7 @@ export function MemberCard({membership, standing, tierName}: Props): ReactElemen
     <Stack style={styles.card} testID="member-card">
       <Inline spread wrap>
         <Text variant="label" style={styles.gold}>
-          {[t('membership.card'), tierName].filter(Boolean).join(' · ')}
+          {t('membership.card')}
         </Text>
         <Badge
           label={t(`membership.${standing}`)}
@@ -57,7 +57,8 @@ export function MemberCard({membership, standing, tierName}: Props): ReactElemen
         {holderName}
       </Text>
       <Inline spread wrap align="flex-end" gap="md">
-        <Stack style={{flexBasis: 110 * useTextScale(), flexGrow: 1}}>
+        <Stack gap="sm" style={{flexBasis: 100 * useTextScale(), flexGrow: 1}}>
+          {tierName && line(t('insurance.tier'), tierName, 'strong', 'member-tier')}
           {line(t('membership.number'), memberNumber ?? '', 'figure', 'member-number')}
           {line(t('membership.validTo'), format.day(validTo), 'strong', 'member-valid-to')}
         </Stack>
@@ -69,7 +70,7 @@ export function MemberCard({membership, standing, tierName}: Props): ReactElemen
             style={styles.qr}
             testID="member-qr"
           >
-            <QRCode value={memberNumber} size={84} />
+            <QRCode value={memberNumber} size={100} />
           </View>
         )}
       </Inline>
@@ -90,6 +91,5 @@ const useStyles = themedStyles((palette) => ({
   },
   ink: {color: navy.onFill},
   gold: {color: gold.fill},
-  // Four modules of white around the code, as the standard asks.
   qr: {padding: SPACE.lg, borderRadius: CORNER.control, backgroundColor: card},
 }))

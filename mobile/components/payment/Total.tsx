@@ -4,11 +4,13 @@ import {useTranslation} from 'react-i18next'
 import {Inline, Stack} from '@/components/ui/Stack'
 import {Text} from '@/components/ui/Text'
 import {useFormat} from '@/hooks/useFormat'
+import {useIsCramped} from '@/hooks/useIsCramped'
 import {useTextScale} from '@/styles/typography'
 
 /** The price and the time that it buys, for the footer above a button that pays. */
 export function Total({priceRsd, period}: {priceRsd: number; period: string}): ReactElement {
   const {t} = useTranslation()
+  const cramped = useIsCramped()
   // At large sizes a full footer would leave the form no room.
   const roomy = useTextScale() < 1.5
   return (
@@ -19,7 +21,7 @@ export function Total({priceRsd, period}: {priceRsd: number; period: string}): R
           {period}
         </Text>
       </Stack>
-      <Text variant={roomy ? 'figureLarge' : 'figure'} testID="total-price">
+      <Text variant={cramped ? 'figure' : 'figureLarge'} testID="total-price">
         {useFormat().money(priceRsd)}
       </Text>
     </Inline>

@@ -7,8 +7,6 @@ import {overlappingPolicy, unpaidAttempt} from '@roadside/core/policy'
 import {policyPeriod} from '@roadside/core/policyPeriod'
 
 import {command, request} from '@/lib/api/client'
-import {queryClient} from '@/lib/api/queryClient'
-import {resourceQuery} from '@/lib/api/resource'
 import {MY_POLICIES} from '@/lib/api/resources'
 
 /** What the buyer has agreed to since the first try. */
@@ -61,7 +59,7 @@ export function newPolicyOrder(
     priceRsd: input.priceRsd,
     async place({priceRsd = input.priceRsd, startDate = input.startDate, secondPolicy}) {
       // Asked afresh, because the first policy may have been bought on another phone.
-      const held = await queryClient.fetchQuery(resourceQuery(MY_POLICIES))
+      const held = await request(MY_POLICIES.path, MY_POLICIES.schema)
       const others = held.filter(({id}) => id !== input.id)
       const wanted = {...input, category, ...policyPeriod(category, {...input, startDate})}
       const paid = overlappingPolicy(wanted, others)
