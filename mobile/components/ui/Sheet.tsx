@@ -1,0 +1,160 @@
+import {useIsFocused} from '@react-navigation/native'
+import {useEffect, useState, type ReactElement, type ReactNode} from 'react'
+import {useTranslation} from 'react-i18next'
+import {Modal, ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native'
+import {
+  Gesture,
+  GestureDetector,
+  GestureHandlerRootView,
+  type PanGesture,
+} from 'react-native-gesture-handler'
+import Animated, {useAnimatedStyle, useSharedValue, withTiming} from 'react-native-reanimated'
+import {useSafeAreaInsets} from 'react-native-safe-area-context'
+import {scheduleOnRN} from 'react-native-worklets'
+
+import {COLUMN_WIDTH, CORNER, SPACE} from '@/styles/metrics'
+import {themedStyles} from '@/styles/theme'
+import {useTextScale} from '@/styles/typography'
+
+import {IconButton} from './Button'
+import {Inline} from './Stack'
+import {Text} from './Text'
+
+interface Props {
+  title: string
+  /** Stands before the title, unless large text needs the room. */
+  leading?: ReactNode
+  onClose: () => void
+  children: ReactNode
+  testID?: string
+}
+
+const SLIDE = {duration: 200}
+const CLOSING_DRAG = 96
+const CLOSING_SPEED = 800
+
+/** Details over the lower part of the screen; mount it to open. */
+export function Sheet(props: Props): ReactElement | null {
+  // A modal would stay over whatever a link or a notification opens next.
+  if (!useIsFocused()) return null
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={props.title}
+      onRequestClose={props.onClose}
+    >
+      <Panel {...props} />
+    </Modal>
+  )
+}
+
+function Panel({title, leading, onClose, children, testID}: Props): ReactElement {
+  const {t} = useTranslation()
+  const styles = useStyles()
+  const isTextLarge = useTextScale() > 1.5
+  const paddingBottom = useSafeAreaInsets().bottom + SPACE.lg
+  const [roomHeight, setRoomHeight] = useState(0)
+  const [contentHeight, setContentHeight] = useState(0)
+  const scrolls = contentHeight > roomHeight + 1
+
+  const drop = useSharedValue(useWindowDimensions().height / 2)
+  useEffect(() => drop.set(withTiming(0, SLIDE)), [drop])
+  const lowered = useAnimatedStyle(() => ({transform: [{translateY: drop.get()}]}))
+  const dragDown = (): PanGesture =>
+    Gesture.Pan()
+      .activeOffsetY(SPACE.sm)
+      .onUpdate(({translationY}) => drop.set(Math.max(0, translationY)))
+      .onEnd(({translationY, velocityY}) => {
+        if (translationY > CLOSING_DRAG || velocityY > CLOSING_SPEED) scheduleOnRN(onClose)
+        else drop.set(withTiming(0, SLIDE))
+      })
+
+  return (
+    <GestureHandlerRootView style={styles.scrim}>
+      {/* Keyboards and screen readers have the cross. */}
+      <View
+        aria-hidden
+        style={StyleSheet.absoluteFill}
+        onStartShouldSetResponder={() => true}
+        onResponderRelease={onClose}
+        testID="sheet-scrim"
+      />
+      <Animated.View
+        style={[styles.panel, lowered]}
+        onAccessibilityEscape={onClose}
+        testID={testID}
+      >
+        <GestureDetector gesture={dragDown()}>
+          <View collapsable={false} testID="sheet-handle">
+            <View style={styles.handle} />
+            <Inline gap="md" style={styles.heading}>
+              {!isTextLarge && leading}
+              <Text
+                role="heading"
+                variant="heading"
+                maxFontSizeMultiplier={1.5}
+                fill
+                style={{minWidth: 0}}
+              >
+                {title}
+              </Text>
+              <IconButton
+                icon="close"
+                label={t('common.close')}
+                onPress={onClose}
+                testID="sheet-close"
+              />
+            </Inline>
+          </View>
+        </GestureDetector>
+        <GestureDetector
+          gesture={dragDown().enabled(!scrolls)}
+          touchAction={scrolls ? 'pan-y' : 'none'}
+        >
+          <View collapsable={false} style={styles.room}>
+            <ScrollView
+              scrollEnabled={scrolls}
+              tabIndex={scrolls ? 0 : undefined}
+              onLayout={({nativeEvent}) => setRoomHeight(nativeEvent.layout.height)}
+              onContentSizeChange={(_, height) => setContentHeight(height)}
+              contentContainerStyle={[styles.body, {paddingBottom}]}
+            >
+              {children}
+            </ScrollView>
+          </View>
+        </GestureDetector>
+      </Animated.View>
+    </GestureHandlerRootView>
+  )
+}
+
+const useStyles = themedStyles((palette) => ({
+  scrim: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    overflow: 'hidden',
+    backgroundColor: palette.scrim,
+  },
+  panel: {
+    width: '100%',
+    maxWidth: COLUMN_WIDTH,
+    maxHeight: '85%',
+    borderTopLeftRadius: CORNER.sheet,
+    borderTopRightRadius: CORNER.sheet,
+    backgroundColor: palette.card,
+  },
+  handle: {
+    alignSelf: 'center',
+    width: 36,
+    height: 4,
+    marginTop: SPACE.sm,
+    borderRadius: CORNER.pill,
+    backgroundColor: palette.fieldOutline,
+  },
+  heading: {paddingLeft: SPACE.lg, paddingRight: SPACE.xs, paddingVertical: SPACE.sm},
+  room: {flexShrink: 1},
+  body: {gap: SPACE.md, paddingHorizontal: SPACE.lg, paddingTop: SPACE.xs},
+}))
