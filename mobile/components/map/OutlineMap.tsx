@@ -1,0 +1,74 @@
+import {memo, useCallback, useMemo, useRef, type ReactElement} from 'react'
+import {StyleSheet, View} from 'react-native'
+import {Gesture, GestureDetector, GestureHandlerRootView} from 'react-native-gesture-handler'
+
+import {Touchable} from '@/components/ui/Touchable'
+import {TOUCH_TARGET} from '@/styles/metrics'
+
+import {dragged, onScreen, project, zoomed} from './camera'
+import {Land} from './Land'
+import {MarkerFace} from './MarkerFace'
+import {TownNames} from './TownNames'
+import type {Marker, SurfaceProps, Zoom} from './types'
+import {usePointer} from './usePointer'
+
+/** The bundled map. It needs no key and no connection, and calls no one. */
+export function OutlineMap({camera, size, markers, onMove}: SurfaceProps): ReactElement {
+  const surface = useRef<View>(null)
+  const zoom = useCallback<Zoom>(
+    (levels, {x, y}) =>
+      onMove((from) => zoomed(from, levels, {x: x - size.width / 2, y: y - size.height / 2})),
+    [onMove, size]
+  )
+  const pinch = usePointer(surface, zoom)
+  const gesture = useMemo(
+    () =>
+      Gesture.Simultaneous(
+        Gesture.Pan()
+          .runOnJS(true)
+          .minDistance(8)
+          .averageTouches(true)
+          .onChange(({changeX: x, changeY: y}) => onMove((from) => dragged(from, {x, y}))),
+        Gesture.Pinch()
+          .runOnJS(true)
+          .onChange(({scaleChange, focalX: x, focalY: y}) => pinch(Math.log2(scaleChange), {x, y}))
+      ),
+    [onMove, pinch]
+  )
+
+  return (
+    <GestureHandlerRootView>
+      <GestureDetector gesture={gesture}>
+        <View ref={surface} collapsable={false} style={styles.surface} testID="outline-map">
+          <Land camera={camera} size={size} />
+          <TownNames camera={camera} size={size} markers={markers} />
+          {markers.map((marker) => {
+            const {x, y} = onScreen(project(marker), camera, size)
+            return (
+              <View
+                key={marker.key}
+                style={[styles.spot, {transform: [{translateX: x}, {translateY: y}]}]}
+              >
+                <MarkerButton marker={marker} />
+              </View>
+            )
+          })}
+        </View>
+      </GestureDetector>
+    </GestureHandlerRootView>
+  )
+}
+
+const MarkerButton = memo(function MarkerButton({marker}: {marker: Marker}): ReactElement {
+  const {label, onPress, look, count, isChosen} = marker
+  return (
+    <Touchable aria-label={label} onPress={onPress} testID="map-marker">
+      <MarkerFace look={look} count={count} isChosen={isChosen} />
+    </Touchable>
+  )
+})
+
+const styles = StyleSheet.create({
+  surface: {flex: 1, overflow: 'hidden'},
+  spot: {position: 'absolute', left: -TOUCH_TARGET / 2, top: -TOUCH_TARGET / 2},
+})

@@ -1,0 +1,85 @@
+import type {Position} from '@roadside/core/position'
+import {createElement, useMemo, useState, type ReactElement} from 'react'
+import {useTranslation} from 'react-i18next'
+import {View, type LayoutChangeEvent} from 'react-native'
+
+import {boundsOf, zoomed, type Size} from './camera'
+import {clusterPins} from './clusters'
+import {MapControls} from './MapControls'
+import {MapCredit} from './MapCredit'
+import {OutlineMap} from './OutlineMap'
+import type {Look, Marker, Pin} from './types'
+import {useCamera} from './useCamera'
+import {useGoogleMap} from './useGoogleMap'
+
+interface Props<Item> {
+  /** These three must keep their identity between renders, or every pin is indexed again. */
+  pins: Item[]
+  lookOf: (pin: Item) => Look
+  /** Takes the tapped pin, or all of those that share its spot. */
+  onPick: (pins: Item[]) => void
+  /** Drawn larger, over the rest, and never clustered. */
+  chosen?: Pin & {look: Look; onPress?: () => void}
+  /** The view goes there whenever it changes. */
+  target?: Position
+}
+
+const MIDDLE = {x: 0, y: 0}
+// Google has streets to show and reports a move only when it ends; the outline has only towns.
+const GOOGLE = {targetZoom: 14, margin: 160}
+const OUTLINE = {targetZoom: 9, margin: 16}
+
+/** Clustered markers on Google's map where it can be shown, and on the bundled outline elsewhere. */
+export function PinMap<Item extends Pin>(props: Props<Item>): ReactElement {
+  const [size, setSize] = useState<Size>()
+  const measure = ({nativeEvent: {layout}}: LayoutChangeEvent): void => {
+    // A browser measures a hidden tab as empty.
+    if (layout.height > 0) setSize({width: layout.width, height: layout.height})
+  }
+  return (
+    <View onLayout={measure} style={{flex: 1}} testID="map">
+      {size && <MeasuredMap {...props} size={size} />}
+    </View>
+  )
+}
+
+function MeasuredMap<Item extends Pin>({
+  pins,
+  lookOf,
+  onPick,
+  chosen,
+  target,
+  size,
+}: Props<Item> & {size: Size}): ReactElement {
+  const {t} = useTranslation()
+  const googleMap = useGoogleMap()
+  const {targetZoom, margin} = googleMap ? GOOGLE : OUTLINE
+  const {camera, move, show} = useCamera(size, target, targetZoom)
+  const findMarkers = useMemo(
+    () =>
+      clusterPins(pins, {
+        lookOf,
+        onPick,
+        nameCluster: (count) => t('roads.cluster', {count}),
+        onExpand: show,
+      }),
+    [pins, lookOf, onPick, t, show]
+  )
+  const markers: Marker[] = findMarkers(boundsOf(camera, size, margin), camera.zoom).filter(
+    ({key}) => key !== chosen?.id
+  )
+  if (chosen) {
+    const {id: key, title: label, lat, lon, look, onPress = () => {}} = chosen
+    markers.push({key, label, lat, lon, look, onPress, count: 1, isChosen: true})
+  }
+  return (
+    <>
+      {createElement(googleMap ?? OutlineMap, {camera, size, markers, onMove: move})}
+      <MapControls
+        onZoom={(levels) => move((from) => zoomed(from, levels, MIDDLE))}
+        onReset={() => show(null)}
+      />
+      <MapCredit isOutline={!googleMap} />
+    </>
+  )
+}

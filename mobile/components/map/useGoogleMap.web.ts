@@ -1,0 +1,3 @@
+import type {UseGoogleMap} from './types'
+
+export const useGoogleMap: UseGoogleMap = () => null

@@ -1,0 +1,3 @@
+import type {UsePointer} from './types'
+
+export const usePointer: UsePointer = (_surface, zoom) => zoom
