@@ -11,3 +11,5 @@ export const EVENT_KINDS: Record<RoadEventKind, {icon: IconName; tone: Tone}> = 
   condition: {icon: 'alert-outline', tone: 'note'},
   toll: {icon: 'cash', tone: 'good'},
 }
+
+export const KIND_ORDER = Object.keys(EVENT_KINDS) as RoadEventKind[]

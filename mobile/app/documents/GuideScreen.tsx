@@ -1,0 +1,24 @@
+import type {ReactElement} from 'react'
+
+import {GuideArticle} from '@/components/documents/GuideArticle'
+import {Loaded} from '@/components/ui/Loaded'
+import {NotFound} from '@/components/ui/NotFound'
+import {Screen} from '@/components/ui/Screen'
+import {useResource} from '@/hooks/useResource'
+import {DOCUMENTS} from '@/lib/api/resources'
+
+import {useParams} from '../navigation/navigate'
+
+export function GuideScreen(): ReactElement {
+  const {id} = useParams<'Guide'>()
+  return (
+    <Screen>
+      <Loaded resource={useResource(DOCUMENTS)}>
+        {(guides) => {
+          const guide = guides.find((candidate) => candidate.id === id)
+          return guide ? <GuideArticle guide={guide} /> : <NotFound />
+        }}
+      </Loaded>
+    </Screen>
+  )
+}

@@ -1,0 +1,63 @@
+import {useNavigation, type NavigationProp} from '@react-navigation/native'
+import {useDeferredValue, type ReactElement} from 'react'
+import {useTranslation} from 'react-i18next'
+
+import {KIND_ORDER} from '@/components/roads/eventKinds'
+import {EventList} from '@/components/roads/EventList'
+import {EventSheet} from '@/components/roads/EventSheet'
+import {GoneNotice} from '@/components/roads/GoneNotice'
+import {KindStrip} from '@/components/roads/KindStrip'
+import {Button} from '@/components/ui/Button'
+import {Loaded} from '@/components/ui/Loaded'
+import {Screen} from '@/components/ui/Screen'
+import {Stack} from '@/components/ui/Stack'
+import {useOpenEvent} from '@/hooks/useOpenEvent'
+import {useRoadEvents} from '@/hooks/useRoadEvents'
+import {SPACE} from '@/styles/metrics'
+
+import {openTab, useParams} from '../navigation/navigate'
+import type {Routes} from '../navigation/routes'
+
+export function InfoScreen(): ReactElement {
+  const {t} = useTranslation()
+  const navigation = useNavigation<NavigationProp<Routes, 'Info'>>()
+  const params = useParams<'Info'>()
+  const roads = useRoadEvents()
+  const {event, isGone, open, close} = useOpenEvent(roads.data)
+  const kind = KIND_ORDER.find((known) => known === params.kind) ?? 'border'
+  // The tab answers the finger at once, and its list follows.
+  const listedKind = useDeferredValue(kind)
+  const showOnMap = (eventId: string): void => {
+    close()
+    openTab('Map', {eventId})
+  }
+
+  return (
+    <Screen scrolls={false}>
+      <KindStrip
+        role="tab"
+        chosen={[kind]}
+        onPress={(next) => navigation.setParams({kind: next})}
+      />
+      {isGone && <GoneNotice onClose={close} />}
+      <Stack fill gap="none" style={!roads.data && {padding: SPACE.lg}}>
+        <Loaded resource={roads}>
+          {(events) => (
+            <EventList events={events} kind={listedKind} now={roads.now} onOpen={open} />
+          )}
+        </Loaded>
+      </Stack>
+      {event && (
+        <EventSheet event={event} now={roads.now} onClose={close}>
+          <Button
+            label={t('roads.showOnMap')}
+            icon="map-outline"
+            look="outlined"
+            onPress={() => showOnMap(event.id)}
+            testID="show-on-map"
+          />
+        </EventSheet>
+      )}
+    </Screen>
+  )
+}
