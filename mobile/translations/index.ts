@@ -1,6 +1,7 @@
 import {account} from './account'
 import {cameras} from './cameras'
 import {common} from './common'
+import {documents} from './documents'
 import {help} from './help'
 import {history} from './history'
 import {home} from './home'
@@ -18,6 +19,7 @@ export const TEXTS = {
   account,
   cameras,
   common,
+  documents,
   help,
   history,
   home,

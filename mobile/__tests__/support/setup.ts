@@ -66,6 +66,8 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: box(100),
   }
 })
+jest.mock('react-native-maps', () => require('./phone/googleMaps').native)
+jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'))
 jest.mock('zustand', () => require('./phone/memory').zustand)
 
 configure({asyncUtilTimeout: 10_000})

@@ -21,6 +21,10 @@ import {PurchaseScreen} from '../insurance/PurchaseScreen'
 import {MembershipScreen} from '../membership/MembershipScreen'
 import {ParkingScreen} from '../parking/ParkingScreen'
 import {PaymentScreen} from '../payment/PaymentScreen'
+import {DocumentsScreen} from '../documents/DocumentsScreen'
+import {GuideScreen} from '../documents/GuideScreen'
+import {InfoScreen} from '../roads/InfoScreen'
+import {MapScreen} from '../roads/MapScreen'
 import {VehicleScreen} from '../vehicles/VehicleScreen'
 import {VehiclesScreen} from '../vehicles/VehiclesScreen'
 
@@ -50,5 +54,9 @@ export const LATER_SCREENS: Partial<Record<LaterRoute, () => ComponentType>> = {
   ResetPassword: () => ResetPasswordScreen,
   SignIn: () => SignInScreen,
   Vehicle: () => VehicleScreen,
+  Documents: () => DocumentsScreen,
+  Guide: () => GuideScreen,
+  Info: () => InfoScreen,
+  Map: () => MapScreen,
   Vehicles: () => VehiclesScreen,
 }
