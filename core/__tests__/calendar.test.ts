@@ -1,7 +1,7 @@
 import {expect, test} from 'vitest'
 
-import {addDays, addYear, belgradeClock, daysBetween, weekdayOf} from '../src/calendar'
-import {formatAmount, formatDay, formatMoment, formatMoney} from '../src/format'
+import {addDays, addYear, belgradeClock, DAY_MS, daysBetween, weekdayOf} from '../src/calendar'
+import {formatAmount, formatDay, formatMoment, formatMoney, formatTime} from '../src/format'
 import {distanceKm} from '../src/position'
 
 test.each([
@@ -10,6 +10,26 @@ test.each([
   ['2027-03-28T01:00:00Z', {day: '2027-03-28', hour: 3, minute: 0}],
 ])('the clock in Belgrade at %s', (instant, clock) => {
   expect(belgradeClock(new Date(instant))).toEqual(clock)
+})
+
+test('the clock agrees with the time zone database on both sides of every change', () => {
+  const zone = new Intl.DateTimeFormat('sv-SE', {
+    timeZone: 'Europe/Belgrade',
+    dateStyle: 'short',
+    timeStyle: 'short',
+  })
+  const disagreements = []
+  for (
+    let time = Date.parse('2000-01-01T01:00Z');
+    time < Date.parse('2050-01-01');
+    time += DAY_MS
+  ) {
+    for (const instant of [time - 1, time]) {
+      const ours = `${belgradeClock(instant).day} ${formatTime(instant)}`
+      if (ours !== zone.format(instant)) disagreements.push(ours)
+    }
+  }
+  expect(disagreements).toEqual([])
 })
 
 test('days are counted across clock changes and leap days', () => {

@@ -11,30 +11,30 @@ export interface WallClock {
   minute: number
 }
 
-let belgradeFormat: Intl.DateTimeFormat | undefined
+// Days are counted in UTC, where each has 24 hours whatever the device's zone.
+const dayAt = (utcMs: number): Day => new Date(utcMs).toISOString().slice(0, 10)
 
-/** What a clock in Belgrade shows at that instant, wherever the phone or server stands. */
+/** The clocks change at 01:00 UTC on the last Sunday of March and of October. */
+function clockChange(year: number, month: 2 | 9): number {
+  const lastDay = new Date(Date.UTC(year, month, 31, 1))
+  return lastDay.getTime() - lastDay.getUTCDay() * DAY_MS
+}
+
+/**
+ * What a clock in Belgrade shows at that instant, wherever the phone or server stands. Intl would
+ * load its zone tables during launch; a test holds this rule to them.
+ */
 export function belgradeClock(instant: Date | number): WallClock {
-  belgradeFormat ??= new Intl.DateTimeFormat('en-GB', {
-    timeZone: 'Europe/Belgrade',
-    year: 'numeric',
-    month: '2-digit',
-    day: '2-digit',
-    hour: '2-digit',
-    minute: '2-digit',
-    hour12: false,
-  })
-  // The digits come in the same order on V8 and Hermes; the words between them differ.
-  const [day, month, year, hour, minute] = belgradeFormat.format(instant).match(/\d+/g) ?? []
-  return {day: `${year}-${month}-${day}`, hour: Number(hour) % 24, minute: Number(minute)}
+  const time = Number(instant)
+  const year = new Date(time).getUTCFullYear()
+  const isSummer = time >= clockChange(year, 2) && time < clockChange(year, 9)
+  const wall = new Date(time + (isSummer ? 2 : 1) * HOUR_MS)
+  return {day: dayAt(wall.getTime()), hour: wall.getUTCHours(), minute: wall.getUTCMinutes()}
 }
 
 export function belgradeDay(instant: Date | number): Day {
   return belgradeClock(instant).day
 }
-
-// Days are counted in UTC, where each has 24 hours whatever the device's zone.
-const dayAt = (utcMs: number): Day => new Date(utcMs).toISOString().slice(0, 10)
 
 export function addDays(day: Day, count: number): Day {
   return dayAt(Date.parse(day) + count * DAY_MS)

@@ -1,8 +1,9 @@
-import {useIsFocused} from '@react-navigation/native'
 import {useQuery} from '@tanstack/react-query'
 
 import {resourceQuery, type Resource} from '@/lib/api/resource'
 import {useUser} from '@/stores/session'
+
+import {useIsInView} from './useIsInView'
 
 export interface ResourceState<Data> {
   /** The newest copy, from the first frame on. Undefined with none, or for a guest. */
@@ -23,7 +24,7 @@ export function useResource<Data>(
 ): ResourceState<Data> {
   const userId = useUser((user) => user?.id)
   const options = resourceQuery(resource, userId)
-  const query = useQuery({...options, subscribed: useIsFocused(), refetchInterval: refreshEveryMs})
+  const query = useQuery({...options, subscribed: useIsInView(), refetchInterval: refreshEveryMs})
   return {
     data: query.data,
     updatedAt: query.data === undefined ? null : query.dataUpdatedAt,

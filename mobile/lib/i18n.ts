@@ -1,4 +1,4 @@
-import {inLanguage, type Bilingual, type Language} from '@roadside/core/language'
+import {inLanguage, LANGUAGES, type Bilingual, type Language} from '@roadside/core/language'
 import {createInstance} from 'i18next'
 import {initReactI18next} from 'react-i18next'
 
@@ -32,31 +32,31 @@ function formsOf(key: string, text: Bilingual | Counted, language: Language): [s
 }
 
 // Latin is derived from the texts, not from finished sentences, so a name keeps its own script.
-function bundleFor(language: Language): Record<string, string> {
-  return Object.fromEntries(
-    Object.entries(TEXTS).flatMap(([area, texts]) =>
-      Object.entries<Bilingual | Counted>(texts).flatMap(([key, text]) =>
-        formsOf(`${area}.${key}`, text, language)
-      )
-    )
-  )
+// An area is worked out when it is first read, so launch pays only for Home's.
+function bundleFor(language: Language): object {
+  const bundle = {}
+  for (const [area, texts] of Object.entries<Record<string, Bilingual | Counted>>(TEXTS)) {
+    let forms: object | undefined
+    const get = (): object =>
+      (forms ??= Object.fromEntries(
+        Object.entries(texts).flatMap(([key, text]) => formsOf(key, text, language))
+      ))
+    Object.defineProperty(bundle, area, {get})
+  }
+  return bundle
 }
 
 export const i18n = createInstance().use(initReactI18next)
 
 void i18n.init({
-  resources: {},
+  lng: useLanguageStore.getState(),
+  resources: Object.fromEntries(
+    LANGUAGES.map((language) => [language, {translation: bundleFor(language)}])
+  ),
   initAsync: false,
   fallbackLng: false,
   load: 'currentOnly',
-  keySeparator: false,
   interpolation: {escapeValue: false},
 })
 
-function speak(language: Language): void {
-  i18n.addResourceBundle(language, 'translation', bundleFor(language))
-  void i18n.changeLanguage(language)
-}
-
-speak(useLanguageStore.getState())
-useLanguageStore.subscribe(speak)
+useLanguageStore.subscribe((language) => void i18n.changeLanguage(language))

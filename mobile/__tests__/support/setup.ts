@@ -70,6 +70,11 @@ jest.mock('react-native-maps', () => require('./phone/googleMaps').native)
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'))
 jest.mock('zustand', () => require('./phone/memory').zustand)
 
+// The app runs whole, on real timers and a real server, so it also draws between a test's steps.
+const {error} = console
+console.error = (...parts) =>
+  void (String(parts[0]).includes('not wrapped in act') || error(...parts))
+
 configure({asyncUtilTimeout: 10_000})
 beforeEach(() => resetPhone())
 afterEach(() => jest.useRealTimers())

@@ -1,7 +1,7 @@
 import {createBottomTabNavigator} from '@react-navigation/bottom-tabs'
 import {DarkTheme, DefaultTheme, NavigationContainer} from '@react-navigation/native'
 import {createNativeStackNavigator} from '@react-navigation/native-stack'
-import {useMemo, type ReactElement} from 'react'
+import {memo, startTransition, useEffect, useMemo, useState, type ReactElement} from 'react'
 import {useTranslation} from 'react-i18next'
 
 import {PALETTES} from '@/styles/palette'
@@ -28,7 +28,7 @@ const Stack = createNativeStackNavigator<Routes>()
 const INNER_ROUTES = (Object.keys(PATHS) as RouteName[]).filter((name) => !isTabRoot(name))
 const NO_HEADER = {headerShown: false}
 
-function TabStack({root}: {root: TabRoot}): ReactElement {
+const TabStack = memo(function TabStack({root}: {root: TabRoot}): ReactElement {
   return (
     <Stack.Navigator screenOptions={NO_HEADER}>
       {[root, ...INNER_ROUTES].map((name) => (
@@ -36,9 +36,26 @@ function TabStack({root}: {root: TabRoot}): ReactElement {
       ))}
     </Stack.Navigator>
   )
+})
+
+// After the first screen has drawn, and before a thumb can reach Help or a connection can drop.
+const WARM_UP_AFTER_MS = 400
+
+/** True once the other screens are on their way and Help may be drawn behind the first one. */
+function useWarmUp(): boolean {
+  const [isWarm, setIsWarm] = useState(false)
+  useEffect(() => {
+    const timer = setTimeout(() => {
+      preloadLaterScreens()
+      startTransition(() => setIsWarm(true))
+    }, WARM_UP_AFTER_MS)
+    return () => clearTimeout(timer)
+  }, [])
+  return isWarm
 }
 
 export function Navigation(): ReactElement {
+  const isWarm = useWarmUp()
   const {t} = useTranslation()
   const palette = usePalette()
   const theme = useMemo(() => {
@@ -51,7 +68,6 @@ export function Navigation(): ReactElement {
     <NavigationContainer
       ref={navigator}
       linking={linking}
-      onReady={preloadLaterScreens}
       theme={theme}
       documentTitle={{formatter: (_, route) => titleOf(route?.name)}}
     >
@@ -61,7 +77,7 @@ export function Navigation(): ReactElement {
         tabBar={(props) => <TabBar {...props} />}
       >
         {TAB_ROOTS.map((root) => (
-          <Tabs.Screen key={root} name={tabOf(root)}>
+          <Tabs.Screen key={root} name={tabOf(root)} options={{lazy: root !== 'Help' || !isWarm}}>
             {() => <TabStack root={root} />}
           </Tabs.Screen>
         ))}

@@ -17,11 +17,8 @@ const download = queryOptions({
   staleTime: 'static',
 })
 
-// Soon enough to be there when the connection drops, and after the first screen has drawn.
-const PRELOAD_AFTER_MS = 400
-
 export function preloadLaterScreens(): void {
-  setTimeout(() => void queryClient.prefetchQuery(download), PRELOAD_AFTER_MS)
+  void queryClient.prefetchQuery(download)
 }
 
 function LaterScreen(): ReactElement {
