@@ -8,10 +8,9 @@ import {
   type SignIn,
 } from '@roadside/core/contract/account'
 
-import {endSession, startSession, useUser} from '@/stores/session'
+import {endSession, readToken, startSession, updateUser} from '@/stores/session'
 
 import {command, request, type Call} from './api/client'
-import {forgetPersonalResources} from './api/resource'
 
 async function openSession(path: string, call: Call): Promise<void> {
   await startSession(await request(path, sessionSchema, call))
@@ -33,16 +32,19 @@ export const changePassword = (body: PasswordChange): Promise<void> =>
   openSession('/me/password', {method: 'PUT', body})
 
 export async function changeName(body: {displayName: string}): Promise<void> {
-  const user = await request('/me', userSchema, {method: 'PATCH', body})
-  if (useUser.getState()?.id === user.id) await useUser.save(user)
+  await updateUser(await request('/me', userSchema, {method: 'PATCH', body}))
 }
 
-export async function signOut(): Promise<void> {
-  await endSession()
-  await forgetPersonalResources()
+/** The phone forgets the user at once. The server hears of it if it can be reached. */
+export async function signOut(userId: string): Promise<void> {
+  const token = await readToken()
+  await endSession(userId)
+  if (!token) return
+  const headers = {Authorization: `Bearer ${token}`}
+  command('/auth/session', {method: 'DELETE', headers}).catch(() => {})
 }
 
-export async function deleteAccount(): Promise<void> {
+export async function deleteAccount(userId: string): Promise<void> {
   await command('/me', {method: 'DELETE'})
-  await signOut()
+  await endSession(userId)
 }

@@ -4,7 +4,7 @@ import {create} from 'zustand'
 import {openComposer} from './device/composer'
 import type {ComposerResult} from './device/types'
 import {listOf} from './parse'
-import {storedRecord} from './storage/records'
+import {storedRecord, type StoredRecord} from './storage/records'
 
 /** A message handed to the composer, and what to keep if it turns out to have been sent. */
 export interface SmsAttempt<Kept> {
@@ -16,6 +16,7 @@ export interface SmsAttempt<Kept> {
 }
 
 export interface SmsFlow<Kept> {
+  useAttempts: StoredRecord<SmsAttempt<Kept>[]>
   /** The attempts about which to ask "Did you send it?", also after the app was killed. */
   useUnanswered: () => SmsAttempt<Kept>[]
   /** `repeat` answers the second half of a double tap, which does nothing. */
@@ -70,5 +71,5 @@ export function createSmsFlow<Kept>(
     return useAttempts().filter((attempt) => attempt !== inComposer)
   }
 
-  return {useUnanswered, send, answer, forgetAll: () => useAttempts.save([])}
+  return {useAttempts, useUnanswered, send, answer, forgetAll: () => useAttempts.save([])}
 }

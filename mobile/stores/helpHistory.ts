@@ -1,18 +1,11 @@
-import {
-  helpRequestSchema,
-  MAX_HELP_REQUESTS,
-  type HelpRequest,
-} from '@roadside/core/contract/helpRequests'
+import type {HelpRequest} from '@roadside/core/contract/helpRequests'
 
-import {listOf} from '@/lib/parse'
-import {storedRecord} from '@/lib/storage/records'
+import {derivedStore} from '@/lib/derivedStore'
+
+import {makeChange, useOwnRecords} from './ownRecords'
 
 /** Newest first. */
-export const useHelpHistory = storedRecord('help-history', listOf(helpRequestSchema), [])
+export const useHelpHistory = derivedStore([useOwnRecords], () => useOwnRecords.getState().history)
 
-export function recordHelpRequest(request: HelpRequest): Promise<void> {
-  const others = useHelpHistory.getState().filter(({id}) => id !== request.id)
-  // An SMS confirmed late belongs where it was sent, which may be under a later call.
-  const history = [request, ...others].sort((a, b) => Date.parse(b.sentAt) - Date.parse(a.sentAt))
-  return useHelpHistory.save(history.slice(0, MAX_HELP_REQUESTS))
-}
+export const recordHelpRequest = (record: HelpRequest): Promise<void> =>
+  makeChange({kind: 'addHelpRequest', record})

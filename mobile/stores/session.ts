@@ -1,32 +1,90 @@
-import {userSchema, type Session} from '@roadside/core/contract/account'
+import {userSchema, type Session, type User} from '@roadside/core/contract/account'
 import * as z from 'zod/mini'
 
 import {tokenVault} from '@/lib/device/token'
+import {exclusive} from '@/lib/exclusive'
 import {storedRecord} from '@/lib/storage/records'
+
+/** Whose session ended without their signing out, until someone signs in. */
+export const useExpiredUserId = storedRecord('expired-user', z.nullable(z.string()), null)
 
 /** Who is signed in, or null for a guest. The token itself stays in the secure store. */
 export const useUser = storedRecord('user', z.nullable(userSchema), null)
 
+export const signedInId = (): string | undefined => useUser.getState()?.id
+
+/**
+ * What happens to a person's data on the phone. Each step starts all its writes before it returns.
+ * They reach the disk in order, while the stored user still or already names that person, so
+ * after a crash between any two of them nobody else sees what is left.
+ */
+export type Handover = Record<'started' | 'ended' | 'expired', (userId: string) => Promise<unknown>>
+
+let handover: Handover | undefined
+
+// A token that stays behind is never used without a user, and the next launch tries again.
+const eraseToken = (): Promise<void> => tokenVault.erase().catch(() => {})
+const inTurn = (change: () => Promise<unknown>): Promise<unknown> => exclusive('session', change)
+
+/** At launch: finishes a sign-in that a crash cut short, or drops a token that outlived its app. */
+export function resumeSession(steps: Handover): void {
+  handover = steps
+  const userId = signedInId()
+  if (userId) void steps.started(userId)
+  else void inTurn(async () => signedInId() ?? eraseToken())
+}
+
+async function leave(how: 'ended' | 'expired'): Promise<void> {
+  const userId = signedInId()
+  if (!userId) return
+  await Promise.all([
+    handover?.[how](userId),
+    useExpiredUserId.save(how === 'expired' ? userId : null),
+    useUser.save(null),
+  ])
+  await eraseToken()
+}
+
+const storedToken = (): Promise<string | null> => tokenVault.read().catch(() => null)
+
 /** Null for a guest. A token that cannot be read makes the driver one. */
 export async function readToken(): Promise<string | null> {
-  const user = useUser.getState()
-  if (!user) return null
-  const token = await tokenVault.read().catch(() => null)
-  if (!token && useUser.getState() === user) await useUser.save(null)
-  return token
+  const userId = signedInId()
+  if (!userId) return null
+  const token = await storedToken()
+  if (!token) await expireSession(null)
+  // A call that began for one user must never go out in the next one's name.
+  return signedInId() === userId ? token : null
 }
 
 export async function startSession({token, user}: Session): Promise<void> {
-  await tokenVault.write(token)
-  await useUser.save(user)
+  await inTurn(async () => {
+    // A reset link can open another account over the current one.
+    if (signedInId() !== user.id) await leave('expired')
+    await tokenVault.write(token)
+    await Promise.all([useUser.save(user), useExpiredUserId.save(null), handover?.started(user.id)])
+  })
 }
 
-export async function endSession(): Promise<void> {
-  await useUser.save(null)
-  await tokenVault.erase().catch(() => {})
+/** Sign-out or deletion. It still clears that user's data if a 401 got there first. */
+export async function endSession(userId: string): Promise<void> {
+  await inTurn(async () => {
+    if (signedInId() === userId) return leave('ended')
+    if (useExpiredUserId.getState() !== userId) return
+    await Promise.all([handover?.ended(userId), useExpiredUserId.save(null)])
+  })
 }
 
 /** For a 401. A late answer to an older token must not end the session that replaced it. */
-export async function expireSession(refusedToken: string): Promise<void> {
-  if ((await readToken()) === refusedToken) await endSession()
+export async function expireSession(refusedToken: string | null): Promise<void> {
+  await inTurn(async () => {
+    const token = await storedToken()
+    if (!token || token === refusedToken) await leave('expired')
+  })
+}
+
+/** Takes the server's newer word on the user, unless someone else is signed in by now. */
+export async function updateUser(user: User): Promise<void> {
+  const changed = JSON.stringify(user) !== JSON.stringify(useUser.getState())
+  if (changed && signedInId() === user.id) await useUser.save(user)
 }

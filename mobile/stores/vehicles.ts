@@ -2,17 +2,18 @@ import {
   DUPLICATE_PLATE,
   MAX_VEHICLES,
   TOO_MANY_VEHICLES,
-  vehicleSchema,
   type Vehicle,
   type VehicleInput,
 } from '@roadside/core/contract/vehicles'
 import * as z from 'zod/mini'
 
+import {derivedStore} from '@/lib/derivedStore'
 import {newId} from '@/lib/id'
-import {listOf} from '@/lib/parse'
 import {storedRecord} from '@/lib/storage/records'
 
-export const useVehicles = storedRecord('vehicles', listOf(vehicleSchema), [])
+import {makeChange, useOwnRecords} from './ownRecords'
+
+export const useVehicles = derivedStore([useOwnRecords], () => useOwnRecords.getState().vehicles)
 export const useLastPlate = storedRecord('last-plate', z.nullable(z.string()), null)
 
 /** The plate to preselect: the one used last, or the only one there is. */
@@ -30,22 +31,20 @@ export function vehicleConflict({id, plate}: VehicleInput): string | null {
   return others.length >= MAX_VEHICLES ? TOO_MANY_VEHICLES : null
 }
 
-export async function saveVehicle({id, plate, nickname, foreign}: VehicleInput): Promise<void> {
-  const vehicles = useVehicles.getState()
-  const earlier = vehicles.find((vehicle) => vehicle.id === id)
-  const saved: Vehicle = {
-    ...(earlier ?? {id: newId(), userId: null, createdAt: new Date().toISOString()}),
+const vehicleWithId = (id?: string): Vehicle | undefined =>
+  useVehicles.getState().find((vehicle) => vehicle.id === id)
+
+export function saveVehicle({id, plate, nickname, foreign}: VehicleInput): Promise<void> {
+  const record: Vehicle = {
+    ...(vehicleWithId(id) ?? {id: newId(), userId: null, createdAt: new Date().toISOString()}),
     plate,
     nickname: nickname || null,
     foreign: foreign ?? false,
   }
-  await useVehicles.save(
-    earlier
-      ? vehicles.map((vehicle) => (vehicle === earlier ? saved : vehicle))
-      : [...vehicles, saved]
-  )
+  return makeChange({kind: 'saveVehicle', record})
 }
 
-export function removeVehicle(id: string): Promise<void> {
-  return useVehicles.save(useVehicles.getState().filter((vehicle) => vehicle.id !== id))
+export async function removeVehicle(id: string): Promise<void> {
+  const record = vehicleWithId(id)
+  if (record) await makeChange({kind: 'deleteVehicle', record})
 }

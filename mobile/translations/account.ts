@@ -65,8 +65,48 @@ export const account = defineTexts({
   signOut: {sr: 'Одјави се', en: 'Sign out'},
   signOutTitle: {sr: 'Одјавити се?', en: 'Sign out?'},
   signOutText: {
-    sr: 'Возила, историја помоћи и паркирања бришу се са овог телефона. Возила и историја остају на вашем налогу.',
-    en: 'Your vehicles, help history and parking leave this phone. The vehicles and history stay in your account.',
+    sr: 'Возила, историја помоћи и паркирања бришу се са овог телефона. Оно што је сачувано на налогу остаје тамо.',
+    en: 'Your vehicles, help history and parking leave this phone. What is saved in your account stays there.',
+  },
+  signOutUnsent: {
+    sr: {
+      one: '{{count}} измена још није сачувана на налогу и биће изгубљена.',
+      few: '{{count}} измене још нису сачуване на налогу и биће изгубљене.',
+      other: '{{count}} измена још није сачувано на налогу и биће изгубљене.',
+    },
+    en: {
+      one: '{{count}} change has not reached your account and will be lost.',
+      other: '{{count}} changes have not reached your account and will be lost.',
+    },
+  },
+
+  waiting: {
+    sr: {
+      one: '{{count}} измена је сачувана на телефону и прећи ће на налог чим буде везе.',
+      few: '{{count}} измене су сачуване на телефону и прећи ће на налог чим буде везе.',
+      other: '{{count}} измена је сачувано на телефону и прећи ће на налог чим буде везе.',
+    },
+    en: {
+      one: '{{count}} change is saved on this phone and will reach your account once there is a connection.',
+      other:
+        '{{count}} changes are saved on this phone and will reach your account once there is a connection.',
+    },
+  },
+  saveVehicleRefused: {
+    sr: 'Возило {{subject}} није сачувано на налогу',
+    en: '{{subject}} is not saved to your account',
+  },
+  deleteVehicleRefused: {
+    sr: 'Возило {{subject}} није обрисано са налога',
+    en: '{{subject}} is not deleted from your account',
+  },
+  addHelpRequestRefused: {
+    sr: 'Запис из историје ({{subject}}) је само на овом телефону',
+    en: 'The history entry of {{subject}} is only on this phone',
+  },
+  deletedElsewhere: {
+    sr: 'Обрисано је на другом уређају. Ако вам и даље треба, додајте га поново.',
+    en: 'It was deleted on another device. If you still need it, add it again.',
   },
 
   deleteTitle: {sr: 'Ово се не може опозвати', en: 'This cannot be undone'},

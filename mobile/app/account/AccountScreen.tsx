@@ -5,10 +5,12 @@ import {useTranslation} from 'react-i18next'
 import {LanguageChoice} from '@/components/account/LanguageChoice'
 import {ProfileCard} from '@/components/account/ProfileCard'
 import {SignOutButton} from '@/components/account/SignOutButton'
+import {SyncNotices} from '@/components/account/SyncNotices'
 import type {IconName} from '@/components/ui/Icon'
 import {Row, RowList} from '@/components/ui/Row'
 import {Screen} from '@/components/ui/Screen'
 import {Section} from '@/components/ui/Section'
+import {useSync} from '@/hooks/useSync'
 import {useUser} from '@/stores/session'
 import type {Tone} from '@/styles/palette'
 
@@ -38,9 +40,11 @@ function Link({to}: {to: keyof typeof LINKS}): ReactElement {
 export function AccountScreen(): ReactElement {
   const {t} = useTranslation()
   const user = useUser()
+  const sync = useSync()
   return (
     <Screen>
       <ProfileCard user={user} />
+      <SyncNotices sync={sync} />
       <RowList>
         <Link to="Vehicles" />
         <Link to="HelpHistory" />
@@ -57,7 +61,7 @@ export function AccountScreen(): ReactElement {
               <Link to="DeleteAccount" />
             </RowList>
           </Section>
-          <SignOutButton />
+          <SignOutButton userId={user.id} />
         </>
       )}
     </Screen>

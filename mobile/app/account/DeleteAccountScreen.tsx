@@ -59,7 +59,7 @@ export function DeleteAccountScreen(): ReactElement {
           confirmLabel={t('common.delete')}
           onConfirm={() => {
             setAsking(false)
-            deletion.mutate()
+            deletion.mutate(user.id)
           }}
           onCancel={() => setAsking(false)}
         />

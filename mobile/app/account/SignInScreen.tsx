@@ -3,6 +3,7 @@ import {passwordSignInSchema} from '@roadside/core/contract/account'
 import type {ReactElement} from 'react'
 import {useTranslation} from 'react-i18next'
 
+import {ProviderButton} from '@/components/account/ProviderButton'
 import {Button} from '@/components/ui/Button'
 import {Outcome} from '@/components/ui/Outcome'
 import {Screen} from '@/components/ui/Screen'
@@ -11,11 +12,13 @@ import {SubmitButton} from '@/forms/account/SubmitButton'
 import {useServerForm} from '@/forms/account/useServerForm'
 import {useReturnAfterSignIn} from '@/hooks/useReturnAfterSignIn'
 import {signIn} from '@/lib/account'
+import {useConfig} from '@/stores/config'
 
 export function SignInScreen(): ReactElement {
   const {t} = useTranslation()
   const navigation = useNavigation()
   const form = useServerForm(passwordSignInSchema, {email: '', password: ''}, signIn)
+  const {signInProvider} = useConfig()
   useReturnAfterSignIn()
   return (
     <Screen
@@ -31,6 +34,7 @@ export function SignInScreen(): ReactElement {
         onPress={() => navigation.navigate('ForgotPassword')}
         testID="sign-in-forgot"
       />
+      {signInProvider && <ProviderButton provider={signInProvider} />}
       <Button
         label={t('account.register')}
         look="outlined"

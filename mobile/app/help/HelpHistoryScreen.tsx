@@ -3,6 +3,7 @@ import {isStillWaiting} from '@roadside/core/help/request'
 import type {ReactElement} from 'react'
 import {useTranslation} from 'react-i18next'
 
+import {SyncNotices} from '@/components/account/SyncNotices'
 import {CallNotice} from '@/components/help/CallNotice'
 import {HistoryCard} from '@/components/help/HistoryCard'
 import {WaitingAdvice} from '@/components/help/WaitingAdvice'
@@ -10,9 +11,11 @@ import {Button} from '@/components/ui/Button'
 import {List} from '@/components/ui/List'
 import {Outcome} from '@/components/ui/Outcome'
 import {Screen} from '@/components/ui/Screen'
+import {Skeleton} from '@/components/ui/Skeleton'
 import {Stack} from '@/components/ui/Stack'
 import {useCallCenter} from '@/hooks/useCallCenter'
 import {useNow} from '@/hooks/useNow'
+import {useSync} from '@/hooks/useSync'
 import {useHelpHistory} from '@/stores/helpHistory'
 
 import {openTab} from '../navigation/navigate'
@@ -20,6 +23,7 @@ import {openTab} from '../navigation/navigate'
 export function HelpHistoryScreen(): ReactElement {
   const {t} = useTranslation()
   const history = useHelpHistory()
+  const sync = useSync()
   const center = useCallCenter()
   const now = useNow(MINUTE_MS)
   const [newest] = history
@@ -27,9 +31,14 @@ export function HelpHistoryScreen(): ReactElement {
   if (!newest) {
     return (
       <Screen>
-        <Outcome icon="history" title={t('history.emptyTitle')} text={t('history.emptyText')}>
-          <Button label={t('history.askForHelp')} onPress={() => openTab('Help')} />
-        </Outcome>
+        <SyncNotices sync={sync} />
+        {sync.firstLoad ? (
+          <Skeleton />
+        ) : (
+          <Outcome icon="history" title={t('history.emptyTitle')} text={t('history.emptyText')}>
+            <Button label={t('history.askForHelp')} onPress={() => openTab('Help')} />
+          </Outcome>
+        )}
       </Screen>
     )
   }
@@ -54,11 +63,12 @@ export function HelpHistoryScreen(): ReactElement {
     >
       <List
         data={history}
-        extraData={waiting}
+        extraData={[waiting, sync]}
         renderItem={({item, index}) => (
           <Stack>
             <HistoryCard request={item} />
             {index === 0 && waiting && <WaitingAdvice />}
+            {index === 0 && <SyncNotices sync={sync} />}
           </Stack>
         )}
       />

@@ -12,6 +12,8 @@ const FLAT = {screens: PATHS}
 /** Every tab can show every screen, but a screen has one address, which opens in one tab. */
 export const linking: LinkingOptions<ReactNavigation.RootParamList> = {
   prefixes: ['roadside://'],
+  // The sign-in provider's answer arrives as a link. Opening it would lose the task that asked.
+  filter: (url) => !url.startsWith(`roadside://${PATHS.SignIn}?`),
 
   getStateFromPath(path) {
     const {name = 'Home', params} = getStateFromPath(path, FLAT)?.routes[0] ?? {}

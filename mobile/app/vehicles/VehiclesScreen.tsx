@@ -2,19 +2,24 @@ import {useNavigation} from '@react-navigation/native'
 import type {ReactElement} from 'react'
 import {useTranslation} from 'react-i18next'
 
+import {SyncNotices} from '@/components/account/SyncNotices'
 import {Button} from '@/components/ui/Button'
 import {Outcome} from '@/components/ui/Outcome'
 import {Row, RowList} from '@/components/ui/Row'
 import {Screen} from '@/components/ui/Screen'
+import {Skeleton} from '@/components/ui/Skeleton'
+import {useSync} from '@/hooks/useSync'
 import {useVehicles} from '@/stores/vehicles'
 
 export function VehiclesScreen(): ReactElement {
   const {t} = useTranslation()
   const navigation = useNavigation()
   const vehicles = useVehicles()
+  const sync = useSync()
   const open = (id: string): void => navigation.navigate('Vehicle', {id})
   return (
     <Screen
+      onPull={sync.refresh}
       footer={
         <Button
           label={t('vehicles.add')}
@@ -24,13 +29,16 @@ export function VehiclesScreen(): ReactElement {
         />
       }
     >
-      {vehicles.length === 0 ? (
+      <SyncNotices sync={sync} />
+      {vehicles.length === 0 && sync.firstLoad && <Skeleton />}
+      {vehicles.length === 0 && !sync.firstLoad && (
         <Outcome
           icon="car-outline"
           title={t('vehicles.emptyTitle')}
           text={t('vehicles.emptyText')}
         />
-      ) : (
+      )}
+      {vehicles.length > 0 && (
         <RowList>
           {vehicles.map(({id, plate, nickname, foreign}) => (
             <Row

@@ -5,6 +5,7 @@ import {useTranslation} from 'react-i18next'
 import {Chip} from '@/components/ui/Chip'
 import {Grid} from '@/components/ui/Grid'
 import {Section} from '@/components/ui/Section'
+import {chooseLanguage} from '@/lib/chooseLanguage'
 import {useLanguageStore} from '@/stores/language'
 
 // Each in its own words, so that someone lost in the wrong language finds theirs.
@@ -21,7 +22,7 @@ export function LanguageChoice(): ReactElement {
             key={language}
             label={NAMES[language]}
             chosen={language === chosen}
-            onPress={() => void useLanguageStore.save(language)}
+            onPress={() => void chooseLanguage(language)}
             testID={`language-${language}`}
           />
         ))}

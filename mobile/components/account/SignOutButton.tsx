@@ -4,10 +4,13 @@ import {useTranslation} from 'react-i18next'
 import {Button} from '@/components/ui/Button'
 import {Confirm} from '@/components/ui/Confirm'
 import {signOut} from '@/lib/account'
+import {useUnsent} from '@/stores/outbox'
 
-export function SignOutButton(): ReactElement {
+export function SignOutButton({userId}: {userId: string}): ReactElement {
   const {t} = useTranslation()
   const [asking, setAsking] = useState(false)
+  const count = useUnsent().length
+  const warning = count > 0 ? `${t('account.signOutUnsent', {count})}\n\n` : ''
   return (
     <>
       <Button
@@ -20,10 +23,10 @@ export function SignOutButton(): ReactElement {
       {asking && (
         <Confirm
           title={t('account.signOutTitle')}
-          text={t('account.signOutText')}
+          text={warning + t('account.signOutText')}
           confirmLabel={t('account.signOut')}
-          tone="brand"
-          onConfirm={() => void signOut()}
+          tone={warning ? 'danger' : 'brand'}
+          onConfirm={() => void signOut(userId)}
           onCancel={() => setAsking(false)}
         />
       )}

@@ -4,7 +4,7 @@ import type * as z from 'zod/mini'
 import {BUILD} from '@/lib/device/build'
 import {parseJson} from '@/lib/parse'
 import {useLanguageStore} from '@/stores/language'
-import {expireSession, readToken} from '@/stores/session'
+import {expireSession, readToken, signedInId} from '@/stores/session'
 
 export const TIMEOUT_MS = 10_000
 
@@ -34,15 +34,18 @@ export interface Call {
   method?: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE'
   body?: unknown
   headers?: Record<string, string>
+  /** A user's id. The call is dropped unless they are still the one signed in. */
+  as?: string
 }
 
 /** Every request goes through here. `read` runs inside the timeout, since a body can stall too. */
 export async function exchange<Result>(
   path: string,
-  {method = 'GET', body, headers}: Call,
+  {method = 'GET', body, headers, as}: Call,
   read: (response: Response) => Promise<Result>
 ): Promise<Result> {
   const token = await readToken()
+  if (as && (!token || as !== signedInId())) throw new ApiFailure('unreachable')
   const deadline = new AbortController()
   const timer = setTimeout(() => deadline.abort(), TIMEOUT_MS)
   try {
@@ -83,5 +86,8 @@ export function request<Answer>(
 
 /** A call whose answer does not matter beyond its success. */
 export function command(path: string, call: Call): Promise<void> {
-  return exchange(path, call, async () => {})
+  return exchange(path, call, async (response) => {
+    // A portal's plain "OK" must not pass for the server's.
+    if (response.status !== 204) await response.json()
+  })
 }

@@ -3,7 +3,7 @@ import type * as z from 'zod/mini'
 
 import {parseJson} from '@/lib/parse'
 import {forgetCopies, keepCopy, readCopy} from '@/lib/storage/copies'
-import {useUser} from '@/stores/session'
+import {signedInId} from '@/stores/session'
 
 import {exchange} from './client'
 import {queryClient} from './queryClient'
@@ -16,8 +16,16 @@ export interface Resource<Data> {
   personal?: boolean
 }
 
-const PERSONAL = 'personal'
-const signedInId = (): string | undefined => useUser.getState()?.id
+/** Starts the key of every query that sign-out drops. */
+export const PERSONAL = 'personal'
+
+// Another tab or a late answer can replace the copy, which is then no longer what the screen shows.
+const parsedFrom = new WeakMap<object, string>()
+
+function remember<Data>(data: Data, body = ''): Data {
+  if (data instanceof Object) parsedFrom.set(data, body)
+  return data
+}
 
 export function resourceQuery<Data>(
   {path, schema, personal}: Resource<Data>,
@@ -28,7 +36,10 @@ export function resourceQuery<Data>(
   return {
     queryKey,
     enabled: !personal || userId !== undefined,
-    initialData: () => parseJson(readCopy(name)?.body, schema) as Data,
+    initialData: () => {
+      const body = readCopy(name)?.body
+      return remember(parseJson(body, schema) as Data, body)
+    },
     initialDataUpdatedAt: () => readCopy(name)?.updatedAt,
     // Comparing thousands of events costs more than it saves; an unchanged answer is a 304.
     structuralSharing: false,
@@ -38,7 +49,8 @@ export function resourceQuery<Data>(
       const headers = copy?.etag ? {'If-None-Match': copy.etag} : undefined
       return exchange(path, {headers}, async (response) => {
         const body = response.status === 304 && copy ? copy.body : await response.text()
-        const data = body === copy?.body ? (shown as Data) : schema.parse(JSON.parse(body))
+        const unchanged = shown instanceof Object && parsedFrom.get(shown) === body
+        const data = unchanged ? shown : remember(schema.parse(JSON.parse(body)), body)
         // An answer that arrives after sign-out must not stay on the phone.
         if (!personal || userId === signedInId()) {
           const etag = response.headers.get('ETag') ?? (body === copy?.body ? copy.etag : null)
@@ -56,7 +68,12 @@ export function refreshResource<Data>(resource: Resource<Data>): Promise<void> {
   return queryClient.cancelQueries(query).then(() => queryClient.prefetchQuery(query))
 }
 
+export function hasCopy<Data>(resource: Resource<Data>): boolean {
+  return readCopy(resourceQuery(resource).queryKey.join(':')) !== undefined
+}
+
 export async function forgetPersonalResources(): Promise<void> {
   queryClient.removeQueries({queryKey: [PERSONAL]})
-  await forgetCopies(PERSONAL)
+  // A copy that stays behind is filed under its user's id, so no one else is shown it.
+  await forgetCopies(PERSONAL).catch(() => {})
 }

@@ -32,6 +32,7 @@ async function persist(key: string, text: string): Promise<void> {
 export type StoredRecord<Value> = UseBoundStore<StoreApi<Value>> & {
   /** Changes the value at once and resolves when it is on disk. Never rejects. */
   save: (value: Value) => Promise<void>
+  schema: z.ZodMiniType<Value>
 }
 
 /** A zustand store of the driver's own data, kept under one key. */
@@ -48,7 +49,7 @@ export function storedRecord<Value>(
     store.setState(value, true)
     return persist(key, encode(value))
   }
-  return Object.assign(store, {save})
+  return Object.assign(store, {save, schema})
 }
 
 export async function openStorage(): Promise<void> {

@@ -1,0 +1,46 @@
+import {describeHelpRequest} from '@roadside/core/help/request'
+
+import {startBackgroundWork} from '@/app/backgroundWork'
+import {queryClient} from '@/lib/api/queryClient'
+import {newId} from '@/lib/id'
+import {openStorage} from '@/lib/storage/records'
+import {useHelpHistory} from '@/stores/helpHistory'
+import {useVehicles} from '@/stores/vehicles'
+
+import {callAs} from './accounts'
+import {wipeMemory} from './phone/memory'
+
+let stop = () => {}
+
+function kill() {
+  stop()
+  queryClient.clear()
+  wipeMemory()
+}
+
+afterEach(kill)
+
+/** Starts the app without its screens, killing it first. The disk survives. */
+export async function boot() {
+  kill()
+  await openStorage()
+  stop = startBackgroundWork()
+}
+
+export const helpRequest = (note) =>
+  describeHelpRequest(
+    {type: 'towing', fix: null, place: '', plate: null, note},
+    {id: newId(), text: null, now: Date.now()}
+  )
+
+const summary = (vehicles, history) => ({
+  vehicles: vehicles.map(({plate, nickname}) => [plate, nickname].join(' ').trim()).sort(),
+  notes: history.map(({note}) => note).sort(),
+})
+
+export const onPhone = () => summary(useVehicles.getState(), useHelpHistory.getState())
+
+export const onServer = async (session) =>
+  summary(await callAs(session, 'GET', '/vehicles'), await callAs(session, 'GET', '/help-requests'))
+
+export const vehicleWith = (plate) => useVehicles.getState().find((saved) => saved.plate === plate)

@@ -1,0 +1,137 @@
+import {syncNow} from '@/lib/sync/schedule'
+import {recordHelpRequest} from '@/stores/helpHistory'
+import {useOutbox} from '@/stores/outbox'
+import {startSession} from '@/stores/session'
+import {removeVehicle, saveVehicle} from '@/stores/vehicles'
+
+import {callAs, register, storeSession} from '../support/accounts'
+import {lostAnswer, portalPage, problemAnswer} from '../support/answers'
+import {boot, helpRequest, onPhone, onServer, vehicleWith} from '../support/headless'
+import {network} from '../support/phone/network'
+
+let session
+const elsewhere = (method, path, body) => callAs(session, method, path, body)
+const refusals = () => useOutbox.getState().map(({refusal}) => refusal?.type)
+
+beforeEach(async () => {
+  session = await register()
+})
+
+async function bootSignedIn() {
+  storeSession(session)
+  await boot()
+  await syncNow()
+}
+
+async function expectBoth(vehicles, notes = []) {
+  network.online = true
+  await syncNow()
+  expect(await onServer(session)).toEqual({vehicles, notes})
+  expect(onPhone()).toEqual({vehicles, notes})
+}
+
+test('a guest’s records join the account, and a plate on both is one vehicle', async () => {
+  await elsewhere('POST', '/vehicles', {plate: 'BG111AA', nickname: 'Golf'})
+  await elsewhere('POST', '/vehicles', {plate: 'BG222AA'})
+  await boot()
+  await saveVehicle({plate: 'BG111AA'})
+  await saveVehicle({plate: 'BG222AA', nickname: 'Kombi'})
+  await saveVehicle({plate: 'BG333AA'})
+  await recordHelpRequest(helpRequest('guma'))
+  await startSession(session)
+  await expectBoth(['BG111AA Golf', 'BG222AA Kombi', 'BG333AA'], ['guma'])
+  expect(refusals()).toEqual([])
+})
+
+test('correcting or deleting an offline plate leaves the other phone’s same plate alone', async () => {
+  await bootSignedIn()
+  network.online = false
+  await elsewhere('POST', '/vehicles', {plate: 'BG111AA', nickname: 'Golf'})
+  await elsewhere('POST', '/vehicles', {plate: 'BG222AA'})
+  await saveVehicle({plate: 'BG111AA', nickname: 'Fića'})
+  await saveVehicle({...vehicleWith('BG111AA'), plate: 'BG112AA'})
+  await saveVehicle({plate: 'BG222AA'})
+  await removeVehicle(vehicleWith('BG222AA').id)
+  await expectBoth(['BG111AA Golf', 'BG112AA Fića', 'BG222AA'])
+})
+
+test('two plates swapped offline arrive in order, after a restart', async () => {
+  await elsewhere('POST', '/vehicles', {plate: 'BG111AA', nickname: 'Golf'})
+  await elsewhere('POST', '/vehicles', {plate: 'BG222AA', nickname: 'Kombi'})
+  await bootSignedIn()
+  network.online = false
+  await saveVehicle({...vehicleWith('BG111AA'), plate: 'BG999AA'})
+  await saveVehicle({...vehicleWith('BG222AA'), plate: 'BG111AA'})
+  await saveVehicle({...vehicleWith('BG999AA'), plate: 'BG222AA'})
+  await boot()
+  await expectBoth(['BG111AA Kombi', 'BG222AA Golf'])
+})
+
+test('an edit does not bring back a vehicle deleted elsewhere, and blocks nothing', async () => {
+  const {id} = await elsewhere('POST', '/vehicles', {plate: 'BG111AA'})
+  await bootSignedIn()
+  network.online = false
+  await elsewhere('DELETE', `/vehicles/${id}`)
+  await saveVehicle({id, plate: 'BG111AA', nickname: 'Golf'})
+  await saveVehicle({plate: 'BG222AA'})
+  await expectBoth(['BG222AA'])
+  expect(refusals()).toEqual(['/problems/not-found'])
+})
+
+test('an answer fetched before an edit does not undo it, even for a moment', async () => {
+  const {id} = await elsewhere('POST', '/vehicles', {plate: 'BG111AA'})
+  await bootSignedIn()
+  const seen = []
+  network.intercept = async (path, init) => {
+    if (init.method === 'PUT') seen.push(...onPhone().vehicles)
+    if (path !== '/api/vehicles' || vehicleWith('BG111AA').nickname) return undefined
+    const older = await network.fetch(path, init)
+    await saveVehicle({id, plate: 'BG111AA', nickname: 'Golf'})
+    return older
+  }
+  await syncNow()
+  await expectBoth(['BG111AA Golf'])
+  expect(seen).toEqual(['BG111AA Golf'])
+})
+
+test.each([
+  ['a 429', () => problemAnswer(429)],
+  ['a 503', () => problemAnswer(503)],
+  ['a captive portal', portalPage],
+  ['a portal’s plain OK', () => new Response('OK')],
+  ['a lost answer', lostAnswer],
+])('after %s the changes wait, and then arrive once', async (_name, answer) => {
+  const {id} = await elsewhere('POST', '/vehicles', {plate: 'BG111AA'})
+  await bootSignedIn()
+  network.intercept = answer
+  await removeVehicle(id)
+  await saveVehicle({plate: 'BG222AA'})
+  await recordHelpRequest(helpRequest('guma'))
+  await syncNow()
+  expect(refusals()).toEqual([undefined, undefined, undefined])
+  network.intercept = null
+  await expectBoth(['BG222AA'], ['guma'])
+})
+
+test('a refused help request stays in the history while later changes go through', async () => {
+  await bootSignedIn()
+  network.intercept = (path, {method}) =>
+    path === '/api/help-requests' && method === 'POST' ? problemAnswer(400) : undefined
+  await recordHelpRequest(helpRequest('guma'))
+  await saveVehicle({plate: 'BG111AA'})
+  await syncNow()
+  expect(await onServer(session)).toEqual({vehicles: ['BG111AA'], notes: []})
+  expect(onPhone()).toEqual({vehicles: ['BG111AA'], notes: ['guma']})
+})
+
+test('an edit takes the place of its vehicle’s refused add, also one that did arrive', async () => {
+  await bootSignedIn()
+  network.intercept = lostAnswer
+  await saveVehicle({plate: 'BG111AA'})
+  await saveVehicle({...vehicleWith('BG111AA'), nickname: 'Golf'})
+  await syncNow()
+  network.intercept = (_path, {body}) =>
+    body?.includes('"nickname":null') ? problemAnswer(403) : undefined
+  await expectBoth(['BG111AA Golf'])
+  expect(refusals()).toEqual([])
+})

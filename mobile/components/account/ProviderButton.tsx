@@ -1,0 +1,35 @@
+import {useMutation} from '@tanstack/react-query'
+import {useEffect, type ReactElement} from 'react'
+import {useTranslation} from 'react-i18next'
+
+import {Button} from '@/components/ui/Button'
+import {Notice} from '@/components/ui/Notice'
+import {signIn} from '@/lib/account'
+import {refusalOf} from '@/lib/api/client'
+import {askProvider, prepareProvider, type SignInProvider} from '@/lib/device/provider'
+
+async function signInThrough(provider: SignInProvider): Promise<void> {
+  const providerToken = await askProvider(provider)
+  if (providerToken) await signIn({providerToken})
+}
+
+export function ProviderButton({provider}: {provider: SignInProvider}): ReactElement {
+  const {t} = useTranslation()
+  const {mutate, isPending, error} = useMutation({mutationFn: signInThrough})
+  useEffect(() => prepareProvider(provider), [provider])
+  return (
+    <>
+      {error && (
+        <Notice tone="danger" text={refusalOf(error)?.detail ?? t('account.providerFailed')} />
+      )}
+      <Button
+        label={t('account.signInWith', {provider: provider.name})}
+        icon="open-in-new"
+        look="outlined"
+        busy={isPending}
+        onPress={() => mutate(provider)}
+        testID="sign-in-provider"
+      />
+    </>
+  )
+}

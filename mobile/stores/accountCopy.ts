@@ -1,0 +1,21 @@
+import {helpRequestSchema} from '@roadside/core/contract/helpRequests'
+import {vehicleSchema} from '@roadside/core/contract/vehicles'
+import * as z from 'zod/mini'
+
+import {listOf} from '@/lib/parse'
+import {storedRecord} from '@/lib/storage/records'
+
+const copySchema = z.object({
+  userId: z.string(),
+  vehicles: listOf(vehicleSchema),
+  history: listOf(helpRequestSchema),
+  pulledAt: z.nullable(z.number()),
+})
+type AccountCopy = z.infer<typeof copySchema>
+
+/** The account's records as the server last had them. Only sync writes here, never an edit. */
+export const useAccountCopy = storedRecord('account-copy', z.nullable(copySchema), null)
+
+export function copyOf(userId: string, copy = useAccountCopy.getState()): AccountCopy {
+  return copy?.userId === userId ? copy : {userId, vehicles: [], history: [], pulledAt: null}
+}
