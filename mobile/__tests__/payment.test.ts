@@ -45,7 +45,7 @@ test('check 10: a refused payment shows the policy as failed, and Retry pays wit
   await tap('card-refuse')
 
   expect(await screen.findByTestId('payment-refused')).toHaveTextContent(/Novac nije naplaćen/)
-  expect(screen.getByTestId('policy-status')).toHaveTextContent('Neuspešno')
+  await waitFor(() => expect(screen.getByTestId('policy-status')).toHaveTextContent('Neuspešno'))
   expect(screen.queryByTestId('ad-banner')).toBeNull()
   await tap(screen.getByRole('button', {name: 'Pokušaj ponovo'}))
   await tap('card-approve')
