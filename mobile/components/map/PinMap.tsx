@@ -1,5 +1,5 @@
 import type {Position} from '@roadside/core/position'
-import {createElement, useMemo, useState, type ReactElement} from 'react'
+import {createElement, memo, startTransition, useMemo, useState, type ReactElement} from 'react'
 import {useTranslation} from 'react-i18next'
 import {View, type LayoutChangeEvent} from 'react-native'
 
@@ -30,7 +30,9 @@ const GOOGLE = {targetZoom: 14, margin: 160}
 const OUTLINE = {targetZoom: 9, margin: 16}
 
 /** Clustered markers on Google's map where it can be shown, and on the bundled outline elsewhere. */
-export function PinMap<Item extends Pin>(props: Props<Item>): ReactElement {
+export const PinMap = memo(MapFrame) as typeof MapFrame
+
+function MapFrame<Item extends Pin>(props: Props<Item>): ReactElement {
   const [size, setSize] = useState<Size>()
   const measure = ({nativeEvent: {layout}}: LayoutChangeEvent): void => {
     // A browser measures a hidden tab as empty.
@@ -76,7 +78,7 @@ function MeasuredMap<Item extends Pin>({
     <>
       {createElement(googleMap ?? OutlineMap, {camera, size, markers, onMove: move})}
       <MapControls
-        onZoom={(levels) => move((from) => zoomed(from, levels, MIDDLE))}
+        onZoom={(levels) => startTransition(() => move((from) => zoomed(from, levels, MIDDLE)))}
         onReset={() => show(null)}
       />
       <MapCredit isOutline={!googleMap} />

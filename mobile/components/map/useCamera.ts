@@ -1,5 +1,5 @@
 import type {Position} from '@roadside/core/position'
-import {useCallback, useMemo, useState} from 'react'
+import {startTransition, useCallback, useMemo, useState} from 'react'
 
 import {dragged, project, wholeCountry, type Camera, type Size} from './camera'
 import type {SurfaceProps} from './types'
@@ -7,7 +7,7 @@ import type {SurfaceProps} from './types'
 interface CameraState {
   camera: Camera
   move: SurfaceProps['onMove']
-  /** Null shows the whole country. */
+  /** A jump replaces most markers, so it is drawn without blocking. Null is the whole country. */
   show: (camera: Camera | null) => void
 }
 
@@ -32,6 +32,6 @@ export function useCamera(
   return {
     camera: moved ?? country,
     move: useCallback((change) => setMoved((from) => change(from ?? country)), [country]),
-    show: setMoved,
+    show: useCallback((next) => startTransition(() => setMoved(next)), []),
   }
 }
