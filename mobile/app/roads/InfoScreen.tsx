@@ -1,5 +1,5 @@
-import {useNavigation, type NavigationProp} from '@react-navigation/native'
-import {useDeferredValue, type ReactElement} from 'react'
+import type {RoadEventKind} from '@roadside/core/contract/roadEvents'
+import {useDeferredValue, useState, type ReactElement} from 'react'
 import {useTranslation} from 'react-i18next'
 
 import {KIND_ORDER} from '@/components/roads/eventKinds'
@@ -16,15 +16,16 @@ import {useRoadEvents} from '@/hooks/useRoadEvents'
 import {SPACE} from '@/styles/metrics'
 
 import {openTab, useParams} from '../navigation/navigate'
-import type {Routes} from '../navigation/routes'
 
 export function InfoScreen(): ReactElement {
   const {t} = useTranslation()
-  const navigation = useNavigation<NavigationProp<Routes, 'Info'>>()
-  const params = useParams<'Info'>()
+  const {kind: asked} = useParams<'Info'>()
   const roads = useRoadEvents()
   const {event, isGone, open, close} = useOpenEvent(roads.data)
-  const kind = KIND_ORDER.find((known) => known === params.kind) ?? 'border'
+  // Not kept in the address: changing that redraws every navigator before the tab can answer.
+  const [tapped, setTapped] = useState<{kind: RoadEventKind; after: typeof asked}>()
+  const linkedKind = KIND_ORDER.find((known) => known === asked) ?? 'border'
+  const kind = tapped && tapped.after === asked ? tapped.kind : linkedKind
   // The tab answers the finger at once, and its list follows.
   const listedKind = useDeferredValue(kind)
   const showOnMap = (eventId: string): void => {
@@ -37,7 +38,7 @@ export function InfoScreen(): ReactElement {
       <KindStrip
         role="tab"
         chosen={[kind]}
-        onPress={(next) => navigation.setParams({kind: next})}
+        onPress={(next) => setTapped({kind: next, after: asked})}
       />
       {isGone && <GoneNotice onClose={close} />}
       <Stack fill gap="none" style={!roads.data && {padding: SPACE.lg}}>

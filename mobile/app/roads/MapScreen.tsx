@@ -33,8 +33,10 @@ export function MapScreen(): ReactElement {
   const toggle = (kind: RoadEventKind): void =>
     setLayers((on) => (on.includes(kind) ? on.filter((other) => other !== kind) : [...on, kind]))
   // The chip answers the finger at once, and the markers follow.
-  const pins = useDeferredValue(
-    useMemo(() => events?.filter(({kind}) => layers.includes(kind)) ?? [], [events, layers])
+  const drawnLayers = useDeferredValue(layers)
+  const pins = useMemo(
+    () => events?.filter(({kind}) => drawnLayers.includes(kind)) ?? [],
+    [events, drawnLayers]
   )
 
   const [spotIds, setSpotIds] = useState<Set<string>>()

@@ -5,7 +5,6 @@ import {Icon} from '@/components/ui/Icon'
 import {Text} from '@/components/ui/Text'
 import {CORNER, TOUCH_TARGET} from '@/styles/metrics'
 import {themedStyles, usePalette} from '@/styles/theme'
-import {TAB_LABEL} from '@/styles/typography'
 
 import type {Marker} from './types'
 
@@ -22,7 +21,7 @@ export const MarkerFace = memo(function MarkerFace({
   const palette = usePalette()
   const {fill, onFill} = palette[look?.tone ?? 'navy']
   const figure = (color: string): ReactElement => (
-    <Text allowFontScaling={false} style={[TAB_LABEL, {color}]}>
+    <Text variant="captionStrong" maxFontSizeMultiplier={1} style={{color}}>
       {count > MOST_SHOWN ? `${MOST_SHOWN}+` : count}
     </Text>
   )

@@ -5,7 +5,6 @@ import {View} from 'react-native'
 import {Text} from '@/components/ui/Text'
 import {useLanguageStore} from '@/stores/language'
 import {themedStyles} from '@/styles/theme'
-import {TAB_LABEL} from '@/styles/typography'
 
 import {onScreen, project} from './camera'
 import {FACE_SIZE} from './MarkerFace'
@@ -40,7 +39,8 @@ export function TownNames({camera, size, markers}: Omit<SurfaceProps, 'onMove'>)
           <Text
             ink="soft"
             centered
-            allowFontScaling={false}
+            variant="captionStrong"
+            maxFontSizeMultiplier={1}
             style={[styles.name, {transform: [{translateX: at.x}, {translateY: at.y}]}]}
           >
             {name.text}
@@ -63,7 +63,6 @@ const useStyles = themedStyles((palette) => ({
     backgroundColor: palette.fieldOutline,
   },
   name: {
-    ...TAB_LABEL,
     ...LINE,
     position: 'absolute',
     left: -LINE.width / 2,

@@ -8,17 +8,17 @@ const PINCH_PER_LEVEL = 60
 const CLICK_SLOP = 8
 
 /** Zooms by the wheel, and keeps a drag that began on a marker from ending as a click on it. */
-export const usePointer: UsePointer = (surface, zoom) => {
+export const usePointer: UsePointer = (surfaceRef, zoom) => {
   // A browser gives a pinch's and a wheel's position in the window, not in the map.
   const zoomInWindow = useCallback<Zoom>(
     (levels, {x, y}) => {
-      const {left, top} = (surface.current as unknown as HTMLElement).getBoundingClientRect()
+      const {left, top} = (surfaceRef.current as unknown as HTMLElement).getBoundingClientRect()
       zoom(levels, {x: x - left, y: y - top})
     },
-    [surface, zoom]
+    [surfaceRef, zoom]
   )
   useEffect(() => {
-    const element = surface.current as unknown as HTMLElement
+    const element = surfaceRef.current as unknown as HTMLElement
     const listening = new AbortController()
     const options = {capture: true, passive: false, signal: listening.signal}
     let pressedAt = {x: 0, y: 0}
@@ -37,6 +37,6 @@ export const usePointer: UsePointer = (surface, zoom) => {
     element.addEventListener('pointerdown', ({x, y}) => (pressedAt = {x, y}), options)
     element.addEventListener('click', onClick, options)
     return () => listening.abort()
-  }, [surface, zoomInWindow])
+  }, [surfaceRef, zoomInWindow])
   return zoomInWindow
 }
