@@ -14,3 +14,5 @@ export const zustand = {
 export function wipeMemory() {
   for (const store of stores) store.setState(store.getInitialState(), true)
 }
+
+export const inMemory = () => stores.map((store) => store.getState())

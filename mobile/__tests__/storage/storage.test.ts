@@ -1,0 +1,114 @@
+import {screen, waitFor} from '@testing-library/react-native'
+
+import {queryClient} from '@/lib/api/queryClient'
+import {keepCopy, readCopy} from '@/lib/storage/copies'
+import {readDisk} from '@/lib/storage/disk'
+
+import {controlTime, launch, tap, type} from '../support/launch'
+import {composer} from '../support/phone/composer'
+import {keychain} from '../support/phone/keychain'
+import {inMemory} from '../support/phone/memory'
+import {network} from '../support/phone/network'
+import {storage} from '../support/phone/storage'
+
+// What three phones held under format 1. It never changes: a new format adds a file of its own.
+import VERSION_1 from './version-1.json'
+
+function restore(phone) {
+  controlTime(Date.parse(VERSION_1.takenAt))
+  network.online = false
+  keychain.values.set('session-token', 'a token')
+  for (const [key, text] of Object.entries(VERSION_1[phone])) storage.values.set(key, text)
+}
+
+describe('storage of format 1', () => {
+  test.each(['guest', 'member', 'expired'])('opens whole on the %s phone', async (phone) => {
+    restore(phone)
+    await launch()
+    const stored = Object.entries(VERSION_1[phone])
+    for (const [, text] of stored.filter(([key]) => key.startsWith('record/'))) {
+      expect(inMemory()).toContainEqual(JSON.parse(text).value)
+    }
+    const shown = queryClient.getQueriesData({}).map(([, data]) => data)
+    for (const [, body] of stored.filter(([key]) => /^copy\/.*\/0$/.test(key))) {
+      expect(shown).toContainEqual(JSON.parse(body))
+    }
+  })
+
+  test('shows a member their language, card, parking, question and unsent vehicle', async () => {
+    restore('member')
+    await launch()
+    expect(screen.getByTestId('membership-chip')).toHaveTextContent('Истиче за 20 дана')
+    expect(screen.getByTestId('sms-question')).toBeVisible()
+    await tap('now-more')
+    expect(screen.getByTestId('now-parking')).toHaveTextContent(/ŠA045KL/)
+    await launch('vehicles')
+    expect(screen.getAllByTestId('vehicle-row')).toHaveLength(2)
+  })
+})
+
+describe('damage', () => {
+  test.each(['{"version":1,"val', 'null', '{"version":1,"value":[7]}', '{"version":1,"value":{}}'])(
+    'with %s in every value, Help still opens and sends',
+    async (damaged) => {
+      restore('member')
+      for (const key of [...storage.values.keys(), 'record/config'])
+        storage.values.set(key, damaged)
+      await launch()
+      await tap('tile-help')
+      await tap('help-send')
+      expect(composer.opened).toHaveLength(1)
+    }
+  )
+
+  test('costs only the value, or the list item, that has it', async () => {
+    restore('guest')
+    storage.values.set('record/parking', 'x'.repeat(2_100_000))
+    storage.putRecord('vehicles', [{plate: 7}, ...storage.record('vehicles')])
+    await launch('vehicles')
+    expect(screen.getByTestId('vehicle-row')).toHaveTextContent(/Комби/)
+    await launch('help/history')
+    expect(await screen.findByTestId('help-entry')).toHaveTextContent(/Пукла гума/)
+  })
+})
+
+describe('Android’s limits', () => {
+  const copy = (body) => ({body, etag: null, updatedAt: 1})
+  async function addVehicle(plate) {
+    await tap('vehicle-add')
+    await type('vehicle-plate', plate)
+    await tap('vehicle-save')
+  }
+
+  test('a copy longer than one value can be is read back whole', async () => {
+    const body = `a${'ш🚗'.repeat(450_000)}`
+    keepCopy('long', copy(body))
+    await readDisk()
+    expect(readCopy('long').body === body).toBe(true)
+    expect([...storage.values.values()].filter((part) => !part.isWellFormed())).toEqual([])
+  })
+
+  test('copies give way to the driver’s own records', async () => {
+    network.online = false
+    storage.values.set('copy/large/0', 'x'.repeat(1000))
+    storage.capacity = 1000
+    await launch('vehicles')
+    await addVehicle('BG123AB')
+    await waitFor(() => expect(storage.record('vehicles')).toHaveLength(1))
+    expect(storage.values.has('copy/large/0')).toBe(false)
+  })
+
+  test('a full disk is shown, does not stop Send, and loses nothing once there is room', async () => {
+    network.online = false
+    storage.capacity = 0
+    await launch('help')
+    await tap('help-send')
+    await composer.closeAndOwnUp('sent')
+    expect(await screen.findByText(/Memorija telefona je puna/)).toBeVisible()
+    storage.capacity = 6_000_000
+    await tap('tab-help')
+    await tap('help-call')
+    await waitFor(() => expect(storage.record('help-history')).toHaveLength(2))
+    expect(screen.queryByText(/Memorija telefona je puna/)).toBeNull()
+  })
+})
