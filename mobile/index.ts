@@ -3,6 +3,6 @@ import '@/lib/pluralRules'
 import {registerRootComponent} from 'expo'
 
 import {App} from '@/app/App'
-import {rewindPastBank} from '@/lib/device/bankHistory'
+import {startPastBank} from '@/lib/device/bankHistory'
 
-if (!rewindPastBank()) registerRootComponent(App)
+startPastBank(() => registerRootComponent(App))

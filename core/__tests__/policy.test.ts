@@ -1,6 +1,12 @@
 import {expect, test} from 'vitest'
 
-import {endingPolicies, overlappingPolicy, policyStanding, validPolicies} from '../src/policy'
+import {
+  endingPolicies,
+  overlappingPolicy,
+  policyStanding,
+  unpaidAttempt,
+  validPolicies,
+} from '../src/policy'
 
 const held = {
   productId: 'casco',
@@ -60,4 +66,10 @@ test('a policy is ending for its last 30 days, the soonest first', () => {
 test('a trip and a renewed policy need no reminder', () => {
   expect(endingPolicies([{...held, category: 'travel'}], '2027-01-20')).toEqual([])
   expect(endingPolicies([held, wanted], '2027-01-20')).toEqual([])
+})
+
+test('only an unpaid try at the same cover is continued', () => {
+  const failed = {...held, status: 'failed'} as const
+  expect(unpaidAttempt(wanted, [held, {...held, status: 'cancelled'}, failed])).toBe(failed)
+  expect(unpaidAttempt({...wanted, plate: 'BG123AB'}, [failed])).toBeUndefined()
 })

@@ -3,7 +3,7 @@ import {expect, test} from 'vitest'
 
 import {addDays, belgradeDay} from '../src/calendar'
 import {explainFault} from '../src/fault'
-import {daysCovered, periodFault, policyPeriod} from '../src/policyPeriod'
+import {daysCovered, periodFault, policyPeriod, renewalStart} from '../src/policyPeriod'
 
 const TODAY = '2027-01-06'
 
@@ -51,4 +51,12 @@ test.each([
   ['2028-02-29', '2029-02-28'],
 ])('a year from %s ends on %s, whatever end is sent', (startDate, endDate) => {
   expect(policyPeriod('personal', {startDate, endDate: '2035-01-01'})).toEqual({startDate, endDate})
+})
+
+test.each([
+  ['2027-01-20', '2027-01-20'],
+  ['2026-12-31', '2027-01-06'],
+  ['2027-12-01', '2027-03-07'],
+])('on 6 January, the renewal of a policy ending %s starts %s', (endDate, start) => {
+  expect(renewalStart({startDate: '2026-01-01', endDate}, '2027-01-06')).toBe(start)
 })

@@ -37,7 +37,7 @@ export const payment = defineTexts({
 
   amount: {sr: 'Износ', en: 'Amount'},
   order: {sr: 'Број наруџбине', en: 'Order number'},
-  authorisation: {sr: 'Код одобрења', en: 'Authorisation code'},
+  authorisation: {sr: 'Код ауторизације', en: 'Authorisation code'},
   date: {sr: 'Датум', en: 'Date'},
   refundedOn: {sr: 'Враћено', en: 'Returned'},
 

@@ -3,6 +3,7 @@ import * as z from 'zod/mini'
 import {parseJson} from '@/lib/parse'
 
 const KEY = 'bank-visit'
+const STEP_WAIT_MS = 1500
 const visitSchema = z.object({returnPath: z.string(), entriesBefore: z.int()})
 
 /** Opens the bank's page one history entry after the payment's own screen. */
@@ -14,21 +15,26 @@ export function leaveForBank(returnPath: string, pageUrl: string): void {
   location.replace(pageUrl)
 }
 
-/**
- * When the bank has just sent the browser here, goes back to the entry that it left from, so that
- * Back leads into the app and not through the bank's pages. True if this page is on its way out.
- */
-export function rewindPastBank(): boolean {
+/** How far this page stands from the entry that left for the bank, if the bank has just sent it. */
+function stepsPastBank(): number {
   const visit = parseJson(sessionStorage.getItem(KEY) ?? undefined, visitSchema)
-  sessionStorage.removeItem(KEY)
   const [load] = performance.getEntriesByType('navigation') as PerformanceNavigationTiming[]
   const isReturn = visit?.returnPath === location.pathname && load?.type === 'navigate'
-  const steps = isReturn ? history.length - visit.entriesBefore : 0
-  window.addEventListener('pageshow', ({persisted}) => {
-    if (persisted) sessionStorage.removeItem(KEY)
-    // A page that left without drawing the app would come out of the back-forward cache empty.
-    if (persisted && steps > 0) location.reload()
-  })
-  if (steps > 0) history.go(-steps)
-  return steps > 0
+  return isReturn ? history.length - visit.entriesBefore : 0
+}
+
+/** Steps back over the bank's pages first, so that Back leads into the app and not through them. */
+export function startPastBank(start: () => void): void {
+  const steps = stepsPastBank()
+  sessionStorage.removeItem(KEY)
+  window.addEventListener('pageshow', ({persisted}) => persisted && sessionStorage.removeItem(KEY))
+  if (steps <= 0) return start()
+
+  // Usually the step unloads this page. It stays if the bank answered with a bare redirect, and it
+  // can come back from the back-forward cache, so it must never be left empty.
+  void new Promise((resolve) => {
+    window.addEventListener('popstate', resolve, {once: true})
+    setTimeout(resolve, STEP_WAIT_MS)
+  }).then(start)
+  history.go(-steps)
 }
