@@ -4,6 +4,7 @@ import * as z from 'zod/mini'
 
 import type {Feature} from '../http/api'
 import {languageOf} from '../http/language'
+import {sharedLogger} from '../http/logging'
 import {CATALOGUES} from './catalogues'
 import type {Answers} from './snapshot'
 import {Snapshots} from './snapshots'
@@ -41,8 +42,7 @@ export const catalogues: Feature = (api, services) => {
       `/${name}`,
       {
         config: {public: true},
-        // A read that succeeds logs nothing, and a logger of its own is a fifth of a 304's cost.
-        childLoggerFactory: (logger) => logger,
+        childLoggerFactory: sharedLogger,
         schema: {summary, response: {200: z.array(served), 304: NOT_MODIFIED}},
       },
       (request, reply) => {
