@@ -93,6 +93,24 @@ test('a database failure in a later batch undoes the earlier ones', async () => 
   expect(await storedEvents()).toEqual(before)
 })
 
+test('a fault in a later batch undoes the earlier ones', async () => {
+  const before = await storedEvents()
+  const rows = Array.from({length: 300}, (_, index) => `e${index},toll,T,44,20`)
+  const {body} = await replace('road-events', events(...rows, 'e0,toll,T,44,20'))
+  expect(body.errors).toEqual([{row: 302, field: 'id', detail: expect.stringContaining('same id')}])
+  expect(await storedEvents()).toEqual(before)
+})
+
+test('a long list is served whole and in order, also after a change to one row', async () => {
+  const ids = Array.from({length: 1001}, (_, index) => `e${index}`)
+  await replace('road-events', events(...ids.map((id) => `${id},toll,T,44,20`)))
+  // The clock stands still, so the row's time does not give the change away.
+  await update('road-events', [{id: 'e500', title: 'Changed'}])
+  expect((await list('road-events')).map(({id, title}) => [id, title])).toEqual(
+    ids.map((id) => [id, id === 'e500' ? 'Changed' : 'T'])
+  )
+})
+
 test('a feed changes only the fields that it names, and confirms those it repeats', async () => {
   const before = await storedEvents()
   app.clock.advance(MINUTE_MS)

@@ -1,6 +1,7 @@
 import {setImmediate as nextTurn} from 'node:timers/promises'
 
-const BATCH_SIZE = 250
+/** Checking or rendering this many items takes a few milliseconds. */
+const BATCH_SIZE = 100
 
 /** Hands out a long list in parts, and lets the server answer requests between them. */
 export async function* inBatches<Entry>(entries: Entry[]): AsyncGenerator<Entry[]> {

@@ -2,8 +2,9 @@ import {unavailable} from '../http/problem'
 import type {Services} from '../services'
 import type {Catalogue} from './catalogue'
 import {CATALOGUES} from './catalogues'
+import {renderCatalogue} from './render'
 import {Snapshot, type Answers} from './snapshot'
-import {readRevisions, readRows} from './store'
+import {readRevisions} from './store'
 
 const POLL_MS = 1000
 
@@ -63,7 +64,7 @@ export class Snapshots {
       const revision = revisions.get(catalogue.name)
       const served = this.current.get(catalogue)
       if (served && served.revision === revision) continue
-      const snapshot = new Snapshot(catalogue, revision, await readRows(db, catalogue))
+      const snapshot = new Snapshot(revision, await renderCatalogue(db, catalogue, served?.items))
       await snapshot.answersAt(now().getTime())
       this.current.set(catalogue, snapshot)
     }

@@ -1,7 +1,6 @@
 import {and, eq, sql, type SQL} from 'drizzle-orm'
 
 import type {Db} from '../db/database'
-import {inBatches} from './batches'
 import type {Catalogue, Item} from './catalogue'
 import {catalogueItems, catalogueRevisions} from './tables'
 
@@ -12,8 +11,7 @@ export interface Row<Stored extends Item = Item> {
   updatedAt: Date
 }
 
-const amongIds = (ids: string[]): SQL =>
-  sql`id in (select jsonb_array_elements_text(${JSON.stringify(ids)}::text::jsonb))`
+const amongIds = (ids: string[]): SQL => sql`id = any(${sql.param(ids)}::text[])`
 
 /** The whole catalogue in its order, or only the items with those ids. */
 export async function readRows<Stored extends Item>(
@@ -30,9 +28,26 @@ export async function readRows<Stored extends Item>(
   return rows as Row<Stored>[]
 }
 
-/** Also the next free position, since positions run from 0 without a gap. */
-export function countRows(db: Db, {name}: Catalogue): Promise<number> {
-  return db.$count(catalogueItems, eq(catalogueItems.catalogue, name))
+export async function readRowsById(
+  db: Db,
+  catalogue: Catalogue,
+  ids: string[]
+): Promise<Map<string, Row>> {
+  const rows = ids.length > 0 ? await readRows(db, catalogue, ids) : []
+  return new Map(rows.map((row) => [row.item.id, row]))
+}
+
+type Version = {id: string; version: string}
+
+/**
+ * Every id in order, with a mark that changes whenever its row is written: the writing transaction,
+ * and the row's time in case a restored database counts transactions anew.
+ */
+export async function readVersions(db: Db, {name}: Catalogue): Promise<Version[]> {
+  const {rows} = await db.execute<Version>(sql`
+    select id, concat(xmin, ' ', extract(epoch from updated_at)) as version
+    from catalogue_items where catalogue = ${name} order by position`)
+  return rows
 }
 
 /** By catalogue name. One that was never written has none. */
@@ -47,35 +62,39 @@ export interface Edit {
 }
 
 /**
- * Applies the edit that `plan` returns, whole or not at all. Edits of one
- * catalogue take turns, across servers too, so none is planned on rows that have since changed.
+ * A transaction for `applyEdit`. Those of one catalogue take turns, across servers too, so no edit
+ * is planned on rows that have since changed.
  */
-export function editCatalogue<Planned extends Edit>(
+export function withCatalogueLocked<Result>(
   db: Db,
-  catalogue: Catalogue,
-  plan: (tx: Db) => Promise<Planned>,
-  onSaved?: (saved: number, total: number) => void
-): Promise<Planned> {
-  const {name} = catalogue
+  {name}: Catalogue,
+  work: (tx: Db) => Promise<Result>
+): Promise<Result> {
   return db.transaction(async (tx) => {
     await tx.execute(sql`select pg_advisory_xact_lock(hashtext(${`catalogue ${name}`}))`)
-    const edit = await plan(tx)
-    if (edit.save.length + edit.remove.length === 0) return edit
-
-    await tx
-      .delete(catalogueItems)
-      .where(and(eq(catalogueItems.catalogue, name), amongIds(edit.remove)))
-    let saved = 0
-    for await (const rows of inBatches(edit.save)) {
-      await saveRows(tx, name, rows)
-      onSaved?.((saved += rows.length), edit.save.length)
-    }
-    await tx
-      .insert(catalogueRevisions)
-      .values({catalogue: name})
-      .onConflictDoUpdate({target: catalogueRevisions.catalogue, set: {revision: sql`default`}})
-    return edit
+    return work(tx)
   })
+}
+
+export async function applyEdit(tx: Db, {name}: Catalogue, {save, remove}: Edit): Promise<void> {
+  if (save.length + remove.length === 0) return
+  if (remove.length > 0) {
+    await tx.delete(catalogueItems).where(and(eq(catalogueItems.catalogue, name), amongIds(remove)))
+  }
+  if (save.length > 0) await saveRows(tx, name, save)
+  await tx
+    .insert(catalogueRevisions)
+    .values({catalogue: name})
+    .onConflictDoUpdate({target: catalogueRevisions.catalogue, set: {revision: sql`default`}})
+}
+
+/** Applies the one edit that `plan` returns, whole or not at all. */
+export function editCatalogue(
+  db: Db,
+  catalogue: Catalogue,
+  plan: (tx: Db) => Promise<Edit>
+): Promise<void> {
+  return withCatalogueLocked(db, catalogue, async (tx) => applyEdit(tx, catalogue, await plan(tx)))
 }
 
 // One JSON parameter, because building a statement with a parameter for each cell is far slower.

@@ -77,7 +77,7 @@ for (const catalogue of CATALOGUES) {
             update,
             dryRun,
             now: new Date(),
-            onProgress: (step, done, total) => showProgress(`${step} row ${done} of ${total}`),
+            onProgress: (done, total) => showProgress(`Row ${done} of ${total}`),
           })
         )
         showProgress('')

@@ -1,9 +1,9 @@
 import {fault} from '@roadside/core/fault'
 import * as z from 'zod/mini'
 
-import {inBatches} from '../batches'
 import type {Catalogue, Item} from '../catalogue'
 import {MISSING} from '../fields/field'
+import type {Row} from '../store'
 import {SET_BY_THE_SERVER} from './columns'
 import type {ContentFile, Entry} from './contentFile'
 import {RefusedFile, type Fault} from './faults'
@@ -17,12 +17,8 @@ const UNKNOWN_ID = fault({
   en: 'The catalogue has no item with this id, and the row lacks what a new one needs.',
 })
 
-interface Options {
-  catalogue: Catalogue
-  /** For an update: the items, by id, that supply the fields which an entry leaves out. */
-  base?: Map<string, Item>
-  onChecked?: (checked: number, total: number) => void
-}
+/** For an update: the rows, by id, that supply the fields which an entry leaves out. */
+type Base = Map<string, Row> | undefined
 
 const isRecord = (value: unknown): value is Record<string, unknown> =>
   typeof value === 'object' && value !== null && !Array.isArray(value)
@@ -31,11 +27,16 @@ export function idOf({fields}: Entry, {stored}: Catalogue): string | undefined {
   return z.safeParse(stored.shape.id, Object(fields).id).data
 }
 
-function checkEntry(entry: Entry, file: ContentFile, {catalogue, base}: Options): Item | Fault[] {
+function checkEntry(
+  entry: Entry,
+  file: ContentFile,
+  catalogue: Catalogue,
+  base: Base
+): Item | Fault[] {
   const {row, fields} = entry
   const {[SET_BY_THE_SERVER]: _, ...given} = isRecord(fields) ? fields : {}
   const id = base && idOf(entry, catalogue)
-  const old = id ? base?.get(id) : undefined
+  const old = id ? base?.get(id)?.item : undefined
   const input = isRecord(fields)
     ? {...(old && (z.encode(catalogue.stored, old) as object)), ...given}
     : fields
@@ -61,24 +62,38 @@ function checkEntry(entry: Entry, file: ContentFile, {catalogue, base}: Options)
   })
 }
 
-/** The file's items, or a refusal with all of its faults. */
-export async function checkEntries(file: ContentFile, options: Options): Promise<Item[]> {
-  const items = new Map<string, Item>()
-  const faults = [file.faults]
-  let checked = 0
-  for await (const entries of inBatches(file.entries)) {
-    for (const entry of entries) {
-      const outcome = checkEntry(entry, file, options)
-      if (Array.isArray(outcome)) faults.push(outcome)
-      else if (!items.has(outcome.id)) items.set(outcome.id, outcome)
-      else
-        faults.push([
-          {row: entry.row, column: file.columnAt(['id']), value: outcome.id, cause: REPEATED_ID},
-        ])
-    }
-    options.onChecked?.((checked += entries.length), file.entries.length)
+/** Checks a file a batch at a time, and gathers all of its faults. */
+export class Checker {
+  private readonly ids = new Set<string>()
+  private readonly faults: Fault[]
+
+  constructor(
+    private readonly file: ContentFile,
+    private readonly catalogue: Catalogue
+  ) {
+    this.faults = [...file.faults]
   }
-  const all = faults.flat().sort((a, b) => (a.row ?? 0) - (b.row ?? 0))
-  if (all.length > 0) throw new RefusedFile(all)
-  return [...items.values()]
+
+  /** The entries' items; none once the file has shown a fault, since none will be kept. */
+  itemsOf(entries: Entry[], base: Base): Item[] {
+    const items: Item[] = []
+    for (const entry of entries) {
+      const outcome = checkEntry(entry, this.file, this.catalogue, base)
+      if (Array.isArray(outcome)) {
+        for (const fault of outcome) this.faults.push(fault)
+      } else if (this.ids.has(outcome.id)) {
+        const column = this.file.columnAt(['id'])
+        this.faults.push({row: entry.row, column, value: outcome.id, cause: REPEATED_ID})
+      } else {
+        this.ids.add(outcome.id)
+        items.push(outcome)
+      }
+    }
+    return this.faults.length > 0 ? [] : items
+  }
+
+  refuseIfFaulty(): void {
+    if (this.faults.length === 0) return
+    throw new RefusedFile(this.faults.sort((a, b) => (a.row ?? 0) - (b.row ?? 0)))
+  }
 }

@@ -11,12 +11,19 @@ const DATA_ABOVE_HEADER = fault({
   en: 'This row of data stands above the column names. Move the names back to the top.',
 })
 
-const HEADER_SEARCH_LENGTH = 64 * 1024
 const ID_HEADING = /([;,\t|])[ "]*id[ "]*(?:[;,\t|]|$)|^[ "]*id[ "]*([;,\t|])/i
 
+export interface HeaderPlace {
+  /** In bytes. */
+  offset: number
+  row: number
+  delimiter: string
+}
+
 /** The first line with an `id` cell. Whatever stands above it is a title. */
-export function findHeader(text: string): {offset: number; row: number; delimiter: string} {
-  const lines = text.slice(0, HEADER_SEARCH_LENGTH).split(/(?<=\n|\r(?!\n))/)
+export function findHeader(start: string): HeaderPlace {
+  const text = start.replace(/^\ufeff/, '')
+  const lines = text.split(/(?<=\n|\r(?!\n))/)
   const index = lines.findIndex((line) => ID_HEADING.test(line.trimEnd()))
   const [, before, after] = ID_HEADING.exec(lines[index]?.trimEnd() ?? '') ?? []
   const delimiter = before ?? after
@@ -30,5 +37,6 @@ export function findHeader(text: string): {offset: number; row: number; delimite
     (line) => filledCells(line) >= Math.min(3, filledCells(lines[index]))
   )
   if (dataAt >= 0) throw new RefusedFile([{row: dataAt + 1, cause: DATA_ABOVE_HEADER}])
-  return {offset: titles.join('').length, row: index + 1, delimiter}
+  const above = start.slice(0, start.length - text.length + titles.join('').length)
+  return {offset: Buffer.byteLength(above), row: index + 1, delimiter}
 }

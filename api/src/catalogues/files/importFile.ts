@@ -5,8 +5,8 @@ import * as z from 'zod/mini'
 import type {Db} from '../../db/database'
 import {inBatches} from '../batches'
 import type {Catalogue, Item} from '../catalogue'
-import {countRows, editCatalogue, readRows, type Edit, type Row} from '../store'
-import {checkEntries, idOf} from './checkEntries'
+import {applyEdit, readRowsById, readVersions, withCatalogueLocked, type Row} from '../store'
+import {Checker, idOf} from './checkEntries'
 import {RefusedFile} from './faults'
 import {MAX_ITEMS, TOO_MANY_ITEMS} from './limits'
 import {readContentFile} from './readFile'
@@ -21,73 +21,69 @@ export const reportSchema = z.object({
   ignoredColumns: z.array(z.string()),
 })
 export type Report = z.infer<typeof reportSchema>
-type Changes = Omit<Report, 'ignoredColumns'>
 
 interface Options {
   /** Changes only the rows and fields that the file names, where the default replaces everything. */
   update: boolean
   dryRun: boolean
   now: Date
-  onProgress?: (step: 'Checking' | 'Saving', done: number, total: number) => void
+  onProgress?: (done: number, total: number) => void
 }
 
-async function planEdit(
-  rows: Row[],
-  items: Item[],
-  firstFreePosition: number,
-  {update, dryRun, now}: Options
-): Promise<Edit & {report: Changes}> {
-  const unnamed = new Map(rows.map((row) => [row.item.id, row]))
-  const report: Changes = {dryRun, added: [], changed: [], removed: [], unchanged: 0}
-  const save: Row[] = []
-  let nextPosition = firstFreePosition
+/** Counts the item in the report, and gives its row unless the stored one can stay. */
+function planRow(
+  item: Item,
+  old: Row | undefined,
+  position: number,
+  report: Report,
+  {update, now}: Options
+): Row[] {
+  const isSame = old && isDeepStrictEqual(old.item, item)
+  if (isSame) report.unchanged++
+  else report[old ? 'changed' : 'added'].push(item.id)
 
-  for await (const batch of inBatches(items)) {
-    for (const item of batch) {
-      const old = unnamed.get(item.id)
-      unnamed.delete(item.id)
-      const isSame = old && isDeepStrictEqual(old.item, item)
-      if (isSame) report.unchanged++
-      else report[old ? 'changed' : 'added'].push(item.id)
-
-      const position = update && old ? old.position : nextPosition++
-      // A feed that repeats a wait confirms it, and drivers judge a wait by its time.
-      const updatedAt = isSame && !update ? old.updatedAt : now
-      if (update || !isSame || old.sample || old.position !== position) {
-        save.push({item, position, sample: false, updatedAt})
-      }
-    }
-  }
-  if (nextPosition > MAX_ITEMS) throw new RefusedFile([{cause: TOO_MANY_ITEMS}])
-  report.removed = [...unnamed.keys()]
-  return dryRun ? {report, save: [], remove: []} : {report, save, remove: report.removed}
+  // A feed that repeats a wait confirms it, and drivers judge a wait by its time.
+  const updatedAt = isSame && !update ? old.updatedAt : now
+  const canStay = !update && isSame && !old.sample && old.position === position
+  return canStay ? [] : [{item, position, sample: false, updatedAt}]
 }
 
-/** Imports the whole file, or throws a `RefusedFile` and changes nothing. */
+/**
+ * Imports the whole file, or throws a `RefusedFile` and changes nothing. Each batch is checked and
+ * saved before the next, so the old and the new catalogue are never both in memory.
+ */
 export async function importFile(
   db: Db,
   catalogue: Catalogue,
   bytes: Uint8Array,
   options: Options
 ): Promise<Report> {
-  const {update, onProgress} = options
+  const {update, dryRun, onProgress} = options
   const file = await readContentFile(bytes, catalogue, update)
-  const {report} = await editCatalogue(
-    db,
-    catalogue,
-    async (tx) => {
-      const named = update
-        ? file.entries.flatMap((entry) => idOf(entry, catalogue) ?? [])
-        : undefined
-      const rows = await readRows(tx, catalogue, named)
-      const items = await checkEntries(file, {
-        catalogue,
-        base: update ? new Map(rows.map(({item}) => [item.id, item])) : undefined,
-        onChecked: (done, total) => onProgress?.('Checking', done, total),
+  const {entries, ignoredColumns} = file
+  const checker = new Checker(file, catalogue)
+  const report: Report = {dryRun, added: [], changed: [], removed: [], unchanged: 0, ignoredColumns}
+
+  return withCatalogueLocked(db, catalogue, async (tx) => {
+    const unnamed = new Set((await readVersions(tx, catalogue)).map(({id}) => id))
+    // Positions run from 0 without a gap.
+    let nextPosition = update ? unnamed.size : 0
+    let done = 0
+    for await (const batch of inBatches(entries)) {
+      const named = batch.flatMap((entry) => idOf(entry, catalogue) ?? [])
+      const stored = await readRowsById(tx, catalogue, named)
+      for (const id of named) unnamed.delete(id)
+      const save = checker.itemsOf(batch, update ? stored : undefined).flatMap((item) => {
+        const old = stored.get(item.id)
+        return planRow(item, old, update && old ? old.position : nextPosition++, report, options)
       })
-      return planEdit(rows, items, update ? await countRows(tx, catalogue) : 0, options)
-    },
-    (done, total) => onProgress?.('Saving', done, total)
-  )
-  return {...report, ignoredColumns: file.ignoredColumns}
+      if (!dryRun) await applyEdit(tx, catalogue, {save, remove: []})
+      onProgress?.((done += batch.length), entries.length)
+    }
+    checker.refuseIfFaulty()
+    if (nextPosition > MAX_ITEMS) throw new RefusedFile([{cause: TOO_MANY_ITEMS}])
+    if (!update) report.removed = [...unnamed]
+    if (!dryRun) await applyEdit(tx, catalogue, {save: [], remove: report.removed})
+    return report
+  })
 }

@@ -9,7 +9,7 @@ import type {Catalogue, Sheet} from '../catalogue'
 import {matchColumns, requireColumns, type Column} from './columns'
 import type {ContentFile} from './contentFile'
 import {RefusedFile} from './faults'
-import {findHeader} from './findHeader'
+import type {HeaderPlace} from './findHeader'
 import {MAX_ITEMS, TOO_MANY_ITEMS} from './limits'
 
 const STRAY_QUOTE = fault({
@@ -25,9 +25,9 @@ const CELL_WITHOUT_COLUMN = fault({
   en: 'This cell has no column name. Perhaps a comma or semicolon in the row is not quoted.',
 })
 
-const CHUNK_BYTES = 256 * 1024
+const CHUNK_BYTES = 32 * 1024
 
-async function* inChunks(bytes: Buffer): AsyncGenerator<Buffer> {
+async function* inChunks(bytes: Uint8Array): AsyncGenerator<Uint8Array> {
   for (let start = 0; start < bytes.length; start += CHUNK_BYTES) {
     await nextTurn()
     yield bytes.subarray(start, start + CHUNK_BYTES)
@@ -55,10 +55,10 @@ interface Options {
 }
 
 export async function readCsv(
-  text: string,
+  bytes: Uint8Array,
+  header: HeaderPlace,
   {catalogue, sheet, partial}: Options
 ): Promise<ContentFile> {
-  const header = findHeader(text)
   let headings: string[] = []
   let columns: (Column | undefined)[] = []
   const file: ContentFile = {
@@ -109,7 +109,7 @@ export async function readCsv(
       void (records === 1 ? takeHeader(cells) : takeRow(cells, header.row + records - 1)),
   })
   try {
-    await pipeline(inChunks(Buffer.from(text.slice(header.offset))), parser.resume())
+    await pipeline(inChunks(bytes.subarray(header.offset)), parser.resume())
   } catch (error) {
     if (!(error instanceof CsvError)) throw error
     const column = columns[Number(error.index)]?.name

@@ -1,8 +1,11 @@
+import {isUtf8} from 'node:buffer'
+
 import {fault} from '@roadside/core/fault'
 
 import type {Catalogue} from '../catalogue'
 import type {ContentFile} from './contentFile'
 import {RefusedFile} from './faults'
+import {findHeader} from './findHeader'
 import {MAX_ITEMS, TOO_MANY_ITEMS} from './limits'
 import {readCsv} from './readCsv'
 
@@ -26,13 +29,8 @@ const JSON_ONLY = fault({
 
 const STARTS_AS_JSON = /^\s*(\{|\[\s*([{\]]|$))/
 
-function decode(bytes: Uint8Array): string {
-  try {
-    return new TextDecoder('utf-8', {fatal: true}).decode(bytes)
-  } catch {
-    throw new RefusedFile([{cause: NOT_UTF8}])
-  }
-}
+/** Enough to tell the format and find the header. As a string, a large CSV would double in size. */
+const START_BYTES = 128 * 1024
 
 function parseJson(text: string): unknown {
   try {
@@ -65,12 +63,14 @@ export async function readContentFile(
   catalogue: Catalogue,
   partial: boolean
 ): Promise<ContentFile> {
-  const text = decode(bytes)
-  if (!text.trim()) throw new RefusedFile([{cause: EMPTY}])
+  if (!isUtf8(bytes)) throw new RefusedFile([{cause: NOT_UTF8}])
+  // Unlike TextDecoder, this keeps a BOM, so that the header's offset counts it.
+  const start = Buffer.from(bytes.subarray(0, START_BYTES)).toString()
+  if (!start.trim()) throw new RefusedFile([{cause: EMPTY}])
   const {sheet} = catalogue
   let file: ContentFile
-  if (STARTS_AS_JSON.test(text)) file = readJson(text)
-  else if (sheet) file = await readCsv(text, {catalogue, sheet, partial})
+  if (STARTS_AS_JSON.test(start)) file = readJson(new TextDecoder().decode(bytes))
+  else if (sheet) file = await readCsv(bytes, findHeader(start), {catalogue, sheet, partial})
   else throw new RefusedFile([{cause: JSON_ONLY}])
   if (file.entries.length + file.faults.length === 0) throw new RefusedFile([{cause: EMPTY}])
   return file
