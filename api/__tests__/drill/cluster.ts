@@ -8,8 +8,8 @@ import {promisify} from 'node:util'
 const outputOf = (command: string, ...args: string[]) =>
   execFileSync(command, args, {encoding: 'utf8'}).trim()
 
-/** A PostgreSQL of the drill's own, reached only through a socket in its temporary folder. */
-export async function startCluster() {
+/** A private PostgreSQL, reached only through a socket in its temporary folder. */
+export async function startCluster(settings: string[] = []) {
   const programs = outputOf('pg_config', '--bindir')
   const folder = await mkdtemp(join(tmpdir(), 'drill-'))
   // PostgreSQL refuses to run as root.
@@ -34,7 +34,8 @@ export async function startCluster() {
   await promisify(execFile)(join(programs, 'initdb'), initdb, options)
 
   async function boot() {
-    const args = ['-D', folder, '-k', folder, '-c', 'listen_addresses=']
+    const flags = ['listen_addresses=', ...settings].map((setting) => `--${setting}`)
+    const args = ['-D', folder, '-k', folder, ...flags]
     const postgres = spawn(join(programs, 'postgres'), args, options)
     // On SIGQUIT it stops with no checkpoint, so the next start is a crash recovery.
     const quit = () => postgres.kill('SIGQUIT')

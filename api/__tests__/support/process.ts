@@ -31,6 +31,7 @@ export function roadside(args: string[], env: Record<string, string> = {}, entry
   const exitCode = once(child, 'close').then(([code]) => code)
 
   return {
+    pid: child.pid,
     exitCode,
     output: () => output,
     stop(signal: NodeJS.Signals = 'SIGTERM') {
@@ -45,7 +46,7 @@ export function roadside(args: string[], env: Record<string, string> = {}, entry
         ])
         if (hasEnded) throw new Error(`Ended before printing ${pattern}:\n${output}`)
       }
-      return pattern.exec(output)
+      return pattern.exec(output)!
     },
   }
 }
@@ -53,6 +54,6 @@ export function roadside(args: string[], env: Record<string, string> = {}, entry
 /** Starts `serve` or `demo` on a free port, and waits until it listens. */
 export async function startProcess(args: string[], env?: Record<string, string>, entry?: string[]) {
   const running = roadside([...args, '--port=0'], env, entry)
-  const [, url] = await running.printed(/(?:listening|running) at (http:[\w/.:]+)["\n]/)
+  const [, url = ''] = await running.printed(/(?:listening|running) at (http:[\w/.:]+)["\n]/)
   return {...running, url, guest: apiClient(() => url)}
 }

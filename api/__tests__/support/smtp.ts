@@ -1,11 +1,14 @@
 import {once} from 'node:events'
+import type {AddressInfo} from 'node:net'
 
-import {simpleParser} from 'mailparser'
+import {simpleParser, type AddressObject} from 'mailparser'
 import {SMTPServer} from 'smtp-server'
+
+type Received = Partial<Record<'to' | 'from' | 'subject' | 'text', string>>
 
 /** A real SMTP server on a free loopback port. While `busy`, it defers every message. */
 export async function startSmtp() {
-  const state = {busy: false, received: []}
+  const state = {busy: false, received: [] as Received[]}
   const server = new SMTPServer({
     authOptional: true,
     disabledCommands: ['STARTTLS'],
@@ -15,7 +18,12 @@ export async function startSmtp() {
       if (!mail) return
       const {to, from, subject, text} = mail
       if (state.busy) return done(Object.assign(new Error('Try later'), {responseCode: 451}))
-      state.received.push({to: to.text, from: from.value[0].address, subject, text})
+      state.received.push({
+        to: (to as AddressObject).text,
+        from: from?.value[0]?.address,
+        subject,
+        text,
+      })
       done()
     },
   })
@@ -23,10 +31,11 @@ export async function startSmtp() {
   server.on('error', () => {})
   await once(server.listen(0, '127.0.0.1'), 'listening')
   return Object.assign(state, {
-    url: `smtp://127.0.0.1:${server.server.address().port}`,
+    url: `smtp://127.0.0.1:${(server.server.address() as AddressInfo).port}`,
     to: (email: string) => state.received.filter((mail) => mail.to === email),
-    close: () => new Promise((resolve) => server.close(resolve)),
+    close: () => new Promise<void>((resolve) => server.close(resolve)),
   })
 }
 
-export const resetTokenIn = ({text}) => /\/account\/reset\?token=(\S+)/.exec(text)[1]
+export const resetTokenIn = ({text = ''}: Received) =>
+  /\/account\/reset\?token=(\S+)/.exec(text)![1]
