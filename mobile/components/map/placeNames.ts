@@ -15,10 +15,11 @@ export function placeNames<Name extends Box>(
   markers: Box[]
 ): {name: Name; at: Point}[] {
   const taken = [...markers]
-  return names.flatMap((name) => {
+  return names.flatMap((name, rank) => {
     const {x, y, width, height} = name
     const isCovered = markers.some((marker) => overlap(marker, {x, y, width: 0, height: 0}))
-    const gaps = isCovered ? CLEAR_OF_MARKER : BESIDE_DOT
+    // The foremost town in view is worth a name that stands further off.
+    const gaps = isCovered || rank === 0 ? CLEAR_OF_MARKER : BESIDE_DOT
     const at = gaps
       .flatMap((gap) => [
         {x, y: y + gap + height / 2, width, height},
