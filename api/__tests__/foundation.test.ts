@@ -20,6 +20,12 @@ test('the demo account signs in', async () => {
   expect((await app.withToken(body.token).get('/me')).body.displayName).toBe('Demo Član')
 })
 
+test('a call with no body may still name JSON as its type', async () => {
+  const member = await app.newUser()
+  const answer = await member.delete('/me', undefined, {'content-type': 'application/json'})
+  expect([answer.status, (await member.get('/me')).status]).toEqual([204, 401])
+})
+
 describe('problems', () => {
   test.each([
     ['', 'Prijavite se da biste nastavili.'],
@@ -55,7 +61,8 @@ describe('problems', () => {
     expect(await typeOf(guest.post('/auth/session', {email: 'a'.repeat(20_000)}))).toBe(
       '/problems/too-large'
     )
-    expect(await typeOf(guest.post('/auth/session', '<a/>', {'content-type': 'text/xml'}))).toBe(
+    expect(await typeOf(guest.post('/auth/session', ''))).toBe('/problems/invalid-input')
+    expect(await typeOf(guest.post('/auth/session', '{}', {'content-type': 'text/plain'}))).toBe(
       '/problems/unsupported-media-type'
     )
   })

@@ -7,6 +7,7 @@ import {requireSessions} from './accounts/guard'
 import type {Db} from './db/database'
 import {FEATURES} from './features'
 import type {Api} from './http/api'
+import {readJsonBodies} from './http/bodies'
 import {sendProblem} from './http/errors'
 import {addCommonHeaders} from './http/headers'
 import {loggedError, RequestLog} from './http/logging'
@@ -75,6 +76,7 @@ export function createApp(parts: AppParts): App {
 
 async function mountApi(api: Api, services: Services): Promise<void> {
   api.setNotFoundHandler((request, reply) => sendProblem(notFound(), request, reply))
+  readJsonBodies(api)
   requireSessions(api, services)
   await describeRoutes(api)
   for (const feature of FEATURES) api.register(async (scope) => feature(scope, services))
