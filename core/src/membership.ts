@@ -1,5 +1,6 @@
 import {addYear, daysBetween, type Day} from './calendar'
 import type {Membership} from './contract/membership'
+import {MEMBERSHIP_TIERS} from './contract/membershipTiers'
 
 export const MEMBERSHIP_EXPIRING_DAYS = 30
 
@@ -25,4 +26,20 @@ export function renewedValidity(held: Validity | null | undefined, today: Day): 
   return held && held.validTo >= today
     ? {validFrom: held.validFrom, validTo: addYear(held.validTo)}
     : {validFrom: today, validTo: addYear(today)}
+}
+
+/**
+ * Each year has the tier that it was paid at. A better one for the next year starts early, once
+ * the running year is expiring, so that a timely renewal shows on the card at once.
+ * `years` are oldest first; once they have all ended, the card keeps the last one's tier.
+ */
+export function tierOn(
+  years: Pick<Membership, 'tier' | 'validTo'>[],
+  today: Day
+): Membership['tier'] | undefined {
+  const [running = years.at(-1), next] = years.filter(({validTo}) => validTo >= today)
+  if (!running || !next) return running?.tier
+  const isExpiring = daysBetween(today, running.validTo) <= MEMBERSHIP_EXPIRING_DAYS
+  const isUpgrade = MEMBERSHIP_TIERS.indexOf(next.tier) > MEMBERSHIP_TIERS.indexOf(running.tier)
+  return isExpiring && isUpgrade ? next.tier : running.tier
 }

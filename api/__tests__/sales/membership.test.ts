@@ -64,7 +64,7 @@ test('a pending or refused renewal disturbs nothing, and a paid one counts once'
   await shop.pay(renewal)
   await shop.deliver(shop.reportOn(renewal))
   const {memberNumber, validFrom} = running
-  const renewed = {memberNumber, validFrom, tier: 'premium', validTo: '2029-03-05'}
+  const renewed = {memberNumber, validFrom, tier: 'plus', validTo: '2029-03-05'}
   expect(await card(member)).toMatchObject(renewed)
 })
 
@@ -76,6 +76,16 @@ test('a lapsed membership is renewed from today', async () => {
   expect((await card(member)).status).toBe('expired')
   await shop.pay(renewal)
   expect(await card(member)).toMatchObject({validFrom: '2028-03-06', validTo: '2029-03-06'})
+})
+
+test('one year at a higher tier raises that year and the 30 days before it, no others', async () => {
+  const {member} = await paidMember('basic')
+  for (const tier of ['basic', 'premium']) await shop.pay(await shop.join(member, tier))
+  const tiers = []
+  for (const day of ['2027-03-05', '2028-03-05', '2029-02-02', '2029-02-03', '2030-03-06']) {
+    tiers.push((await card(await signInOn(day, member))).tier)
+  }
+  expect(tiers).toEqual(['basic', 'basic', 'basic', 'premium', 'premium'])
 })
 
 test('a lower tier begins when the higher one that was paid for ends', async () => {

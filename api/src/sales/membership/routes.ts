@@ -1,7 +1,6 @@
 import {belgradeDay, type Day} from '@roadside/core/calendar'
 import {membershipSchema, type Membership} from '@roadside/core/contract/membership'
-import {MEMBERSHIP_TIERS} from '@roadside/core/contract/membershipTiers'
-import {renewedValidity} from '@roadside/core/membership'
+import {renewedValidity, tierOn} from '@roadside/core/membership'
 import {eq} from 'drizzle-orm'
 import * as z from 'zod/mini'
 
@@ -18,11 +17,9 @@ type Term = Omit<Membership, 'userId' | 'holderName' | 'memberNumber'>
 async function paidTerm(db: Db, userId: string, today: Day): Promise<Term | undefined> {
   const years = await yearsOf(db, userId)
   const latest = years.at(-1)
-  if (!latest) return undefined
+  const tier = tierOn(years, today)
+  if (!latest || !tier) return undefined
   const {id, validFrom, validTo, paymentId} = latest
-  // Renewing at a lower tier takes nothing from the days already paid at a higher one.
-  const running = years.filter((year) => year.validTo >= today).map(({tier}) => tier)
-  const tier = MEMBERSHIP_TIERS.filter((each) => running.includes(each)).at(-1) ?? latest.tier
   return {id, tier, validFrom, validTo, paymentId, status: validTo < today ? 'expired' : 'active'}
 }
 
