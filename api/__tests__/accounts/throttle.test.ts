@@ -26,6 +26,12 @@ test('ten guesses, even in parallel, then a wait that ends', async () => {
   expect((await attempt(user.email, PASSWORD, '192.0.2.1')).status).toBe(200)
 })
 
+test('the right password is never refused for coming many times at once', async () => {
+  const {user} = await app.newUser()
+  const burst = Array.from({length: 35}, () => attempt(user.email, PASSWORD, '192.0.2.4'))
+  expect((await Promise.all(burst)).map(({status}) => status)).toEqual(Array(35).fill(200))
+})
+
 test('an unknown address is throttled alike, and an IPv6 /64 counts as one network', async () => {
   expect(await guesses(12, 'nobody@example.com', (index) => `2001:db8::${index + 1}`)).toBe(10)
 })

@@ -8,10 +8,10 @@ import {eq} from 'drizzle-orm'
 
 import {NO_CONTENT, type Feature} from '../http/api'
 import {problem} from '../http/problem'
-import {hashPassword, passwordMatches} from './passwords'
+import {hashPassword} from './passwords'
 import {revokeTokens, startSession} from './sessions'
 import {users} from './tables'
-import {countGuess, forgiveGuesses} from './throttle'
+import {tryPassword} from './throttle'
 import {getUser, lockUser, presentUser, updateUser} from './users'
 
 // Not 401, which would sign the app out over a typing mistake.
@@ -56,9 +56,8 @@ export const profile: Feature = (api, services) => {
     async ({userId, body, ip}) => {
       const refusal = wrongPassword({field: 'currentPassword'})
       const {email, passwordHash: checked} = await getUser(db, userId)
-      await countGuess(services, email, ip)
-      if (!(await passwordMatches(checked, body.currentPassword))) throw refusal
-      await forgiveGuesses(services, email, ip)
+      const guess = {stored: checked, typed: body.currentPassword}
+      if (!(await tryPassword(services, email, ip, guess))) throw refusal
       const passwordHash = await hashPassword(body.newPassword)
       return db.transaction(async (tx) => {
         if ((await lockUser(tx, userId)).passwordHash !== checked) throw refusal

@@ -12,11 +12,11 @@ import {languageOf} from '../http/language'
 import {problem} from '../http/problem'
 import {presentedTokenHash} from './guard'
 import {idTokenVerifier} from './idToken'
-import {hashPassword, passwordMatches} from './passwords'
+import {hashPassword} from './passwords'
 import {providerAccount} from './providerAccount'
 import {startSession} from './sessions'
 import {sessions, users} from './tables'
-import {countGuess, countRegistration, forgiveGuesses} from './throttle'
+import {countRegistration, tryPassword} from './throttle'
 import {findUserByEmail, lockUser} from './users'
 
 const emailTaken = problem(409, 'email-taken', {
@@ -33,15 +33,14 @@ export const signIn: Feature = (api, services) => {
   const verifyIdToken = idTokenVerifier(services)
 
   async function withPassword({email, password}: PasswordSignIn, ip: string): Promise<Session> {
-    await countGuess(services, email, ip)
     const found = await findUserByEmail(db, email)
-    const matches = await passwordMatches(found?.passwordHash ?? null, password)
+    const stored = found?.passwordHash ?? null
+    const matches = await tryPassword(services, email, ip, {stored, typed: password})
     if (!found || !matches) throw wrongCredentials()
-    await forgiveGuesses(services, email, ip)
     return db.transaction(async (tx) => {
       const user = await lockUser(tx, found.id)
       // A reset while the old password was being checked must not leave this session behind.
-      if (user.passwordHash !== found.passwordHash) throw wrongCredentials()
+      if (user.passwordHash !== stored) throw wrongCredentials()
       return startSession(tx, user, now())
     })
   }

@@ -4,6 +4,7 @@ import ipaddr from 'ipaddr.js'
 
 import {problem} from '../http/problem'
 import type {Services} from '../services'
+import {passwordMatches} from './passwords'
 import {attempts} from './tables'
 import {hashToken} from './tokens'
 
@@ -65,7 +66,7 @@ const guesser = (email: string, ip: string): string => `guess ${email} ${network
  * elsewhere, or from the network on other accounts, shortens that allowance and never ends it,
  * so neither locks a member out.
  */
-export async function countGuess(services: Services, email: string, ip: string): Promise<void> {
+async function countGuess(services: Services, email: string, ip: string): Promise<void> {
   const own = await tally(services, guesser(email, ip), GUESS_WINDOW_MS)
   allow(GUESSES, own)
   const account = await tally(services, `account ${email}`, GUESS_WINDOW_MS)
@@ -77,6 +78,32 @@ export async function countGuess(services: Services, email: string, ip: string):
 
 export async function forgiveGuesses({db}: Services, email: string, ip: string): Promise<void> {
   await db.delete(attempts).where(eq(attempts.key, hashToken(guesser(email, ip))))
+}
+
+const latestTries = new Map<string, Promise<unknown>>()
+
+/**
+ * Counts a guess, and forgives it and the earlier ones if it is right. One guesser's tries take
+ * turns, or a burst of right ones would use up the allowance before any was forgiven.
+ */
+export function tryPassword(
+  services: Services,
+  email: string,
+  ip: string,
+  {stored, typed}: {stored: string | null; typed: string}
+): Promise<boolean> {
+  async function guess(): Promise<boolean> {
+    await countGuess(services, email, ip)
+    if (!(await passwordMatches(stored, typed))) return false
+    await forgiveGuesses(services, email, ip)
+    return true
+  }
+  const key = guesser(email, ip)
+  const turn = latestTries.get(key)?.then(guess, guess) ?? guess()
+  latestTries.set(key, turn)
+  return turn.finally(() => {
+    if (latestTries.get(key) === turn) latestTries.delete(key)
+  })
 }
 
 export async function countRegistration(services: Services, ip: string): Promise<void> {
