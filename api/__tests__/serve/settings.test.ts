@@ -39,6 +39,7 @@ test.each([
   ['TRUSTED_PROXIES', '', 'is missing'],
   ['TRUSTED_PROXIES', 'true', 'must list IP addresses'],
   ['TRUSTED_PROXIES', '10.0.0.1, 0.0.0.0/0', 'must not trust every address'],
+  ['PORT', '99999', 'must be a number'],
   ['LOG_LEVEL', 'loud', 'must be one of'],
 ])('%s=%s is refused', (name, value, cause) => {
   expect(() => readProduction({...complete, [name]: value})).toThrow(`${name} ${cause}`)
@@ -57,4 +58,10 @@ test('values are tidied, and by default no other origin is admitted', () => {
     center: {smsNumber: '0000000'},
     corsOrigins: [],
   })
+})
+
+test('an empty HOST or PORT is not set, and so never means every interface', () => {
+  const address = (env) => readProduction({...complete, ...env}).address
+  expect(address({HOST: '', PORT: ''})).toEqual({host: '127.0.0.1', port: 4000})
+  expect(address({HOST: '::1', PORT: '8080'})).toEqual({host: '::1', port: 8080})
 })

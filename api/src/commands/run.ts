@@ -4,17 +4,15 @@ import type {App} from '../app'
 import type {Database} from '../db/database'
 import {startWorker} from '../jobs/worker'
 import {OperatorError} from '../operatorError'
+import * as rules from '../settings/rules'
+import type {Address} from '../settings/settings'
 
 const SHUTDOWN_LIMIT_MS = 25_000
 
-export interface Address {
-  host: string
-  port: number
-}
-
 export function parsePort(text: string): number {
-  if (/^\d+$/.test(text) && Number(text) <= 65_535) return Number(text)
-  throw new InvalidArgumentError('A port is a number from 0 to 65535.')
+  const {data, error} = rules.port.safeParse(text)
+  if (error) throw new InvalidArgumentError(`It ${error.issues[0]?.message}.`)
+  return data
 }
 
 /** Listens and runs jobs until SIGINT or SIGTERM, then finishes what is under way. */

@@ -2,9 +2,10 @@ import {readCenter, readEnvironment, type Reader} from '@roadside/core/settings'
 
 import type {SmtpSettings} from '../mail/smtp'
 import * as rules from './rules'
-import type {Settings} from './settings'
+import type {Address, Settings} from './settings'
 
 interface Production {
+  address: Address
   databaseUrl: string
   smtp: SmtpSettings
   settings: Settings
@@ -12,6 +13,10 @@ interface Production {
 
 export function readProduction(env: NodeJS.ProcessEnv): Production {
   return readEnvironment(env, (read) => ({
+    address: {
+      host: read.optional('HOST', rules.text) ?? '127.0.0.1',
+      port: read.optional('PORT', rules.port) ?? 4000,
+    },
     databaseUrl: read.required('DATABASE_URL', rules.databaseUrl),
     smtp: {
       url: read.required('SMTP_URL', rules.smtpUrl),

@@ -24,6 +24,17 @@ const listOf = (item: z.ZodMiniType<string, string>): z.ZodMiniType<string[], st
   )
 
 export const text = z.string()
+export const port = z.pipe(
+  z
+    .string()
+    .check(
+      rule(
+        (text) => /^\d+$/.test(text) && Number(text) <= 65_535,
+        'must be a number from 0 to 65535'
+      )
+    ),
+  z.transform(Number)
+)
 export const databaseUrl = urlOf('postgres', 'postgresql')
 export const smtpUrl = urlOf('smtp', 'smtps')
 

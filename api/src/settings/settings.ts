@@ -17,3 +17,8 @@ export interface Settings {
   trustedProxies: string[]
   logLevel: string
 }
+
+export interface Address {
+  host: string
+  port: number
+}
