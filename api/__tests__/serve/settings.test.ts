@@ -1,7 +1,9 @@
 import {DEMO_CENTER} from '@roadside/core/contract/config'
 import {expect, test} from 'vitest'
 
+import {openPostgres} from '../../src/db/postgres'
 import {readProduction} from '../../src/settings/environment'
+import {createPostgresDatabase, onPostgres} from '../support/database'
 import {PRODUCTION_ENV, roadside} from '../support/process'
 
 const complete = {
@@ -64,4 +66,10 @@ test('an empty HOST or PORT is not set, and so never means every interface', () 
   const address = (env) => readProduction({...complete, ...env}).address
   expect(address({HOST: '', PORT: ''})).toEqual({host: '127.0.0.1', port: 4000})
   expect(address({HOST: '::1', PORT: '8080'})).toEqual({host: '::1', port: 8080})
+})
+
+test.runIf(onPostgres)('a database that is not in UTF-8 is refused', async ({onTestFinished}) => {
+  const {url, drop} = await createPostgresDatabase("template template0 encoding LATIN2 locale 'C'")
+  onTestFinished(drop)
+  await expect(openPostgres(url)).rejects.toThrow('The database is in LATIN2')
 })

@@ -20,9 +20,9 @@ async function administer(statement: string) {
 }
 
 /** An empty database on the PostgreSQL server of TEST_DATABASE_URL. */
-export async function createPostgresDatabase() {
+export async function createPostgresDatabase(options = '') {
   const name = `test_${randomUUID().replaceAll('-', '')}`
-  await administer(`create database ${name}`)
+  await administer(`create database ${name} ${options}`)
   const url = Object.assign(new URL(serverUrl), {pathname: name}).href
   return {url, drop: () => administer(`drop database ${name} with (force)`)}
 }

@@ -1,3 +1,4 @@
+import {sql} from 'drizzle-orm'
 import {drizzle} from 'drizzle-orm/node-postgres'
 import pg from 'pg'
 
@@ -8,6 +9,16 @@ import {migrate} from './migrate'
 
 const over = (client: pg.Pool | pg.PoolClient): Db =>
   drizzle(client, DRIZZLE_OPTIONS) as unknown as Db
+
+/** Another encoding would start well, and then fail on the first Cyrillic letter that it stores. */
+async function requireUtf8(db: Db): Promise<void> {
+  const {rows} = await db.execute<{server_encoding: string}>(sql`show server_encoding`)
+  const encoding = rows[0]?.server_encoding
+  if (encoding === 'UTF8') return
+  throw new OperatorError(
+    `The database is in ${encoding}. Make one with: createdb --encoding=UTF8 --template=template0`
+  )
+}
 
 export async function openPostgres(url: string): Promise<Database> {
   const pool = new pg.Pool({
@@ -30,6 +41,7 @@ export async function openPostgres(url: string): Promise<Database> {
   }
 
   try {
+    await requireUtf8(db)
     await migrate(db)
   } catch (error) {
     await pool.end()
