@@ -72,6 +72,7 @@ test('a command that cannot start says why', {timeout: 180_000}, () => {
     [['export', 'guides'], 'Set DATABASE_URL'],
     [['export', 'ads', '--data', join(folder, 'typo')], 'holds no demo database'],
     [['import', 'ads', join(folder, 'absent.csv')], 'Cannot read'],
+    [['demo', '--port=0', '--data', huge], 'Cannot use'],
     [['import', 'ads', huge], 'larger than 64 MB'],
   ]) {
     expect(roadside(args)).toMatchObject({status: 1, stderr: expect.stringContaining(cause)})
