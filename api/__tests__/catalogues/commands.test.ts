@@ -73,6 +73,8 @@ test('a command that cannot start says why', {timeout: 180_000}, () => {
     [['export', 'ads', '--data', join(folder, 'typo')], 'holds no demo database'],
     [['import', 'ads', join(folder, 'absent.csv')], 'Cannot read'],
     [['demo', '--port=0', '--data', huge], 'Cannot use'],
+    [['export', 'products', '-o', join(folder, 'a.csv')], 'End its name in .json'],
+    [['export', 'policies', '-o', join(folder, 'a.xlsx')], 'End its name in .csv'],
     [['import', 'ads', huge], 'larger than 64 MB'],
   ]) {
     expect(roadside(args)).toMatchObject({status: 1, stderr: expect.stringContaining(cause)})

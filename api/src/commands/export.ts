@@ -9,8 +9,11 @@ import type {Db} from '../db/database'
 import {OperatorError} from '../operatorError'
 import {demoFolderOption, withDatabase, type DatabaseChoice} from './withDatabase'
 
+type Format = 'csv' | 'json'
+
 export interface ExportOptions extends DatabaseChoice {
   output?: string
+  format?: Format
 }
 
 async function deliver(text: string, output: string | undefined): Promise<void> {
@@ -23,16 +26,31 @@ async function deliver(text: string, output: string | undefined): Promise<void> 
   }
 }
 
+/** A name that promises another format would give a file that its program cannot open. */
+function chooseFormat(offered: Format[], {format, output = ''}: ExportOptions): Format {
+  const named = /\.(csv|json|xlsx?|ods)$/i.exec(output)?.[1]?.toLowerCase()
+  const possible = format ? [format] : offered
+  const chosen = possible.find((each) => !named || each === named)
+  if (chosen) return chosen
+  throw new OperatorError(`This export is not ${named}. End its name in .${possible.join(' or .')}`)
+}
+
 /** A kind of `roadside export`. It opens the database, and writes what `render` makes of it. */
 export function exportKind<Options extends ExportOptions>(
   name: string,
-  render: (db: Db, options: Options) => Promise<string>
+  formats: Format[],
+  render: (db: Db, options: Options, format: Format) => Promise<string>
 ): Command {
   return new Command(name)
     .option('-o, --output <file>', 'write to this file, not to standard output')
+    .addOption(new Option('--format <format>', 'the format').choices(formats))
     .addOption(demoFolderOption())
     .action(async (options: Options) => {
-      await deliver(await withDatabase(options, (db) => render(db, options)), options.output)
+      const format = chooseFormat(formats, options)
+      await deliver(
+        await withDatabase(options, (db) => render(db, options, format)),
+        options.output
+      )
     })
 }
 
@@ -40,16 +58,10 @@ export const exportCommand = new Command('export').description('write records as
 
 for (const catalogue of CATALOGUES) {
   const {name, aliases = [], sheet} = catalogue
-  const kind = exportKind<ExportOptions & {format?: string}>(name, (db, {format, output = ''}) => {
-    const asJson = format ? format === 'json' : /\.json$/i.test(output)
-    return sheet && !asJson ? exportCsv(db, catalogue, sheet) : exportJson(db, catalogue)
-  })
+  const kind = exportKind(name, sheet ? ['csv', 'json'] : ['json'], (db, _options, format) =>
+    sheet && format === 'csv' ? exportCsv(db, catalogue, sheet) : exportJson(db, catalogue)
+  )
   exportCommand.addCommand(
-    kind
-      .aliases(aliases)
-      .description(sheet ? 'as CSV, or as JSON to a .json file' : 'as JSON')
-      .addOption(
-        new Option('--format <format>', 'the format').choices(sheet ? ['csv', 'json'] : ['json'])
-      )
+    kind.aliases(aliases).description(sheet ? 'as CSV, or as JSON to a .json file' : 'as JSON')
   )
 }

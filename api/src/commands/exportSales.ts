@@ -17,7 +17,7 @@ const dayOption = (flags: string, description: string, fallback: Day, meaning: s
   new Option(flags, description).argParser(parseDay).default(fallback, meaning)
 
 function byDayRange(name: string, render: typeof policiesCsv): Command {
-  return exportKind<ExportOptions & DayRange>(name, (db, range) => {
+  return exportKind<ExportOptions & DayRange>(name, ['csv'], (db, range) => {
     if (range.to < range.from) throw new OperatorError('--to is a day before --from.')
     return render(db, range)
   })
