@@ -36,6 +36,7 @@ export function DateField({
           min={min}
           max={max}
           onChange={({target}) => onChange(target.value)}
+          onClick={({currentTarget}) => currentTarget.showPicker()}
           onKeyDown={() => setTyping(true)}
           onBlur={() => setTyping(false)}
           data-testid={testID}
