@@ -5,7 +5,7 @@ export interface ActionState {
   run: (work: () => Promise<unknown>) => Promise<void>
   busy: boolean
   /** Why the last one failed, until the next starts. */
-  failure: unknown
+  failure: Error | null
   dismiss: () => void
 }
 
@@ -13,7 +13,7 @@ export interface ActionState {
 export function useAction(): ActionState {
   const running = useRef(false)
   const [busy, setBusy] = useState(false)
-  const [failure, setFailure] = useState<unknown>(null)
+  const [failure, setFailure] = useState<Error | null>(null)
   const dismiss = (): void => setFailure(null)
   async function run(work: () => Promise<unknown>): Promise<void> {
     if (running.current) return

@@ -5,6 +5,7 @@ import {useQuery} from '@tanstack/react-query'
 
 import {refusalOf, request} from '@/lib/api/client'
 import {queryClient} from '@/lib/api/queryClient'
+import {PERSONAL} from '@/lib/api/resource'
 import {MY_PAYMENTS} from '@/lib/api/resources'
 import {refreshPurchases} from '@/lib/sales/refresh'
 import {useUser} from '@/stores/session'
@@ -25,7 +26,7 @@ export interface PaymentState {
 /** Follows a payment until it ends, while the screen is in view. */
 export function usePayment(id: string): PaymentState {
   const userId = useUser((user) => user?.id)
-  const queryKey = ['personal', userId, 'payment', id]
+  const queryKey = [PERSONAL, userId, 'payment', id]
   const copy = useResource(MY_PAYMENTS).data?.find((listed) => listed.id === id)
   const {data, error} = useQuery<Payment>({
     queryKey,

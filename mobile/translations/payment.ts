@@ -61,10 +61,6 @@ export const payment = defineTexts({
     sr: 'Куповина у апликацији тренутно није могућа.',
     en: 'Buying in the app is unavailable at present.',
   },
-  needsConnection: {
-    sr: 'За овај корак је потребан интернет; ваши подаци остају.',
-    en: 'This step needs a connection; your details are kept.',
-  },
   newPriceTitle: {sr: 'Цена је промењена', en: 'The price has changed'},
   newPriceText: {
     sr: 'Нова цена је {{price}}, уместо {{seen}}. Ништа није наплаћено.',

@@ -46,7 +46,7 @@ function NewDateQuestion({onAgree, onDismiss}: Answers): ReactElement {
 }
 
 interface Props extends Answers {
-  failure: unknown
+  failure: Error
   seenRsd: number
 }
 

@@ -1,17 +1,15 @@
 import type {ReactElement} from 'react'
-import {useTranslation} from 'react-i18next'
 
+import {FailureNotice} from '@/components/account/FailureNotice'
 import {Notice} from '@/components/ui/Notice'
-import {useFailureText} from '@/hooks/useFailureText'
-import {ApiFailure} from '@/lib/api/client'
 import {saleProblemOf} from '@/lib/sales/problems'
 
-export function SaleFailure({failure}: {failure: unknown}): ReactElement | null {
-  const {t} = useTranslation()
-  const failureText = useFailureText()
-  if (!failure) return null
-  const isOffline = failure instanceof ApiFailure && failure.kind !== 'refused'
-  const advice = isOffline ? ` ${t('payment.needsConnection')}` : ''
-  const text = saleProblemOf(failure)?.detail ?? failureText(failure) + advice
-  return <Notice tone="danger" text={text} testID="sale-failure" />
+/** A silent bank comes as a 503, which must not read as a lost connection. */
+export function SaleFailure({failure}: {failure: Error | null}): ReactElement {
+  const problem = saleProblemOf(failure)
+  return problem ? (
+    <Notice tone="danger" text={problem.detail} />
+  ) : (
+    <FailureNotice failure={failure} />
+  )
 }
