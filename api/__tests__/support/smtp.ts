@@ -7,7 +7,7 @@ import {SMTPServer} from 'smtp-server'
 type Received = Partial<Record<'to' | 'from' | 'subject' | 'text', string>>
 
 /** A real SMTP server on a free loopback port. While `busy`, it defers every message. */
-export async function startSmtp() {
+export async function startSmtp(host = '127.0.0.1') {
   const state = {busy: false, received: [] as Received[]}
   const server = new SMTPServer({
     authOptional: true,
@@ -29,9 +29,9 @@ export async function startSmtp() {
   })
   // A sender that is killed resets its connection.
   server.on('error', () => {})
-  await once(server.listen(0, '127.0.0.1'), 'listening')
+  await once(server.listen(0, host), 'listening')
   return Object.assign(state, {
-    url: `smtp://127.0.0.1:${(server.server.address() as AddressInfo).port}`,
+    url: `smtp://${host}:${(server.server.address() as AddressInfo).port}`,
     to: (email: string) => state.received.filter((mail) => mail.to === email),
     close: () => new Promise<void>((resolve) => server.close(resolve)),
   })
