@@ -19,7 +19,11 @@ export interface CheckoutState {
   obstacle: ReactElement | null
 }
 
-const OUTDATED_OFFER = ['/problems/price-changed', '/problems/not-on-sale']
+const OUTDATED_OFFER = [
+  '/problems/price-changed',
+  '/problems/terms-changed',
+  '/problems/not-on-sale',
+]
 
 /** Takes an order to the card page, through whatever the buyer must agree to on the way. */
 export function useCheckout(): CheckoutState {

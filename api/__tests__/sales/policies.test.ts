@@ -4,6 +4,7 @@ import {addDays, DAY_MS} from '@roadside/core/calendar'
 import {MAX_UNPAID_POLICIES, policySchema} from '@roadside/core/contract/policies'
 import {beforeEach, expect, test} from 'vitest'
 
+import {SAMPLE_PRODUCTS} from '../../src/stand-in/content/insuranceProducts'
 import {CASCO, problem, shopForFile} from './shop'
 
 const shop = await shopForFile()
@@ -20,7 +21,7 @@ const TRIP = {
   tierName: travel.tiers[0].name,
   priceRsd: travel.tiers[0].priceRsd,
 }
-const DEARER = {tiers: [{name: {sr: 'Основни', en: 'Basic'}, priceRsd: {para: 950_050}}]}
+const DEARER = {tiers: [{...SAMPLE_PRODUCTS[0].tiers[0], priceRsd: {para: 950_050}}]}
 
 test('a policy is drawn up for a year, with the product as it is sold', async () => {
   const {status, body} = await post({insuredName: '  Đurđa  O’Prezime-Ćirić ', plate: 'ша 045 кл'})
@@ -135,6 +136,18 @@ test('a retry asks for a new date and the new price, one after the other', async
     await shop.pay((await retry()).body)
   })
   expect(await policy()).toMatchObject({status: 'paid', endDate: '2028-03-06', priceRsd: 9500.5})
+})
+
+test('terms that have since been replaced are not sold, until the new ones are accepted', async () => {
+  const {buyer, id, checkout, policy} = await shop.atCardPage()
+  await shop.pay(checkout, 'refused')
+  await shop.withCasco({terms: {sr: 'Нови услови', en: 'New terms'}}, async () => {
+    const retry = await buyer.post('/payments', {purpose: 'insurance', policyId: id})
+    expect(retry).toMatchObject(problem(409, 'terms-changed'))
+    await shop.draft(buyer, {id})
+    await shop.pay(await shop.checkOut(buyer, id))
+  })
+  expect(await policy()).toMatchObject({status: 'paid', terms: 'New terms'})
 })
 
 test('a product that leaves the catalogue cannot be paid, and sold ones stay whole', async () => {

@@ -7,6 +7,10 @@ export const priceChanged = problem(409, 'price-changed', {
   sr: 'Цена је у међувремену промењена. Ништа није наплаћено.',
   en: 'The price has changed in the meantime. Nothing was charged.',
 })
+export const termsChanged = problem(409, 'terms-changed', {
+  sr: 'Услови овог осигурања су у међувремену промењени. Ништа није наплаћено. Отворите производ и купите га по новим условима.',
+  en: 'The terms of this insurance have changed in the meantime. Nothing was charged. Open the product and buy it on the new terms.',
+})
 export const startDatePassed = problem(409, 'start-date-passed', {
   sr: 'Датум почетка осигурања је прошао. Изаберите нови.',
   en: 'The start date has passed. Choose a new one.',

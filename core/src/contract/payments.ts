@@ -70,6 +70,8 @@ export const saleProblemSchema = z.discriminatedUnion('type', [
   // 409. The bank is deciding on a card, or has paid: show that payment.
   z.extend(problemSchema, {type: z.literal('/problems/payment-in-progress'), paymentId: idField}),
   z.extend(problemSchema, {type: z.literal('/problems/already-paid'), paymentId: idField}),
+  // 409. The cover or terms differ from those accepted; `POST /policies` accepts the new ones.
+  z.extend(problemSchema, {type: z.literal('/problems/terms-changed')}),
   // 409. The product or tier has left the catalogue, or the policy was cancelled.
   z.extend(problemSchema, {type: z.literal('/problems/not-on-sale')}),
   z.extend(problemSchema, {type: z.literal('/problems/policy-cancelled')}),

@@ -1,4 +1,5 @@
 import {randomInt} from 'node:crypto'
+import {isDeepStrictEqual} from 'node:util'
 
 import {belgradeDay, DAY_MS, MINUTE_MS} from '@roadside/core/calendar'
 import {MAX_YEARS_AHEAD} from '@roadside/core/contract/membership'
@@ -10,7 +11,7 @@ import type {OwnSale} from '../buyerLock'
 import {yearsOf} from '../membership/years'
 import {coverOnSale, membershipOnSale, requireSeenPrice} from '../onSale'
 import {ownPolicy, requireUnpaid} from '../policies/records'
-import {paidFarAhead, startDatePassed, tooManyFailures} from '../problems'
+import {paidFarAhead, startDatePassed, termsChanged, tooManyFailures} from '../problems'
 import {payments, policies, type PaymentRow} from '../tables'
 import {giveUp} from './endings'
 import {isOverdue} from './nextStep'
@@ -36,7 +37,8 @@ async function openForPolicy(sale: OwnSale, policyId: string): Promise<PaymentRo
   if (open && canContinue(open, now)) return open
 
   const {productName, tierName} = policy.cover
-  const {pricePara} = await coverOnSale(tx, policy.productId, tierName.sr)
+  const {cover, pricePara} = await coverOnSale(tx, policy.productId, tierName.sr)
+  if (!isDeepStrictEqual(cover, policy.cover)) throw termsChanged()
   if (policy.startDate < belgradeDay(now)) throw startDatePassed({field: 'startDate'})
   requireSeenPrice(pricePara, toDinars(policy.pricePara))
 

@@ -9,7 +9,7 @@ import {
   type PolicyInput,
 } from '@roadside/core/contract/policies'
 import {toDinars} from '@roadside/core/money'
-import {needsVehicle, VEHICLE_NEEDED} from '@roadside/core/policy'
+import {isUnpaid, needsVehicle, VEHICLE_NEEDED} from '@roadside/core/policy'
 import {periodFault, policyPeriod, type ChosenDates, type Period} from '@roadside/core/policyPeriod'
 import {and, eq, inArray} from 'drizzle-orm'
 
@@ -52,10 +52,12 @@ export async function draftPolicy(sale: OwnSale, input: PolicyInput): Promise<Po
   const {id = randomUUID(), productId, insuredName} = input
   const [earlier] = await tx.select().from(policies).where(eq(policies.id, id))
   if (earlier && earlier.userId !== buyer.id) throw notFound()
-  if (earlier && repeats(input, earlier)) return earlier
+  const isRepeat = earlier && repeats(input, earlier)
+  if (isRepeat && !isUnpaid(earlier)) return earlier
   if (earlier) requireUnpaid(earlier)
 
   const {cover, pricePara} = await coverOnSale(tx, productId, input.tierName)
+  if (isRepeat && isDeepStrictEqual(cover, earlier.cover)) return earlier
   const period = insurablePeriod(cover.category, input, now)
   const plate = plateFor(cover.category, input)
   if (needsVehicle(cover.category) && !plate) throw invalid('plate', VEHICLE_NEEDED)
