@@ -204,7 +204,7 @@ describe('my policies', () => {
     expect(failed).toHaveTextContent(/Neuspešno/)
     await tap(paid)
     expect(await screen.findByText('Šta je pokriveno')).toBeVisible()
-    expect(screen.getByTestId('policy-number')).toHaveTextContent(/^P-\d{4}-\d{7}$/)
+    expect(screen.getByTestId('policy-number')).toHaveTextContent(/^P-\d{4}-\d{10}$/)
     await tap('header-back')
     await network.setOnline(true)
     await tap('policy-retry')
@@ -218,7 +218,7 @@ describe('my policies', () => {
     await tap('policy-certificate')
     await waitFor(() => expect(files.shared).toHaveLength(1))
     const [{uri, bytes}] = files.shared
-    expect(uri).toMatch(/^file:.*\/P-\d{4}-\d{7}\.pdf$/)
+    expect(uri).toMatch(/^file:.*\/P-\d{4}-\d{10}\.pdf$/)
     expect(bytes.toString('latin1')).toMatch(/^%PDF-[^]+%%EOF\s*$/)
     expect(files.kept.size).toBe(Platform.OS === 'android' ? 1 : 0)
 

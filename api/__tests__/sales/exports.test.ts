@@ -15,6 +15,7 @@ const first = await shop.atCardPage({insuredName: '-Име, -Презиме', pl
 await shop.pay(first.checkout, 'refused')
 const retry = await shop.checkOut(first.buyer, first.id)
 await shop.pay(retry)
+const {policyNumber} = await first.policy()
 await first.buyer.delete('/me')
 
 shop.clock.set('2027-03-05T23:30:00Z')
@@ -27,7 +28,7 @@ await shop.pay(second.checkout, 'refund')
 test('a day is Belgrade’s, a deleted account’s policy is there, and text stays text', async () => {
   expect(rowsOf(await policiesCsv(shop.db, on('2027-03-05')))).toEqual([
     {
-      policyNumber: 'P-2027-0000001',
+      policyNumber,
       status: 'paid',
       productId: 'mini-casco',
       product: 'Mini kasko',
@@ -57,7 +58,7 @@ test('only the payment that bought a policy carries its number', async () => {
   const {authorisationCode} = shop.orderOf(retry)
   expect(rowsOf(await paymentsCsv(shop.db, on('2027-03-05')))).toMatchObject([
     {status: 'failed', failure: 'refused', policyNumber: '', capturedAt: ''},
-    {status: 'captured', policyNumber: 'P-2027-0000001', authorisationCode, amountRsd: '8900'},
+    {status: 'captured', policyNumber, authorisationCode, amountRsd: '8900'},
   ])
 })
 

@@ -38,7 +38,7 @@ test('joining is pending until the capture, then a year from today', async () =>
   expect(await card(member)).toMatchObject({status: 'pending', memberNumber: null})
   await shop.pay(checkout)
   const {memberNumber} = (await member.get('/me')).body
-  expect(memberNumber).toMatch(/^\d{8}$/)
+  expect(memberNumber).toMatch(/^\d{10}$/)
   expect(membershipSchema.parse(await card(member))).toMatchObject({
     status: 'active',
     holderName: 'Ime Prezime',

@@ -31,7 +31,7 @@ describe('endings', () => {
       capturedAt: shop.services.now().toISOString(),
     })
     const {status, policyNumber} = await policy()
-    expect([status, policyNumber]).toEqual(['paid', expect.stringMatching(/^P-2027-\d{7}$/)])
+    expect([status, policyNumber]).toEqual(['paid', expect.stringMatching(/^P-2027-\d{10}$/)])
     const mails = await shop.mailsTo(buyer)
     expect(mails).toMatchObject([{subject: 'Payment successful: Mini casco, Basic'}])
     const receipt = ['was charged', policyNumber, orderId, authorisationCode, '8,900.00 RSD']

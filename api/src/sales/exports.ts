@@ -52,7 +52,7 @@ export async function policiesCsv(db: Db, range: DayRange): Promise<string> {
     .from(policies)
     .innerJoin(payments, eq(payments.id, policies.paymentId))
     .where(and(isNotNull(policyNumber), within(range, payments.capturedAt, payments.refundedAt)))
-    .orderBy(policyNumber)
+    .orderBy(payments.capturedAt, payments.serial)
 
   return sheet(rows, {
     policyNumber: (row) => row.policyNumber,

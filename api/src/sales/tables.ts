@@ -16,7 +16,6 @@ import {
   index,
   integer,
   jsonb,
-  pgSequence,
   pgTable,
   text,
   uniqueIndex,
@@ -26,9 +25,6 @@ import {
 
 import {users} from '../accounts/tables'
 import {instant} from '../db/columns'
-
-export const policyNumbers = pgSequence('policy_numbers')
-export const memberNumbers = pgSequence('member_numbers', {startWith: 10_000_001})
 
 /** A copy of what the buyer accepted, which no later change of the catalogue touches. */
 export interface SoldCover {

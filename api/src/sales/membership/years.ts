@@ -6,8 +6,8 @@ import {eq} from 'drizzle-orm'
 import {users} from '../../accounts/tables'
 import type {Db} from '../../db/database'
 import type {MemberCard} from '../facts'
-import {nextNumber} from '../nextNumber'
-import {memberNumbers, membershipYears, type MembershipYear} from '../tables'
+import {tenRandomDigits} from '../numbers'
+import {membershipYears, type MembershipYear} from '../tables'
 
 /** Oldest first. */
 export function yearsOf(db: Db, userId: string): Promise<MembershipYear[]> {
@@ -34,7 +34,7 @@ export async function addMembershipYear(tx: Db, year: PaidYear): Promise<MemberC
 async function memberNumberOf(tx: Db, userId: string): Promise<string> {
   const [user] = await tx.select().from(users).where(eq(users.id, userId))
   if (user?.memberNumber) return user.memberNumber
-  const memberNumber = await nextNumber(tx, memberNumbers)
+  const memberNumber = tenRandomDigits()
   await tx.update(users).set({memberNumber}).where(eq(users.id, userId))
   return memberNumber
 }

@@ -5,9 +5,9 @@ import {and, eq} from 'drizzle-orm'
 
 import type {Sale} from '../buyerLock'
 import {addMembershipYear, withdrawMembershipYear} from '../membership/years'
-import {nextNumber} from '../nextNumber'
+import {tenRandomDigits} from '../numbers'
 import {alreadyPaid, paymentInProgress} from '../problems'
-import {policies, policyNumbers, type PaymentRow, type PolicyRow} from '../tables'
+import {policies, type PaymentRow, type PolicyRow} from '../tables'
 import {confirmation, type News} from './confirmation'
 import {isOverdue} from './nextStep'
 import {updatePayment} from './records'
@@ -62,8 +62,7 @@ async function issue(sale: Sale, payment: PaymentRow): Promise<News> {
     const membership = await addMembershipYear(sale.tx, {userId, tier, paymentId, paidOn})
     return {kind: 'paid', membership}
   }
-  const serial = await nextNumber(sale.tx, policyNumbers)
-  const policyNumber = `P-${paidOn.slice(0, 4)}-${serial.padStart(7, '0')}`
+  const policyNumber = `P-${paidOn.slice(0, 4)}-${tenRandomDigits()}`
   const policy = await updatePolicyOf(sale, payment, {status: 'paid', policyNumber})
   if (!policy) throw new Error(`Order ${payment.orderId} is open with nothing to buy`)
   return {kind: 'paid', policy}

@@ -1,4 +1,3 @@
-import {randomInt} from 'node:crypto'
 import {isDeepStrictEqual} from 'node:util'
 
 import {belgradeDay, DAY_MS, MINUTE_MS} from '@roadside/core/calendar'
@@ -9,6 +8,7 @@ import {and, eq, gt} from 'drizzle-orm'
 
 import type {OwnSale} from '../buyerLock'
 import {yearsOf} from '../membership/years'
+import {newOrderId} from '../numbers'
 import {coverOnSale, membershipOnSale, requireSeenPrice} from '../onSale'
 import {ownPolicy, requireUnpaid} from '../policies/records'
 import {paidFarAhead, startDatePassed, termsChanged, tooManyFailures} from '../problems'
@@ -104,14 +104,4 @@ async function insertPayment({tx, buyer, now}: OwnSale, purchase: Purchase): Pro
     .returning()
   if (!payment) throw new Error('The payment was not stored')
   return payment
-}
-
-// No 0, 1, I, L, O or U, which are misread or misheard over the phone.
-const ORDER_ID_SIGNS = '23456789ABCDEFGHJKMNPQRSTVWXYZ'
-
-/** Random, because a counter would repeat the gateway's ids after a backup is restored. */
-function newOrderId(): string {
-  return 'xxxx-xxxx-xxxx'.replace(/x/g, () =>
-    ORDER_ID_SIGNS.charAt(randomInt(ORDER_ID_SIGNS.length))
-  )
 }
