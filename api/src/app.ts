@@ -10,7 +10,7 @@ import type {Api} from './http/api'
 import {readJsonBodies} from './http/bodies'
 import {sendProblem} from './http/errors'
 import {addCommonHeaders} from './http/headers'
-import {loggedError, RequestLog} from './http/logging'
+import {loggedError, logStream, RequestLog} from './http/logging'
 import {describeRoutes} from './http/openapi'
 import {notFound} from './http/problem'
 import {validateWithZod} from './http/validation'
@@ -42,7 +42,7 @@ export interface App {
 export function createApp(parts: AppParts): App {
   const {db, settings, deliverMail, now = () => new Date(), webRoot} = parts
   const server = fastify({
-    logger: {level: settings.logLevel, serializers: {err: loggedError}},
+    logger: {level: settings.logLevel, stream: logStream(), serializers: {err: loggedError}},
     logController: new RequestLog(),
     genReqId: () => randomUUID(),
     bodyLimit: BODY_LIMIT_BYTES,

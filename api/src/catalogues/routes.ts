@@ -1,10 +1,12 @@
+import type {IncomingMessage} from 'node:http'
+
 import {negotiate} from '@fastify/accept-negotiator'
-import type {FastifyReply, FastifyRequest} from 'fastify'
+import type {FastifyReply} from 'fastify'
 import * as z from 'zod/mini'
 
 import type {Feature} from '../http/api'
 import {languageOf} from '../http/language'
-import {sharedLogger} from '../http/logging'
+import {addShortcuts, type ReadyAnswer, type Shortcut} from '../http/shortcuts'
 import {CATALOGUES} from './catalogues'
 import type {Answers} from './snapshot'
 import {Snapshots} from './snapshots'
@@ -13,21 +15,23 @@ import {addStaffRoutes} from './staffRoutes'
 const ENCODINGS = ['br' as const, 'gzip' as const]
 const NOT_MODIFIED = z.null().register(z.globalRegistry, {description: 'The ETag still holds'})
 
-function send(answers: Answers, request: FastifyRequest, reply: FastifyReply): void {
+function answerTo(request: IncomingMessage, answers: Answers): ReadyAnswer {
   const answer = answers[languageOf(request)]
-  // Without Origin here, a shared cache could hand one site the CORS headers meant for another.
-  reply.header('vary', 'Accept-Language, Accept-Encoding, Origin')
-  reply.header('cache-control', 'public, no-cache')
-  reply.header('etag', answer.etag)
-
-  const held = request.headers['if-none-match']
-  if (held === '*' || held?.includes(answer.etag.slice('W/'.length))) {
-    reply.code(304).send()
-    return
+  const headers: ReadyAnswer['headers'] = {
+    // Without Origin here, a shared cache could hand one site the CORS headers meant for another.
+    vary: 'Accept-Language, Accept-Encoding, Origin',
+    'cache-control': 'public, no-cache',
+    etag: answer.etag,
   }
+  const held = request.headers['if-none-match']
+  if (held === '*' || held?.includes(answer.etag.slice('W/'.length))) return {status: 304, headers}
+
   const encoding = negotiate(request.headers['accept-encoding'] ?? '', ENCODINGS)
-  if (encoding) reply.header('content-encoding', encoding)
-  reply.type('application/json; charset=utf-8').send(answer[encoding ?? 'identity'])
+  const body = answer[encoding ?? 'identity']
+  if (encoding) headers['content-encoding'] = encoding
+  headers['content-type'] = 'application/json; charset=utf-8'
+  headers['content-length'] = String(body.length)
+  return {status: 200, headers, body}
 }
 
 export const catalogues: Feature = (api, services) => {
@@ -36,23 +40,24 @@ export const catalogues: Feature = (api, services) => {
   api.addHook('onClose', () => snapshots.stop())
   api.register(async (staff) => addStaffRoutes(staff, services, snapshots))
 
+  const shortcuts = new Map<string, Shortcut>()
   for (const catalogue of CATALOGUES) {
     const {name, summary, served} = catalogue
     api.get(
       `/${name}`,
       {
         config: {public: true},
-        childLoggerFactory: sharedLogger,
         schema: {summary, response: {200: z.array(served), 304: NOT_MODIFIED}},
       },
-      (request, reply) => {
-        const ready = snapshots.ready(catalogue)
-        if (ready) return send(ready, request, reply)
-        snapshots
-          .answers(catalogue)
-          .then((answers) => send(answers, request, reply))
-          .catch((error) => reply.send(error))
+      async ({raw}, reply: FastifyReply) => {
+        const {status, headers, body} = answerTo(raw, await snapshots.answers(catalogue))
+        return reply.code(status).headers(headers).send(body)
       }
     )
+    shortcuts.set(`${api.prefix}/${name}`, (request) => {
+      const answers = snapshots.ready(catalogue)
+      return answers && answerTo(request, answers)
+    })
   }
+  addShortcuts(api, services.settings, shortcuts)
 }

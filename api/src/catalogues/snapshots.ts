@@ -22,7 +22,7 @@ export class Snapshots {
     return this.current.get(catalogue)?.readyAt(this.services.now().getTime())
   }
 
-  /** For when none is `ready`: just after the start, or when an item has begun or ended. */
+  /** Waits when none is `ready`: just after the start, or when an item has begun or ended. */
   async answers(catalogue: Catalogue): Promise<Answers> {
     if (!this.current.has(catalogue)) await this.lastRefresh
     const snapshot = this.current.get(catalogue)

@@ -7,7 +7,6 @@ import type {FastifyReply, FastifyRequest} from 'fastify'
 
 import {isOutage, violatedConstraint} from '../db/errors'
 import {languageOf} from './language'
-import {logOf} from './logging'
 import {problem, ProblemError, unauthorized, unavailable} from './problem'
 import {InvalidInput} from './validation'
 
@@ -36,7 +35,7 @@ export function sendProblem(error: Error, request: FastifyRequest, reply: Fastif
     body = describeInput(error, language)
   } else {
     const known = asProblem(error)
-    if (known.status >= 500 && known !== error) logOf(request).error({err: error}, 'request failed')
+    if (known.status >= 500 && known !== error) request.log.error({err: error}, 'request failed')
     reply.headers(known.particulars.headers ?? {})
     body = describe(known, language)
   }

@@ -3,12 +3,19 @@ import cors from '@fastify/cors'
 import type {Settings} from '../settings/settings'
 import type {Api} from './api'
 
-/** What every answer carries. It is little, because catalogue reads pay for each header. */
-export function addCommonHeaders(server: Api, {publicUrl, corsOrigins}: Settings): void {
-  const isHttps = publicUrl?.startsWith('https:')
+/** What every answer carries beside its id. It is little, as catalogue reads pay for each header. */
+export function commonHeaders({publicUrl}: Settings): Record<string, string> {
+  return {
+    'x-content-type-options': 'nosniff',
+    ...(publicUrl?.startsWith('https:') && {'strict-transport-security': 'max-age=31536000'}),
+  }
+}
+
+export function addCommonHeaders(server: Api, settings: Settings): void {
+  const {corsOrigins} = settings
+  const common = commonHeaders(settings)
   server.addHook('onRequest', (request, reply, done) => {
-    reply.header('x-request-id', request.id).header('x-content-type-options', 'nosniff')
-    if (isHttps) reply.header('strict-transport-security', 'max-age=31536000')
+    reply.header('x-request-id', request.id).headers(common)
     done()
   })
 

@@ -1,5 +1,6 @@
+import type {IncomingHttpHeaders} from 'node:http'
+
 import {DEFAULT_LANGUAGE, LANGUAGES, type Language} from '@roadside/core/language'
-import type {FastifyRequest} from 'fastify'
 
 function languageOfTag(tag: string): Language | undefined {
   if (/^sr-cyrl\b/i.test(tag)) return 'sr-Cyrl'
@@ -8,7 +9,7 @@ function languageOfTag(tag: string): Language | undefined {
 }
 
 /** The best of our languages by `Accept-Language`. */
-export function languageOf(request: FastifyRequest): Language {
+export function languageOf(request: {headers: IncomingHttpHeaders}): Language {
   const header = request.headers['accept-language'] ?? DEFAULT_LANGUAGE
   const exact = LANGUAGES.find((language) => language === header)
   if (exact) return exact

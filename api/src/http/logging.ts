@@ -1,11 +1,14 @@
-import {
-  LogController,
-  type FastifyBaseLogger,
-  type FastifyReply,
-  type FastifyRequest,
-} from 'fastify'
+import {LogController, type FastifyReply, type FastifyRequest} from 'fastify'
+import pino from 'pino'
 
 import {driverError} from '../db/errors'
+
+/**
+ * Standard output, written ten times a second or as 8 kB gather, and at exit. A write for each
+ * line would wake a thread for each request.
+ */
+export const logStream = (): pino.DestinationStream =>
+  pino.destination({sync: false, minLength: 8192, periodicFlush: 100})
 
 interface LoggedError {
   [key: string]: unknown
@@ -20,14 +23,6 @@ export function loggedError(thrown: unknown): LoggedError {
   return {type: name, message, stack, code}
 }
 
-/** A route's `childLoggerFactory`, where nearly no request logs and a logger each would be waste. */
-export const sharedLogger = (logger: FastifyBaseLogger): FastifyBaseLogger => logger
-
-/** Names the request in each line, also on a route with the `sharedLogger`. */
-export function logOf({log, server, id}: FastifyRequest): FastifyBaseLogger {
-  return log === server.log ? log.child({reqId: id}) : log
-}
-
 /** One line a request, with the route's pattern and never the URL, which can hold a reset token. */
 export class RequestLog extends LogController {
   constructor() {
@@ -40,6 +35,6 @@ export class RequestLog extends LogController {
     // Catalogues, files and health checks: nearly all the traffic, and nothing to learn from it.
     if (method === 'GET' && status < 400 && !request.userId) return
     const ms = Math.round(reply.elapsedTime)
-    logOf(request).info({method, route: request.routeOptions.url, status, ms}, 'request')
+    request.log.info({method, route: request.routeOptions.url, status, ms}, 'request')
   }
 }
