@@ -29,19 +29,26 @@ function present(row: Omit<HelpRequestRow, 'userId'>): HelpRequest {
 /** Every field passed the same schema on its way in, so it is not checked again on its way out. */
 const serializerCompiler = () => JSON.stringify
 
-async function trimHistory(db: Db, userId: string): Promise<void> {
+function historyTrimmer(db: Db): (userId: string) => Promise<unknown> {
+  const owner = sql.placeholder('userId')
   // Two trims of one history would deadlock, so the second finds nothing to do.
-  const isOnlyTrim = sql`(select pg_try_advisory_xact_lock(hashtextextended(${userId}, 0)))`
+  const isOnlyTrim = sql`(select pg_try_advisory_xact_lock(hashtextextended(${owner}, 0)))`
   const excess = db
     .select({id: helpRequests.id})
     .from(helpRequests)
-    .where(and(isOnlyTrim, eq(OWNER, userId)))
+    .where(and(isOnlyTrim, eq(OWNER, owner)))
     .orderBy(...NEWEST_FIRST)
     .offset(MAX_HELP_REQUESTS)
-  await db.delete(helpRequests).where(sql`${helpRequests.id} = any(array${excess})`)
+  const trim = db
+    .delete(helpRequests)
+    .where(sql`${helpRequests.id} = any(array${excess})`)
+    .prepare('trim_help_history')
+  return (userId) => trim.execute({userId})
 }
 
 export const helpRequestRoutes: Feature = (api, {db, now}) => {
+  const trimHistory = historyTrimmer(db)
+
   // One statement checks the session and inserts, which saves the busiest write a round trip.
   const values = Object.keys(getTableColumns(helpRequests)).map((column) =>
     column === 'userId' ? sessions.userId : sql.placeholder(column)
@@ -96,7 +103,7 @@ export const helpRequestRoutes: Feature = (api, {db, now}) => {
 
       const [added] = await insert.execute({...entry, ...session})
       if (added) {
-        if (Math.random() < TRIM_CHANCE) await trimHistory(db, added.userId)
+        if (Math.random() < TRIM_CHANCE) await trimHistory(added.userId)
         return reply.code(201).send(entry)
       }
       const [stored] = await findOwn.execute({id, ...session})
