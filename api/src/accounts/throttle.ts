@@ -2,6 +2,7 @@ import {HOUR_MS, MINUTE_MS} from '@roadside/core/calendar'
 import {eq, sql} from 'drizzle-orm'
 import ipaddr from 'ipaddr.js'
 
+import type {Db} from '../db/database'
 import {problem} from '../http/problem'
 import type {Services} from '../services'
 import {passwordMatches} from './passwords'
@@ -36,14 +37,17 @@ interface Tally {
   waitMs: number
 }
 
-/** Counts in the database, so that all servers share it, and before the work, so that parallel tries count. */
-async function tally({db, now}: Services, subject: string, windowMs: number): Promise<Tally> {
-  const time = now()
-  const isOver = sql`${attempts.expiresAt} <= ${time.toISOString()}`
-  const fresh = {count: 1, expiresAt: new Date(time.getTime() + windowMs)}
-  const [row = fresh] = await db
+type Counter = (values: {
+  key: string
+  now: string
+  end: Date
+}) => Promise<(typeof attempts.$inferSelect)[]>
+
+function prepareCounter(db: Db): Counter {
+  const isOver = sql`${attempts.expiresAt} <= ${sql.placeholder('now')}`
+  const upsert = db
     .insert(attempts)
-    .values({key: hashToken(subject), ...fresh})
+    .values({key: sql.placeholder('key'), count: 1, expiresAt: sql.placeholder('end')})
     .onConflictDoUpdate({
       target: attempts.key,
       set: {
@@ -52,6 +56,21 @@ async function tally({db, now}: Services, subject: string, windowMs: number): Pr
       },
     })
     .returning()
+    .prepare('count_attempt')
+  return (values) => upsert.execute(values)
+}
+
+/** Building the statement for each sign-in of a burst would hold up every other request. */
+const counters = new WeakMap<Db, Counter>()
+
+/** Counts in the database, so that all servers share it, and before the work, so that parallel tries count. */
+async function tally({db, now}: Services, subject: string, windowMs: number): Promise<Tally> {
+  const count = counters.get(db) ?? prepareCounter(db)
+  counters.set(db, count)
+  const time = now()
+  const end = new Date(time.getTime() + windowMs)
+  const [row] = await count({key: hashToken(subject), now: time.toISOString(), end})
+  if (!row) throw new Error('An upsert returned no row')
   return {count: row.count, waitMs: row.expiresAt.getTime() - time.getTime()}
 }
 
