@@ -29,12 +29,13 @@ export class InvalidInput extends Error {
   }
 }
 
-export const validateWithZod: FastifySchemaCompiler<z.ZodMiniType> =
-  ({schema}) =>
-  (input) => {
-    const {data, error} = z.safeParse(schema, input)
+export const validateWithZod: FastifySchemaCompiler<z.ZodMiniType> = ({schema}) => {
+  const compiled = z.compile(schema)
+  return (input) => {
+    const {data, error} = z.safeParse(compiled, input)
     return error ? {error: new InvalidInput(error.issues)} : {value: data}
   }
+}
 
 /** A union fails as a whole; the branch with the fewest faults is the one that was meant. */
 function nearestBranch(issue: Issue): Issue[] {
