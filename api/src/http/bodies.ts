@@ -1,15 +1,23 @@
+import type {FastifyRequest} from 'fastify'
+
 import type {Api} from './api'
 
-/** Reads JSON only. Many clients name that type on every call, also on a DELETE with no body. */
-export function readJsonBodies(api: Api): void {
+/** Makes JSON the scope's only kind of body. `refusalOf` sees it as sent, before it is parsed. */
+export function readJsonBodies(
+  api: Api,
+  refusalOf?: (request: FastifyRequest, body: string) => Error | null
+): void {
   const parseJson = api.getDefaultJsonParser('error', 'error')
   api.removeAllContentTypeParsers()
   api.addContentTypeParser<string>(
     'application/json',
     {parseAs: 'string'},
     (request, body, done) => {
-      if (body) parseJson(request, body, done)
-      else done(null)
+      const refusal = refusalOf?.(request, body)
+      if (refusal) done(refusal)
+      // Many clients name the type on every call, also on a DELETE with no body.
+      else if (!body) done(null)
+      else parseJson(request, body, done)
     }
   )
 }

@@ -2,6 +2,7 @@ import {eq} from 'drizzle-orm'
 import * as z from 'zod/mini'
 
 import type {Api} from '../../http/api'
+import {readJsonBodies} from '../../http/bodies'
 import {notFound, problem} from '../../http/problem'
 import type {Services} from '../../services'
 import {CALLBACK_PATH, GatewayError, orderReportSchema, type Gateway} from '../gateway/protocol'
@@ -25,17 +26,10 @@ export function callbackRoute(api: Api, services: Services, gateway: Gateway): v
   const {db, now} = services
 
   // The signature covers the bytes as sent, and no body gets past this one parser without it.
-  const parseJson = api.getDefaultJsonParser('error', 'error')
-  api.removeAllContentTypeParsers()
-  api.addContentTypeParser<string>(
-    'application/json',
-    {parseAs: 'string'},
-    (request, body, done) => {
-      const signature = request.headers[SIGNATURE_HEADER]?.toString()
-      if (gateway.isAuthentic(body, signature, now().getTime())) parseJson(request, body, done)
-      else done(badSignature())
-    }
-  )
+  readJsonBodies(api, ({headers}, body) => {
+    const signature = headers[SIGNATURE_HEADER]?.toString()
+    return gateway.isAuthentic(body, signature, now().getTime()) ? null : badSignature()
+  })
 
   api.post(
     CALLBACK_PATH,
