@@ -8,7 +8,7 @@ import type {Db} from '../db/database'
 import {jobs} from './tables'
 
 /** Pass the caller's transaction, and the job exists only if that commits. */
-export type Enqueue<Payload> = (tx: Db, payload: Payload, runAt?: Date) => Promise<void>
+export type Enqueue<Payload> = (tx: Db, payload: Payload) => Promise<void>
 
 interface Kind {
   run(payload: unknown): Promise<void>
@@ -44,8 +44,8 @@ export class Jobs {
     run: (payload: Payload) => Promise<void>
   ): Enqueue<Payload> {
     this.kinds.set(name, {run})
-    return async (tx, payload, runAt = this.now()) => {
-      await tx.insert(jobs).values({id: randomUUID(), name, payload, runAt})
+    return async (tx, payload) => {
+      await tx.insert(jobs).values({id: randomUUID(), name, payload, runAt: this.now()})
     }
   }
 

@@ -5,7 +5,7 @@ export const CURRENCY = 'RSD'
 /** Under `/api`. */
 export const CALLBACK_PATH = '/gateway/callback'
 
-export const ORDER_STATES = [
+const ORDER_STATES = [
   'open',
   'processing',
   'approved',
