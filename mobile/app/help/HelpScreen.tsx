@@ -87,7 +87,11 @@ export function HelpScreen(): ReactElement {
         <TypeChoice />
         <PlaceField needed={location.state !== 'good'} />
       </Stack>
-      <PlatePicker plate={details.plate} onChange={(plate) => useHelpDraft.setState({plate})} />
+      <PlatePicker
+        plate={details.plate}
+        onChange={(plate) => useHelpDraft.setState({plate})}
+        lenient
+      />
       <NoteField />
       <MessagePreview number={numbers.smsNumber} message={message} />
       <EmergencyNumbers />

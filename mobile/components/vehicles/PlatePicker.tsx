@@ -1,4 +1,7 @@
-import {useState, type ReactElement} from 'react'
+import {useFocusEffect} from '@react-navigation/native'
+import {normalisePlate, plateFault} from '@roadside/core/plate'
+import {useCallback, useEffect, useState, type ReactElement} from 'react'
+import {useWatch} from 'react-hook-form'
 import {useTranslation} from 'react-i18next'
 
 import {Button, IconButton} from '@/components/ui/Button'
@@ -13,40 +16,56 @@ import {useVehicles} from '@/stores/vehicles'
 import {CORNER} from '@/styles/metrics'
 import {themedStyles} from '@/styles/theme'
 
-function NewPlate({onDone}: {onDone: (plate?: string) => void}): ReactElement {
+interface Props {
+  plate: string | null
+  /** Null when the driver taps the chosen plate again, or has typed only part of a new one. */
+  onChange: (plate: string | null) => void
+  /** Takes a typed plate of any country without the tick, where a rough one beats none. */
+  lenient?: boolean
+  error?: string
+}
+
+interface NewPlateProps extends Props {
+  onDone: (plate: string | null) => void
+}
+
+/** What is typed counts at once: a driver in a hurry presses the screen's own button, not Save. */
+function NewPlate({plate, onChange, lenient = false, onDone}: NewPlateProps): ReactElement {
   const {t} = useTranslation()
   const form = useVehicleForm(onDone)
+  const [before] = useState(plate)
+  const [text, foreign = false] = useWatch({control: form.control, name: ['plate', 'foreign']})
+  const typed = normalisePlate(text)
+  const usable = plateFault(typed, foreign || lenient) ? null : typed
+  const meant = typed === '' ? before : usable
+  useEffect(() => {
+    if (meant !== plate) onChange(meant)
+  }, [meant, plate, onChange])
   return (
     <Card>
       <PlateFields form={form} autoFocus />
       <Grid cellWidth={100}>
-        <Button label={t('common.cancel')} look="outlined" compact onPress={() => onDone()} />
+        <Button label={t('common.cancel')} look="outlined" compact onPress={() => onDone(before)} />
         <Button label={t('common.save')} compact onPress={form.submit} testID="vehicle-save" />
       </Grid>
     </Card>
   )
 }
 
-interface Props {
-  plate: string | null
-  /** Null when the driver taps the chosen plate again. */
-  onChange: (plate: string | null) => void
-  error?: string
-}
-
 /** Chooses one of the saved plates, or adds one in place. */
-export function PlatePicker({plate, onChange, error}: Props): ReactElement {
+export function PlatePicker({plate, onChange, lenient, error}: Props): ReactElement {
   const {t} = useTranslation()
   const styles = useStyles()
   const [adding, setAdding] = useState(false)
+  useFocusEffect(useCallback(() => () => setAdding(false), []))
   const vehicles = useVehicles()
   // A plate from an old request or policy stays visible even when its vehicle is gone.
   const isSaved = !plate || vehicles.some((vehicle) => vehicle.plate === plate)
-  const choices = isSaved ? vehicles : [...vehicles, {plate, nickname: null}]
+  const choices = isSaved || adding ? vehicles : [...vehicles, {plate, nickname: null}]
   const add = {label: t('vehicles.add'), onPress: () => setAdding(true), testID: 'plate-add'}
-  const finishAdding = (added?: string): void => {
+  const choose = (chosen: string | null): void => {
     setAdding(false)
-    if (added) onChange(added)
+    onChange(chosen)
   }
   return (
     <Field label={t('vehicles.one')} error={error}>
@@ -59,7 +78,7 @@ export function PlatePicker({plate, onChange, error}: Props): ReactElement {
             detail={choice.nickname ?? undefined}
             variant="figure"
             chosen={choice.plate === plate}
-            onPress={() => onChange(choice.plate === plate ? null : choice.plate)}
+            onPress={() => choose(choice.plate === plate ? null : choice.plate)}
             testID={`plate-${choice.plate}`}
           />
         ))}
@@ -70,7 +89,7 @@ export function PlatePicker({plate, onChange, error}: Props): ReactElement {
             <Chip {...add} role="button" icon="plus" />
           ))}
       </Inline>
-      {adding && <NewPlate onDone={finishAdding} />}
+      {adding && <NewPlate plate={plate} onChange={onChange} lenient={lenient} onDone={choose} />}
     </Field>
   )
 }
