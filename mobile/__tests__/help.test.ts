@@ -121,6 +121,61 @@ describe('a plate typed in place and not saved', () => {
   })
 })
 
+describe('a message that is still unanswered', () => {
+  async function sendAndReturnAfter(ms) {
+    controlTime()
+    await openHelp()
+    await type('help-note', 'Prva')
+    await tap('help-send')
+    await pass(ms)
+    composer.reset()
+    await launch('help')
+    await type('help-note', 'Druga')
+  }
+
+  test('is asked about even after a later one was cancelled', async () => {
+    await sendAndReturnAfter(300_000)
+    await tap('help-send')
+    await composer.closeAndOwnUp('cancelled')
+    await tap('sms-sent')
+    expect(history()).toMatchObject([{note: 'Prva'}])
+  })
+
+  test('is replaced by a correction within a minute', async () => {
+    await sendAndReturnAfter(5000)
+    await tap('help-send')
+    await composer.closeAndOwnUp('sent')
+    await launch('help')
+    expect(screen.queryByTestId('sms-question')).toBeNull()
+    expect(history()).toMatchObject([{note: 'Druga'}])
+  })
+
+  test('leaves the next one’s note alone when it is confirmed', async () => {
+    await sendAndReturnAfter(300_000)
+    await tap('sms-sent')
+    await tap('tab-help')
+    expect(await screen.findByTestId('help-note')).toHaveDisplayValue('Druga')
+  })
+})
+
+test.each([
+  [1, 'Kod Nisa'],
+  [24, 'UNKNOWN'],
+])('sent again after %d h, a request says LOC %s', async (hours, place) => {
+  controlTime()
+  gps.choice = 'denied'
+  await launch('help')
+  await type('help-manual-location', 'Kod Niša')
+  await tap('help-send')
+  await composer.closeAndOwnUp('sent')
+  jest.setSystemTime(Date.now() + hours * 3_600_000)
+  await tap('help-entry')
+  await tap('help-send-again')
+  expect(await screen.findByTestId('help-sms-text')).toHaveTextContent(
+    `HELP BREAKDOWN LOC ${place}`
+  )
+})
+
 test('the screen says when it trims the note', async () => {
   await openHelp()
   await type('help-note', 'x'.repeat(120))

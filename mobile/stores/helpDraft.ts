@@ -1,8 +1,11 @@
+import {MINUTE_MS} from '@roadside/core/calendar'
+import {storableText} from '@roadside/core/contract/fields'
 import {
   helpRequestSchema,
   type HelpRequest,
   type HelpType,
 } from '@roadside/core/contract/helpRequests'
+import {isStillWaiting} from '@roadside/core/help/request'
 import {create} from 'zustand'
 
 import {createSmsFlow} from '@/lib/smsFlow'
@@ -24,7 +27,10 @@ export const useHelpDraft = create<HelpDraft>(() => EMPTY)
 
 export const clearHelpDraft = (): void => useHelpDraft.setState(EMPTY)
 
-export function draftFrom({type, plate, place, note}: HelpRequest): void {
+export function draftFrom(request: HelpRequest): void {
+  const {type, plate, note} = request
+  // Where the car stood last week would send the tow truck to the wrong road.
+  const place = isStillWaiting(request, Date.now()) ? request.place : ''
   useHelpDraft.setState({type, plate, place, note})
 }
 
@@ -35,6 +41,14 @@ export function restoreDraft(request: HelpRequest): void {
 }
 
 export const helpSms = createSmsFlow('help', helpRequestSchema, async (request) => {
-  clearHelpDraft()
+  // The answer may be about an earlier message, and must not wipe the one being written.
+  const {place, note} = useHelpDraft.getState()
+  if (storableText(place) === request.place && storableText(note) === request.note) clearHelpDraft()
   await recordHelpRequest(request)
 })
+
+/** A second try within a minute corrects the first. After that the first may well have gone. */
+export function subjectOf({id, sentAt}: HelpRequest): string {
+  const [last] = helpSms.useAttempts.getState()
+  return last && Date.parse(sentAt) - Date.parse(last.kept.sentAt) < MINUTE_MS ? last.subject : id
+}

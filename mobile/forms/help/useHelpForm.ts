@@ -7,7 +7,7 @@ import {useNow} from '@/hooks/useNow'
 import type {ComposerResult} from '@/lib/device/types'
 import {newId} from '@/lib/id'
 import {useConfig} from '@/stores/config'
-import {helpSms, useHelpDraft} from '@/stores/helpDraft'
+import {helpSms, subjectOf, useHelpDraft} from '@/stores/helpDraft'
 import {useLastPlate, useUsualPlate} from '@/stores/vehicles'
 
 export interface HelpForm {
@@ -31,7 +31,7 @@ export function useHelpForm(): HelpForm {
     const {text} = message
     if (plate) void useLastPlate.save(plate)
     const kept = describeHelpRequest(details, {id: newId(), text, now: Date.now()})
-    return helpSms.send({subject: 'help', number: smsNumber, text, kept})
+    return helpSms.send({subject: subjectOf(kept), number: smsNumber, text, kept})
   }
 
   const location = {state: locationState(locating, now), now, onRetry: locating.retry}
