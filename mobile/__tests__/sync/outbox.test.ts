@@ -7,6 +7,7 @@ import {removeVehicle, saveVehicle} from '@/stores/vehicles'
 import {callAs, register, storeSession} from '../support/accounts'
 import {lostAnswer, portalPage, problemAnswer} from '../support/answers'
 import {boot, helpRequest, onPhone, onServer, vehicleWith} from '../support/headless'
+import {controlTime} from '../support/launch'
 import {network} from '../support/phone/network'
 
 let session
@@ -111,6 +112,29 @@ test.each([
   expect(refusals()).toEqual([undefined, undefined, undefined])
   network.intercept = null
   await expectBoth(['BG222AA'], ['guma'])
+})
+
+test.each([
+  [429, () => '120'],
+  [503, () => new Date(Date.now() + 120_000).toUTCString()],
+])('after a %d with Retry-After nothing is sent until that time', async (status, retryAfter) => {
+  await bootSignedIn()
+  network.intercept = () => {
+    const answer = problemAnswer(status)
+    answer.headers.set('Retry-After', retryAfter())
+    return answer
+  }
+  await saveVehicle({plate: 'BG111AA'})
+  await syncNow()
+
+  Object.assign(network, {intercept: null, requests: []})
+  controlTime(Date.now() + 60_000)
+  await saveVehicle({plate: 'BG222AA'})
+  await syncNow()
+  expect(network.requests).toEqual([])
+
+  jest.setSystemTime(Date.now() + 61_000)
+  await expectBoth(['BG111AA', 'BG222AA'])
 })
 
 test('a refused help request stays in the history while later changes go through', async () => {

@@ -1,3 +1,4 @@
+import {HOUR_MS} from '@roadside/core/calendar'
 import {problemSchema, type Problem} from '@roadside/core/contract/problem'
 import type * as z from 'zod/mini'
 
@@ -14,7 +15,9 @@ export class ApiFailure extends Error {
     readonly kind: 'unreachable' | 'timeout' | 'refused',
     readonly problem?: Problem,
     /** What a 5xx said. It is no refusal: the same call may succeed later. */
-    readonly outage?: Problem
+    readonly outage?: Problem,
+    /** The time before which the server asked not to be called again. */
+    readonly retryAt = 0
   ) {
     super(problem?.type ?? kind)
   }
@@ -29,6 +32,13 @@ export function refusalOf(error: unknown, name?: string): Problem | undefined {
 /** An absolute address for a path or link that the server gave. */
 export const serverUrl = (url: string): string =>
   url.startsWith('/') ? BUILD.apiOrigin + url : url
+
+/** Retry-After holds seconds or a date. One mistaken header must not stop sync for days. */
+function retryTime({headers}: Response): number {
+  const after = headers.get('Retry-After') ?? ''
+  const asked = /^\d+$/.test(after) ? Date.now() + Number(after) * 1000 : Date.parse(after)
+  return Math.min(asked || 0, Date.now() + HOUR_MS)
+}
 
 export interface Call {
   method?: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE'
@@ -61,12 +71,14 @@ export async function exchange<Result>(
       },
     })
     // A page in place of an answer comes from a proxy or a captive portal.
-    if (response.headers.get('Content-Type')?.includes('html')) throw new ApiFailure('unreachable')
-    if (response.status < 400) return await read(response)
-    const problem = parseJson(await response.text(), problemSchema)
-    if (!problem || response.status >= 500) throw new ApiFailure('unreachable', undefined, problem)
+    const isPage = response.headers.get('Content-Type')?.includes('html')
+    if (response.status < 400 && !isPage) return await read(response)
+    const problem = isPage ? undefined : parseJson(await response.text(), problemSchema)
+    if (!problem || response.status >= 500) {
+      throw new ApiFailure('unreachable', undefined, problem, retryTime(response))
+    }
     if (response.status === 401 && token) await expireSession(token)
-    throw new ApiFailure('refused', problem)
+    throw new ApiFailure('refused', problem, undefined, retryTime(response))
   } catch (error) {
     if (error instanceof ApiFailure) throw error
     throw new ApiFailure(deadline.signal.aborted ? 'timeout' : 'unreachable')

@@ -4,6 +4,7 @@ import {QueryObserver, type QueryObserverOptions} from '@tanstack/react-query'
 import {nextToSend} from '@/stores/outbox'
 import {signedInId, useUser} from '@/stores/session'
 
+import {ApiFailure} from '../api/client'
 import {queryClient} from '../api/queryClient'
 import {PERSONAL} from '../api/resource'
 import {exclusive} from '../exclusive'
@@ -20,8 +21,12 @@ export function syncQuery(userId = ''): QueryObserverOptions<null> {
     // Without data, a query forgets its failure at each new try, and the banner would blink.
     initialData: null,
     initialDataUpdatedAt: 0,
-    queryFn: ({signal}) =>
-      exclusive(`sync/${userId}`, () => synchronise(userId, signal)).then(() => null),
+    queryFn: async ({queryKey, signal}) => {
+      const failure = queryClient.getQueryState(queryKey)?.error
+      if (failure instanceof ApiFailure && Date.now() < failure.retryAt) throw failure
+      await exclusive(`sync/${userId}`, () => synchronise(userId, signal))
+      return null
+    },
   }
 }
 
