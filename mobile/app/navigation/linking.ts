@@ -1,5 +1,7 @@
 import {
+  CommonActions,
   findFocusedRoute,
+  getActionFromState,
   getPathFromState,
   getStateFromPath,
   type LinkingOptions,
@@ -21,6 +23,13 @@ export const linking: LinkingOptions<ReactNavigation.RootParamList> = {
     const root = TAB_ROOTS.find((candidate) => PATHS[candidate] === section) ?? 'Home'
     const routes = isTabRoot(name) ? [{name, params}] : [{name: root}, {name, params}]
     return {routes: [{name: tabOf(root), state: {index: routes.length - 1, routes}}]}
+  },
+
+  // By default, a link to a tab's first screen would stack a second one over what the tab shows.
+  getActionFromState(state) {
+    const {name = 'Home', params} = findFocusedRoute(state) ?? {}
+    if (!isTabRoot(name)) return getActionFromState(state)
+    return CommonActions.navigate(tabOf(name), {screen: name, params, pop: true})
   },
 
   getPathFromState(state) {
