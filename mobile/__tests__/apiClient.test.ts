@@ -1,10 +1,12 @@
 import {screen, waitFor, within} from '@testing-library/react-native'
 
 import {TIMEOUT_MS} from '@/lib/api/client'
+import {showCertificate} from '@/lib/sales/certificate'
 
 import {callAs, launchSignedIn, register} from './support/accounts'
 import {noAnswer, portalPage, problemAnswer} from './support/answers'
 import {controlTime, launch, pass, tap, type} from './support/launch'
+import {files} from './support/phone/files'
 import {keychain} from './support/phone/keychain'
 import {network} from './support/phone/network'
 
@@ -46,6 +48,14 @@ test.each([
   await launch('vehicles')
   expect(await banner()).toHaveTextContent(/Nema veze sa serverom. Poslednje ažuriranje: .*\d:\d\d/)
   expect(screen.getByText('BG123AB')).toBeVisible()
+})
+
+test('half a certificate, as Android’s fetch gives on a dropped connection, is not shared', async () => {
+  const {user} = await memberWithVehicle()
+  network.intercept = () => new Response('%PDF-1.3\n1 0 obj')
+  const showing = showCertificate({id: 'policy', userId: user.id, policyNumber: 'P-1'})
+  await expect(showing).rejects.toMatchObject({kind: 'unreachable'})
+  expect(files.shared).toEqual([])
 })
 
 test('a 4xx shows the server’s message', async () => {

@@ -4,11 +4,18 @@ import {exchange} from '@/lib/api/client'
 import {pdfViewer} from '@/lib/device/pdf'
 import {useUser} from '@/stores/session'
 
+/** When the connection drops halfway, Android's fetch hands over the part that came, with no error. */
+async function readWholePdf(answer: Response): Promise<Uint8Array<ArrayBuffer>> {
+  const pdf = new Uint8Array(await answer.arrayBuffer())
+  if (!String.fromCharCode(...pdf.slice(-8)).includes('%%EOF')) throw new Error('A partial PDF')
+  return pdf
+}
+
 /** The app fetches it and hands on the bytes: a link would have to carry the token. */
 export async function showCertificate({id, userId, policyNumber}: Policy): Promise<void> {
-  const pdf = await exchange(`/policies/${id}/certificate`, {}, (answer) => answer.arrayBuffer())
+  const pdf = await exchange(`/policies/${id}/certificate`, {}, readWholePdf)
   if (useUser.getState()?.id !== userId) return
-  await pdfViewer.show(`${policyNumber}.pdf`, new Uint8Array(pdf))
+  await pdfViewer.show(`${policyNumber}.pdf`, pdf)
 }
 
 /** Removes shown certificates now, and whenever their owner's session ends. Returns its stop. */
