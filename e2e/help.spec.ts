@@ -1,12 +1,14 @@
 import {DEMO_CENTER} from '../core/src/contract/config'
 import {
   BELGRADE,
+  doubleTextSize,
   expect,
   expectAccessible,
   lastSms,
   LOCATION_ALLOWED,
   openedLinks,
   shown,
+  storeRecord,
   test,
 } from './support/test'
 
@@ -120,6 +122,26 @@ test('Send and Call stay on a small screen that a keyboard has halved', async ({
   await shown(page, 'help-note').focus()
   for (const id of ['help-send', 'help-call'])
     await expect(shown(page, id)).toBeInViewport({ratio: 1})
+})
+
+test('on the narrowest phone, the longest kind of help fits on one line', async ({page}) => {
+  await page.setViewportSize({width: 320, height: 640})
+  await storeRecord(page, 'language', 'en')
+  await page.goto('/help')
+  const label = shown(page, 'help-type-breakdown').getByText('Breakdown')
+  await label.evaluate(() => document.fonts.ready)
+  await expect(label).toHaveCSS('height', '22px')
+})
+
+test('at 200% text, the history breaks no word in two', async ({page}) => {
+  await page.setViewportSize({width: 320, height: 640})
+  await storeRecord(page, 'language', 'en')
+  await doubleTextSize(page)
+  await page.goto('/help')
+  await shown(page, 'help-call').click()
+  await shown(page, 'help-history').click()
+  const title = shown(page, 'help-entry').getByText('Breakdown')
+  await expect(title).toHaveCSS('height', '44px')
 })
 
 test('Help needs no answer from the API', async ({page}) => {

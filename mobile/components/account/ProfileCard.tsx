@@ -9,6 +9,7 @@ import {Grid} from '@/components/ui/Grid'
 import {IconSquare} from '@/components/ui/Icon'
 import {Inline, Stack} from '@/components/ui/Stack'
 import {Text} from '@/components/ui/Text'
+import {useTextScale} from '@/styles/typography'
 
 /** Who is signed in, or the two ways in for a guest. */
 export function ProfileCard({user}: {user: User | null}): ReactElement {
@@ -17,9 +18,9 @@ export function ProfileCard({user}: {user: User | null}): ReactElement {
   return (
     <Card testID="profile">
       <Stack>
-        <Inline gap="md">
+        <Inline gap="md" wrap>
           <IconSquare name="account-outline" tone={user ? 'brand' : 'neutral'} size={56} />
-          <Stack fill gap="none">
+          <Stack gap="none" style={{flexGrow: 1, flexShrink: 1, flexBasis: 170 * useTextScale()}}>
             <Text variant="heading">{user?.displayName ?? t('account.guest')}</Text>
             <Text variant="small" ink="soft">
               {user?.email ?? t('account.guestText')}

@@ -11,6 +11,7 @@ import {IconSquare} from '@/components/ui/Icon'
 import {Inline, Stack} from '@/components/ui/Stack'
 import {Text} from '@/components/ui/Text'
 import {useFormat} from '@/hooks/useFormat'
+import {useTextScale} from '@/styles/typography'
 
 import {HELP_ICONS} from './helpIcons'
 
@@ -24,9 +25,9 @@ export function HistoryCard({request}: {request: HelpRequest}): ReactElement {
   const words = [place || (!position && t('history.noPlace')), note].filter(Boolean).join(' · ')
   return (
     <Card onPress={() => navigation.navigate('HelpEntry', {id})} testID="help-entry">
-      <Inline gap="md">
+      <Inline gap="md" wrap>
         <IconSquare name={HELP_ICONS[type]} tone="danger" />
-        <Stack gap="none" fill>
+        <Stack gap="none" style={{flexGrow: 1, flexShrink: 1, flexBasis: 110 * useTextScale()}}>
           <Text variant="strong">{t(`help.${type}`)}</Text>
           <Text variant="small" ink="soft">
             {format.dayAndTime(sentAt)}

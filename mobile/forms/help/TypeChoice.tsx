@@ -21,7 +21,7 @@ export const TypeChoice = memo(function TypeChoice(): ReactElement {
           icon={HELP_ICONS[type]}
           chosen={type === chosen}
           onPress={() => useHelpDraft.setState({type})}
-          style={{minHeight: BUTTON_HEIGHT, justifyContent: 'flex-start'}}
+          style={{minHeight: BUTTON_HEIGHT, justifyContent: 'flex-start', paddingRight: 0}}
           testID={`help-type-${type}`}
         />
       ))}
