@@ -124,6 +124,15 @@ test('Send and Call stay on a small screen that a keyboard has halved', async ({
     await expect(shown(page, id)).toBeInViewport({ratio: 1})
 })
 
+test('the keyboard alone chooses the kind of help and ticks a box', async ({page}) => {
+  await page.goto('/help')
+  await shown(page, 'help-type-towing').press('Space')
+  await expect(shown(page, 'help-type-towing')).toBeChecked()
+  await shown(page, 'plate-add').press('Space')
+  await shown(page, 'vehicle-foreign').press('Space')
+  await expect(shown(page, 'vehicle-foreign')).toBeChecked()
+})
+
 test('on the narrowest phone, the longest kind of help fits on one line', async ({page}) => {
   await page.setViewportSize({width: 320, height: 640})
   await storeRecord(page, 'language', 'en')

@@ -1,6 +1,7 @@
 import type {ReactElement, ReactNode} from 'react'
 import {Pressable, type PressableProps, type StyleProp, type ViewStyle} from 'react-native'
 
+import {spaceBarPress} from '@/lib/device/spaceBar'
 import {TOUCH_TARGET} from '@/styles/metrics'
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'children'> {
@@ -13,6 +14,7 @@ export function Touchable({style, ...props}: TouchableProps): ReactElement {
   return (
     <Pressable
       role="button"
+      {...spaceBarPress(props.role)}
       {...props}
       style={({pressed}) => [
         {minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET, justifyContent: 'center'},

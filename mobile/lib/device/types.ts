@@ -34,6 +34,9 @@ export type OpenComposer = (number: string, text: string) => Promise<ComposerRes
 /** Hands an address to another app. False when none took it. */
 export type OpenLink = (url: string) => Promise<boolean>
 
+/** The props with which the space bar presses a control of that role. */
+export type SpaceBarPress = (role?: string) => object | null
+
 export interface TokenVault {
   read: () => Promise<string | null>
   write: (token: string) => Promise<void>
