@@ -119,7 +119,7 @@ test('someone signed in is a guest only once the server has said so', async () =
   await launchSignedIn()
   await chipReads('Članstvo')
   await network.setOnline(true)
-  await chipReads('Gost · Učlanite se')
+  await chipReads('Gost · Učlani se')
 })
 
 test('Call dials the center and leaves a card; an unanswered SMS comes before it', async () => {

@@ -7,7 +7,7 @@ export const account = defineTexts({
     en: 'Help, the map and parking work without an account.',
   },
   benefit: {
-    sr: 'Уз налог купујете осигурање и чланство, а возила и историја помоћи прате вас на сваки телефон.',
+    sr: 'Уз налог купујете осигурање и чланство, а возила и историја помоћи доступни су вам на сваком телефону.',
     en: 'With an account you can buy insurance and membership, and your vehicles and help history follow you to any phone.',
   },
   memberNumber: {sr: 'Број члана: {{number}}', en: 'Member number: {{number}}'},
@@ -23,7 +23,7 @@ export const account = defineTexts({
   showPassword: {sr: 'Прикажи лозинку', en: 'Show the password'},
   hidePassword: {sr: 'Сакриј лозинку', en: 'Hide the password'},
   needsConnection: {
-    sr: 'За ово је потребна веза са интернетом. Покушајте поново када је буде.',
+    sr: 'За ово је потребна веза са интернетом. Повежите се и покушајте поново.',
     en: 'This needs an internet connection. Try again when you have one.',
   },
 
@@ -63,16 +63,16 @@ export const account = defineTexts({
     en: 'Your session has ended. Sign in again to see your vehicles and history and to send any changes that wait.',
   },
   signOut: {sr: 'Одјави се', en: 'Sign out'},
-  signOutTitle: {sr: 'Одјавити се?', en: 'Sign out?'},
+  signOutTitle: {sr: 'Желите да се одјавите?', en: 'Sign out?'},
   signOutText: {
-    sr: 'Возила, историја помоћи и паркирања бришу се са овог телефона. Оно што је сачувано на налогу остаје тамо.',
+    sr: 'Возила, историја помоћи и подаци о паркирању бришу се са овог телефона. Оно што је сачувано на налогу остаје тамо.',
     en: 'Your vehicles, help history and parking leave this phone. What is saved in your account stays there.',
   },
   signOutUnsent: {
     sr: {
       one: '{{count}} измена још није сачувана на налогу и биће изгубљена.',
       few: '{{count}} измене још нису сачуване на налогу и биће изгубљене.',
-      other: '{{count}} измена још није сачувано на налогу и биће изгубљене.',
+      other: '{{count}} измена још није сачувано на налогу и биће изгубљено.',
     },
     en: {
       one: '{{count}} change has not reached your account and will be lost.',
@@ -82,9 +82,10 @@ export const account = defineTexts({
 
   waiting: {
     sr: {
-      one: '{{count}} измена је сачувана на телефону и прећи ће на налог чим буде везе.',
-      few: '{{count}} измене су сачуване на телефону и прећи ће на налог чим буде везе.',
-      other: '{{count}} измена је сачувано на телефону и прећи ће на налог чим буде везе.',
+      one: '{{count}} измена је сачувана на телефону и биће пренета на налог чим се веза успостави.',
+      few: '{{count}} измене су сачуване на телефону и биће пренете на налог чим се веза успостави.',
+      other:
+        '{{count}} измена је сачувано на телефону и биће пренето на налог чим се веза успостави.',
     },
     en: {
       one: '{{count}} change is saved on this phone and will reach your account once there is a connection.',
@@ -109,7 +110,7 @@ export const account = defineTexts({
     en: 'It was deleted on another device. If you still need it, add it again.',
   },
 
-  deleteTitle: {sr: 'Ово се не може опозвати', en: 'This cannot be undone'},
+  deleteTitle: {sr: 'Брисање је трајно', en: 'This cannot be undone'},
   whatGoes: {sr: 'Шта се брише', en: 'What is deleted'},
   goesAccount: {
     sr: 'Ваш налог, име и адреса е-поште',

@@ -32,9 +32,10 @@ export const help = defineTexts({
   call: {sr: 'Позови', en: 'Call'},
   centerPhone: {sr: 'Оперативни центар: {{number}}', en: 'Operations center: {{number}}'},
   readAloud: {sr: 'Прочитајте оператеру', en: 'Read this to the operator'},
+  // Also shown when the driver cancels iOS's own "Call?" question, which it reports as a failure.
   cannotCall: {
-    sr: 'Овај уређај не може да позива. Позовите {{number}} са другог телефона.',
-    en: 'This device cannot call. Dial {{number}} from another phone.',
+    sr: 'Позив није започет. Покушајте поново или позовите {{number}} са другог телефона.',
+    en: 'The call did not start. Try again, or dial {{number}} from another phone.',
   },
   demo: {
     sr: 'Демо: број је измишљен, помоћ не стиже.',

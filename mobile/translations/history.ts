@@ -18,8 +18,8 @@ export const history = defineTexts({
   exactText: {sr: 'Текст поруке', en: 'Text of the message'},
   sendAgain: {sr: 'Пошаљи поново', en: 'Send again'},
   sendAgainHint: {
-    sr: 'Поновно слање узима вашу тренутну локацију.',
-    en: 'Sending again takes your current position.',
+    sr: 'Нова порука ће садржати вашу тренутну локацију.',
+    en: 'The new message will carry your current position.',
   },
   share: {sr: 'Подели локацију', en: 'Share location'},
   shareCopied: {sr: 'Локација је копирана.', en: 'The location is copied.'},
@@ -46,7 +46,7 @@ export const history = defineTexts({
     en: 'The app cannot tell whether a message arrived. If no one rings back in a few minutes, call the center.',
   },
   impostors: {
-    sr: 'Прихватите само шлеп возило савеза. Ако нисте сигурни, проверите позивом.',
+    sr: 'Прихватите само шлеп-службу савеза. Ако нисте сигурни, проверите позивом.',
     en: 'Accept only the association’s tow truck. If in doubt, call to check.',
   },
 })

@@ -4,7 +4,7 @@ export const home = defineTexts({
   helpCaption: {sr: 'SMS са вашом локацијом', en: 'An SMS with your location'},
 
   guest: {sr: 'Гост', en: 'Guest'},
-  guestJoin: {sr: 'Гост · Учланите се', en: 'Guest · Join'},
+  guestJoin: {sr: 'Гост · Учлани се', en: 'Guest · Join'},
   active: {sr: 'Активно', en: 'Active'},
   expired: {sr: 'Истекло', en: 'Expired'},
   expiresToday: {sr: 'Истиче данас', en: 'Expiring today'},
@@ -38,7 +38,7 @@ export const home = defineTexts({
     },
     en: {one: '{{count}} valid policy', other: '{{count}} valid policies'},
   },
-  join: {sr: 'Учланите се', en: 'Join'},
+  join: {sr: 'Учлани се', en: 'Join'},
   renew: {sr: 'Обнови', en: 'Renew'},
   memberCard: {sr: 'Чланска карта', en: 'Your card'},
 
