@@ -3,7 +3,7 @@ import {useFonts} from 'expo-font'
 import {StatusBar} from 'expo-status-bar'
 import {useEffect, useState, type ReactElement} from 'react'
 import {I18nextProvider} from 'react-i18next'
-import {Platform, View} from 'react-native'
+import {Platform, StyleSheet, useColorScheme, View} from 'react-native'
 import {initialWindowMetrics, SafeAreaProvider} from 'react-native-safe-area-context'
 
 import {ICON_FONT_FILE} from '@/components/ui/Icon'
@@ -11,7 +11,8 @@ import {queryClient} from '@/lib/api/queryClient'
 import {i18n} from '@/lib/i18n'
 import {openStorage} from '@/lib/storage/records'
 import {COLUMN_WIDTH} from '@/styles/metrics'
-import {themedStyles} from '@/styles/theme'
+import {PALETTES} from '@/styles/palette'
+import {PaletteContext} from '@/styles/theme'
 import {FONT_FILES} from '@/styles/typography'
 
 import {startBackgroundWork} from './backgroundWork'
@@ -19,7 +20,7 @@ import {CrashGuard} from './CrashGuard'
 import {Navigation} from './navigation/Navigation'
 
 export function App(): ReactElement {
-  const styles = useStyles()
+  const palette = useColorScheme() === 'dark' ? PALETTES.dark : PALETTES.light
   const [fontsLoaded, fontError] = useFonts({...FONT_FILES, ...ICON_FONT_FILE})
   const [storageOpen, setStorageOpen] = useState(false)
   useEffect(() => {
@@ -34,24 +35,29 @@ export function App(): ReactElement {
   // A phone's fonts are on its disk and must precede the text; a browser swaps them in later.
   const fontsSettled = fontsLoaded || fontError !== null || Platform.OS === 'web'
   return (
-    <SafeAreaProvider initialMetrics={initialWindowMetrics} style={styles.window}>
+    <SafeAreaProvider
+      initialMetrics={initialWindowMetrics}
+      style={[styles.window, {backgroundColor: palette.well}]}
+    >
       <StatusBar style="auto" />
       {storageOpen && fontsSettled && (
-        <View style={styles.column}>
-          <I18nextProvider i18n={i18n}>
-            <QueryClientProvider client={queryClient}>
-              <CrashGuard>
-                <Navigation />
-              </CrashGuard>
-            </QueryClientProvider>
-          </I18nextProvider>
+        <View style={[styles.column, {backgroundColor: palette.page}]}>
+          <PaletteContext value={palette}>
+            <I18nextProvider i18n={i18n}>
+              <QueryClientProvider client={queryClient}>
+                <CrashGuard>
+                  <Navigation />
+                </CrashGuard>
+              </QueryClientProvider>
+            </I18nextProvider>
+          </PaletteContext>
         </View>
       )}
     </SafeAreaProvider>
   )
 }
 
-const useStyles = themedStyles((palette) => ({
-  window: {alignItems: 'center', backgroundColor: palette.well},
-  column: {flex: 1, width: '100%', maxWidth: COLUMN_WIDTH, backgroundColor: palette.page},
-}))
+const styles = StyleSheet.create({
+  window: {alignItems: 'center'},
+  column: {flex: 1, width: '100%', maxWidth: COLUMN_WIDTH},
+})

@@ -1,4 +1,5 @@
-export type Tone = 'brand' | 'navy' | 'gold' | 'good' | 'caution' | 'danger' | 'note' | 'neutral'
+const TONES = ['brand', 'navy', 'gold', 'good', 'caution', 'danger', 'note', 'neutral'] as const
+export type Tone = (typeof TONES)[number]
 
 export interface ToneColors {
   fill: string
@@ -64,7 +65,8 @@ const dark: Palette = {
 export const PALETTES = {light, dark}
 
 /** What text or an icon may be coloured with. */
-export type Ink = keyof Palette['ink'] | Tone
+export const INKS = ['strong', 'soft', 'faint', ...TONES] as const
+export type Ink = (typeof INKS)[number]
 
 export function inkColor(palette: Palette, ink: Ink): string {
   return ink === 'strong' || ink === 'soft' || ink === 'faint'

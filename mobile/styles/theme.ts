@@ -1,10 +1,12 @@
-import {StyleSheet, useColorScheme} from 'react-native'
+import {createContext, useContext} from 'react'
+import {StyleSheet} from 'react-native'
 
 import {PALETTES, type Palette} from './palette'
 
-export function usePalette(): Palette {
-  return useColorScheme() === 'dark' ? PALETTES.dark : PALETTES.light
-}
+/** Provided once: `useColorScheme` in every Text would add a system listener for each. */
+export const PaletteContext = createContext(PALETTES.light)
+
+export const usePalette = (): Palette => useContext(PaletteContext)
 
 /** Returns a hook for styles that depend on the palette. Each sheet is built once. */
 export function themedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(

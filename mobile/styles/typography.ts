@@ -1,5 +1,5 @@
 import {FontDisplay} from 'expo-font'
-import {Platform, useWindowDimensions, type TextStyle} from 'react-native'
+import {Platform, StyleSheet, useWindowDimensions, type TextStyle} from 'react-native'
 
 const face = (uri: number): {uri: number; display: FontDisplay} => ({
   uri,
@@ -43,7 +43,7 @@ function type(family: keyof typeof FONT_FILES, size: number, lineHeight: number)
   }
 }
 
-export const TYPE = {
+export const TYPE = StyleSheet.create({
   display: type('Inter-Bold', 32, 40),
   title: type('Inter-Bold', 24, 30),
   heading: type('Inter-Bold', 20, 26),
@@ -58,5 +58,5 @@ export const TYPE = {
   figureLarge: type('JetBrainsMono-SemiBold', 22, 30),
   figure: type('JetBrainsMono-SemiBold', 15, 22),
   figureSmall: type('JetBrainsMono-SemiBold', 13, 20),
-}
+})
 export type TextVariant = keyof typeof TYPE

@@ -24,8 +24,7 @@ export function preloadLaterScreens(): void {
 function LaterScreen(): ReactElement {
   const name = useRoute().name as LaterRoute
   const {data, error, refetch} = useQuery(download)
-  const screen = data?.[name]?.()
-  if (screen) return createElement(screen)
+  if (data) return createElement(data[name]())
   const failure = error && new ApiFailure('unreachable')
   return (
     <Screen>

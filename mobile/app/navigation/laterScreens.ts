@@ -31,7 +31,7 @@ import {VehiclesScreen} from '../vehicles/VehiclesScreen'
 import type {LaterRoute} from './screens'
 
 /** Behind functions, so that a screen's code runs only when it is first opened. */
-export const LATER_SCREENS: Partial<Record<LaterRoute, () => ComponentType>> = {
+export const LATER_SCREENS: Record<LaterRoute, () => ComponentType> = {
   Account: () => AccountScreen,
   Camera: () => CameraScreen,
   Cameras: () => CamerasScreen,

@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native'
 import type {HelpRequest} from '@roadside/core/contract/helpRequests'
 import {positionOf} from '@roadside/core/help/request'
 import {formatPosition} from '@roadside/core/position'
-import type {ReactElement} from 'react'
+import {memo, type ReactElement} from 'react'
 import {useTranslation} from 'react-i18next'
 
 import {Badge} from '@/components/ui/Badge'
@@ -15,7 +15,11 @@ import {useTextScale} from '@/styles/typography'
 
 import {HELP_ICONS} from './helpIcons'
 
-export function HistoryCard({request}: {request: HelpRequest}): ReactElement {
+export const HistoryCard = memo(function HistoryCard({
+  request,
+}: {
+  request: HelpRequest
+}): ReactElement {
   const {t} = useTranslation()
   const format = useFormat()
   const navigation = useNavigation()
@@ -43,4 +47,4 @@ export function HistoryCard({request}: {request: HelpRequest}): ReactElement {
       ) : null}
     </Card>
   )
-}
+})

@@ -1,5 +1,5 @@
 import createIconSet from '@expo/vector-icons/createIconSet'
-import type {ReactElement} from 'react'
+import {memo, type ReactElement} from 'react'
 import {View} from 'react-native'
 
 import glyphs from '@/assets/fonts/glyphs.json'
@@ -21,14 +21,19 @@ interface IconProps {
   color?: string
 }
 
-export function Icon({name, size = 24, ink = 'soft', color}: IconProps): ReactElement {
+export const Icon = memo(function Icon({
+  name,
+  size = 24,
+  ink = 'soft',
+  color,
+}: IconProps): ReactElement {
   const palette = usePalette()
   return (
     <View aria-hidden style={{width: size, height: size}}>
       <Glyph name={name} size={size} color={color ?? inkColor(palette, ink)} />
     </View>
   )
-}
+})
 
 interface SquareProps {
   name: IconName

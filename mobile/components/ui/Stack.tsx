@@ -1,19 +1,31 @@
 import type {ReactElement} from 'react'
-import {View, type ViewProps, type ViewStyle} from 'react-native'
+import {StyleSheet, View, type ViewProps} from 'react-native'
 
 import {SPACE, type Space} from '@/styles/metrics'
+
+const GAPS = StyleSheet.create(
+  Object.fromEntries(Object.entries(SPACE).map(([name, gap]) => [name, {gap}]))
+)
+
+const ALIGNMENTS = StyleSheet.create({
+  'flex-start': {alignItems: 'flex-start'},
+  center: {alignItems: 'center'},
+  'flex-end': {alignItems: 'flex-end'},
+  stretch: {alignItems: 'stretch'},
+})
 
 interface StackProps extends ViewProps {
   gap?: Space | 'none'
   /** Takes the free space of its parent. */
   fill?: boolean
-  align?: ViewStyle['alignItems']
+  align?: keyof typeof ALIGNMENTS
 }
 
 /** Children one under another. */
 export function Stack({gap = 'md', fill, align, style, ...props}: StackProps): ReactElement {
-  const spacing = gap === 'none' ? 0 : SPACE[gap]
-  return <View {...props} style={[{gap: spacing, alignItems: align}, fill && {flex: 1}, style]} />
+  return (
+    <View {...props} style={[GAPS[gap], align && ALIGNMENTS[align], fill && styles.fill, style]} />
+  )
 }
 
 interface InlineProps extends StackProps {
@@ -29,12 +41,14 @@ export function Inline({wrap, spread, style, ...props}: InlineProps): ReactEleme
       gap="sm"
       align="center"
       {...props}
-      style={[
-        {flexDirection: 'row'},
-        wrap && {flexWrap: 'wrap'},
-        spread && {justifyContent: 'space-between'},
-        style,
-      ]}
+      style={[styles.row, wrap && styles.wrap, spread && styles.spread, style]}
     />
   )
 }
+
+const styles = StyleSheet.create({
+  fill: {flex: 1},
+  row: {flexDirection: 'row'},
+  wrap: {flexWrap: 'wrap'},
+  spread: {justifyContent: 'space-between'},
+})

@@ -1,8 +1,8 @@
 import type {ReactElement} from 'react'
-import {Text as NativeText, type TextProps} from 'react-native'
+import {StyleSheet, Text as NativeText, type TextProps} from 'react-native'
 
-import {inkColor, type Ink} from '@/styles/palette'
-import {usePalette} from '@/styles/theme'
+import {inkColor, INKS, type Ink} from '@/styles/palette'
+import {themedStyles} from '@/styles/theme'
 import {limitedTo, TYPE, type TextVariant} from '@/styles/typography'
 
 interface Props extends TextProps {
@@ -22,7 +22,7 @@ export function Text({
   style,
   ...props
 }: Props): ReactElement {
-  const color = inkColor(usePalette(), ink)
+  const inks = useInks()
   const maxScale = maxFontSizeMultiplier ?? 2
   return (
     <NativeText
@@ -32,11 +32,22 @@ export function Text({
       style={[
         TYPE[variant],
         limitedTo(maxScale, TYPE[variant]),
-        {color, maxWidth: '100%'},
-        centered && {textAlign: 'center'},
-        fill && {flex: 1},
+        inks[ink],
+        styles.text,
+        centered && styles.centered,
+        fill && styles.fill,
         style,
       ]}
     />
   )
 }
+
+const useInks = themedStyles((palette) =>
+  Object.fromEntries(INKS.map((ink) => [ink, {color: inkColor(palette, ink)}]))
+)
+
+const styles = StyleSheet.create({
+  text: {maxWidth: '100%'},
+  centered: {textAlign: 'center'},
+  fill: {flex: 1},
+})

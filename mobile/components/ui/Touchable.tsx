@@ -1,5 +1,11 @@
 import type {ReactElement, ReactNode} from 'react'
-import {Pressable, type PressableProps, type StyleProp, type ViewStyle} from 'react-native'
+import {
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native'
 
 import {spaceBarPress} from '@/lib/device/spaceBar'
 import {TOUCH_TARGET} from '@/styles/metrics'
@@ -16,11 +22,12 @@ export function Touchable({style, ...props}: TouchableProps): ReactElement {
       role="button"
       {...spaceBarPress(props.role)}
       {...props}
-      style={({pressed}) => [
-        {minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET, justifyContent: 'center'},
-        style,
-        pressed && {opacity: 0.7},
-      ]}
+      style={({pressed}) => [styles.target, style, pressed && styles.pressed]}
     />
   )
 }
+
+const styles = StyleSheet.create({
+  target: {minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET, justifyContent: 'center'},
+  pressed: {opacity: 0.7},
+})
