@@ -36,7 +36,7 @@ const missingFromHermes = (names) => ({...names, message: 'Hermes does not have 
 export default defineConfig([
   {ignores: ['**/dist/', '**/.expo/', 'mobile/generated/', '**/test-results/', '.data/']},
   expo,
-  {files: ['**/*.{ts,tsx}'], extends: [typescript.configs.recommended]},
+  {files: ['**/*.{ts,tsx,mts}'], extends: [typescript.configs.recommended]},
   prettier,
   {settings: {react: {version: '19.2'}}},
   {
@@ -52,7 +52,7 @@ export default defineConfig([
     },
   },
   {
-    files: ['**/*.{ts,tsx}'],
+    files: ['**/*.{ts,tsx,mts}'],
     ignores: TESTS,
     rules: {
       '@typescript-eslint/explicit-module-boundary-types': 'error',

@@ -21,7 +21,8 @@ export interface Part {
 }
 
 const STAMPS = 'dist/.stamps'
-const NOT_A_SOURCE = /^(node_modules|dist|__tests__|\.expo|generated|coverage|android|ios)$|\.tsbuildinfo$/
+const NOT_A_SOURCE =
+  /^(node_modules|dist|__tests__|\.expo|generated|coverage|android|ios)$|\.tsbuildinfo$/
 
 function filesIn(path: string): string[] {
   if (!existsSync(path)) return []
