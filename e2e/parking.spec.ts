@@ -1,9 +1,9 @@
 import {expect, expectAccessible, lastSms, shown, test} from './support/test'
 
 async function addPlate(page, plate) {
-  await page.getByTestId('plate-add').click()
-  await page.getByTestId('vehicle-plate').fill(plate)
-  await page.getByTestId('vehicle-save').click()
+  await shown(page, 'plate-add').click()
+  await shown(page, 'vehicle-plate').fill(plate)
+  await shown(page, 'vehicle-save').click()
 }
 
 async function chooseYellowZone(page) {
