@@ -5,10 +5,10 @@ import {Platform} from 'react-native'
 
 import {launchSignedIn, register, signIn} from './support/accounts'
 import {launch, tap, type} from './support/launch'
-import {pickDay} from './support/phone/calendar'
+import {acceptShownDay, pickDay} from './support/phone/calendar'
 import {files} from './support/phone/files'
 import {network} from './support/phone/network'
-import {alterAnswer, buy, inDays, meanwhile, see, stored, submitPurchase} from './support/sales'
+import {alterAnswer, buy, inDays, see, stored, submitPurchase} from './support/sales'
 
 const period = (start, end) => `${formatDay(start, 'sr-Latn')} – ${formatDay(end, 'sr-Latn')}`
 const listed = () => screen.getAllByTestId(/^product-/).map(({props}) => props.testID)
@@ -108,6 +108,15 @@ describe('the form', () => {
     await tap('purchase-submit')
     await see('card-approve')
     expect(await stored(session, '/policies')).toMatchObject([{endDate: inDays(39)}])
+  })
+
+  test('a return that has fallen out of reach opens on the last possible day', async () => {
+    await launchSignedIn('insurance/buy/travel-health')
+    await choose('purchase-start', inDays(40))
+    await choose('purchase-start', inDays(1))
+    await tap('purchase-end')
+    await acceptShownDay()
+    expect(screen.getByTestId('total-period')).toHaveTextContent(period(inDays(1), inDays(30)))
   })
 
   test('keeps its values without a connection, and goes on when it is back', async () => {

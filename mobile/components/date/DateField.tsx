@@ -42,9 +42,10 @@ export function DateField({
   const [sheetOpen, setSheetOpen] = useState(false)
   const close = (): void => setSheetOpen(false)
 
+  const offered = value < min ? min : value > max ? max : value
   // The pickers work in the phone's own zone; through UTC, just after midnight would be yesterday.
   const calendar = {
-    value: parseISO(value < min ? min : value),
+    value: parseISO(offered),
     minimumDate: parseISO(min),
     maximumDate: endOfDay(parseISO(max)),
     onValueChange: (_: unknown, date: Date) => onChange(formatISO(date, {representation: 'date'})),
@@ -56,7 +57,7 @@ export function DateField({
   }
   const confirm = (): void => {
     // iOS reports no change for the day that it opened on.
-    if (value < min) onChange(min)
+    if (offered !== value) onChange(offered)
     close()
   }
 

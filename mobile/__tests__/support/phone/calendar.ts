@@ -23,3 +23,9 @@ export async function pickDay(day) {
   if (view) await act(async () => fireEvent.press(screen.getByTestId('date-done')))
   return isOffered
 }
+
+/** Confirms the day that the calendar opened on, for which iOS reports no change. */
+export async function acceptShownDay() {
+  if (Platform.OS === 'ios') return fireEvent.press(screen.getByTestId('date-done'))
+  await act(async () => shownDialog.answer({action: 'dateSetAction', timestamp: shownDialog.value}))
+}
