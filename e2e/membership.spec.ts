@@ -32,6 +32,31 @@ test('check 9: a member expiring in 20 days renews, and is active a year past th
   await expect(shown(page, 'membership-chip')).toHaveText('Aktivno')
 })
 
+test('a double click on the way to the card does not buy another year', async ({
+  page,
+  session,
+  users,
+  standIn,
+}) => {
+  await standIn({payment: 'approved'})
+  await page.goto('/membership')
+  await click(page, 'membership-buy')
+  const orders = []
+  await shown(page, 'payment-view').hover()
+  page.on('request', (request) => request.method() === 'POST' && orders.push(request.url()))
+  await page.mouse.down()
+  await page.mouse.up()
+  await see(page, 'member-qr')
+  await shown(page, 'membership-buy').hover()
+  await page.mouse.down({clickCount: 2})
+  await page.mouse.up({clickCount: 2})
+
+  await click(page, 'tier-1')
+  await expect(shown(page, 'total-price')).toHaveText('6.900,00 RSD')
+  expect(orders).toEqual([])
+  expect(await users.callAs(session, 'GET', '/payments')).toHaveLength(1)
+})
+
 test('a decoder reads the member number off the screen, offline and in dark mode', async ({
   page,
   users,

@@ -3,10 +3,13 @@ import {enableScreens} from 'react-native-screens'
 import {openStorage} from '@/lib/storage/records'
 import {useLanguageStore} from '@/stores/language'
 
+import {dropStrayClicks} from './doubleClick.web'
+
 /** What a browser needs. The query client follows its focus and connection by itself. */
 export function connectPlatform(): void {
   // Takes hidden tabs out of the page, and so out of the keyboard's and screen reader's way.
   enableScreens()
+  dropStrayClicks()
 
   const showLanguage = (): void => {
     document.documentElement.lang = useLanguageStore.getState()
