@@ -131,6 +131,19 @@ describe('the form', () => {
     expect(await stored(session, '/policies')).toMatchObject([{insuredName: 'Drugo Ime'}])
   })
 
+  test('cannot be changed while the order is on its way', async () => {
+    await launchSignedIn('insurance/buy/driver-accident')
+    let release
+    const held = new Promise((resolve) => (release = resolve))
+    network.intercept = (_path, {method}) => (method === 'POST' ? held : undefined)
+    await submitPurchase()
+    await waitFor(() => expect(network.requests).toContain('POST /api/policies'))
+    await tap('tier-2')
+    expect(screen.getByTestId('total-price')).toHaveTextContent('1.900,00 RSD')
+    release()
+    await see('card-approve')
+  })
+
   test('shows a changed price, and charges nothing until it is accepted', async () => {
     const cheaper = (product) => ({
       ...product,

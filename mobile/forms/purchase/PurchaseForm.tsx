@@ -15,6 +15,7 @@ import {Button} from '@/components/ui/Button'
 import {Card} from '@/components/ui/Card'
 import {FormTextField} from '@/components/ui/FormTextField'
 import {Screen} from '@/components/ui/Screen'
+import {Stack} from '@/components/ui/Stack'
 import {PlatePicker} from '@/components/vehicles/PlatePicker'
 import {useCheckout} from '@/hooks/useCheckout'
 import {useDiscardGuard} from '@/hooks/useDiscardGuard'
@@ -90,34 +91,37 @@ export function PurchaseForm(prefill: Prefill): ReactElement {
       <Card>
         <ProductHeading product={product} />
       </Card>
-      <TierChoice
-        tiers={tiers}
-        chosen={chosen}
-        onChoose={(index) => setValue('tier', index)}
-        hint={tier?.description}
-      />
-      <FormTextField
-        control={control}
-        name="insuredName"
-        label={t('insurance.insured')}
-        placeholder={t('insurance.fullName')}
-        autoCapitalize="words"
-        autoComplete="name"
-        autoCorrect={false}
-        maxLength={INSURED_NAME_MAX_LENGTH}
-        testID="purchase-name"
-      />
-      {needsVehicle(category) && (
-        <Controller
-          control={control}
-          name="plate"
-          render={({field, fieldState: {error}}) => (
-            <PlatePicker plate={field.value} onChange={field.onChange} error={error?.message} />
-          )}
+      {/* A change made while the order travels would be shown here, and not be bought. */}
+      <Stack collapsable={false} style={{pointerEvents: checkout.busy ? 'none' : 'auto'}}>
+        <TierChoice
+          tiers={tiers}
+          chosen={chosen}
+          onChoose={(index) => setValue('tier', index)}
+          hint={tier?.description}
         />
-      )}
-      <PeriodFields control={control} today={today} />
-      <TermsField control={control} terms={product.terms} />
+        <FormTextField
+          control={control}
+          name="insuredName"
+          label={t('insurance.insured')}
+          placeholder={t('insurance.fullName')}
+          autoCapitalize="words"
+          autoComplete="name"
+          autoCorrect={false}
+          maxLength={INSURED_NAME_MAX_LENGTH}
+          testID="purchase-name"
+        />
+        {needsVehicle(category) && (
+          <Controller
+            control={control}
+            name="plate"
+            render={({field, fieldState: {error}}) => (
+              <PlatePicker plate={field.value} onChange={field.onChange} error={error?.message} />
+            )}
+          />
+        )}
+        <PeriodFields control={control} today={today} />
+        <TermsField control={control} terms={product.terms} />
+      </Stack>
       {discardQuestion}
     </Screen>
   )
