@@ -3,7 +3,13 @@ import {expect, test} from 'vitest'
 
 import {addDays, belgradeDay} from '../src/calendar'
 import {explainFault} from '../src/fault'
-import {daysCovered, periodFault, policyPeriod, renewalStart} from '../src/policyPeriod'
+import {
+  daysCovered,
+  movedPeriod,
+  periodFault,
+  policyPeriod,
+  renewalStart,
+} from '../src/policyPeriod'
 
 const TODAY = '2027-01-06'
 
@@ -59,4 +65,12 @@ test.each([
   ['2027-12-01', '2027-03-07'],
 ])('on 6 January, the renewal of a policy ending %s starts %s', (endDate, start) => {
   expect(renewalStart({startDate: '2026-01-01', endDate}, '2027-01-06')).toBe(start)
+})
+
+test.each([
+  ['travel', '2027-01-07', '2027-03-07'],
+  ['vehicle', '2028-01-01', '2028-03-01'],
+])('a moved %s policy keeps its length on the calendar', (category, endDate, movedEnd) => {
+  const held = {category, startDate: '2027-01-01', endDate}
+  expect(movedPeriod(held, '2027-03-01')).toEqual({startDate: '2027-03-01', endDate: movedEnd})
 })

@@ -77,6 +77,12 @@ export function policyPeriod(
   return {startDate, endDate: coversTrip(category) ? (endDate ?? startDate) : addYear(startDate)}
 }
 
+/** The same policy from another day on. A trip keeps its length. */
+export function movedPeriod(held: Period & {category: InsuranceCategory}, startDate: Day): Period {
+  const endDate = addDays(startDate, daysBetween(held.startDate, held.endDate))
+  return policyPeriod(held.category, {startDate, endDate})
+}
+
 /** A renewal starts when the old policy ends, or as near to that as a policy can. */
 export function renewalStart({endDate}: Period, today: Day): Day {
   if (endDate < today) return today

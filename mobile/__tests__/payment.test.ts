@@ -188,6 +188,38 @@ test('a retry after the start date has passed asks for a new one', async () => {
   expect(await stored(session, `/policies/${policyId}`)).toMatchObject({startDate: inDays(3)})
 })
 
+test('a new date that runs into a paid policy is warned about', async () => {
+  const session = await register()
+  const trip = {productId: 'travel-plus', tierName: 'Standard', priceRsd: 4900}
+  const {paymentId} = await buy(session, 'refused', {...trip, endDate: inDays(2)})
+  await buy(session, 'approved', {...trip, startDate: inDays(10), endDate: inDays(12)})
+  await launchSignedIn(`payment/${paymentId}`, session)
+  refuseOnce('/api/payments', 409, 'start-date-passed', '')
+  await tap('payment-retry')
+  await tap('retry-start')
+  await pickDay(inDays(8))
+  await tap('confirm-yes')
+  await screen.findByText('Već imate ovu polisu')
+  expect(await statuses(session, '/payments')).toEqual(['captured', 'failed'])
+  await tap('confirm-yes')
+  await see('card-approve')
+})
+
+test('a price that changed since the refusal is shown before Retry goes on', async () => {
+  const {session, policyId} = await openPayment('refused')
+  refuseOnce('/api/payments', 409, 'price-changed', '', {priceRsd: 1900})
+  await tap('payment-retry')
+  await screen.findByText(/Nova cena je 1.900,00 RSD/)
+  expect(await statuses(session, '/payments')).toEqual(['failed'])
+  let agreed
+  network.intercept = (path, {method, body}) => {
+    if (method === 'PATCH') agreed = [path, JSON.parse(body)]
+  }
+  await tap('confirm-yes')
+  await see('card-approve')
+  expect(agreed).toEqual([`/api/policies/${policyId}`, {priceRsd: 1900}])
+})
+
 test('a silent gateway is explained in the server’s words', async () => {
   await openPayment('refused')
   refuseOnce('/api/payments', 503, 'gateway-unreachable', 'Banka se ne odaziva.')

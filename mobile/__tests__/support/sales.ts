@@ -27,11 +27,14 @@ export async function submitPurchase() {
 }
 
 /** Answers one call in the server's place, with a problem that a shared server cannot be made to have. */
-export function refuseOnce(path, status, name, detail) {
+export function refuseOnce(path, status, name, detail, more = {}) {
   network.intercept = (pathname, {method}) => {
     if (pathname !== path || method !== 'POST') return undefined
     network.intercept = null
-    return Response.json({type: `/problems/${name}`, title: name, status, detail}, {status})
+    return Response.json(
+      {type: `/problems/${name}`, title: name, status, detail, ...more},
+      {status}
+    )
   }
 }
 

@@ -3,8 +3,8 @@ import type {InsuranceCategory} from '@roadside/core/contract/insuranceProducts'
 import type {MembershipTierId} from '@roadside/core/contract/membershipTiers'
 import {checkoutSchema, type Checkout, type PaymentInput} from '@roadside/core/contract/payments'
 import type {Policy, PolicyInput} from '@roadside/core/contract/policies'
-import {overlappingPolicy, unpaidAttempt} from '@roadside/core/policy'
-import {policyPeriod} from '@roadside/core/policyPeriod'
+import {overlappingPolicy, unpaidAttempt, type Subject} from '@roadside/core/policy'
+import {movedPeriod, policyPeriod} from '@roadside/core/policyPeriod'
 
 import {command, request} from '@/lib/api/client'
 import {MY_POLICIES} from '@/lib/api/resources'
@@ -39,10 +39,23 @@ export function membershipOrder(tier: MembershipTierId, seenRsd: number): Order 
   }
 }
 
-export function unpaidPolicyOrder({id, priceRsd: seenRsd}: Policy): Order {
+// Asked afresh, because the first policy may have been bought on another phone.
+const heldPolicies = (): Promise<Policy[]> => request(MY_POLICIES.path, MY_POLICIES.schema)
+
+function refuseSecond(wanted: Subject & {id: string}, held: Policy[]): void {
+  const others = held.filter(({id}) => id !== wanted.id)
+  const paid = overlappingPolicy(wanted, others)
+  if (paid) throw new AlreadyInsured(paid)
+}
+
+export function unpaidPolicyOrder(policy: Policy): Order {
+  const {id} = policy
   return {
-    priceRsd: seenRsd,
-    async place({priceRsd, startDate}) {
+    priceRsd: policy.priceRsd,
+    async place({priceRsd, startDate, secondPolicy}) {
+      if (startDate && !secondPolicy) {
+        refuseSecond({...policy, ...movedPeriod(policy, startDate)}, await heldPolicies())
+      }
       if (priceRsd !== undefined || startDate) {
         await command(`/policies/${id}`, {method: 'PATCH', body: {priceRsd, startDate}})
       }
@@ -58,12 +71,9 @@ export function newPolicyOrder(
   return {
     priceRsd: input.priceRsd,
     async place({priceRsd = input.priceRsd, startDate = input.startDate, secondPolicy}) {
-      // Asked afresh, because the first policy may have been bought on another phone.
-      const held = await request(MY_POLICIES.path, MY_POLICIES.schema)
-      const others = held.filter(({id}) => id !== input.id)
+      const held = await heldPolicies()
       const wanted = {...input, category, ...policyPeriod(category, {...input, startDate})}
-      const paid = overlappingPolicy(wanted, others)
-      if (paid && !secondPolicy) throw new AlreadyInsured(paid)
+      if (!secondPolicy) refuseSecond(wanted, held)
       const id = unpaidAttempt(wanted, held)?.id ?? input.id
       await command('/policies', {method: 'POST', body: {...input, id, startDate, priceRsd}})
       return openPayment({purpose: 'insurance', policyId: id})

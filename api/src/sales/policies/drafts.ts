@@ -1,7 +1,7 @@
 import {randomUUID} from 'node:crypto'
 import {isDeepStrictEqual} from 'node:util'
 
-import {addDays, belgradeDay, daysBetween} from '@roadside/core/calendar'
+import {belgradeDay} from '@roadside/core/calendar'
 import type {InsuranceCategory} from '@roadside/core/contract/insuranceProducts'
 import {
   MAX_UNPAID_POLICIES,
@@ -10,7 +10,13 @@ import {
 } from '@roadside/core/contract/policies'
 import {toDinars} from '@roadside/core/money'
 import {isUnpaid, needsVehicle, VEHICLE_NEEDED} from '@roadside/core/policy'
-import {periodFault, policyPeriod, type ChosenDates, type Period} from '@roadside/core/policyPeriod'
+import {
+  movedPeriod,
+  periodFault,
+  policyPeriod,
+  type ChosenDates,
+  type Period,
+} from '@roadside/core/policyPeriod'
 import {and, eq, inArray} from 'drizzle-orm'
 
 import {notFound, problem} from '../../http/problem'
@@ -85,7 +91,7 @@ export async function changePolicy(
   const policy = requireUnpaid(await ownPolicy(sale.tx, sale.buyer.id, id))
   const {startDate = policy.startDate, priceRsd} = change
   const endDate =
-    change.endDate ?? addDays(startDate, daysBetween(policy.startDate, policy.endDate))
+    change.endDate ?? movedPeriod({...policy, category: policy.cover.category}, startDate).endDate
   const next = {startDate: policy.startDate, endDate: policy.endDate, pricePara: policy.pricePara}
   const before = {...next}
   if (change.startDate || change.endDate) {
