@@ -1,6 +1,9 @@
 import {act, fireEvent, screen, waitFor} from '@testing-library/react-native'
 
+import {navigator} from '@/app/navigation/navigate'
+
 import {callAs, launchSignedIn, register} from './support/accounts'
+import {problemAnswer} from './support/answers'
 import {launch, tap} from './support/launch'
 import {pickDay} from './support/phone/calendar'
 import {network} from './support/phone/network'
@@ -95,14 +98,28 @@ test('an abandoned payment is resumed, and then cancelled with its policy', asyn
 })
 
 test('a slow bank is waited for through a lost connection, with nothing to pay twice', async () => {
-  await reachCardPage()
-  await tap('card-slow')
+  const [payment] = await stored(await reachCardPage(), '/payments')
+  // The stand-in's slow bank decides by the clock. This one waits for the test.
+  alterAnswer(`/api/payments/${payment.id}`, (open) => ({...open, cardSubmitted: true}))
+  await tap('card-leave')
   expect(await screen.findByTestId('payment-checking')).toHaveTextContent(/Slobodno zatvorite/)
   await network.setOnline(false)
   expect(await screen.findByRole('alert')).toHaveTextContent(/Pokušavamo i dalje/)
   expect(screen.queryByTestId(/payment-(retry|resume)|purchase-cancel/)).toBeNull()
+  await visitBank(payment, 'approved')
   await network.setOnline(true)
-  expect(await screen.findByTestId('payment-paid', {}, {timeout: 30_000})).toBeVisible()
+  await see('payment-paid')
+})
+
+test('the checking goes on after the server has turned a question away', async () => {
+  const {paymentId, ...purchase} = await openPayment()
+  await see('payment-awaitingCard')
+  network.intercept = (path) =>
+    path === `/api/payments/${paymentId}` ? problemAnswer(429) : undefined
+  expect(await screen.findByRole('alert')).toHaveTextContent(/Pokušavamo i dalje/)
+  await visitBank(purchase, 'approved')
+  network.intercept = null
+  await see('payment-paid')
 })
 
 test('a killed app opens on Home, and picks the payment up from there', async () => {

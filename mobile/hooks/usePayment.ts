@@ -14,11 +14,17 @@ import {useResource} from './useResource'
 
 const POLL_MS = 1500
 
+/** Any other refusal, such as a rate limit, may pass. */
+const isUnknown = (failure: unknown): boolean =>
+  Boolean(refusalOf(failure, 'not-found') ?? refusalOf(failure, 'invalid-input'))
+
 export interface PaymentState {
   payment: Payment | undefined
   /** `checking` until the server has spoken, unless the phone's copy has already ended. */
   stage: PaymentStage
   failure: Error | null
+  /** The server has no such payment of this user's. */
+  isMissing: boolean
   /** Forgets the last answer and asks again: for when the buyer comes back from the bank. */
   recheck: () => Promise<void>
 }
@@ -33,7 +39,7 @@ export function usePayment(id: string): PaymentState {
     subscribed: useIsFocused(),
     gcTime: 0,
     refetchInterval: ({state}) =>
-      !refusalOf(state.error) && (!state.data || isOpen(state.data)) && POLL_MS,
+      !isUnknown(state.error) && (!state.data || isOpen(state.data)) && POLL_MS,
     async queryFn() {
       const payment = await request(`/payments/${encodeURIComponent(id)}`, paymentSchema)
       // An ending is shown together with what it bought.
@@ -46,6 +52,7 @@ export function usePayment(id: string): PaymentState {
     payment: trusted ?? data ?? copy,
     stage: trusted ? paymentStage(trusted) : 'checking',
     failure: error,
+    isMissing: !data && !copy && isUnknown(error),
     recheck: () => queryClient.resetQueries({queryKey}),
   }
 }

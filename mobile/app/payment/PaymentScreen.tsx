@@ -15,7 +15,6 @@ import {StaleBanner} from '@/components/ui/StaleBanner'
 import {useFailureText} from '@/hooks/useFailureText'
 import {usePayment} from '@/hooks/usePayment'
 import {useResource} from '@/hooks/useResource'
-import {refusalOf} from '@/lib/api/client'
 import {MY_POLICIES} from '@/lib/api/resources'
 import {CardPage} from '@/lib/device/CardPage'
 import {closeCardPage, useCardPage} from '@/stores/cardPage'
@@ -27,7 +26,7 @@ function OwnPayment({id}: {id: string}): ReactElement {
   const {t} = useTranslation()
   const navigation = useNavigation()
   const failureText = useFailureText()
-  const {payment, stage, failure, recheck} = usePayment(id)
+  const {payment, stage, failure, isMissing, recheck} = usePayment(id)
   const policies = useResource(MY_POLICIES)
   const policy = policies.data?.find((held) => held.id === payment?.policyId)
   const checkout = useCardPage((asked) => (asked?.paymentId === id ? asked : null))
@@ -41,7 +40,7 @@ function OwnPayment({id}: {id: string}): ReactElement {
     }
     return <CardPage checkout={checkout} onLeave={leave} />
   }
-  if (!payment && (refusalOf(failure, 'not-found') || refusalOf(failure, 'invalid-input'))) {
+  if (isMissing) {
     return (
       <Screen>
         <NotFound />
