@@ -55,7 +55,7 @@ test('check 5: Pay texts the exact plate, and a sent SMS starts a 60-minute coun
   await open()
   await tap('parking-zone-9112')
   expect(screen.getByTestId('parking-zone-facts')).toHaveTextContent(
-    /65,00 RSD.*2 h.*07–21.*9112.*1\. 9\. 2025\..*povratni SMS/
+    /65,00 RSD.*2 h.*07–21.*9112.*1\. 9\. 2025\..*Povratni SMS/
   )
   expect(screen.getByTestId('parking-offer')).toHaveTextContent(/ŠA045KL65,00 RSD.*Zona 2.*13:00/)
   expect(screen.queryByTestId('parking-real-sms')).toBeNull()
@@ -158,7 +158,7 @@ test('refused notifications do not block paying, and the card says that no remin
   notifications.choice = 'denied'
   await open()
   await pay('9112')
-  expect(screen.getByTestId('parking-reminder')).toHaveTextContent(/pratite vreme/)
+  expect(screen.getByTestId('parking-reminder')).toHaveTextContent(/Nije uključen/)
   expect([minutesPaid(), reminders()]).toEqual([[60], []])
 })
 

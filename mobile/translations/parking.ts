@@ -35,7 +35,7 @@ export const parking = defineTexts({
   until: {sr: 'до {{time}}', en: 'until {{time}}'},
   since: {sr: 'од {{time}}', en: 'from {{time}}'},
   replyIsTicket: {
-    sr: 'Карта је повратни SMS паркинг сервиса. Ако не стигне, паркинг није плаћен.',
+    sr: 'Повратни SMS паркинг сервиса је ваша паркинг карта. Ако не стигне, паркинг није плаћен.',
     en: 'The operator’s reply is your ticket. If none comes, parking is not paid.',
   },
   dayTicketEnd: {
@@ -70,7 +70,7 @@ export const parking = defineTexts({
     en: 'The countdown and the reminder are removed. The time left is not refunded.',
   },
   reminder: {sr: 'Подсетник', en: 'Reminder'},
-  noReminder: {sr: 'Нема га, пратите време', en: 'None, so watch the time'},
+  noReminder: {sr: 'Није укључен', en: 'Not set'},
   reminderChannel: {sr: 'Подсетници за паркинг', en: 'Parking reminders'},
   reminderTitle: {sr: 'Паркинг истиче у {{time}}', en: 'Parking ends at {{time}}'},
 })

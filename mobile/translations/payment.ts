@@ -3,15 +3,15 @@ import {defineTexts} from './define'
 export const payment = defineTexts({
   paidTitle: {sr: 'Плаћање је успело', en: 'Payment complete'},
   paidText: {
-    sr: 'Картица је задужена. Потврду шаљемо и имејлом.',
+    sr: 'Картица је задужена. Потврду шаљемо и е-поштом.',
     en: 'Your card was charged. A confirmation follows by e-mail.',
   },
   refusedTitle: {sr: 'Плаћање није успело', en: 'The payment failed'},
   refusedText: {
     sr: 'Банка је одбила картицу. Новац није наплаћен, а ваши подаци су сачувани.',
-    en: 'The bank refused the card. You were not charged, and your details are saved.',
+    en: 'The bank declined the card. You were not charged, and your details are saved.',
   },
-  expiredTitle: {sr: 'Време за плаћање је истекло', en: 'The time to pay ran out'},
+  expiredTitle: {sr: 'Време за плаћање је истекло', en: 'The payment timed out'},
   expiredText: {
     sr: 'Новац није наплаћен, а ваши подаци су сачувани.',
     en: 'You were not charged, and your details are saved.',
@@ -28,7 +28,7 @@ export const payment = defineTexts({
     sr: 'Не плаћајте поново. Слободно затворите овај екран: исход ће вас чекати у апликацији.',
     en: 'Do not pay again. It is safe to leave: the result will be waiting in the app.',
   },
-  refundedTitle: {sr: 'Новац је враћен', en: 'The money was returned'},
+  refundedTitle: {sr: 'Новац је враћен', en: 'The payment was refunded'},
   refundedText: {
     sr: 'Цео износ је враћен на картицу, па ова уплата више ништа не покрива.',
     en: 'The full amount went back to your card, so this payment no longer buys anything.',
@@ -39,12 +39,12 @@ export const payment = defineTexts({
   order: {sr: 'Број наруџбине', en: 'Order number'},
   authorisation: {sr: 'Код ауторизације', en: 'Authorisation code'},
   date: {sr: 'Датум', en: 'Date'},
-  refundedOn: {sr: 'Враћено', en: 'Returned'},
+  refundedOn: {sr: 'Враћено', en: 'Refunded'},
 
   resume: {sr: 'Настави плаћање', en: 'Continue the payment'},
   done: {sr: 'Готово', en: 'Done'},
   view: {sr: 'Прикажи', en: 'View'},
-  status: {sr: 'Стање плаћања', en: 'Payment status'},
+  status: {sr: 'Статус плаћања', en: 'Payment status'},
 
   cardPage: {sr: 'Плаћање картицом', en: 'Card payment'},
   pageFailedTitle: {sr: 'Страница банке се није отворила', en: 'The bank’s page did not open'},
@@ -64,7 +64,7 @@ export const payment = defineTexts({
   newPriceTitle: {sr: 'Цена је промењена', en: 'The price has changed'},
   newPriceText: {
     sr: 'Нова цена је {{price}}, уместо {{seen}}. Ништа није наплаћено.',
-    en: 'The new price is {{price}}, in place of {{seen}}. Nothing was charged.',
+    en: 'The new price is {{price}}, instead of {{seen}}. Nothing was charged.',
   },
   payPrice: {sr: 'Плати {{price}}', en: 'Pay {{price}}'},
   newDateTitle: {sr: 'Изаберите нови датум', en: 'Choose a new date'},
@@ -78,11 +78,4 @@ export const payment = defineTexts({
     en: 'Policy {{number}} ({{period}}) already covers the same person in that period.',
   },
   buyAnyway: {sr: 'Ипак купи још једну', en: 'Buy another anyway'},
-
-  signInTitle: {sr: 'Пријавите се', en: 'Sign in'},
-  signInText: {
-    sr: 'Полисе и плаћања види само њихов власник.',
-    en: 'Only their owner can see policies and payments.',
-  },
-  signIn: {sr: 'Пријави се', en: 'Sign in'},
 })

@@ -14,14 +14,16 @@ export function MyPoliciesRow(): ReactElement {
   const navigation = useNavigation()
   const policies = useResource(MY_POLICIES).data ?? []
   const count = validPolicies(policies, useToday()).length
-  const hasFailed = policies.some(({status}) => status === 'failed')
+  const failed = policies.filter(({status}) => status === 'failed').length
   return (
     <RowList>
       <Row
         icon="shield-check-outline"
         title={t('screens.Policies')}
         caption={count > 0 ? t('policies.validCount', {count}) : null}
-        trailing={hasFailed && <Badge label={t('policies.failed')} tone="danger" />}
+        trailing={
+          failed > 0 && <Badge label={t('policies.unpaidCount', {count: failed})} tone="danger" />
+        }
         onPress={() => navigation.navigate('Policies')}
         testID="my-policies"
       />
