@@ -164,7 +164,7 @@ describe('the form', () => {
   test('warns before a second policy, even one just bought on another phone', async () => {
     const session = await launchSignedIn('insurance/buy/driver-accident')
     await type('purchase-name', 'Име Презиме')
-    await meanwhile(() => buy(session, 'approved'))
+    await buy(session, 'approved')
     await submitPurchase()
     await screen.findByText('Već imate ovu polisu')
     await tap('confirm-no')
@@ -179,11 +179,14 @@ describe('the form', () => {
     const session = await register()
     await launchSignedIn('insurance/buy/driver-accident', session)
     await tap('tier-1')
-    await meanwhile(() => buy(session, 'slow'))
-    await tap('purchase-terms')
-    await tap('purchase-submit')
-    await see('payment-checking')
-    expect(await stored(session, '/payments')).toHaveLength(1)
+    await buy(session, 'slow')
+    // Should the bank finish first, the app learns of it only when the server refuses the order.
+    alterAnswer('/api/policies', (held) => held.map((policy) => ({...policy, status: 'pending'})))
+    await submitPurchase()
+    const receipt = await screen.findByTestId('receipt')
+    const [payment, ...others] = await stored(session, '/payments')
+    expect(receipt).toHaveTextContent(payment.orderId, {exact: false})
+    expect(others).toEqual([])
   })
 
   test('a renewal is prefilled from the policy, and starts when that ends', async () => {

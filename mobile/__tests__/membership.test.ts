@@ -8,7 +8,7 @@ import {usersOf} from '../../e2e/support/users'
 import {launchSignedIn, register, signIn} from './support/accounts'
 import {launch, tap} from './support/launch'
 import {network} from './support/phone/network'
-import {DEMO_MEMBER, inDays, meanwhile, see, stored} from './support/sales'
+import {alterAnswer, DEMO_MEMBER, inDays, see, stored} from './support/sales'
 
 const expectText = (testId, text) =>
   waitFor(() => expect(screen.getByTestId(testId)).toHaveTextContent(text))
@@ -27,7 +27,7 @@ describe('the demo member', () => {
     network.intercept = send
     const session = await launchSignedIn('', await openSession(...DEMO_MEMBER))
     await expectText('membership-chip', 'Ističe za 20 dana')
-    const validity = () => meanwhile(() => callAs(session, 'GET', '/me/membership'))
+    const validity = () => callAs(session, 'GET', '/me/membership')
 
     await tap('tile-membership')
     await tap('membership-buy')
@@ -65,6 +65,20 @@ test('a guest picks a tier, signs in and joins; the card then shows offline', as
   expect(screen.getByTestId('member-card')).toHaveTextContent(/Ime Prezime.*Plus/)
   expect(screen.getByTestId('member-number')).toHaveTextContent(memberNumber)
   await see('member-qr')
+})
+
+test('a changed fee is shown, and nothing is charged until it is accepted', async () => {
+  alterAnswer('/api/membership-tiers', (tiers) => tiers.map((tier) => ({...tier, priceRsd: 3000})))
+  const session = await launchSignedIn('membership')
+  await expectText('total-price', '3.000,00 RSD')
+  network.intercept = null
+  await tap('membership-buy')
+  await screen.findByText(/Nova cena je 3.600,00 RSD, umesto 3.000,00 RSD/)
+  await expectText('total-price', '3.600,00 RSD')
+  expect(await stored(session, '/payments')).toEqual([])
+  await tap('confirm-yes')
+  await see('card-approve')
+  expect(await stored(session, '/payments')).toMatchObject([{amountRsd: 3600}])
 })
 
 test('an unpaid membership gives no card, and can be given up', async () => {

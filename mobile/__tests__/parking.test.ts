@@ -28,17 +28,11 @@ const minutesPaid = () =>
   sessions().map(({startedAt, endsAt}) => (Date.parse(endsAt) - Date.parse(startedAt)) / MINUTE)
 const reminders = () => [...notifications.scheduled.values()]
 
-async function start() {
-  await launch('parking')
-  // The tab navigator settles on a timer of its own.
-  await pass(100)
-}
-
 async function open({plates = ['ŠA045KL'], town = 'beograd', now = FRIDAY_NOON} = {}) {
   controlTime(now)
   storage.putRecord('vehicles', plates.map(vehicle))
   storage.putRecord('parking-town', town)
-  await start()
+  await launch('parking')
 }
 
 async function startPaying(shortNumber) {
@@ -80,7 +74,7 @@ test('check 6: a cancelled composer saves nothing and asks for no permission', a
   await open()
   await startPaying('9112')
   await composer.closeAndOwnUp('cancelled')
-  await start()
+  await launch('parking')
   await screen.findByTestId('parking-zone-9112')
   expect(screen.queryByTestId('parking-session')).toBeNull()
   expect(screen.queryByTestId('sms-question')).toBeNull()
@@ -91,7 +85,7 @@ test('killed in the composer, the app asks, and counts from when the composer op
   await open()
   await startPaying('9112')
   jest.setSystemTime(Date.now() + 20 * MINUTE)
-  await start()
+  await launch('parking')
   await tap('sms-sent')
   expect(screen.getByTestId('parking-countdown')).toHaveTextContent(/^39:/)
 })
@@ -100,7 +94,7 @@ test('a confirmation after the time has run out shows and schedules nothing', as
   await open()
   await startPaying('9112')
   jest.setSystemTime(Date.now() + 90 * MINUTE)
-  await start()
+  await launch('parking')
   await tap('sms-sent')
   expect(screen.queryByTestId('parking-session')).toBeNull()
   expect([reminders(), notifications.prompts]).toEqual([[], 0])
@@ -111,7 +105,7 @@ test('the countdown survives a restart with no connection, and leaves when it ru
   await pay('9114')
   jest.setSystemTime(Date.parse(sessions()[0].startedAt) + 29.5 * MINUTE)
   await network.setOnline(false)
-  await start()
+  await launch('parking')
   expect(screen.getByTestId('parking-countdown')).toHaveTextContent(/^0:[0-3]\d$/)
   expect(await screen.findByTestId('stale-banner')).toBeVisible()
   expect(screen.getByTestId('parking-zone-9112')).toBeVisible()
@@ -196,7 +190,7 @@ test('a town is found in either script and remembered, and an unknown price says
   await type('parking-town-search', 'чач')
   expect(screen.queryByTestId('parking-town-beograd')).toBeNull()
   await tap('parking-town-cacak')
-  await start()
+  await launch('parking')
   await tap('parking-zone-9321')
   expect(screen.getByTestId('parking-offer')).toHaveTextContent(/Cena nije poznata/)
 })
@@ -204,7 +198,7 @@ test('a town is found in either script and remembered, and an unknown price says
 test('"Another town" pays on a fresh install with no connection', async () => {
   controlTime()
   await network.setOnline(false)
-  await start()
+  await launch('parking')
   await screen.findByTestId('load-failed')
   await tap('parking-other-town')
   await tap('plate-add')

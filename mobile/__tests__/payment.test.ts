@@ -13,7 +13,6 @@ import {
   alterAnswer,
   buy,
   inDays,
-  meanwhile,
   refuseOnce,
   see,
   stored,
@@ -131,7 +130,7 @@ test('a killed app opens on Home, and picks the payment up from there', async ()
   await see('tab-help')
   await tap('now-payment-action')
   await see('payment-awaitingCard')
-  await meanwhile(() => visitBank(payment, 'approved'))
+  await visitBank(payment, 'approved')
   await see('payment-paid')
 })
 
@@ -183,12 +182,8 @@ test('Retry on a policy that another phone has paid shows that payment', async (
   const {session, policyId} = await openPayment('refused')
   await see('payment-refused')
   await see('payment-retry')
-  await meanwhile(async () =>
-    visitBank(
-      await callAs(session, 'POST', '/payments', {purpose: 'insurance', policyId}),
-      'approved'
-    )
-  )
+  const later = await callAs(session, 'POST', '/payments', {purpose: 'insurance', policyId})
+  await visitBank(later, 'approved')
   await tap('payment-retry')
   await see('payment-paid')
   expect(await statuses(session, '/payments')).toEqual(['captured', 'failed'])
@@ -251,6 +246,14 @@ test('someone else’s payment does not exist', async () => {
 })
 
 describe('the card page', () => {
+  test('is closed by the system’s Back, and a second Back leaves the payment', async () => {
+    await reachCardPage()
+    await act(async () => navigator.goBack())
+    await see('payment-awaitingCard')
+    await act(async () => navigator.goBack())
+    await see('open-payment')
+  })
+
   test('hands links to the bank’s app, and closes when that app has paid', async () => {
     const session = await reachCardPage()
     await webView.followLink('bank://confirm/1')
@@ -261,7 +264,7 @@ describe('the card page', () => {
     expect(screen.getByRole('alert')).toHaveTextContent(/Aplikacija banke se nije otvorila/)
 
     const [payment] = await stored(session, '/payments')
-    await meanwhile(() => visitBank(payment, 'approved'))
+    await visitBank(payment, 'approved')
     await see('payment-paid')
   })
 

@@ -1,4 +1,4 @@
-import {act, screen} from '@testing-library/react-native'
+import {screen} from '@testing-library/react-native'
 
 import {salesOf} from '../../../e2e/support/sales'
 
@@ -10,14 +10,7 @@ export {DEMO_MEMBER, inDays} from '../../../e2e/support/sales'
 
 export const {buy, visitBank} = salesOf(callAs, network.fetch)
 
-/** For a test's own calls while the app runs, since the app goes on drawing meanwhile. */
-export async function meanwhile(work) {
-  let result
-  await act(async () => void (result = await work()))
-  return result
-}
-
-export const stored = (session, path) => meanwhile(() => callAs(session, 'GET', path))
+export const stored = (session, path) => callAs(session, 'GET', path)
 
 export const see = async (testId) => expect(await screen.findByTestId(testId)).toBeVisible()
 
