@@ -5,7 +5,7 @@ import {locator} from '@/lib/device/location'
 
 import {useWhileVisible} from './useWhileVisible'
 
-export const SEARCH_PATIENCE_MS = 15_000
+const SEARCH_PATIENCE_MS = 15_000
 
 /** Follows the phone's position while the screen is visible. `retry` asks and searches anew. */
 export function useLocating(): Locating & {retry: () => void} {

@@ -3,7 +3,6 @@ import {Platform, StyleSheet, useWindowDimensions, type TextStyle} from 'react-n
 
 const face = (uri: number): {uri: number; display: FontDisplay} => ({
   uri,
-  display: FontDisplay.SWAP,
 })
 
 export const FONT_FILES = {
@@ -44,7 +43,6 @@ function type(family: keyof typeof FONT_FILES, size: number, lineHeight: number)
 }
 
 export const TYPE = StyleSheet.create({
-  display: type('Inter-Bold', 32, 40),
   title: type('Inter-Bold', 24, 30),
   heading: type('Inter-Bold', 20, 26),
   strong: type('Inter-SemiBold', 16, 22),

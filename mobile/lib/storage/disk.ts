@@ -4,7 +4,7 @@ import * as z from 'zod/mini'
 import {parseJson} from '../parse'
 
 /** Raise it, and migrate in `decode`, when a stored shape changes. */
-export const STORAGE_VERSION = 1
+const STORAGE_VERSION = 1
 
 /** Everything stored, read once at launch so that the first frame can draw from it. */
 export const disk = new Map<string, string>()
