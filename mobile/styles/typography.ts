@@ -3,6 +3,7 @@ import {Platform, StyleSheet, useWindowDimensions, type TextStyle} from 'react-n
 
 const face = (uri: number): {uri: number; display: FontDisplay} => ({
   uri,
+  display: FontDisplay.SWAP,
 })
 
 export const FONT_FILES = {
