@@ -3,7 +3,7 @@ import {useFonts} from 'expo-font'
 import {StatusBar} from 'expo-status-bar'
 import {useEffect, useState, type ReactElement} from 'react'
 import {I18nextProvider} from 'react-i18next'
-import {Platform, StyleSheet, useColorScheme, View} from 'react-native'
+import {StyleSheet, useColorScheme, View} from 'react-native'
 import {initialWindowMetrics, SafeAreaProvider} from 'react-native-safe-area-context'
 
 import {ICON_FONT_FILE} from '@/components/ui/Icon'
@@ -32,8 +32,8 @@ export function App(): ReactElement {
     return () => void started.then((stop) => stop())
   }, [])
 
-  // A phone's fonts are on its disk and must precede the text; a browser swaps them in later.
-  const fontsSettled = fontsLoaded || fontError !== null || Platform.OS === 'web'
+  // A phone does not redraw text when its font arrives. The web page declares them all beforehand.
+  const fontsSettled = fontsLoaded || fontError !== null
   return (
     <SafeAreaProvider
       initialMetrics={initialWindowMetrics}

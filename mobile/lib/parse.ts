@@ -5,8 +5,9 @@ export function parseJson<Value>(
   text: string | undefined,
   schema: z.ZodMiniType<Value>
 ): Value | undefined {
+  if (text === undefined) return undefined
   try {
-    return schema.parse(JSON.parse(text ?? ''))
+    return schema.parse(JSON.parse(text))
   } catch {
     return undefined
   }

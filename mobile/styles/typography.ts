@@ -1,16 +1,11 @@
-import {FontDisplay} from 'expo-font'
 import {Platform, StyleSheet, useWindowDimensions, type TextStyle} from 'react-native'
 
-const face = (uri: number): {uri: number; display: FontDisplay} => ({
-  uri,
-  display: FontDisplay.SWAP,
-})
-
+/** Each family is named as its file, which the web build relies on. */
 export const FONT_FILES = {
-  'Inter-Regular': face(require('@/assets/fonts/Inter-Regular.ttf')),
-  'Inter-SemiBold': face(require('@/assets/fonts/Inter-SemiBold.ttf')),
-  'Inter-Bold': face(require('@/assets/fonts/Inter-Bold.ttf')),
-  'JetBrainsMono-SemiBold': face(require('@/assets/fonts/JetBrainsMono-SemiBold.ttf')),
+  'Inter-Regular': require('@/assets/fonts/Inter-Regular.ttf'),
+  'Inter-SemiBold': require('@/assets/fonts/Inter-SemiBold.ttf'),
+  'Inter-Bold': require('@/assets/fonts/Inter-Bold.ttf'),
+  'JetBrainsMono-SemiBold': require('@/assets/fonts/JetBrainsMono-SemiBold.ttf'),
 }
 
 const isWeb = Platform.OS === 'web'

@@ -15,6 +15,8 @@ export function List<Item extends {id: string}>(props: FlashListProps<Item>): Re
       contentContainerStyle={{padding: SPACE.lg}}
       // By default a new first item would arrive above the visible area.
       maintainVisibleContentPosition={{disabled: true}}
+      // A screenful at once: by default the first draw lays the page out again every two cards.
+      overrideProps={{initialDrawBatchSize: 8}}
       keyboardShouldPersistTaps="handled"
       {...props}
     />

@@ -31,10 +31,12 @@ export async function eraseDisk(prefix: string): Promise<void> {
   if (keys.length > 0) await AsyncStorage.multiRemove(keys)
 }
 
+const envelopeSchema = z.object({version: z.literal(STORAGE_VERSION), value: z.unknown()})
+
 export const encode = (value: unknown): string => JSON.stringify({version: STORAGE_VERSION, value})
 
 /** Undefined for a value that is missing or damaged. */
 export function decode<Value>(key: string, schema: z.ZodMiniType<Value>): Value | undefined {
-  const envelope = z.object({version: z.literal(STORAGE_VERSION), value: schema})
-  return (parseJson(disk.get(key), envelope) as {value: Value} | undefined)?.value
+  const envelope = parseJson(disk.get(key), envelopeSchema)
+  return envelope && schema.safeParse(envelope.value).data
 }
