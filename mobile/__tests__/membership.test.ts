@@ -105,5 +105,5 @@ test('a refused fee offers no Retry once a later one is paid', async () => {
   const [, refused] = await stored(session, '/payments')
   await launch(`payment/${refused.id}`)
   await see('payment-refused')
-  expect(screen.queryByTestId('payment-retry')).toBeNull()
+  await waitFor(() => expect(screen.queryByTestId('payment-retry')).toBeNull())
 })

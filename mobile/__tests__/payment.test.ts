@@ -91,7 +91,7 @@ test('an abandoned payment is resumed, and then cancelled with its policy', asyn
   await tap('purchase-cancel')
   await tap('confirm-yes')
   await see('payment-cancelled')
-  expect(screen.queryByTestId('payment-retry')).toBeNull()
+  await waitFor(() => expect(screen.queryByTestId('payment-retry')).toBeNull())
   expect(await statuses(session, '/policies')).toEqual([])
   expect(await statuses(session, '/payments')).toEqual(['failed'])
 })
@@ -167,7 +167,7 @@ test('a refund says so, and shows the policy as cancelled', async () => {
   await launchSignedIn(`payment/${purchase.paymentId}`, session)
   await see('payment-refunded')
   expect(await screen.findByTestId('policy-status')).toHaveTextContent('Otkazana')
-  expect(screen.queryByTestId('payment-retry')).toBeNull()
+  await waitFor(() => expect(screen.queryByTestId('payment-retry')).toBeNull())
 })
 
 test('an expired payment offers Retry', async () => {

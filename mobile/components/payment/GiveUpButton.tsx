@@ -21,7 +21,8 @@ export function GiveUpButton({path, onDone}: Props): ReactElement {
   const [asking, setAsking] = useState(false)
   async function giveUp(): Promise<void> {
     setAsking(false)
-    await command(`${path}/cancel`, {method: 'POST'}).finally(() => void refreshPurchases())
+    // Awaited, or Retry would show for a moment beside a policy that is already cancelled.
+    await command(`${path}/cancel`, {method: 'POST'}).finally(refreshPurchases)
     await onDone()
   }
   return (
