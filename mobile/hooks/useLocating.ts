@@ -35,9 +35,9 @@ export function useLocating(): Locating & {retry: () => void} {
     }, [round])
   )
 
-  const retry = (): void => {
+  const retry = useCallback(() => {
     setLocating((current) => ({...current, overdue: false}))
-    setRound(round + 1)
-  }
+    setRound((last) => last + 1)
+  }, [])
   return {...locating, retry}
 }

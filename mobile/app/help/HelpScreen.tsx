@@ -24,6 +24,24 @@ import {useCallCenter} from '@/hooks/useCallCenter'
 import {useConfig} from '@/stores/config'
 import {helpSms, useHelpDraft} from '@/stores/helpDraft'
 
+function HistoryLink(): ReactElement {
+  const {t} = useTranslation()
+  const navigation = useNavigation()
+  return (
+    <Button
+      label={t('help.history')}
+      look="plain"
+      compact
+      onPress={() => navigation.navigate('HelpHistory')}
+      testID="help-history"
+    />
+  )
+}
+
+// The screen redraws on every key and every second. These let its header and plates sit that out.
+const HISTORY_LINK = <HistoryLink />
+const choosePlate = (plate: string | null): void => useHelpDraft.setState({plate})
+
 export function HelpScreen(): ReactElement {
   const {t} = useTranslation()
   const navigation = useNavigation()
@@ -56,15 +74,7 @@ export function HelpScreen(): ReactElement {
   return (
     <Screen
       scrollRef={page}
-      headerAccessory={
-        <Button
-          label={t('help.history')}
-          look="plain"
-          compact
-          onPress={openHistory}
-          testID="help-history"
-        />
-      }
+      headerAccessory={HISTORY_LINK}
       footer={
         <HelpActions
           send={{label: t('help.send'), onPress: () => void onSend(), testID: 'help-send'}}
@@ -87,11 +97,7 @@ export function HelpScreen(): ReactElement {
         <TypeChoice />
         <PlaceField needed={location.state !== 'good'} />
       </Stack>
-      <PlatePicker
-        plate={details.plate}
-        onChange={(plate) => useHelpDraft.setState({plate})}
-        lenient
-      />
+      <PlatePicker plate={details.plate} onChange={choosePlate} lenient />
       <NoteField />
       <MessagePreview number={numbers.smsNumber} message={message} />
       <EmergencyNumbers />

@@ -1,11 +1,6 @@
-import {
-  staleMinutes,
-  type Fix,
-  type LocationAccess,
-  type LocationState,
-} from '@roadside/core/help/fix'
+import {type Fix, type LocationAccess, type LocationState} from '@roadside/core/help/fix'
 import {formatPosition} from '@roadside/core/position'
-import type {ReactElement} from 'react'
+import {memo, type ReactElement} from 'react'
 import {useTranslation} from 'react-i18next'
 
 import {Badge} from '@/components/ui/Badge'
@@ -33,11 +28,16 @@ function WayOut({state, onRetry}: Pick<Props, 'state' | 'onRetry'>): ReactElemen
 interface Props {
   state: LocationState
   fix: Fix | null
-  now: number
+  minutesOld: number
   onRetry: () => void
 }
 
-export function LocationCard({state, fix, now, onRetry}: Props): ReactElement {
+export const LocationCard = memo(function LocationCard({
+  state,
+  fix,
+  minutesOld,
+  onRetry,
+}: Props): ReactElement {
   const {t} = useTranslation()
   const tone: Tone = state === 'good' ? 'good' : state === 'searching' ? 'note' : 'caution'
   return (
@@ -48,7 +48,7 @@ export function LocationCard({state, fix, now, onRetry}: Props): ReactElement {
     >
       <Inline spread wrap style={{minHeight: 24}}>
         <Text variant="smallStrong" ink={tone === 'caution' ? tone : 'soft'} aria-live="polite">
-          {t(`location.${state}`, {minutes: (fix && staleMinutes(fix, now)) ?? 0})}
+          {t(`location.${state}`, {minutes: minutesOld})}
         </Text>
         {fix && (
           <Badge
@@ -75,4 +75,4 @@ export function LocationCard({state, fix, now, onRetry}: Props): ReactElement {
       {tone === 'caution' && <WayOut state={state} onRetry={onRetry} />}
     </Card>
   )
-}
+})

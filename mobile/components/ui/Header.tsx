@@ -1,5 +1,5 @@
 import {useNavigation, useRoute} from '@react-navigation/native'
-import type {ReactElement, ReactNode} from 'react'
+import {memo, type ReactElement, type ReactNode} from 'react'
 import {useTranslation} from 'react-i18next'
 import {useSafeAreaInsets} from 'react-native-safe-area-context'
 
@@ -18,7 +18,7 @@ interface Props {
   onClose?: () => void
 }
 
-export function Header({title, accessory, onClose}: Props): ReactElement {
+export const Header = memo(function Header({title, accessory, onClose}: Props): ReactElement {
   const {t} = useTranslation()
   const styles = useStyles()
   const navigation = useNavigation()
@@ -50,7 +50,7 @@ export function Header({title, accessory, onClose}: Props): ReactElement {
       )}
     </Inline>
   )
-}
+})
 
 const useStyles = themedStyles((palette) => ({
   bar: {

@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react'
+import {memo, type ReactElement} from 'react'
 import {StyleSheet} from 'react-native'
 
 import {CORNER, SPACE} from '@/styles/metrics'
@@ -25,7 +25,13 @@ interface Props {
 }
 
 /** A tinted sentence. Errors and warnings are announced. */
-export function Notice({text, tone = 'note', icon, action, testID}: Props): ReactElement {
+export const Notice = memo(function Notice({
+  text,
+  tone = 'note',
+  icon,
+  action,
+  testID,
+}: Props): ReactElement {
   const urgent = tone === 'danger' || tone === 'caution'
   return (
     <Inline
@@ -47,7 +53,7 @@ export function Notice({text, tone = 'note', icon, action, testID}: Props): Reac
       {action && <Button {...action} look="plain" tone={tone} compact />}
     </Inline>
   )
-}
+})
 
 const styles = StyleSheet.create({
   notice: {borderRadius: CORNER.control, justifyContent: 'flex-end'},

@@ -1,6 +1,6 @@
 import {useFocusEffect} from '@react-navigation/native'
 import {normalisePlate, plateFault} from '@roadside/core/plate'
-import {useCallback, useEffect, useState, type ReactElement} from 'react'
+import {memo, useCallback, useEffect, useState, type ReactElement} from 'react'
 import {useWatch} from 'react-hook-form'
 import {useTranslation} from 'react-i18next'
 
@@ -53,7 +53,12 @@ function NewPlate({plate, onChange, lenient = false, onDone}: NewPlateProps): Re
 }
 
 /** Chooses one of the saved plates, or adds one in place. */
-export function PlatePicker({plate, onChange, lenient, error}: Props): ReactElement {
+export const PlatePicker = memo(function PlatePicker({
+  plate,
+  onChange,
+  lenient,
+  error,
+}: Props): ReactElement {
   const {t} = useTranslation()
   const styles = useStyles()
   const [adding, setAdding] = useState(false)
@@ -92,7 +97,7 @@ export function PlatePicker({plate, onChange, lenient, error}: Props): ReactElem
       {adding && <NewPlate plate={plate} onChange={onChange} lenient={lenient} onDone={choose} />}
     </Field>
   )
-}
+})
 
 const useStyles = themedStyles((palette) => ({
   plus: {

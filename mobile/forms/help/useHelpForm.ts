@@ -1,4 +1,4 @@
-import {locationState, type LocationState} from '@roadside/core/help/fix'
+import {locationState, staleMinutes, type LocationState} from '@roadside/core/help/fix'
 import {writeHelpMessage, type HelpDetails, type HelpMessage} from '@roadside/core/help/message'
 import {describeHelpRequest} from '@roadside/core/help/request'
 
@@ -13,7 +13,7 @@ import {useLastPlate, useUsualPlate} from '@/stores/vehicles'
 export interface HelpForm {
   details: HelpDetails
   message: HelpMessage
-  location: {state: LocationState; now: number; onRetry: () => void}
+  location: {state: LocationState; minutesOld: number; onRetry: () => void}
   send: () => Promise<ComposerResult | 'repeat'>
 }
 
@@ -34,6 +34,7 @@ export function useHelpForm(): HelpForm {
     return helpSms.send({subject: subjectOf(kept), number: smsNumber, text, kept})
   }
 
-  const location = {state: locationState(locating, now), now, onRetry: locating.retry}
+  const minutesOld = (locating.fix && staleMinutes(locating.fix, now)) ?? 0
+  const location = {state: locationState(locating, now), minutesOld, onRetry: locating.retry}
   return {details, message, location, send}
 }
