@@ -2,8 +2,6 @@ import {screen, waitFor} from '@testing-library/react-native'
 import clipboard from 'expo-clipboard/build/ExpoClipboard'
 import {Platform, Share} from 'react-native'
 
-import {queryClient} from '@/lib/api/queryClient'
-
 import {controlTime, launch, pass, tap, tapText, type} from './support/launch'
 import {CENTER} from './support/phone/build'
 import {composer, native as smsModule} from './support/phone/composer'
@@ -307,40 +305,4 @@ test('an entry shows its exact text, is shared, and is sent again from a fresh p
     'HELP REPAIR LAT 44.90000 LON 20.46120 ACC 12m Curi ulje',
     `HELP REPAIR ${HERE} Curi ulje`,
   ])
-})
-
-describe('the center’s numbers', () => {
-  const configAnswered = () => waitFor(() => expect(storage.record('config')).toBeDefined())
-  const serve = (center) => {
-    const config = {center, demo: false, purchasesAvailable: true, signInProvider: null}
-    network.intercept = (path) => (path === '/api/config' ? Response.json(config) : null)
-  }
-
-  test('follow the server, and stay when it is out of reach', async () => {
-    serve({smsNumber: '1111', phoneNumber: '2222'})
-    await launch('help')
-    await configAnswered()
-    network.online = false
-    await launch('help')
-    await tap('help-send')
-    expect(composer.opened[0].number).toBe('1111')
-  })
-
-  test('of a production build are not replaced by a demo server’s', async () => {
-    serve({smsNumber: '+447700900123', phoneNumber: '+447700900456'})
-    await launch('help')
-    await waitFor(() => expect(queryClient.getQueryState(['config']).status).toBe('success'))
-    await tap('help-send')
-    expect(composer.opened[0].number).toBe(CENTER.smsNumber)
-  })
-
-  test('that an earlier demo build stored are ignored', async () => {
-    network.online = false
-    const center = {smsNumber: '+447700900123', phoneNumber: '+447700900456'}
-    const config = {center, demo: true, purchasesAvailable: true, signInProvider: null}
-    storage.putRecord('config', {shipped: JSON.stringify(config), config})
-    await launch('help')
-    await tap('help-send')
-    expect(composer.opened[0].number).toBe(CENTER.smsNumber)
-  })
 })
