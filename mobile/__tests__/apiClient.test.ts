@@ -1,7 +1,7 @@
 import {screen, waitFor, within} from '@testing-library/react-native'
 
 import {TIMEOUT_MS} from '@/lib/api/client'
-import {showCertificate} from '@/lib/sales/certificate'
+import {showCertificate} from '@/stores/buying/certificate'
 
 import {callAs, launchSignedIn, register} from './support/accounts'
 import {noAnswer, portalPage, problemAnswer} from './support/answers'

@@ -1,6 +1,6 @@
 import {screen} from '@testing-library/react-native'
 
-import {navigator} from '@/app/navigation/navigate'
+import {navigator} from '@/lib/navigation/navigate'
 
 import {launch, tap} from './support/launch'
 import {system} from './support/phone/system'

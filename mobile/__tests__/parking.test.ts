@@ -1,6 +1,6 @@
 import {act, screen, within} from '@testing-library/react-native'
 
-import {forgetParking} from '@/stores/parking'
+import {forgetParking} from '@/stores/parking/sessions'
 
 import {controlTime, launch, pass, tap, type} from './support/launch'
 import {composer} from './support/phone/composer'

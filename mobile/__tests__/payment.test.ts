@@ -1,6 +1,6 @@
 import {act, fireEvent, screen, waitFor} from '@testing-library/react-native'
 
-import {navigator} from '@/app/navigation/navigate'
+import {navigator} from '@/lib/navigation/navigate'
 
 import {callAs, launchSignedIn, register} from './support/accounts'
 import {problemAnswer} from './support/answers'

@@ -1,5 +1,5 @@
 import {i18n} from '@/lib/i18n'
-import {useLanguageStore} from '@/stores/language'
+import {useLanguageStore} from '@/stores/settings/language'
 import {TEXTS} from '@/translations'
 
 const forms = (text) => (typeof text === 'string' ? [text] : Object.values(text))

@@ -10,7 +10,7 @@ import {Text} from '@/components/ui/Text'
 import {queryClient} from '@/lib/api/queryClient'
 import {dial} from '@/lib/device/dialer'
 import {forgetCopies} from '@/lib/storage/copies'
-import {useConfig} from '@/stores/config'
+import {useConfig} from '@/stores/settings/config'
 import {SPACE} from '@/styles/metrics'
 
 function Crashed({onRetry}: {onRetry: () => void}): ReactElement {

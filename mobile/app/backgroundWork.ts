@@ -3,13 +3,13 @@ import {QueryObserver} from '@tanstack/react-query'
 
 import {queryClient} from '@/lib/api/queryClient'
 import {connectPlatform} from '@/lib/device/platform'
-import {discardCertificates} from '@/lib/sales/certificate'
-import {startSync} from '@/lib/sync/schedule'
-import {refreshConfig} from '@/stores/config'
-import {handover} from '@/stores/handover'
-import {resumeSession} from '@/stores/session'
+import {discardCertificates} from '@/stores/buying/certificate'
+import {startSync} from '@/stores/sync/schedule'
+import {refreshConfig} from '@/stores/settings/config'
+import {handover} from '@/stores/account/userData'
+import {resumeSession} from '@/stores/account/session'
 
-import {watchChangeOfHands} from './changeOfHands'
+import {watchChangeOfHands} from './resetOnUserChange'
 
 /** What runs for as long as the app does, whichever screen is open. Returns its stop. */
 export function startBackgroundWork(): () => void {

@@ -1,6 +1,6 @@
 import {explainFault} from '@roadside/core/fault'
 
-import {useLanguageStore} from '@/stores/language'
+import {useLanguageStore} from '@/stores/settings/language'
 
 /** Turns a fault from a core schema into the driver's language; other text passes through. */
 export function useFaultText(): (message: string) => string {

@@ -9,7 +9,7 @@ import {
 import type {Period} from '@roadside/core/policyPeriod'
 import {useMemo} from 'react'
 
-import {useLanguageStore} from '@/stores/language'
+import {useLanguageStore} from '@/stores/settings/language'
 
 /** An ISO string from the server, or milliseconds. */
 type Instant = string | number

@@ -1,7 +1,7 @@
 import {useQuery} from '@tanstack/react-query'
 
 import {resourceQuery, type Resource} from '@/lib/api/resource'
-import {useUser} from '@/stores/session'
+import {useUser} from '@/stores/account/session'
 
 import {useIsInView} from './useIsInView'
 

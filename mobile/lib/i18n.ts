@@ -2,7 +2,7 @@ import {inLanguage, LANGUAGES, type Bilingual, type Language} from '@roadside/co
 import {createInstance} from 'i18next'
 import {initReactI18next} from 'react-i18next'
 
-import {useLanguageStore} from '@/stores/language'
+import {useLanguageStore} from '@/stores/settings/language'
 import {TEXTS} from '@/translations'
 import type {Counted} from '@/translations/define'
 

@@ -1,7 +1,7 @@
 import {readdir, readFile, writeFile} from 'node:fs/promises'
 import {generateSW} from 'workbox-build'
 
-import {PATHS} from '../app/navigation/routes'
+import {PATHS} from '@/lib/navigation/routes'
 
 // V8's compile hint: Chromium then compiles a script on another core while it downloads, in place
 // of function by function on the main thread. Other browsers read it as a comment.

@@ -2,10 +2,10 @@ import {describeHelpRequest} from '@roadside/core/help/request'
 
 import {startBackgroundWork} from '@/app/backgroundWork'
 import {queryClient} from '@/lib/api/queryClient'
-import {newId} from '@/lib/id'
+import {newId} from '@/lib/device/id'
 import {openStorage} from '@/lib/storage/records'
-import {useHelpHistory} from '@/stores/helpHistory'
-import {useVehicles} from '@/stores/vehicles'
+import {useHelpHistory} from '@/stores/help/history'
+import {useVehicles} from '@/stores/vehicles/vehicles'
 
 import {callAs} from './accounts'
 import {wipeMemory} from './phone/memory'

@@ -1,10 +1,10 @@
 import fc from 'fast-check'
 
-import {signOut} from '@/lib/account'
-import {syncNow} from '@/lib/sync/schedule'
-import {recordHelpRequest} from '@/stores/helpHistory'
-import {signedInId, startSession} from '@/stores/session'
-import {removeVehicle, saveVehicle, useVehicles} from '@/stores/vehicles'
+import {signOut} from '@/stores/account/actions'
+import {syncNow} from '@/stores/sync/schedule'
+import {recordHelpRequest} from '@/stores/help/history'
+import {signedInId, startSession} from '@/stores/account/session'
+import {removeVehicle, saveVehicle, useVehicles} from '@/stores/vehicles/vehicles'
 
 import {callAs, openSession, register} from '../support/accounts'
 import {lostAnswer, portalPage, problemAnswer} from '../support/answers'

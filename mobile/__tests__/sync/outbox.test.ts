@@ -1,8 +1,8 @@
-import {syncNow} from '@/lib/sync/schedule'
-import {recordHelpRequest} from '@/stores/helpHistory'
-import {useOutbox} from '@/stores/outbox'
-import {startSession} from '@/stores/session'
-import {removeVehicle, saveVehicle} from '@/stores/vehicles'
+import {syncNow} from '@/stores/sync/schedule'
+import {recordHelpRequest} from '@/stores/help/history'
+import {useOutbox} from '@/stores/sync/outbox'
+import {startSession} from '@/stores/account/session'
+import {removeVehicle, saveVehicle} from '@/stores/vehicles/vehicles'
 
 import {callAs, register, storeSession} from '../support/accounts'
 import {lostAnswer, portalPage, problemAnswer} from '../support/answers'

@@ -10,8 +10,8 @@ import type {IconName} from '@/components/ui/Icon'
 import {Row, RowList} from '@/components/ui/Row'
 import {Screen} from '@/components/ui/Screen'
 import {Section} from '@/components/ui/Section'
-import {useSync} from '@/hooks/useSync'
-import {useUser} from '@/stores/session'
+import {useSync} from '@/hooks/account/useSync'
+import {useUser} from '@/stores/account/session'
 import type {Tone} from '@/styles/palette'
 
 const LINKS = {

@@ -9,8 +9,8 @@ import {Screen} from '@/components/ui/Screen'
 import {NameField} from '@/forms/account/fields'
 import {SubmitButton} from '@/forms/account/SubmitButton'
 import {useServerForm} from '@/forms/account/useServerForm'
-import {changeName} from '@/lib/account'
-import {useUser} from '@/stores/session'
+import {changeName} from '@/stores/account/actions'
+import {useUser} from '@/stores/account/session'
 
 const formSchema = z.object({displayName: displayNameField})
 

@@ -9,8 +9,8 @@ import {Text} from '@/components/ui/Text'
 import {PasswordField} from '@/forms/account/fields'
 import {SubmitButton} from '@/forms/account/SubmitButton'
 import {useServerForm} from '@/forms/account/useServerForm'
-import {changePassword} from '@/lib/account'
-import {useUser} from '@/stores/session'
+import {changePassword} from '@/stores/account/actions'
+import {useUser} from '@/stores/account/session'
 
 const BLANK = {currentPassword: '', newPassword: ''}
 

@@ -12,8 +12,8 @@ import {Confirm} from '@/components/ui/Confirm'
 import {Outcome} from '@/components/ui/Outcome'
 import {Screen} from '@/components/ui/Screen'
 import {Section} from '@/components/ui/Section'
-import {deleteAccount} from '@/lib/account'
-import {useUser} from '@/stores/session'
+import {deleteAccount} from '@/stores/account/actions'
+import {useUser} from '@/stores/account/session'
 
 export function DeleteAccountScreen(): ReactElement {
   const {t} = useTranslation()

@@ -8,7 +8,7 @@ import {Text} from '@/components/ui/Text'
 import {EmailField} from '@/forms/account/fields'
 import {SubmitButton} from '@/forms/account/SubmitButton'
 import {useServerForm} from '@/forms/account/useServerForm'
-import {askForResetLink} from '@/lib/account'
+import {askForResetLink} from '@/stores/account/actions'
 
 export function ForgotPasswordScreen(): ReactElement {
   const {t} = useTranslation()

@@ -7,8 +7,8 @@ import {Text} from '@/components/ui/Text'
 import {EmailField, NameField, PasswordField} from '@/forms/account/fields'
 import {SubmitButton} from '@/forms/account/SubmitButton'
 import {useServerForm} from '@/forms/account/useServerForm'
-import {useReturnAfterSignIn} from '@/hooks/useReturnAfterSignIn'
-import {register} from '@/lib/account'
+import {useReturnAfterSignIn} from '@/hooks/account/useReturnAfterSignIn'
+import {register} from '@/stores/account/actions'
 
 const BLANK = {displayName: '', email: '', password: ''}
 

@@ -12,10 +12,10 @@ import {Text} from '@/components/ui/Text'
 import {PasswordField} from '@/forms/account/fields'
 import {SubmitButton} from '@/forms/account/SubmitButton'
 import {useServerForm} from '@/forms/account/useServerForm'
-import {resetPassword} from '@/lib/account'
+import {resetPassword} from '@/stores/account/actions'
 import {refusalOf} from '@/lib/api/client'
 
-import {useParams} from '../navigation/navigate'
+import {useParams} from '@/lib/navigation/navigate'
 
 const formSchema = z.omit(passwordResetSchema, {token: true})
 

@@ -10,9 +10,9 @@ import {Screen} from '@/components/ui/Screen'
 import {EmailField, PasswordField} from '@/forms/account/fields'
 import {SubmitButton} from '@/forms/account/SubmitButton'
 import {useServerForm} from '@/forms/account/useServerForm'
-import {useReturnAfterSignIn} from '@/hooks/useReturnAfterSignIn'
-import {signIn} from '@/lib/account'
-import {useConfig} from '@/stores/config'
+import {useReturnAfterSignIn} from '@/hooks/account/useReturnAfterSignIn'
+import {signIn} from '@/stores/account/actions'
+import {useConfig} from '@/stores/settings/config'
 
 export function SignInScreen(): ReactElement {
   const {t} = useTranslation()

@@ -1,7 +1,7 @@
 import {useRoute, type RouteProp} from '@react-navigation/native'
 import type {ReactElement} from 'react'
 
-import type {Routes} from '@/app/navigation/routes'
+import type {Routes} from '@/lib/navigation/routes'
 import {CameraPlayer} from '@/components/cameras/CameraPlayer'
 import {Loaded} from '@/components/ui/Loaded'
 import {NotFound} from '@/components/ui/NotFound'

@@ -7,7 +7,7 @@ import {Screen} from '@/components/ui/Screen'
 import {useResource} from '@/hooks/useResource'
 import {DOCUMENTS} from '@/lib/api/resources'
 
-import {useParams} from '../navigation/navigate'
+import {useParams} from '@/lib/navigation/navigate'
 
 export function GuideScreen(): ReactElement {
   const {id} = useParams<'Guide'>()

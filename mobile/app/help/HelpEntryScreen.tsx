@@ -12,12 +12,12 @@ import {NotFound} from '@/components/ui/NotFound'
 import {Screen} from '@/components/ui/Screen'
 import {Section} from '@/components/ui/Section'
 import {Text} from '@/components/ui/Text'
-import {useCallCenter} from '@/hooks/useCallCenter'
+import {useCallCenter} from '@/hooks/help/useCallCenter'
 import {useFormat} from '@/hooks/useFormat'
-import {draftFrom} from '@/stores/helpDraft'
-import {useHelpHistory} from '@/stores/helpHistory'
+import {draftFrom} from '@/stores/help/draft'
+import {useHelpHistory} from '@/stores/help/history'
 
-import {openTab, useParams} from '../navigation/navigate'
+import {openTab, useParams} from '@/lib/navigation/navigate'
 
 export function HelpEntryScreen(): ReactElement {
   const {t} = useTranslation()

@@ -13,12 +13,12 @@ import {Outcome} from '@/components/ui/Outcome'
 import {Screen} from '@/components/ui/Screen'
 import {Skeleton} from '@/components/ui/Skeleton'
 import {Stack} from '@/components/ui/Stack'
-import {useCallCenter} from '@/hooks/useCallCenter'
+import {useCallCenter} from '@/hooks/help/useCallCenter'
 import {useNow} from '@/hooks/useNow'
-import {useSync} from '@/hooks/useSync'
-import {useHelpHistory} from '@/stores/helpHistory'
+import {useSync} from '@/hooks/account/useSync'
+import {useHelpHistory} from '@/stores/help/history'
 
-import {openTab} from '../navigation/navigate'
+import {openTab} from '@/lib/navigation/navigate'
 
 export function HelpHistoryScreen(): ReactElement {
   const {t} = useTranslation()

@@ -20,9 +20,9 @@ import {NoteField} from '@/forms/help/NoteField'
 import {PlaceField} from '@/forms/help/PlaceField'
 import {TypeChoice} from '@/forms/help/TypeChoice'
 import {useHelpForm} from '@/forms/help/useHelpForm'
-import {useCallCenter} from '@/hooks/useCallCenter'
-import {useConfig} from '@/stores/config'
-import {helpSms, useHelpDraft} from '@/stores/helpDraft'
+import {useCallCenter} from '@/hooks/help/useCallCenter'
+import {useConfig} from '@/stores/settings/config'
+import {helpSms, useHelpDraft} from '@/stores/help/draft'
 
 function HistoryLink(): ReactElement {
   const {t} = useTranslation()

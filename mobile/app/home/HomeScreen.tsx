@@ -8,10 +8,10 @@ import {NowCards} from '@/components/home/NowCards'
 import {OnTheRoad} from '@/components/home/OnTheRoad'
 import {Tiles} from '@/components/home/Tiles'
 import {Screen} from '@/components/ui/Screen'
-import {useCallCenter} from '@/hooks/useCallCenter'
-import {useHome} from '@/hooks/useHome'
+import {useCallCenter} from '@/hooks/help/useCallCenter'
+import {useHome} from '@/hooks/home/useHome'
 import {useIsCramped} from '@/hooks/useIsCramped'
-import {useOfflinePreparation} from '@/hooks/useOfflinePreparation'
+import {useOfflinePreparation} from '@/hooks/home/useOfflinePreparation'
 import {SPACE} from '@/styles/metrics'
 
 export function HomeScreen(): ReactElement {

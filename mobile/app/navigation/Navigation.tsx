@@ -8,8 +8,8 @@ import {PALETTES} from '@/styles/palette'
 import {usePalette} from '@/styles/theme'
 
 import {preloadLaterScreens} from './laterScreen'
-import {linking} from './linking'
-import {navigator} from './navigate'
+import {linking} from '@/lib/navigation/linking'
+import {navigator} from '@/lib/navigation/navigate'
 import {
   isTabRoot,
   PATHS,
@@ -18,7 +18,7 @@ import {
   type RouteName,
   type Routes,
   type TabRoot,
-} from './routes'
+} from '@/lib/navigation/routes'
 import {screenFor} from './screens'
 import {TabBar} from './TabBar'
 

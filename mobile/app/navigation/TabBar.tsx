@@ -9,8 +9,8 @@ import {Touchable} from '@/components/ui/Touchable'
 import {Text} from '@/components/ui/Text'
 import {themedStyles} from '@/styles/theme'
 
-import {openTab} from './navigate'
-import {TAB_ROOTS, tabOf, type TabRoot} from './routes'
+import {openTab} from '@/lib/navigation/navigate'
+import {TAB_ROOTS, tabOf, type TabRoot} from '@/lib/navigation/routes'
 
 const ICONS: Record<TabRoot, IconName> = {
   Home: 'home-outline',

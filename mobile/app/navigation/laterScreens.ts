@@ -22,7 +22,7 @@ export const LATER_SCREENS: Record<LaterRoute, () => ComponentType> = {
     (require('../account/ChangePasswordScreen') as typeof import('../account/ChangePasswordScreen'))
       .ChangePasswordScreen,
   Compare: () =>
-    (require('../insurance/CompareScreen') as typeof import('../insurance/CompareScreen'))
+    (require('@/app/buying/CompareScreen') as typeof import('@/app/buying/CompareScreen'))
       .CompareScreen,
   DeleteAccount: () =>
     (require('../account/DeleteAccountScreen') as typeof import('../account/DeleteAccountScreen'))
@@ -37,28 +37,28 @@ export const LATER_SCREENS: Record<LaterRoute, () => ComponentType> = {
     (require('../help/HelpHistoryScreen') as typeof import('../help/HelpHistoryScreen'))
       .HelpHistoryScreen,
   Insurance: () =>
-    (require('../insurance/InsuranceScreen') as typeof import('../insurance/InsuranceScreen'))
+    (require('@/app/buying/InsuranceScreen') as typeof import('@/app/buying/InsuranceScreen'))
       .InsuranceScreen,
   Membership: () =>
-    (require('../membership/MembershipScreen') as typeof import('../membership/MembershipScreen'))
+    (require('@/app/buying/MembershipScreen') as typeof import('@/app/buying/MembershipScreen'))
       .MembershipScreen,
   Parking: () =>
     (require('../parking/ParkingScreen') as typeof import('../parking/ParkingScreen'))
       .ParkingScreen,
   Payment: () =>
-    (require('../payment/PaymentScreen') as typeof import('../payment/PaymentScreen'))
+    (require('@/app/buying/PaymentScreen') as typeof import('@/app/buying/PaymentScreen'))
       .PaymentScreen,
   Policies: () =>
-    (require('../insurance/PoliciesScreen') as typeof import('../insurance/PoliciesScreen'))
+    (require('@/app/buying/PoliciesScreen') as typeof import('@/app/buying/PoliciesScreen'))
       .PoliciesScreen,
   Policy: () =>
-    (require('../insurance/PolicyScreen') as typeof import('../insurance/PolicyScreen'))
+    (require('@/app/buying/PolicyScreen') as typeof import('@/app/buying/PolicyScreen'))
       .PolicyScreen,
   Product: () =>
-    (require('../insurance/ProductScreen') as typeof import('../insurance/ProductScreen'))
+    (require('@/app/buying/ProductScreen') as typeof import('@/app/buying/ProductScreen'))
       .ProductScreen,
   Purchase: () =>
-    (require('../insurance/PurchaseScreen') as typeof import('../insurance/PurchaseScreen'))
+    (require('@/app/buying/PurchaseScreen') as typeof import('@/app/buying/PurchaseScreen'))
       .PurchaseScreen,
   Register: () =>
     (require('../account/RegisterScreen') as typeof import('../account/RegisterScreen'))

@@ -4,7 +4,7 @@ import {HelpScreen} from '../help/HelpScreen'
 import {HomeScreen} from '../home/HomeScreen'
 
 import {laterScreen} from './laterScreen'
-import type {RouteName} from './routes'
+import type {RouteName} from '@/lib/navigation/routes'
 
 // On the web these come with the page, so that no request stands between a driver and Help.
 const FIRST_SCREENS = {

@@ -15,9 +15,9 @@ import {TownChoice} from '@/forms/parking/TownChoice'
 import {useParkingForm} from '@/forms/parking/useParkingForm'
 import {ZoneChoice} from '@/forms/parking/ZoneChoice'
 import {useResource} from '@/hooks/useResource'
-import {useRunningParking} from '@/hooks/useRunningParking'
+import {useRunningParking} from '@/hooks/parking/useRunningParking'
 import {PARKING_ZONES} from '@/lib/api/resources'
-import {parkingSms, textOperator} from '@/stores/parking'
+import {parkingSms, textOperator} from '@/stores/parking/sessions'
 import {useTextScale} from '@/styles/typography'
 
 // On a shorter screen, or with larger text, the pay bar and a keyboard would leave no room to type.

@@ -11,11 +11,11 @@ import {Button} from '@/components/ui/Button'
 import {Loaded} from '@/components/ui/Loaded'
 import {Screen} from '@/components/ui/Screen'
 import {Stack} from '@/components/ui/Stack'
-import {useOpenEvent} from '@/hooks/useOpenEvent'
-import {useRoadEvents} from '@/hooks/useRoadEvents'
+import {useOpenEvent} from '@/hooks/roads/useOpenEvent'
+import {useRoadEvents} from '@/hooks/roads/useRoadEvents'
 import {SPACE} from '@/styles/metrics'
 
-import {openTab, useParams} from '../navigation/navigate'
+import {openTab, useParams} from '@/lib/navigation/navigate'
 
 export function InfoScreen(): ReactElement {
   const {t} = useTranslation()

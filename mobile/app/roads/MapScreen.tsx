@@ -15,9 +15,9 @@ import {IconButton} from '@/components/ui/Button'
 import {Notice} from '@/components/ui/Notice'
 import {Screen} from '@/components/ui/Screen'
 import {StaleBanner} from '@/components/ui/StaleBanner'
-import {useLinkedOffice} from '@/hooks/useLinkedOffice'
-import {useOpenEvent} from '@/hooks/useOpenEvent'
-import {useRoadEvents} from '@/hooks/useRoadEvents'
+import {useLinkedOffice} from '@/hooks/roads/useLinkedOffice'
+import {useOpenEvent} from '@/hooks/roads/useOpenEvent'
+import {useRoadEvents} from '@/hooks/roads/useRoadEvents'
 
 const lookOf = ({kind}: RoadEvent): Look => EVENT_KINDS[kind]
 

@@ -10,9 +10,9 @@ import {Screen} from '@/components/ui/Screen'
 import {PlateFields} from '@/forms/vehicle/PlateFields'
 import {useVehicleForm} from '@/forms/vehicle/useVehicleForm'
 import {useDiscardGuard} from '@/hooks/useDiscardGuard'
-import {removeVehicle, useVehicles} from '@/stores/vehicles'
+import {removeVehicle, useVehicles} from '@/stores/vehicles/vehicles'
 
-import {useParams} from '../navigation/navigate'
+import {useParams} from '@/lib/navigation/navigate'
 
 /** Edits the vehicle with that id, and adds one for any other, such as `new`. */
 export function VehicleScreen(): ReactElement {

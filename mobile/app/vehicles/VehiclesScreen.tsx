@@ -8,8 +8,8 @@ import {Outcome} from '@/components/ui/Outcome'
 import {Row, RowList} from '@/components/ui/Row'
 import {Screen} from '@/components/ui/Screen'
 import {Skeleton} from '@/components/ui/Skeleton'
-import {useSync} from '@/hooks/useSync'
-import {useVehicles} from '@/stores/vehicles'
+import {useSync} from '@/hooks/account/useSync'
+import {useVehicles} from '@/stores/vehicles/vehicles'
 
 export function VehiclesScreen(): ReactElement {
   const {t} = useTranslation()

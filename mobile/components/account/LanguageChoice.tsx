@@ -5,8 +5,8 @@ import {useTranslation} from 'react-i18next'
 import {Chip} from '@/components/ui/Chip'
 import {Grid} from '@/components/ui/Grid'
 import {Section} from '@/components/ui/Section'
-import {chooseLanguage} from '@/lib/chooseLanguage'
-import {useLanguageStore} from '@/stores/language'
+import {chooseLanguage} from '@/stores/settings/chooseLanguage'
+import {useLanguageStore} from '@/stores/settings/language'
 
 // Each in its own words, so that someone lost in the wrong language finds theirs.
 const NAMES: Record<Language, string> = {'sr-Latn': 'Srpski', 'sr-Cyrl': 'Српски', en: 'English'}

@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next'
 
 import {Button} from '@/components/ui/Button'
 import {Notice} from '@/components/ui/Notice'
-import {signIn} from '@/lib/account'
+import {signIn} from '@/stores/account/actions'
 import {refusalOf} from '@/lib/api/client'
 import {askProvider, prepareProvider, type SignInProvider} from '@/lib/device/provider'
 

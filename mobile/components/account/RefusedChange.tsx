@@ -8,8 +8,8 @@ import {Card} from '@/components/ui/Card'
 import {Grid} from '@/components/ui/Grid'
 import {Text} from '@/components/ui/Text'
 import {useFormat} from '@/hooks/useFormat'
-import {syncNow} from '@/lib/sync/schedule'
-import {removeEntry, setRefusal} from '@/stores/outbox'
+import {syncNow} from '@/stores/sync/schedule'
+import {removeEntry, setRefusal} from '@/stores/sync/outbox'
 
 interface Props {
   id: string

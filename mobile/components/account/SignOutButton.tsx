@@ -3,8 +3,8 @@ import {useTranslation} from 'react-i18next'
 
 import {Button} from '@/components/ui/Button'
 import {Confirm} from '@/components/ui/Confirm'
-import {signOut} from '@/lib/account'
-import {useUnsent} from '@/stores/outbox'
+import {signOut} from '@/stores/account/actions'
+import {useUnsent} from '@/stores/sync/outbox'
 
 export function SignOutButton({userId}: {userId: string}): ReactElement {
   const {t} = useTranslation()

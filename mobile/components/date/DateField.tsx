@@ -15,7 +15,7 @@ import {Text} from '@/components/ui/Text'
 import {useFieldStyles} from '@/components/ui/TextField'
 import {Touchable} from '@/components/ui/Touchable'
 import {useFormat} from '@/hooks/useFormat'
-import {useLanguageStore} from '@/stores/language'
+import {useLanguageStore} from '@/stores/settings/language'
 import {CORNER, SPACE} from '@/styles/metrics'
 import {themedStyles, usePalette} from '@/styles/theme'
 

@@ -2,7 +2,7 @@ import type {DocumentGuide} from '@roadside/core/contract/documents'
 import type {ReactElement} from 'react'
 import {useTranslation} from 'react-i18next'
 
-import {openTab} from '@/app/navigation/navigate'
+import {openTab} from '@/lib/navigation/navigate'
 import {Bullet} from '@/components/ui/Bullet'
 import {Card} from '@/components/ui/Card'
 import {Fact} from '@/components/ui/Fact'

@@ -5,7 +5,7 @@ import {useTranslation} from 'react-i18next'
 import {Card} from '@/components/ui/Card'
 import {Notice} from '@/components/ui/Notice'
 import {Text} from '@/components/ui/Text'
-import type {CallCenter} from '@/hooks/useCallCenter'
+import type {CallCenter} from '@/hooks/help/useCallCenter'
 
 interface Props {
   center: CallCenter

@@ -2,7 +2,7 @@ import type {ReactElement} from 'react'
 import {useTranslation} from 'react-i18next'
 import {View} from 'react-native'
 
-import {openTab} from '@/app/navigation/navigate'
+import {openTab} from '@/lib/navigation/navigate'
 import {Button} from '@/components/ui/Button'
 import {Icon} from '@/components/ui/Icon'
 import {Inline, Stack} from '@/components/ui/Stack'

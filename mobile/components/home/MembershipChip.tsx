@@ -5,7 +5,7 @@ import {useTranslation} from 'react-i18next'
 
 import {Badge} from '@/components/ui/Badge'
 import {Touchable} from '@/components/ui/Touchable'
-import {useUser} from '@/stores/session'
+import {useUser} from '@/stores/account/session'
 import type {Tone} from '@/styles/palette'
 
 const TONES: Record<MembershipStanding['kind'], Tone> = {

@@ -3,8 +3,8 @@ import {useTranslation} from 'react-i18next'
 
 import {Button} from '@/components/ui/Button'
 import {Stack} from '@/components/ui/Stack'
-import type {CallCenter} from '@/hooks/useCallCenter'
-import type {Home} from '@/hooks/useHome'
+import type {CallCenter} from '@/hooks/help/useCallCenter'
+import type {Home} from '@/hooks/home/useHome'
 import {SPACE} from '@/styles/metrics'
 
 import {NowCardView} from './NowCardView'

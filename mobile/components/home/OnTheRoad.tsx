@@ -11,8 +11,8 @@ import {Skeleton} from '@/components/ui/Skeleton'
 import {StaleBanner} from '@/components/ui/StaleBanner'
 import {Text} from '@/components/ui/Text'
 import {useFormat} from '@/hooks/useFormat'
-import type {Home} from '@/hooks/useHome'
-import {useRoadWords} from '@/hooks/useRoadWords'
+import type {Home} from '@/hooks/home/useHome'
+import {useRoadWords} from '@/hooks/roads/useRoadWords'
 
 import {Headline} from './Headline'
 

@@ -2,10 +2,10 @@ import {useNavigation} from '@react-navigation/native'
 import type {ReactElement} from 'react'
 import {useTranslation} from 'react-i18next'
 
-import {openTab} from '@/app/navigation/navigate'
-import {isTabRoot} from '@/app/navigation/routes'
+import {openTab} from '@/lib/navigation/navigate'
+import {isTabRoot} from '@/lib/navigation/routes'
 import {Grid} from '@/components/ui/Grid'
-import type {Home} from '@/hooks/useHome'
+import type {Home} from '@/hooks/home/useHome'
 import {useIsCramped} from '@/hooks/useIsCramped'
 import {useTextScale} from '@/styles/typography'
 

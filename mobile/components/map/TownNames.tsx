@@ -3,7 +3,7 @@ import {Fragment, type ReactElement} from 'react'
 import {View} from 'react-native'
 
 import {Text} from '@/components/ui/Text'
-import {useLanguageStore} from '@/stores/language'
+import {useLanguageStore} from '@/stores/settings/language'
 import {themedStyles} from '@/styles/theme'
 
 import {onScreen, project} from './camera'

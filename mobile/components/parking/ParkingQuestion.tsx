@@ -3,8 +3,8 @@ import type {ReactElement} from 'react'
 
 import {SentQuestion} from '@/components/sms/SentQuestion'
 import {useFormat} from '@/hooks/useFormat'
-import type {SmsAttempt} from '@/lib/smsFlow'
-import {parkingSms, zoneTitle} from '@/stores/parking'
+import type {SmsAttempt} from '@/stores/sms/smsFlow'
+import {parkingSms, zoneTitle} from '@/stores/parking/sessions'
 
 interface Props {
   attempt: SmsAttempt<ParkingSms>

@@ -5,7 +5,7 @@ import {useTranslation} from 'react-i18next'
 import {Inline, Stack} from '@/components/ui/Stack'
 import {Text} from '@/components/ui/Text'
 import {useFormat} from '@/hooks/useFormat'
-import {zoneTitle} from '@/stores/parking'
+import {zoneTitle} from '@/stores/parking/sessions'
 
 import {Countdown} from './Countdown'
 

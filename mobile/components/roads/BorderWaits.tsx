@@ -6,7 +6,7 @@ import {Grid} from '@/components/ui/Grid'
 import {Icon, type IconName} from '@/components/ui/Icon'
 import {Inline, Stack} from '@/components/ui/Stack'
 import {Text} from '@/components/ui/Text'
-import {useRoadWords} from '@/hooks/useRoadWords'
+import {useRoadWords} from '@/hooks/roads/useRoadWords'
 
 export function BorderWaits({event}: {event: RoadEvent}): ReactElement {
   const {t} = useTranslation()

@@ -7,7 +7,7 @@ import {Badge} from '@/components/ui/Badge'
 import {Card} from '@/components/ui/Card'
 import {Inline} from '@/components/ui/Stack'
 import {Text} from '@/components/ui/Text'
-import {useRoadWords} from '@/hooks/useRoadWords'
+import {useRoadWords} from '@/hooks/roads/useRoadWords'
 
 import {BorderWaits} from './BorderWaits'
 import {EVENT_KINDS} from './eventKinds'

@@ -8,7 +8,7 @@ import {Outcome} from '@/components/ui/Outcome'
 import {SampleNotice} from '@/components/ui/SampleNotice'
 import {Stack} from '@/components/ui/Stack'
 import {Text} from '@/components/ui/Text'
-import {useRoughPosition} from '@/hooks/useRoughPosition'
+import {useRoughPosition} from '@/hooks/roads/useRoughPosition'
 import {SPACE} from '@/styles/metrics'
 
 import {EventCard} from './EventCard'

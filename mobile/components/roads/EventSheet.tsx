@@ -12,7 +12,7 @@ import {Sheet} from '@/components/ui/Sheet'
 import {Stack} from '@/components/ui/Stack'
 import {Text} from '@/components/ui/Text'
 import {useFormat} from '@/hooks/useFormat'
-import {useRoadWords} from '@/hooks/useRoadWords'
+import {useRoadWords} from '@/hooks/roads/useRoadWords'
 
 import {BorderWaits} from './BorderWaits'
 import {EVENT_KINDS} from './eventKinds'

@@ -5,7 +5,7 @@ import type {ReactElement} from 'react'
 import {useTranslation} from 'react-i18next'
 import {View} from 'react-native'
 
-import {SCREENS_WITH_ADS} from '@/app/navigation/routes'
+import {SCREENS_WITH_ADS} from '@/lib/navigation/routes'
 import {useNow} from '@/hooks/useNow'
 import {useResource} from '@/hooks/useResource'
 import {ADS} from '@/lib/api/resources'

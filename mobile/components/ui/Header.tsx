@@ -3,7 +3,7 @@ import {memo, type ReactElement, type ReactNode} from 'react'
 import {useTranslation} from 'react-i18next'
 import {useSafeAreaInsets} from 'react-native-safe-area-context'
 
-import {isTabRoot} from '@/app/navigation/routes'
+import {isTabRoot} from '@/lib/navigation/routes'
 import {SPACE} from '@/styles/metrics'
 import {themedStyles} from '@/styles/theme'
 

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react'
 import {useTranslation} from 'react-i18next'
 
-import {useConfig} from '@/stores/config'
+import {useConfig} from '@/stores/settings/config'
 
 import {Notice} from './Notice'
 

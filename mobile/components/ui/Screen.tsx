@@ -3,7 +3,7 @@ import {useState, type ReactElement, type ReactNode, type Ref} from 'react'
 import {useTranslation} from 'react-i18next'
 import {KeyboardAvoidingView, RefreshControl, ScrollView, View} from 'react-native'
 
-import type {Routes} from '@/app/navigation/routes'
+import type {Routes} from '@/lib/navigation/routes'
 import {useSaveFailed} from '@/lib/storage/records'
 import {SPACE} from '@/styles/metrics'
 import {themedStyles} from '@/styles/theme'

@@ -12,7 +12,7 @@ import {Grid} from '@/components/ui/Grid'
 import {Inline} from '@/components/ui/Stack'
 import {PlateFields} from '@/forms/vehicle/PlateFields'
 import {useVehicleForm} from '@/forms/vehicle/useVehicleForm'
-import {useVehicles} from '@/stores/vehicles'
+import {useVehicles} from '@/stores/vehicles/vehicles'
 import {CORNER} from '@/styles/metrics'
 import {themedStyles} from '@/styles/theme'
 

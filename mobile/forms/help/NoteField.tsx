@@ -5,7 +5,7 @@ import {useTranslation} from 'react-i18next'
 import {Chip} from '@/components/ui/Chip'
 import {Inline, Stack} from '@/components/ui/Stack'
 import {TextField} from '@/components/ui/TextField'
-import {useHelpDraft} from '@/stores/helpDraft'
+import {useHelpDraft} from '@/stores/help/draft'
 import {SPACE} from '@/styles/metrics'
 
 const COMMON_FAULTS = ['battery', 'tyre', 'fuel', 'keys'] as const

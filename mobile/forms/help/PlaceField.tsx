@@ -3,7 +3,7 @@ import {memo, useState, type ReactElement} from 'react'
 import {useTranslation} from 'react-i18next'
 
 import {TextField} from '@/components/ui/TextField'
-import {useHelpDraft} from '@/stores/helpDraft'
+import {useHelpDraft} from '@/stores/help/draft'
 
 export const PlaceField = memo(function PlaceField({
   needed,

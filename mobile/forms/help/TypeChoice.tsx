@@ -5,7 +5,7 @@ import {useTranslation} from 'react-i18next'
 import {HELP_ICONS} from '@/components/help/helpIcons'
 import {Chip} from '@/components/ui/Chip'
 import {Grid} from '@/components/ui/Grid'
-import {useHelpDraft} from '@/stores/helpDraft'
+import {useHelpDraft} from '@/stores/help/draft'
 import {BUTTON_HEIGHT} from '@/styles/metrics'
 
 export const TypeChoice = memo(function TypeChoice(): ReactElement {

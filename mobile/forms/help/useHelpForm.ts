@@ -2,13 +2,13 @@ import {locationState, staleMinutes, type LocationState} from '@roadside/core/he
 import {writeHelpMessage, type HelpDetails, type HelpMessage} from '@roadside/core/help/message'
 import {describeHelpRequest} from '@roadside/core/help/request'
 
-import {useLocating} from '@/hooks/useLocating'
+import {useLocating} from '@/hooks/help/useLocating'
 import {useNow} from '@/hooks/useNow'
 import type {ComposerResult} from '@/lib/device/types'
-import {newId} from '@/lib/id'
-import {useConfig} from '@/stores/config'
-import {helpSms, subjectOf, useHelpDraft} from '@/stores/helpDraft'
-import {useLastPlate, useUsualPlate} from '@/stores/vehicles'
+import {newId} from '@/lib/device/id'
+import {useConfig} from '@/stores/settings/config'
+import {helpSms, subjectOf, useHelpDraft} from '@/stores/help/draft'
+import {useLastPlate, useUsualPlate} from '@/stores/vehicles/vehicles'
 
 export interface HelpForm {
   details: HelpDetails

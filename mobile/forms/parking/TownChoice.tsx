@@ -9,7 +9,7 @@ import {Row, RowList} from '@/components/ui/Row'
 import {Inline} from '@/components/ui/Stack'
 import {TextField} from '@/components/ui/TextField'
 import type {ResourceState} from '@/hooks/useResource'
-import {OTHER_TOWN} from '@/stores/parking'
+import {OTHER_TOWN} from '@/stores/parking/sessions'
 
 interface Props {
   catalogue: ResourceState<ParkingZone[]>

@@ -2,8 +2,8 @@ import type {ParkingZone} from '@roadside/core/contract/parkingZones'
 import {zoneFromSign, type Sign} from '@roadside/core/parkingZones'
 import {useState} from 'react'
 
-import {OTHER_TOWN, useParkingTown} from '@/stores/parking'
-import {useUsualPlate} from '@/stores/vehicles'
+import {OTHER_TOWN, useParkingTown} from '@/stores/parking/sessions'
+import {useUsualPlate} from '@/stores/vehicles/vehicles'
 
 interface Choices extends Sign {
   zoneId: string | null

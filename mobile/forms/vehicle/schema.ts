@@ -1,7 +1,7 @@
 import {vehicleInputSchema} from '@roadside/core/contract/vehicles'
 import * as z from 'zod/mini'
 
-import {vehicleConflict} from '@/stores/vehicles'
+import {vehicleConflict} from '@/stores/vehicles/vehicles'
 
 export const vehicleFormSchema = vehicleInputSchema.check(
   z.superRefine((vehicle, context) => {

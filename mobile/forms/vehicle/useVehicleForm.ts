@@ -2,7 +2,7 @@ import {standardSchemaResolver} from '@hookform/resolvers/standard-schema'
 import type {Vehicle, VehicleInput} from '@roadside/core/contract/vehicles'
 import {useForm, type UseFormReturn} from 'react-hook-form'
 
-import {saveVehicle} from '@/stores/vehicles'
+import {saveVehicle} from '@/stores/vehicles/vehicles'
 
 import {vehicleFormSchema} from './schema'
 

@@ -4,8 +4,8 @@ import type * as z from 'zod/mini'
 
 import {BUILD} from '@/lib/device/build'
 import {parseJson} from '@/lib/parse'
-import {useLanguageStore} from '@/stores/language'
-import {expireSession, readToken, signedInId} from '@/stores/session'
+import {useLanguageStore} from '@/stores/settings/language'
+import {expireSession, readToken, signedInId} from '@/stores/account/session'
 
 export const TIMEOUT_MS = 10_000
 

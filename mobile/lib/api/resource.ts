@@ -3,7 +3,7 @@ import type * as z from 'zod/mini'
 
 import {parseJson} from '@/lib/parse'
 import {forgetCopies, keepCopy, readCopy} from '@/lib/storage/copies'
-import {signedInId} from '@/stores/session'
+import {signedInId} from '@/stores/account/session'
 
 import {exchange} from './client'
 import {queryClient} from './queryClient'

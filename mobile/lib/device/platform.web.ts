@@ -1,7 +1,7 @@
 import {enableScreens} from 'react-native-screens'
 
 import {openStorage} from '@/lib/storage/records'
-import {useLanguageStore} from '@/stores/language'
+import {useLanguageStore} from '@/stores/settings/language'
 
 import {dropStrayClicks} from './doubleClick.web'
 

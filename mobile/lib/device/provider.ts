@@ -9,7 +9,7 @@ import {
 import {maybeCompleteAuthSession} from 'expo-web-browser'
 import {Platform} from 'react-native'
 
-import {PATHS} from '@/app/navigation/routes'
+import {PATHS} from '@/lib/navigation/routes'
 
 import {TIMEOUT_MS} from '../api/client'
 import {queryClient} from '../api/queryClient'

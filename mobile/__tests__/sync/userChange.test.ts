@@ -1,0 +1,123 @@
+import {deleteAccount, signOut} from '@/stores/account/actions'
+import {refreshResource} from '@/lib/api/resource'
+import {MY_POLICIES} from '@/lib/api/resources'
+import {newId} from '@/lib/device/id'
+import {syncNow} from '@/stores/sync/schedule'
+import {helpSms, useHelpDraft} from '@/stores/help/draft'
+import {recordHelpRequest} from '@/stores/help/history'
+import {parkingSms, useParkingSessions} from '@/stores/parking/sessions'
+import {expireSession, signedInId, startSession} from '@/stores/account/session'
+import {saveVehicle, useLastPlate} from '@/stores/vehicles/vehicles'
+
+import {callAs, openSession, register, storeSession} from '../support/accounts'
+import {boot, helpRequest, onPhone, onServer} from '../support/headless'
+import {keychain} from '../support/phone/keychain'
+import {network} from '../support/phone/network'
+import {notifications} from '../support/phone/notifications'
+import {storage} from '../support/phone/storage'
+
+const PLATE = 'BG111AA'
+const NOTHING = {vehicles: [], notes: []}
+let session
+
+const attempt = (kept) => ({subject: PLATE, number: '123', text: PLATE, kept})
+const onlyOnPhone = () =>
+  [useParkingSessions, parkingSms.useAttempts, helpSms.useAttempts].map(
+    (list) => list.getState().length
+  )
+
+// A user with something in every place where the app keeps anything, and one change unsent.
+beforeEach(async () => {
+  session = await register()
+  storeSession(session)
+  await boot()
+  await saveVehicle({plate: PLATE})
+  await useLastPlate.save(PLATE)
+  await Promise.all([syncNow(), refreshResource(MY_POLICIES)])
+
+  const zones = await callAs(null, 'GET', '/parking-zones')
+  const zone = zones.find(({minutesPerSms}) => minutesPerSms === 60)
+  const payment = () => attempt({id: newId(), zone, plate: PLATE, sentAt: new Date().toISOString()})
+  await parkingSms.answer(payment(), true)
+  await parkingSms.useAttempts.save([payment()])
+  await helpSms.useAttempts.save([attempt(helpRequest('akumulator'))])
+  useHelpDraft.setState({plate: PLATE, note: 'kod pumpe'})
+
+  network.online = false
+  await recordHelpRequest(helpRequest('guma'))
+  await syncNow()
+  expect(notifications.scheduled.size).toBe(1)
+})
+
+function expectNoTrace() {
+  const {id, email} = session.user
+  expect(JSON.stringify([...storage.values])).not.toMatch(
+    new RegExp([id, email, PLATE, 'guma', 'akumulator'].join('|'))
+  )
+  expect([keychain.values.size, notifications.scheduled.size]).toEqual([0, 0])
+  expect(useHelpDraft.getState()).toMatchObject({plate: undefined, note: ''})
+}
+
+test('sign-out works offline and leaves no trace of the user', async () => {
+  await signOut(session.user.id)
+  expectNoTrace()
+})
+
+test('deletion leaves no trace, and changes nothing while the server is out of reach', async () => {
+  await expect(deleteAccount(session.user.id)).rejects.toThrow('unreachable')
+  expect(onPhone()).toEqual({vehicles: [PLATE], notes: ['guma']})
+  network.online = true
+  await deleteAccount(session.user.id)
+  expectNoTrace()
+})
+
+test('a sign-out that a 401 overtakes still leaves no trace', async () => {
+  await expireSession(session.token)
+  await signOut(session.user.id)
+  expectNoTrace()
+})
+
+describe('after a 401', () => {
+  beforeEach(async () => {
+    await callAs(session, 'DELETE', '/auth/session')
+    network.online = true
+    await syncNow()
+  })
+
+  test('a guest sees none of it, but the reminder and the note being typed stay', () => {
+    expect([signedInId(), onPhone(), onlyOnPhone()]).toEqual([undefined, NOTHING, [0, 0, 0]])
+    expect(useHelpDraft.getState()).toMatchObject({plate: undefined, note: 'kod pumpe'})
+    expect(notifications.scheduled.size).toBe(1)
+  })
+
+  test('the next user gets none of it, and the first finds it all later', async () => {
+    const next = await register()
+    await startSession(next)
+    await syncNow()
+    expect([onPhone(), await onServer(next), onlyOnPhone()]).toEqual([NOTHING, NOTHING, [0, 0, 0]])
+    expect([useHelpDraft.getState().note, notifications.scheduled.size]).toEqual(['', 0])
+    await signOut(next.user.id)
+
+    await boot()
+    const again = await openSession(session.user.email)
+    await startSession(again)
+    await syncNow()
+    expect(await onServer(again)).toEqual({vehicles: [PLATE], notes: ['guma']})
+    expect(onlyOnPhone()).toEqual([1, 1, 1])
+  })
+
+  test('another late 401 for the old token leaves the new session alone', async () => {
+    await startSession(await openSession(session.user.email))
+    await expireSession(session.token)
+    expect(signedInId()).toBe(session.user.id)
+  })
+})
+
+test('a call begun for one user is not sent with the token of the next', async () => {
+  const next = await register()
+  network.online = true
+  const sending = syncNow()
+  await startSession(next)
+  await Promise.all([sending, syncNow()])
+  expect([onPhone(), await onServer(next)]).toEqual([NOTHING, NOTHING])
+})

@@ -1,0 +1,73 @@
+import {useNavigation} from '@react-navigation/native'
+import {closestProducts} from '@roadside/core/comparison'
+import {useState, type ReactElement} from 'react'
+import {useTranslation} from 'react-i18next'
+
+import {Cover} from '@/components/buying/insurance/Cover'
+import {Missing} from '@/components/buying/insurance/Missing'
+import {ProductHeading} from '@/components/buying/insurance/ProductHeading'
+import {TierChoice} from '@/components/buying/insurance/TierChoice'
+import {IfOnSale} from '@/components/buying/payment/IfOnSale'
+import {Button} from '@/components/ui/Button'
+import {Card} from '@/components/ui/Card'
+import {SampleNotice} from '@/components/ui/SampleNotice'
+import {Screen} from '@/components/ui/Screen'
+import {StaleBanner} from '@/components/ui/StaleBanner'
+import {Text} from '@/components/ui/Text'
+import {useFormat} from '@/hooks/useFormat'
+import {useResource} from '@/hooks/useResource'
+import {PRODUCTS} from '@/lib/api/resources'
+
+import {useParams} from '@/lib/navigation/navigate'
+
+export function ProductScreen(): ReactElement {
+  const {t} = useTranslation()
+  const format = useFormat()
+  const navigation = useNavigation()
+  const {id} = useParams<'Product'>()
+  const products = useResource(PRODUCTS)
+  const [chosen, setChosen] = useState(0)
+  const product = products.data?.find((offered) => offered.id === id)
+  const tier = product?.tiers[chosen] ?? product?.tiers[0]
+  if (!product || !tier) return <Missing from={products} />
+
+  const alike = closestProducts(product, products.data ?? []).map((each) => each.id)
+  return (
+    <Screen
+      footer={
+        <IfOnSale>
+          <Button
+            label={t('insurance.buyFor', {price: format.money(tier.priceRsd)})}
+            onPress={() =>
+              navigation.navigate('Purchase', {productId: product.id, tierName: tier.name})
+            }
+            testID="product-buy"
+          />
+        </IfOnSale>
+      }
+    >
+      <StaleBanner resource={products} />
+      <Card>
+        <ProductHeading product={product} />
+        <Text ink="soft">{product.summary}</Text>
+      </Card>
+      <TierChoice
+        tiers={product.tiers}
+        chosen={product.tiers.indexOf(tier)}
+        onChoose={setChosen}
+        hint={tier.description}
+      />
+      <Cover of={product} />
+      {alike.length > 1 && (
+        <Button
+          label={t('insurance.compareSimilar')}
+          icon="compare-horizontal"
+          look="outlined"
+          onPress={() => navigation.navigate('Compare', {ids: alike.join(',')})}
+          testID="product-compare"
+        />
+      )}
+      <SampleNotice />
+    </Screen>
+  )
+}

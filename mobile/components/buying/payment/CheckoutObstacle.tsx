@@ -1,0 +1,92 @@
+import {dayField} from '@roadside/core/contract/fields'
+import {latestStart, startFault} from '@roadside/core/policyPeriod'
+import {useState, type ReactElement} from 'react'
+import {useTranslation} from 'react-i18next'
+
+import {DateField} from '@/components/date/DateField'
+import {Confirm} from '@/components/ui/Confirm'
+import {useFormat} from '@/hooks/useFormat'
+import {useToday} from '@/hooks/useToday'
+import {AlreadyInsured, type Consent} from '@/stores/buying/orders'
+import {saleProblemOf} from '@/stores/buying/problems'
+
+import {SaleFailure} from './SaleFailure'
+
+interface Answers {
+  onAgree: (consent: Consent) => void
+  onDismiss: () => void
+}
+
+function NewDateQuestion({onAgree, onDismiss}: Answers): ReactElement {
+  const {t} = useTranslation()
+  const today = useToday()
+  const [startDate, setStartDate] = useState(today)
+  const error =
+    dayField.safeParse(startDate).error?.issues[0]?.message ?? startFault(startDate, today)
+  return (
+    <Confirm
+      title={t('payment.newDateTitle')}
+      text={t('payment.newDateText')}
+      confirmLabel={t('insurance.toPayment')}
+      tone="brand"
+      onConfirm={() => error || onAgree({startDate})}
+      onCancel={onDismiss}
+    >
+      <DateField
+        label={t('insurance.start')}
+        value={startDate}
+        min={today}
+        max={latestStart(today)}
+        onChange={setStartDate}
+        error={error ?? undefined}
+        testID="retry-start"
+      />
+    </Confirm>
+  )
+}
+
+interface Props extends Answers {
+  failure: Error
+  seenRsd: number
+}
+
+/** A question where the buyer's answer lets the order go on, and otherwise the reason it cannot. */
+export function CheckoutObstacle({failure, seenRsd, onAgree, onDismiss}: Props): ReactElement {
+  const {t} = useTranslation()
+  const format = useFormat()
+  const problem = saleProblemOf(failure)
+
+  if (failure instanceof AlreadyInsured) {
+    const {policy} = failure
+    return (
+      <Confirm
+        title={t('payment.duplicateTitle')}
+        text={t('payment.duplicateText', {
+          number: policy.policyNumber ?? '',
+          period: format.period(policy),
+        })}
+        confirmLabel={t('payment.buyAnyway')}
+        tone="caution"
+        onConfirm={() => onAgree({secondPolicy: true})}
+        onCancel={onDismiss}
+      />
+    )
+  }
+  if (problem?.type === '/problems/price-changed') {
+    const price = format.money(problem.priceRsd)
+    return (
+      <Confirm
+        title={t('payment.newPriceTitle')}
+        text={t('payment.newPriceText', {price, seen: format.money(seenRsd)})}
+        confirmLabel={t('payment.payPrice', {price})}
+        tone="brand"
+        onConfirm={() => onAgree({priceRsd: problem.priceRsd})}
+        onCancel={onDismiss}
+      />
+    )
+  }
+  if (problem?.type === '/problems/start-date-passed') {
+    return <NewDateQuestion onAgree={onAgree} onDismiss={onDismiss} />
+  }
+  return <SaleFailure failure={failure} />
+}

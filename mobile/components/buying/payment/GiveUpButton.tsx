@@ -1,0 +1,49 @@
+import {useState, type ReactElement} from 'react'
+import {useTranslation} from 'react-i18next'
+
+import {Button} from '@/components/ui/Button'
+import {Confirm} from '@/components/ui/Confirm'
+import {useAction} from '@/hooks/useAction'
+import {command} from '@/lib/api/client'
+import {refreshPurchases} from '@/stores/buying/refresh'
+
+import {SaleFailure} from './SaleFailure'
+
+interface Props {
+  /** An unpaid policy, or the open payment for a membership. */
+  path: `/${'policies' | 'payments'}/${string}`
+  onDone: () => unknown
+}
+
+export function GiveUpButton({path, onDone}: Props): ReactElement {
+  const {t} = useTranslation()
+  const {run, busy, failure} = useAction()
+  const [asking, setAsking] = useState(false)
+  async function giveUp(): Promise<void> {
+    setAsking(false)
+    // Awaited, or Retry would show for a moment beside a policy that is already cancelled.
+    await command(`${path}/cancel`, {method: 'POST'}).finally(refreshPurchases)
+    await onDone()
+  }
+  return (
+    <>
+      <SaleFailure failure={failure} />
+      <Button
+        label={t('policies.giveUp')}
+        look="outlined"
+        busy={busy}
+        onPress={() => setAsking(true)}
+        testID="purchase-cancel"
+      />
+      {asking && (
+        <Confirm
+          title={t('policies.giveUpTitle')}
+          text={t('policies.giveUpText')}
+          confirmLabel={t('policies.giveUp')}
+          onConfirm={() => void run(giveUp)}
+          onCancel={() => setAsking(false)}
+        />
+      )}
+    </>
+  )
+}

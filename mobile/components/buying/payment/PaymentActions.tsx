@@ -1,0 +1,85 @@
+import {StackActions, useNavigation} from '@react-navigation/native'
+import type {Payment} from '@roadside/core/contract/payments'
+import type {Policy} from '@roadside/core/contract/policies'
+import type {PaymentStage} from '@roadside/core/payment'
+import {isUnpaid} from '@roadside/core/policy'
+import type {ReactElement} from 'react'
+import {useTranslation} from 'react-i18next'
+
+import {Button} from '@/components/ui/Button'
+import {useResource} from '@/hooks/useResource'
+import {MY_PAYMENTS} from '@/lib/api/resources'
+import {membershipOrder, unpaidPolicyOrder, type Order} from '@/stores/buying/orders'
+
+import {GiveUpButton} from './GiveUpButton'
+import {PayButton} from './PayButton'
+
+interface Props {
+  stage: PaymentStage
+  payment: Payment | undefined
+  policy: Policy | undefined
+  onGivenUp: () => unknown
+}
+
+/** What is still to pay. Nothing once a later payment has taken this one's place. */
+function useUnpaidOrder({stage, payment, policy}: Props): Order | null {
+  const latestFee = useResource(MY_PAYMENTS).data?.find(({purpose}) => purpose === 'membership')
+  if (!payment || (stage !== 'awaitingCard' && stage !== 'failed')) return null
+  if (policy) return isUnpaid(policy) ? unpaidPolicyOrder(policy) : null
+  const isCurrent =
+    stage === 'awaitingCard' || (latestFee?.id === payment.id && payment.failure !== 'cancelled')
+  return payment.tier && isCurrent ? membershipOrder(payment.tier, payment.amountRsd) : null
+}
+
+export function PaymentActions(props: Props): ReactElement {
+  const {stage, payment, policy, onGivenUp} = props
+  const {t} = useTranslation()
+  const navigation = useNavigation()
+  const order = useUnpaidOrder(props)
+  const isResumable = stage === 'awaitingCard'
+  const close = (
+    <Button
+      label={t(stage === 'paid' ? 'payment.done' : 'common.close')}
+      look="outlined"
+      onPress={navigation.goBack}
+      testID="payment-close"
+    />
+  )
+
+  if (payment && order) {
+    return (
+      <>
+        <PayButton
+          order={order}
+          label={t(isResumable ? 'payment.resume' : 'common.retry')}
+          icon={isResumable ? 'lock-outline' : 'refresh'}
+          testID={isResumable ? 'payment-resume' : 'payment-retry'}
+        />
+        {policy || isResumable ? (
+          <GiveUpButton
+            path={policy ? `/policies/${policy.id}` : `/payments/${payment.id}`}
+            onDone={onGivenUp}
+          />
+        ) : (
+          close
+        )}
+      </>
+    )
+  }
+
+  const showBought = policy
+    ? StackActions.popTo('Policy', {id: policy.id})
+    : StackActions.popTo('Membership')
+  return (
+    <>
+      {(policy?.status === 'paid' || (stage === 'paid' && payment?.tier)) && (
+        <Button
+          label={t(policy ? 'policies.view' : 'membership.showCard')}
+          onPress={() => navigation.dispatch(showBought)}
+          testID="payment-view"
+        />
+      )}
+      {close}
+    </>
+  )
+}

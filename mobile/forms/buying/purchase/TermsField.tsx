@@ -1,0 +1,39 @@
+import type {ReactElement} from 'react'
+import {useController, type Control} from 'react-hook-form'
+import {useTranslation} from 'react-i18next'
+
+import {Terms} from '@/components/buying/insurance/Terms'
+import {Checkbox} from '@/components/ui/Checkbox'
+import {Stack} from '@/components/ui/Stack'
+import {Text} from '@/components/ui/Text'
+import {useFaultText} from '@/hooks/useFaultText'
+
+import type {PurchaseValues} from './schema'
+
+interface Props {
+  control: Control<PurchaseValues>
+  terms: string
+}
+
+export function TermsField({control, terms}: Props): ReactElement {
+  const {t} = useTranslation()
+  const faultText = useFaultText()
+  const {field, fieldState} = useController({control, name: 'termsAccepted'})
+  const error = fieldState.error?.message
+  return (
+    <Stack gap="none">
+      <Terms terms={terms} />
+      <Checkbox
+        label={t('insurance.acceptTerms')}
+        checked={field.value}
+        onChange={field.onChange}
+        testID="purchase-terms"
+      />
+      {error ? (
+        <Text role="alert" variant="small" ink="danger">
+          {faultText(error)}
+        </Text>
+      ) : null}
+    </Stack>
+  )
+}

@@ -1,0 +1,26 @@
+import {useIsFocused} from '@react-navigation/native'
+import {useQuery} from '@tanstack/react-query'
+
+import {syncQuery} from '@/stores/sync/schedule'
+import {copyOf, useAccountCopy} from '@/stores/sync/accountCopy'
+import {useUser} from '@/stores/account/session'
+
+import type {ResourceState} from '@/hooks/useResource'
+
+export interface SyncState extends Omit<ResourceState<never>, 'data'> {
+  /** The account's records have yet to arrive, so an empty list says nothing. */
+  firstLoad: boolean
+}
+
+/** Sends and fetches the vehicles and help history whenever the screen comes into view. */
+export function useSync(): SyncState {
+  const userId = useUser((user) => user?.id)
+  const updatedAt = useAccountCopy((copy) => (userId ? copyOf(userId, copy).pulledAt : null))
+  const {error, refetch} = useQuery({...syncQuery(userId), subscribed: useIsFocused()})
+  return {
+    updatedAt,
+    failure: error,
+    firstLoad: userId !== undefined && updatedAt === null && !error,
+    refresh: async () => userId && refetch({cancelRefetch: false}),
+  }
+}

@@ -1,0 +1,28 @@
+import {HOUR_MS} from '@roadside/core/calendar'
+import {useCallback} from 'react'
+
+import {queryClient} from '@/lib/api/queryClient'
+import {resourceQuery, type Resource} from '@/lib/api/resource'
+import {DOCUMENTS, MEMBERSHIP_OFFERS, PARKING_ZONES, PRODUCTS} from '@/lib/api/resources'
+
+import {useWhileVisible} from '@/hooks/useWhileVisible'
+
+// Long enough that a driver who goes straight for Help shares the phone and the line with nothing.
+const IDLE_AFTER_MS = 700
+const SELDOM_CHANGED: Resource<unknown>[] = [PARKING_ZONES, PRODUCTS, MEMBERSHIP_OFFERS, DOCUMENTS]
+
+function prepare(): void {
+  for (const resource of SELDOM_CHANGED) {
+    void queryClient.prefetchQuery({...resourceQuery(resource), staleTime: 6 * HOUR_MS})
+  }
+}
+
+/** Once the screen is idle, fetches what the other screens need to open without a connection. */
+export function useOfflinePreparation(): void {
+  useWhileVisible(
+    useCallback(() => {
+      const timer = setTimeout(prepare, IDLE_AFTER_MS)
+      return () => clearTimeout(timer)
+    }, [])
+  )
+}

@@ -1,0 +1,22 @@
+import {isRunning, shownUntil, type ParkingSession} from '@roadside/core/parking'
+import {useCallback, useState} from 'react'
+
+import {useParkingSessions} from '@/stores/parking/sessions'
+
+import {useWhileVisible} from '@/hooks/useWhileVisible'
+
+/** The sessions to show, soonest end first. It redraws its screen only when one starts or ends. */
+export function useRunningParking(): ParkingSession[] {
+  const sessions = useParkingSessions()
+  const [now, setNow] = useState(Date.now)
+  const running = sessions.filter((session) => isRunning(session, now))
+  const nextEnd = running[0] && shownUntil(running[0])
+  useWhileVisible(
+    useCallback(() => {
+      if (!nextEnd) return () => {}
+      const timer = setTimeout(() => setNow(Math.max(nextEnd, Date.now())), nextEnd - Date.now())
+      return () => clearTimeout(timer)
+    }, [nextEnd])
+  )
+  return running
+}

@@ -1,0 +1,36 @@
+import {formatMinutes, formatMoment, formatNumber} from '@roadside/core/format'
+import {endOf, hasStarted, startOf, type Validity} from '@roadside/core/validity'
+import {useMemo} from 'react'
+import {useTranslation} from 'react-i18next'
+
+import {useLanguageStore} from '@/stores/settings/language'
+
+export interface RoadWords {
+  /** "45 min", "2 h 10 min", "No wait" for zero and "Unknown" for null. */
+  wait: (minutes: number | null) => string
+  /** "2,4 km" or "118 km" */
+  distance: (km: number) => string
+  /** "Until 18:00", or when a future event starts. Null for one in force with no end. */
+  validity: (item: Validity, now: number) => string | null
+}
+
+export function useRoadWords(): RoadWords {
+  const {t} = useTranslation()
+  const language = useLanguageStore()
+  return useMemo(
+    () => ({
+      wait(total) {
+        if (total === null) return t('roads.waitUnknown')
+        if (total === 0) return t('roads.noWait')
+        return formatMinutes(total)
+      },
+      distance: (km) => `${formatNumber(km, language, km < 9.95 ? 1 : 0)} km`,
+      validity(item, now) {
+        const time = (instant: number): string => formatMoment(instant, now, language)
+        if (!hasStarted(item, now)) return t('roads.starts', {time: time(startOf(item))})
+        return item.validTo && t('roads.until', {time: time(endOf(item))})
+      },
+    }),
+    [t, language]
+  )
+}

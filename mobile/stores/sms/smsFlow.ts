@@ -1,0 +1,75 @@
+import * as z from 'zod/mini'
+import {create} from 'zustand'
+
+import {openComposer} from '@/lib/device/composer'
+import type {ComposerResult} from '@/lib/device/types'
+import {listOf} from '@/lib/parse'
+import {storedRecord, type StoredRecord} from '@/lib/storage/records'
+
+/** A message handed to the composer, and what to keep if it turns out to have been sent. */
+export interface SmsAttempt<Kept> {
+  /** A new attempt replaces an unanswered one about the same subject. */
+  subject: string
+  number: string
+  text: string
+  kept: Kept
+}
+
+export interface SmsFlow<Kept> {
+  useAttempts: StoredRecord<SmsAttempt<Kept>[]>
+  /** The attempts about which to ask "Did you send it?", also after the app was killed. */
+  useUnanswered: () => SmsAttempt<Kept>[]
+  /** `repeat` answers the second half of a double tap, which does nothing. */
+  send: (attempt: SmsAttempt<Kept>) => Promise<ComposerResult | 'repeat'>
+  answer: (attempt: SmsAttempt<Kept>, wasSent: boolean) => Promise<void>
+  forgetAll: () => Promise<void>
+}
+
+// A lock that waited for the composer's answer would disable Send for good when iOS gives none.
+const DOUBLE_TAP_MS = 1500
+
+/** The one way to text from the app. `keep` may run twice for one attempt, after a crash. */
+export function createSmsFlow<Kept>(
+  name: string,
+  keptSchema: z.ZodMiniType<Kept>,
+  keep: (kept: Kept) => Promise<void>
+): SmsFlow<Kept> {
+  const attemptSchema = z.object({
+    subject: z.string(),
+    number: z.string(),
+    text: z.string(),
+    kept: keptSchema,
+  }) as z.ZodMiniType<SmsAttempt<Kept>>
+  const useAttempts = storedRecord(`sms-attempts/${name}`, listOf(attemptSchema), [])
+  const useComposer = create<{showing: SmsAttempt<Kept> | null; openedAt: number}>(() => ({
+    showing: null,
+    openedAt: 0,
+  }))
+
+  const others = ({subject}: SmsAttempt<Kept>): SmsAttempt<Kept>[] =>
+    useAttempts.getState().filter((attempt) => attempt.subject !== subject)
+
+  async function answer(attempt: SmsAttempt<Kept>, wasSent: boolean): Promise<void> {
+    useComposer.setState({openedAt: 0})
+    if (wasSent) await keep(attempt.kept)
+    await useAttempts.save(others(attempt))
+  }
+
+  async function send(attempt: SmsAttempt<Kept>): Promise<ComposerResult | 'repeat'> {
+    if (Math.abs(Date.now() - useComposer.getState().openedAt) < DOUBLE_TAP_MS) return 'repeat'
+    useComposer.setState({showing: attempt, openedAt: Date.now()})
+    // Stored first, because the system may kill the app while the composer is in front.
+    await useAttempts.save([attempt, ...others(attempt)])
+    const result = await openComposer(attempt.number, attempt.text)
+    if (result !== 'unknown') await answer(attempt, result === 'sent')
+    if (useComposer.getState().showing === attempt) useComposer.setState({showing: null})
+    return result
+  }
+
+  function useUnanswered(): SmsAttempt<Kept>[] {
+    const inComposer = useComposer(({showing}) => showing)
+    return useAttempts().filter((attempt) => attempt !== inComposer)
+  }
+
+  return {useAttempts, useUnanswered, send, answer, forgetAll: () => useAttempts.save([])}
+}

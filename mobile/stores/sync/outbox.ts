@@ -1,0 +1,51 @@
+import type {Problem} from '@roadside/core/contract/problem'
+import {
+  outboxEntrySchema,
+  withoutStaleRefusals,
+  type Change,
+  type OutboxEntry,
+} from '@roadside/core/outbox'
+
+import {newId} from '@/lib/device/id'
+import {listOf} from '@/lib/parse'
+import {storedRecord} from '@/lib/storage/records'
+
+import {useUser} from '@/stores/account/session'
+
+/** Oldest first. It can hold several users' changes, so read it through `entriesOf`. */
+export const useOutbox = storedRecord('outbox', listOf(outboxEntrySchema), [])
+
+export const entriesOf = (userId?: string, outbox = useOutbox.getState()): OutboxEntry[] =>
+  outbox.filter((entry) => entry.userId === userId)
+
+export const nextToSend = (userId?: string): OutboxEntry | undefined =>
+  entriesOf(userId).find(({refusal}) => !refusal)
+
+/** What the signed-in user's account lacks, waiting or refused. */
+export function useUnsent(): OutboxEntry[] {
+  return entriesOf(useUser()?.id, useOutbox())
+}
+
+const edit = (change: (outbox: OutboxEntry[]) => OutboxEntry[]): Promise<void> =>
+  useOutbox.save(withoutStaleRefusals(change(useOutbox.getState())))
+
+export const enqueue = (userId: string, changes: Change[]): Promise<void> =>
+  edit((outbox) => [
+    ...outbox,
+    ...changes.map((change) => ({id: newId(), userId, change, refusal: null})),
+  ])
+
+// An answer can arrive after its entry has gone, with a sign-out or in another browser tab.
+async function replaceEntry(id: string, by: (entry: OutboxEntry) => OutboxEntry[]): Promise<void> {
+  if (!useOutbox.getState().some((entry) => entry.id === id)) return
+  await edit((outbox) => outbox.flatMap((entry) => (entry.id === id ? by(entry) : entry)))
+}
+
+export const removeEntry = (id: string): Promise<void> => replaceEntry(id, () => [])
+
+/** Sets the entry aside, or with null puts it back in line. */
+export const setRefusal = (id: string, refusal: Problem | null): Promise<void> =>
+  replaceEntry(id, (entry) => [{...entry, refusal}])
+
+export const emptyOutbox = (userId: string): Promise<void> =>
+  edit((outbox) => outbox.filter((entry) => entry.userId !== userId))

@@ -1,0 +1,50 @@
+import {
+  DUPLICATE_PLATE,
+  MAX_VEHICLES,
+  TOO_MANY_VEHICLES,
+  type Vehicle,
+  type VehicleInput,
+} from '@roadside/core/contract/vehicles'
+import * as z from 'zod/mini'
+
+import {derivedStore} from '@/lib/derivedStore'
+import {newId} from '@/lib/device/id'
+import {storedRecord} from '@/lib/storage/records'
+
+import {makeChange, useOwnRecords} from '@/stores/sync/ownRecords'
+
+export const useVehicles = derivedStore([useOwnRecords], () => useOwnRecords.getState().vehicles)
+export const useLastPlate = storedRecord('last-plate', z.nullable(z.string()), null)
+
+/** The plate to preselect: the one used last, or the only one there is. */
+export function useUsualPlate(): string | null {
+  const vehicles = useVehicles()
+  const lastPlate = useLastPlate()
+  if (vehicles.some(({plate}) => plate === lastPlate)) return lastPlate
+  return vehicles.length === 1 ? (vehicles[0]?.plate ?? null) : null
+}
+
+/** Why this vehicle cannot join the saved ones, or null. */
+export function vehicleConflict({id, plate}: VehicleInput): string | null {
+  const others = useVehicles.getState().filter((vehicle) => vehicle.id !== id)
+  if (others.some((vehicle) => vehicle.plate === plate)) return DUPLICATE_PLATE
+  return others.length >= MAX_VEHICLES ? TOO_MANY_VEHICLES : null
+}
+
+const vehicleWithId = (id?: string): Vehicle | undefined =>
+  useVehicles.getState().find((vehicle) => vehicle.id === id)
+
+export function saveVehicle({id, plate, nickname, foreign}: VehicleInput): Promise<void> {
+  const record: Vehicle = {
+    ...(vehicleWithId(id) ?? {id: newId(), userId: null, createdAt: new Date().toISOString()}),
+    plate,
+    nickname: nickname || null,
+    foreign: foreign ?? false,
+  }
+  return makeChange({kind: 'saveVehicle', record})
+}
+
+export async function removeVehicle(id: string): Promise<void> {
+  const record = vehicleWithId(id)
+  if (record) await makeChange({kind: 'deleteVehicle', record})
+}
