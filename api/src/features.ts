@@ -1,5 +1,5 @@
 import {accounts} from './accounts/routes'
-import {catalogues} from './catalogues/routes'
+import {catalogueRoutes} from './catalogues/routes'
 import {helpRequestRoutes} from './helpRequests/routes'
 import type {Feature} from './http/api'
 import {sales} from './sales/sales'
@@ -11,6 +11,6 @@ export const FEATURES: Feature[] = [
   accounts,
   vehicleRoutes,
   helpRequestRoutes,
-  catalogues,
+  catalogueRoutes,
   sales,
 ]

@@ -19,10 +19,13 @@ export function membershipStanding(
   return {kind: daysLeft <= MEMBERSHIP_EXPIRING_DAYS ? 'expiring' : 'active', daysLeft}
 }
 
-export type Validity = Pick<Membership, 'validFrom' | 'validTo'>
+export type MembershipPeriod = Pick<Membership, 'validFrom' | 'validTo'>
 
 /** What one payment makes of a membership: a year on top of the days that are left. */
-export function renewedValidity(held: Validity | null | undefined, today: Day): Validity {
+export function renewedValidity(
+  held: MembershipPeriod | null | undefined,
+  today: Day
+): MembershipPeriod {
   return held && held.validTo >= today
     ? {validFrom: held.validFrom, validTo: addYear(held.validTo)}
     : {validFrom: today, validTo: addYear(today)}

@@ -3,7 +3,7 @@ import {sql} from 'drizzle-orm'
 import fc from 'fast-check'
 import {beforeEach, describe, expect, onTestFinished, test} from 'vitest'
 
-import {CATALOGUES} from '../../src/catalogues/catalogues'
+import {CATALOGUES} from '../../src/catalogues/registry'
 import {exportCsv, exportJson} from '../../src/catalogues/files/exportFile'
 import {ads} from '../../src/catalogues/kinds/ads'
 import {roadEvents} from '../../src/catalogues/kinds/roadEvents'

@@ -8,7 +8,7 @@ import {sql} from 'drizzle-orm'
 import {afterEach, describe, expect, onTestFinished, test, vi} from 'vitest'
 import * as z from 'zod/mini'
 
-import {CATALOGUES} from '../../src/catalogues/catalogues'
+import {CATALOGUES} from '../../src/catalogues/registry'
 import {membershipTiers} from '../../src/catalogues/kinds/membershipTiers'
 import {findMembershipTier, findProduct} from '../../src/catalogues/offers'
 import {editCatalogue} from '../../src/catalogues/store'

@@ -7,9 +7,9 @@ import * as z from 'zod/mini'
 import type {Feature} from '../http/api'
 import {languageOf} from '../http/language'
 import {addShortcuts, type ReadyAnswer, type Shortcut} from '../http/shortcuts'
-import {CATALOGUES} from './catalogues'
+import {CATALOGUES} from './registry'
 import type {Answers} from './snapshot'
-import {Snapshots} from './snapshots'
+import {SnapshotCache} from './snapshotCache'
 import {addStaffRoutes} from './staffRoutes'
 
 const ENCODINGS = ['br' as const, 'gzip' as const]
@@ -34,8 +34,8 @@ function answerTo(request: IncomingMessage, answers: Answers): ReadyAnswer {
   return {status: 200, headers, body}
 }
 
-export const catalogues: Feature = (api, services) => {
-  const snapshots = new Snapshots(services)
+export const catalogueRoutes: Feature = (api, services) => {
+  const snapshots = new SnapshotCache(services)
   api.addHook('onReady', async () => snapshots.watch())
   api.addHook('onClose', () => snapshots.stop())
   api.register(async (staff) => addStaffRoutes(staff, services, snapshots))

@@ -9,13 +9,13 @@ import type {Api} from '../http/api'
 import {languageOf} from '../http/language'
 import {problem, type ProblemError} from '../http/problem'
 import type {Services} from '../services'
-import {CATALOGUES} from './catalogues'
-import {describeFault, RefusedFile} from './files/faults'
+import {CATALOGUES} from './registry'
+import {describeRefusal, RefusedFile} from './files/refusals'
 import {importFile, reportSchema} from './files/importFile'
 import {MAX_FILE_BYTES} from './files/limits'
-import type {Snapshots} from './snapshots'
+import type {SnapshotCache} from './snapshotCache'
 
-const MAX_LISTED_FAULTS = 1000
+const MAX_LISTED_REFUSALS = 1000
 
 const notStaff = problem(401, 'staff-token-required', {
   sr: 'За увоз је потребан токен за запослене.',
@@ -26,14 +26,14 @@ const fileRefused = problem(422, 'file-refused', {
   en: 'The file has faults, so nothing was imported.',
 })
 
-function asProblem({faults}: RefusedFile, request: FastifyRequest): ProblemError {
+function asProblem({refusals}: RefusedFile, request: FastifyRequest): ProblemError {
   const language = languageOf(request)
-  const errors = faults.slice(0, MAX_LISTED_FAULTS).map((fault) => ({
-    row: fault.row,
-    field: fault.column ?? 'body',
-    detail: describeFault(fault, language),
+  const errors = refusals.slice(0, MAX_LISTED_REFUSALS).map((refusal) => ({
+    row: refusal.row,
+    field: refusal.column ?? 'body',
+    detail: describeRefusal(refusal, language),
   }))
-  return fileRefused({members: {faultCount: faults.length, errors}})
+  return fileRefused({members: {faultCount: refusals.length, errors}})
 }
 
 // Strict, so that a misspelt dry run is refused and not carried out.
@@ -52,7 +52,7 @@ const METHODS = [
 export function addStaffRoutes(
   api: Api,
   {db, now, settings}: Services,
-  snapshots: Snapshots
+  snapshots: SnapshotCache
 ): void {
   if (!settings.staffToken) return
   const digest = (token = ''): Buffer => Buffer.from(hashToken(token))

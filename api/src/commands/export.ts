@@ -3,7 +3,7 @@ import {pipeline} from 'node:stream/promises'
 
 import {Command, Option} from 'commander'
 
-import {CATALOGUES} from '../catalogues/catalogues'
+import {CATALOGUES} from '../catalogues/registry'
 import {exportCsv, exportJson} from '../catalogues/files/exportFile'
 import type {Db} from '../db/database'
 import {OperatorError} from '../operatorError'

@@ -3,8 +3,8 @@ import {buffer} from 'node:stream/consumers'
 
 import {Command} from 'commander'
 
-import {CATALOGUES} from '../catalogues/catalogues'
-import {describeFault, printable, RefusedFile} from '../catalogues/files/faults'
+import {CATALOGUES} from '../catalogues/registry'
+import {describeRefusal, printable, RefusedFile} from '../catalogues/files/refusals'
 import {importFile, type Report} from '../catalogues/files/importFile'
 import {MAX_FILE_BYTES, TOO_LARGE} from '../catalogues/files/limits'
 import {OperatorError} from '../operatorError'
@@ -50,8 +50,8 @@ function describeReport(name: string, report: Report): string {
   return [`${name}: ${counts}, ${unchanged} unchanged`, ...lists, ...ending].join('\n')
 }
 
-function asOperatorError({faults}: RefusedFile, path: string): OperatorError {
-  const lines = faults.map((fault) => describeFault(fault, 'en'))
+function asOperatorError({refusals}: RefusedFile, path: string): OperatorError {
+  const lines = refusals.map((refusal) => describeRefusal(refusal, 'en'))
   return new OperatorError([`Nothing was imported from ${path}:`, ...lines].join('\n  '))
 }
 

@@ -1,6 +1,6 @@
 import {formatDay, formatDayAndTime, formatMoney} from '@roadside/core/format'
 import {inLanguage, type Bilingual, type Language} from '@roadside/core/language'
-import type {Validity} from '@roadside/core/membership'
+import type {MembershipPeriod} from '@roadside/core/membership'
 import {toDinars} from '@roadside/core/money'
 
 import type {PaymentRow, PolicyRow} from './tables'
@@ -27,7 +27,7 @@ export function policyFacts(policy: PolicyRow, language: Language): Fact[] {
   ])
 }
 
-export type MemberCard = Validity & {memberNumber: string}
+export type MemberCard = MembershipPeriod & {memberNumber: string}
 
 export function membershipFacts({memberNumber, validTo}: MemberCard, language: Language): Fact[] {
   return factsIn(language, [

@@ -2,7 +2,7 @@ import type {ChargingPeriod} from '@roadside/core/contract/parkingZones'
 import {inLanguage, type Language} from '@roadside/core/language'
 import {searchKey} from '@roadside/core/script'
 
-import {refusal, type Spelling} from './field'
+import {refusal, type FieldFormat} from './field'
 
 const WEEKDAYS = [
   {sr: 'пон', en: 'Mon'},
@@ -69,7 +69,7 @@ export function describeHours(periods: ChargingPeriod[], language: Language): st
     .join(', ')
 }
 
-export const chargingHours: Spelling<ChargingPeriod[]> = {
+export const chargingHours: FieldFormat<ChargingPeriod[]> = {
   read(value) {
     if (typeof value !== 'string' || value.length > 500) return NOT_HOURS
     const stretches = value.split(/[,;]/).map(readStretch)

@@ -2,7 +2,7 @@ import {addDays, belgradeClock, HOUR_MS, type Day} from '@roadside/core/calendar
 import {dayField, instantField} from '@roadside/core/contract/fields'
 import {searchKey} from '@roadside/core/script'
 
-import {Refusal, refusal, type Spelling} from './field'
+import {Refusal, refusal, type FieldFormat} from './field'
 
 const NOT_A_DATE = refusal(
   'Ово није исправан датум. Упишите га као 5.3.2027. 14:00 или 2027-03-05 14:00.',
@@ -95,7 +95,7 @@ function writeInstant(instant: string): string {
   return `${written}+0${hour - new Date(instant).getUTCHours()}:00`
 }
 
-function instant(timeOfBareDate: string): Spelling<string> {
+function instant(timeOfBareDate: string): FieldFormat<string> {
   return {
     read(value) {
       const parts = splitDay(value)
@@ -109,7 +109,7 @@ export const start = instant(' 00:00')
 /** "Until 5 March" includes the 5th. */
 export const end = instant(' 23:59:59')
 
-export const calendarDay: Spelling<Day> = {
+export const calendarDay: FieldFormat<Day> = {
   read(value) {
     const parts = splitDay(value)
     if (parts instanceof Refusal) return parts

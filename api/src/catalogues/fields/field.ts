@@ -16,7 +16,7 @@ export const refusal = (sr: string, en: string): Refusal => new Refusal(fault({s
 /** Decodes a CSV cell or a JSON value into what is stored, and encodes it back for an export. */
 export type Field<Stored> = z.ZodMiniType<Stored, unknown>
 
-export interface Spelling<Stored> {
+export interface FieldFormat<Stored> {
   /** Never given an empty value, and strings come trimmed. */
   read: (value: unknown) => Stored | Refusal
   write?: (stored: Stored) => unknown
@@ -30,7 +30,7 @@ export function isBlank(value: unknown): boolean {
 
 /** A field that is `whenBlank` if its cell is empty or its key is absent. */
 export function withDefault<Stored, Blank>(
-  {read, write = (stored) => stored}: Spelling<Stored>,
+  {read, write = (stored) => stored}: FieldFormat<Stored>,
   whenBlank: Blank | Refusal
 ): Field<Stored | Blank> {
   return z.codec(z.optional(z.unknown()), z.any(), {
@@ -48,12 +48,12 @@ export function withDefault<Stored, Blank>(
   })
 }
 
-export function required<Stored>(spelling: Spelling<Stored>): Field<Stored> {
-  return withDefault<Stored, never>(spelling, MISSING)
+export function required<Stored>(format: FieldFormat<Stored>): Field<Stored> {
+  return withDefault<Stored, never>(format, MISSING)
 }
 
-export function optional<Stored>(spelling: Spelling<Stored>): Field<Stored | null> {
-  return withDefault(spelling, null)
+export function optional<Stored>(format: FieldFormat<Stored>): Field<Stored | null> {
+  return withDefault(format, null)
 }
 
 const UNKNOWN_FIELD = fault({sr: 'Такво поље не постоји.', en: 'There is no such field.'})

@@ -1,6 +1,6 @@
 import {toDinars, toPara} from '@roadside/core/money'
 
-import {Refusal, refusal, type Spelling} from './field'
+import {Refusal, refusal, type FieldFormat} from './field'
 
 const NOT_A_NUMBER = refusal('Ово није број.', 'This is not a number.')
 const AMBIGUOUS = refusal(
@@ -27,7 +27,7 @@ function readAmount(value: unknown): number | Refusal {
   return readDecimal(whole ? `${whole.replace(/[^\d-]/g, '')}.${decimals}` : value)
 }
 
-export function minutes(min: number, max: number): Spelling<number> {
+export function minutes(min: number, max: number): FieldFormat<number> {
   const outOfRange = refusal(
     `Упишите цео број минута, од ${min} до ${max}.`,
     `Write a whole number of minutes, from ${min} to ${max}.`
@@ -49,7 +49,7 @@ export interface Money {
 
 const MAX_DINARS = 10_000_000
 
-function dinarsFrom(min: number): Spelling<Money> {
+function dinarsFrom(min: number): FieldFormat<Money> {
   const outOfRange = refusal(
     `Упишите износ у динарима, од ${min} до ${MAX_DINARS}, са највише две децимале.`,
     `Write an amount in dinars, from ${min} to ${MAX_DINARS}, with at most two decimals.`
@@ -83,7 +83,7 @@ const SWAPPED = refusal(
   'Latitude and longitude are swapped: in Serbia lat is about 44 and lon about 21.'
 )
 
-function degrees(own: Range, other: Range): Spelling<number> {
+function degrees(own: Range, other: Range): FieldFormat<number> {
   const tooFar = refusal(
     `Место је далеко од Србије: упишите степене од ${own.min} до ${own.max}.`,
     `The place is far from Serbia: write degrees from ${own.min} to ${own.max}.`

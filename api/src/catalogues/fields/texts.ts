@@ -2,7 +2,7 @@ import {typedText} from '@roadside/core/contract/fields'
 import {inLanguage, type Bilingual, type Language} from '@roadside/core/language'
 import {toLatin} from '@roadside/core/script'
 
-import {isBlank, MISSING, Refusal, refusal, type Spelling} from './field'
+import {isBlank, MISSING, Refusal, refusal, type FieldFormat} from './field'
 
 /** As staff wrote it: Serbian in either script, and English only if someone translated it. */
 export interface Text {
@@ -32,7 +32,7 @@ const LOST_LETTERS = refusal(
 // What is left of a Cyrillic word once a spreadsheet has saved it in a Western code page.
 const LOST_WORD = /\ufffd|(^|\s)\?{3}/
 
-function textOf(maxLength: number): Spelling<Text> {
+function textOf(maxLength: number): FieldFormat<Text> {
   const wording = typedText(maxLength)
 
   function readWording(value: unknown): string | Refusal {

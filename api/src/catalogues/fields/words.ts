@@ -1,12 +1,12 @@
 import {phoneNumberField} from '@roadside/core/contract/config'
 import {searchKey} from '@roadside/core/script'
 
-import {refusal, type Refusal, type Spelling} from './field'
+import {refusal, type Refusal, type FieldFormat} from './field'
 
 /** The form in which "Traffic stop", "traffic_stop" and "trafficStop" are equal. */
 export const wordKey = (word: string): string => searchKey(word).replace(/[\s_.()-]/g, '')
 
-export function oneOf<Word extends string>(words: readonly Word[]): Spelling<Word> {
+export function oneOf<Word extends string>(words: readonly Word[]): FieldFormat<Word> {
   const byKey = new Map(words.map((word) => [wordKey(word), word]))
   const list = words.join(', ')
   const unknown = refusal(`Дозвољене вредности су: ${list}.`, `The allowed values are: ${list}.`)
@@ -17,14 +17,14 @@ const YES = ['true', 'yes', 'y', '1', 'da', 'tacno']
 const NO = ['false', 'no', 'n', '0', 'ne', 'netacno']
 const NOT_YES_OR_NO = refusal('Упишите „да“ или „не“.', 'Write "yes" or "no".')
 
-export const yesOrNo: Spelling<boolean> = {
+export const yesOrNo: FieldFormat<boolean> = {
   read(value) {
     const word = typeof value === 'object' ? '' : searchKey(String(value))
     return YES.includes(word) || (NO.includes(word) ? false : NOT_YES_OR_NO)
   },
 }
 
-function code(isValid: (text: string) => boolean, otherwise: Refusal): Spelling<string> {
+function code(isValid: (text: string) => boolean, otherwise: Refusal): FieldFormat<string> {
   return {
     read(value) {
       const text = typeof value === 'string' || Number.isSafeInteger(value) ? String(value) : ''

@@ -1,12 +1,12 @@
 import {fault} from '@roadside/core/fault'
 import * as z from 'zod/mini'
 
-import type {Catalogue, Item} from '../catalogue'
+import type {Catalogue, Item} from '../definition'
 import {MISSING} from '../fields/field'
 import type {Row} from '../store'
 import {SET_BY_THE_SERVER} from './columns'
 import type {ContentFile, Entry} from './contentFile'
-import {RefusedFile, type Fault} from './faults'
+import {RefusedFile, type FileRefusal} from './refusals'
 
 const REPEATED_ID = fault({
   sr: 'Исти id већ стоји у једном од претходних редова.',
@@ -32,7 +32,7 @@ function checkEntry(
   file: ContentFile,
   catalogue: Catalogue,
   base: Base
-): Item | Fault[] {
+): Item | FileRefusal[] {
   const {row, fields} = entry
   const {[SET_BY_THE_SERVER]: _, ...given} = isRecord(fields) ? fields : {}
   const id = base && idOf(entry, catalogue)
@@ -62,38 +62,38 @@ function checkEntry(
   })
 }
 
-/** Checks a file a batch at a time, and gathers all of its faults. */
+/** Checks a file a batch at a time, and gathers all of its refusals. */
 export class Checker {
   private readonly ids = new Set<string>()
-  private readonly faults: Fault[]
+  private readonly refusals: FileRefusal[]
 
   constructor(
     private readonly file: ContentFile,
     private readonly catalogue: Catalogue
   ) {
-    this.faults = [...file.faults]
+    this.refusals = [...file.refusals]
   }
 
-  /** The entries' items; none once the file has shown a fault, since none will be kept. */
+  /** The entries' items; none once the file has shown a refusal, since none will be kept. */
   itemsOf(entries: Entry[], base: Base): Item[] {
     const items: Item[] = []
     for (const entry of entries) {
       const outcome = checkEntry(entry, this.file, this.catalogue, base)
       if (Array.isArray(outcome)) {
-        for (const fault of outcome) this.faults.push(fault)
+        for (const refusal of outcome) this.refusals.push(refusal)
       } else if (this.ids.has(outcome.id)) {
         const column = this.file.columnAt(['id'])
-        this.faults.push({row: entry.row, column, value: outcome.id, cause: REPEATED_ID})
+        this.refusals.push({row: entry.row, column, value: outcome.id, cause: REPEATED_ID})
       } else {
         this.ids.add(outcome.id)
         items.push(outcome)
       }
     }
-    return this.faults.length > 0 ? [] : items
+    return this.refusals.length > 0 ? [] : items
   }
 
-  refuseIfFaulty(): void {
-    if (this.faults.length === 0) return
-    throw new RefusedFile(this.faults.sort((a, b) => (a.row ?? 0) - (b.row ?? 0)))
+  throwIfRefused(): void {
+    if (this.refusals.length === 0) return
+    throw new RefusedFile(this.refusals.sort((a, b) => (a.row ?? 0) - (b.row ?? 0)))
   }
 }

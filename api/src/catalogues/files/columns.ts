@@ -1,9 +1,9 @@
 import {fault} from '@roadside/core/fault'
 import * as z from 'zod/mini'
 
-import type {Catalogue, Sheet} from '../catalogue'
+import type {Catalogue, Sheet} from '../definition'
 import {wordKey} from '../fields/words'
-import {RefusedFile, type Fault} from './faults'
+import {RefusedFile, type FileRefusal} from './refusals'
 
 export interface Column {
   name: string
@@ -58,20 +58,20 @@ export function matchColumns(headings: string[], row: number, sheet: Sheet): Hea
   const isComplete = known.every((column) => matches.includes(column))
 
   const ignored: string[] = []
-  const faults: Fault[] = []
+  const refusals: FileRefusal[] = []
   const columns = headings.map((heading, index) => {
     const column = matches[index]
     if (column && matches.indexOf(column) < index) {
-      faults.push({row, column: heading, cause: REPEATED})
+      refusals.push({row, column: heading, cause: REPEATED})
     } else if (!column && heading) {
       const key = wordKey(heading)
       if (isComplete || STAFF_NOTES.test(key) || key === wordKey(SET_BY_THE_SERVER))
         ignored.push(heading)
-      else faults.push({row, column: heading, cause: unknownColumn(known)})
+      else refusals.push({row, column: heading, cause: unknownColumn(known)})
     }
     return column && {...column, name: heading}
   })
-  if (faults.length > 0) throw new RefusedFile(faults)
+  if (refusals.length > 0) throw new RefusedFile(refusals)
   return {columns, ignored}
 }
 
@@ -81,9 +81,9 @@ export function requireColumns(
   row: number,
   {stored}: Catalogue
 ): void {
-  const faults = (z.safeParse(stored, {}).error?.issues ?? [])
+  const refusals = (z.safeParse(stored, {}).error?.issues ?? [])
     .map(({path}) => String(path[0]))
     .filter((field) => !present.some((column) => column?.field === field))
     .map((column) => ({row, column, cause: ABSENT}))
-  if (faults.length > 0) throw new RefusedFile(faults)
+  if (refusals.length > 0) throw new RefusedFile(refusals)
 }

@@ -1,4 +1,4 @@
-import type {Fault} from './faults'
+import type {FileRefusal} from './refusals'
 
 /** One item as the file spells it, not yet checked. */
 export interface Entry {
@@ -10,7 +10,7 @@ export interface Entry {
 export interface ContentFile {
   entries: Entry[]
   /** Rows that could not even be split into fields. */
-  faults: Fault[]
+  refusals: FileRefusal[]
   ignoredColumns: string[]
   /** The file's own name for the field at that path. */
   columnAt(path: PropertyKey[]): string | undefined

@@ -2,25 +2,25 @@ import * as z from 'zod/mini'
 
 import {toCsv, type Cell} from '../../csv'
 import type {Db} from '../../db/database'
-import type {Catalogue, Sheet} from '../catalogue'
+import type {Catalogue, Sheet} from '../definition'
 import {readRows} from '../store'
 import {columnsOf} from './columns'
 
-type Spelled = Record<string, unknown>
+type FileRecord = Record<string, unknown>
 
 /** Every item, also those that have ended, as an import reads them. */
-async function spelledItems(db: Db, catalogue: Catalogue): Promise<Spelled[]> {
+async function fileRecords(db: Db, catalogue: Catalogue): Promise<FileRecord[]> {
   const rows = await readRows(db, catalogue)
-  return rows.map(({item}) => z.encode(catalogue.stored, item) as Spelled)
+  return rows.map(({item}) => z.encode(catalogue.stored, item) as FileRecord)
 }
 
 export async function exportJson(db: Db, catalogue: Catalogue): Promise<string> {
-  return `${JSON.stringify(await spelledItems(db, catalogue), null, 2)}\n`
+  return `${JSON.stringify(await fileRecords(db, catalogue), null, 2)}\n`
 }
 
 export async function exportCsv(db: Db, catalogue: Catalogue, sheet: Sheet): Promise<string> {
   const columns = columnsOf(sheet)
-  const rows = (await spelledItems(db, catalogue)).map((item) =>
+  const rows = (await fileRecords(db, catalogue)).map((item) =>
     columns.map(
       ({field, language}): Cell => (language ? Object(item[field])[language] : item[field]) ?? null
     )

@@ -1,6 +1,6 @@
 import {fault} from '@roadside/core/fault'
 
-import {RefusedFile} from './faults'
+import {RefusedFile} from './refusals'
 
 const NO_HEADER = fault({
   sr: 'Нема реда са називима колона, међу којима је id. Очекује се CSV или JSON, сачуван као UTF-8.',

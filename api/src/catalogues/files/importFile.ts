@@ -4,10 +4,10 @@ import * as z from 'zod/mini'
 
 import type {Db} from '../../db/database'
 import {inBatches} from '../batches'
-import type {Catalogue, Item} from '../catalogue'
+import type {Catalogue, Item} from '../definition'
 import {applyEdit, readRowsById, readVersions, withCatalogueLocked, type Row} from '../store'
 import {Checker, idOf} from './checkEntries'
-import {RefusedFile} from './faults'
+import {RefusedFile} from './refusals'
 import {MAX_ITEMS, TOO_MANY_ITEMS} from './limits'
 import {readContentFile} from './readFile'
 
@@ -80,7 +80,7 @@ export async function importFile(
       if (!dryRun) await applyEdit(tx, catalogue, {save, remove: []})
       onProgress?.((done += batch.length), entries.length)
     }
-    checker.refuseIfFaulty()
+    checker.throwIfRefused()
     if (nextPosition > MAX_ITEMS) throw new RefusedFile([{cause: TOO_MANY_ITEMS}])
     if (!update) report.removed = [...unnamed]
     if (!dryRun) await applyEdit(tx, catalogue, {save: [], remove: report.removed})

@@ -5,10 +5,10 @@ import {fault} from '@roadside/core/fault'
 import {CsvError, parse} from 'csv-parse'
 
 import {unguardFormulas} from '../../csv'
-import type {Catalogue, Sheet} from '../catalogue'
+import type {Catalogue, Sheet} from '../definition'
 import {matchColumns, requireColumns, type Column} from './columns'
 import type {ContentFile} from './contentFile'
-import {RefusedFile} from './faults'
+import {RefusedFile} from './refusals'
 import type {HeaderPlace} from './findHeader'
 import {MAX_ITEMS, TOO_MANY_ITEMS} from './limits'
 
@@ -63,7 +63,7 @@ export async function readCsv(
   let columns: (Column | undefined)[] = []
   const file: ContentFile = {
     entries: [],
-    faults: [],
+    refusals: [],
     ignoredColumns: [],
     columnAt([field, language]) {
       const named = columns.filter((column) => column?.field === field)
@@ -84,18 +84,18 @@ export async function readCsv(
     if (!cells.some((cell) => cell.trim())) return
     const stray = cells.findIndex((cell, index) => !headings[index] && cell.trim())
     if (stray >= 0) {
-      file.faults.push({
+      file.refusals.push({
         row,
         column: `${stray + 1}`,
         value: cells[stray],
         cause: CELL_WITHOUT_COLUMN,
       })
     } else if (cells.length <= headings.findLastIndex(Boolean)) {
-      file.faults.push({row, cause: TOO_FEW_CELLS})
+      file.refusals.push({row, cause: TOO_FEW_CELLS})
     } else {
       file.entries.push({row, fields: fieldsOf(cells, columns)})
     }
-    if (file.entries.length + file.faults.length > MAX_ITEMS) {
+    if (file.entries.length + file.refusals.length > MAX_ITEMS) {
       throw new RefusedFile([{cause: TOO_MANY_ITEMS}])
     }
   }
@@ -114,7 +114,7 @@ export async function readCsv(
     if (!(error instanceof CsvError)) throw error
     const column = columns[Number(error.index)]?.name
     throw new RefusedFile([
-      ...file.faults,
+      ...file.refusals,
       {row: header.row + parser.info.records, column, cause: STRAY_QUOTE},
     ])
   }

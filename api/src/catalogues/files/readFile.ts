@@ -2,9 +2,9 @@ import {isUtf8} from 'node:buffer'
 
 import {fault} from '@roadside/core/fault'
 
-import type {Catalogue} from '../catalogue'
+import type {Catalogue} from '../definition'
 import type {ContentFile} from './contentFile'
-import {RefusedFile} from './faults'
+import {RefusedFile} from './refusals'
 import {findHeader} from './findHeader'
 import {MAX_ITEMS, TOO_MANY_ITEMS} from './limits'
 import {readCsv} from './readCsv'
@@ -49,7 +49,7 @@ function readJson(text: string): ContentFile {
   if (list.length > MAX_ITEMS) throw new RefusedFile([{cause: TOO_MANY_ITEMS}])
   return {
     entries: list.map((fields: unknown, index) => ({row: index + 1, fields})),
-    faults: [],
+    refusals: [],
     ignoredColumns: [],
     columnAt: (path) =>
       path.map((step) => (typeof step === 'number' ? step + 1 : String(step))).join('.') ||
@@ -72,6 +72,6 @@ export async function readContentFile(
   if (STARTS_AS_JSON.test(start)) file = readJson(new TextDecoder().decode(bytes))
   else if (sheet) file = await readCsv(bytes, findHeader(start), {catalogue, sheet, partial})
   else throw new RefusedFile([{cause: JSON_ONLY}])
-  if (file.entries.length + file.faults.length === 0) throw new RefusedFile([{cause: EMPTY}])
+  if (file.entries.length + file.refusals.length === 0) throw new RefusedFile([{cause: EMPTY}])
   return file
 }

@@ -1,7 +1,7 @@
 import {adSchema, type Ad} from '@roadside/core/contract/ads'
 import type * as z from 'zod/mini'
 
-import type {Catalogue} from '../catalogue'
+import type {Catalogue} from '../definition'
 import {optional, record, required} from '../fields/field'
 import {line, say} from '../fields/texts'
 import {endsAfterStart, validity} from '../fields/validity'

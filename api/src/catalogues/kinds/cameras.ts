@@ -1,7 +1,7 @@
 import {CAMERA_GROUPS, cameraSchema, type Camera} from '@roadside/core/contract/cameras'
 import type * as z from 'zod/mini'
 
-import type {Catalogue} from '../catalogue'
+import type {Catalogue} from '../definition'
 import {record, required, withDefault} from '../fields/field'
 import {latitude, longitude} from '../fields/numbers'
 import {line, say} from '../fields/texts'

@@ -2,7 +2,7 @@ import {documentGuideSchema, type DocumentGuide} from '@roadside/core/contract/d
 import {toDinars} from '@roadside/core/money'
 import type * as z from 'zod/mini'
 
-import type {Catalogue} from '../catalogue'
+import type {Catalogue} from '../definition'
 import {listOf, optional, record, required} from '../fields/field'
 import {fee, latitude, longitude} from '../fields/numbers'
 import {article, line, paragraph, say} from '../fields/texts'

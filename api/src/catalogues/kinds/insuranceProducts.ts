@@ -8,7 +8,7 @@ import {LANGUAGES} from '@roadside/core/language'
 import {toDinars} from '@roadside/core/money'
 import * as z from 'zod/mini'
 
-import type {Catalogue} from '../catalogue'
+import type {Catalogue} from '../definition'
 import {listOf, optional, record, required} from '../fields/field'
 import {price} from '../fields/numbers'
 import {article, line, paragraph, say} from '../fields/texts'

@@ -6,7 +6,7 @@ import {
 import {toDinars} from '@roadside/core/money'
 import type * as z from 'zod/mini'
 
-import type {Catalogue} from '../catalogue'
+import type {Catalogue} from '../definition'
 import {listOf, optional, record, required} from '../fields/field'
 import {price} from '../fields/numbers'
 import {line, paragraph, say} from '../fields/texts'

@@ -8,7 +8,7 @@ import {toDinars} from '@roadside/core/money'
 import {searchKey} from '@roadside/core/script'
 import * as z from 'zod/mini'
 
-import type {Catalogue} from '../catalogue'
+import type {Catalogue} from '../definition'
 import {chargingHours, describeHours} from '../fields/chargingHours'
 import {calendarDay} from '../fields/dates'
 import {optional, record, Refusal, refusal, required, withDefault} from '../fields/field'

@@ -1,7 +1,7 @@
 import {ROAD_EVENT_KINDS, roadEventSchema, type RoadEvent} from '@roadside/core/contract/roadEvents'
 import type * as z from 'zod/mini'
 
-import type {Catalogue} from '../catalogue'
+import type {Catalogue} from '../definition'
 import {optional, record, required} from '../fields/field'
 import {latitude, longitude, minutes} from '../fields/numbers'
 import {line, paragraph, say} from '../fields/texts'

@@ -1,6 +1,6 @@
 import type {Day} from '@roadside/core/calendar'
 import type {MembershipTierId} from '@roadside/core/contract/membershipTiers'
-import {renewedValidity, type Validity} from '@roadside/core/membership'
+import {renewedValidity, type MembershipPeriod} from '@roadside/core/membership'
 import {eq} from 'drizzle-orm'
 
 import {users} from '../../accounts/tables'
@@ -46,7 +46,7 @@ export async function withdrawMembershipYear(
   paymentId: string
 ): Promise<void> {
   await tx.delete(membershipYears).where(eq(membershipYears.paymentId, paymentId))
-  let held: Validity | undefined
+  let held: MembershipPeriod | undefined
   for (const {id, paidOn} of await yearsOf(tx, userId)) {
     held = renewedValidity(held, paidOn)
     await tx.update(membershipYears).set(held).where(eq(membershipYears.id, id))

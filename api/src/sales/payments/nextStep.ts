@@ -45,9 +45,9 @@ export function endingOf(
 }
 
 /** What is left to do at the gateway: a command, or asking again later, or nothing. */
-export type Errand = OrderCommand | 'watch' | 'none'
+export type GatewayAction = OrderCommand | 'watch' | 'none'
 
-const AFTER_FAILURE: Record<OrderState, Errand> = {
+const AFTER_FAILURE: Record<OrderState, GatewayAction> = {
   open: 'cancel',
   processing: 'watch',
   approved: 'refund',
@@ -58,7 +58,11 @@ const AFTER_FAILURE: Record<OrderState, Errand> = {
   refunded: 'none',
 }
 
-export function errandFor(payment: PaymentRow, report: OrderReport | null, now: Date): Errand {
+export function nextGatewayAction(
+  payment: PaymentRow,
+  report: OrderReport | null,
+  now: Date
+): GatewayAction {
   if (isOpen(payment)) return report?.state === 'approved' ? 'capture' : 'watch'
   if (payment.status !== 'failed') return 'none'
   if (report) return AFTER_FAILURE[report.state]

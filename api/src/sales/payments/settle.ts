@@ -6,7 +6,7 @@ import {withBuyerLocked, type Sale} from '../buyerLock'
 import type {Gateway, OrderReport} from '../gateway/protocol'
 import {payments, type PaymentRow} from '../tables'
 import {capture, fail, refund} from './endings'
-import {endingOf, errandFor, type Errand} from './nextStep'
+import {endingOf, nextGatewayAction, type GatewayAction} from './nextStep'
 import {updatePayment} from './records'
 
 /** Often while the buyer is likely to be watching, and seldom later. */
@@ -25,16 +25,16 @@ export async function settle(
   gateway: Gateway,
   payment: PaymentRow,
   report: OrderReport | null,
-  answering?: Errand
+  justSent?: GatewayAction
 ): Promise<void> {
-  const errand = await withBuyerLocked(services, payment.userId, (sale) =>
+  const action = await withBuyerLocked(services, payment.userId, (sale) =>
     record(sale, payment.id, report)
   )
-  if (errand === 'watch' || errand === 'none' || errand === answering) return
-  await settle(services, gateway, payment, await gateway.send(errand, payment.orderId), errand)
+  if (action === 'watch' || action === 'none' || action === justSent) return
+  await settle(services, gateway, payment, await gateway.send(action, payment.orderId), action)
 }
 
-async function record(sale: Sale, id: string, report: OrderReport | null): Promise<Errand> {
+async function record(sale: Sale, id: string, report: OrderReport | null): Promise<GatewayAction> {
   const {tx, now} = sale
   // A deleted account has no row to lock, so the payment's own lock is what orders its reports.
   const [stored] = await tx.select().from(payments).where(eq(payments.id, id)).for('update')
@@ -46,12 +46,12 @@ async function record(sale: Sale, id: string, report: OrderReport | null): Promi
   else if (ending === 'refunded') payment = await refund(sale, payment)
   else if (ending) payment = await fail(sale, payment, ending)
 
-  const errand = errandFor(payment, report, now)
+  const action = nextGatewayAction(payment, report, now)
   await updatePayment(tx, payment, {
-    status: errand === 'capture' ? 'approved' : payment.status,
-    checkAt: errand === 'none' ? null : nextCheck(payment, now),
+    status: action === 'capture' ? 'approved' : payment.status,
+    checkAt: action === 'none' ? null : nextCheck(payment, now),
   })
-  return errand
+  return action
 }
 
 /** Facts only add up, so an old report cannot take back what a newer one told. */

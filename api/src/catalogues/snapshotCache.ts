@@ -1,7 +1,7 @@
 import {unavailable} from '../http/problem'
 import type {Services} from '../services'
-import type {Catalogue} from './catalogue'
-import {CATALOGUES} from './catalogues'
+import type {Catalogue} from './definition'
+import {CATALOGUES} from './registry'
 import {renderCatalogue} from './render'
 import {Snapshot, type Answers} from './snapshot'
 import {readRevisions} from './store'
@@ -9,7 +9,7 @@ import {readRevisions} from './store'
 const POLL_MS = 1000
 
 /** Keeps a snapshot of each catalogue in step with the database, whichever process wrote to it. */
-export class Snapshots {
+export class SnapshotCache {
   private readonly current = new Map<Catalogue, Snapshot>()
   private lastRefresh = Promise.resolve()
   private timer?: NodeJS.Timeout

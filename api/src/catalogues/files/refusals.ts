@@ -1,7 +1,7 @@
 import {explainFault} from '@roadside/core/fault'
 import {inLanguage, type Language} from '@roadside/core/language'
 
-export interface Fault {
+export interface FileRefusal {
   /** As a spreadsheet numbers it; in JSON, the place in the list, from 1. */
   row?: number
   /** As the file's header spells it; in JSON, the path inside the record. */
@@ -15,7 +15,7 @@ export interface Fault {
 
 /** Nothing was imported. */
 export class RefusedFile extends Error {
-  constructor(readonly faults: Fault[]) {
+  constructor(readonly refusals: FileRefusal[]) {
     super('refused file')
   }
 }
@@ -23,8 +23,8 @@ export class RefusedFile extends Error {
 const MAX_QUOTED_LENGTH = 60
 
 /** `Row 7, column lat, "20,46": Latitude and longitude are swapped…` */
-export function describeFault(fault: Fault, language: Language): string {
-  const {row, column, value, cause, hint} = fault
+export function describeRefusal(refusal: FileRefusal, language: Language): string {
+  const {row, column, value, cause, hint} = refusal
   const isQuotable = value !== undefined && typeof value !== 'object' && value !== ''
   const place = [
     row && `${inLanguage({sr: 'Ред', en: 'Row'}, language)} ${row}`,

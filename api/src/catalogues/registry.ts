@@ -1,4 +1,4 @@
-import type {Catalogue} from './catalogue'
+import type {Catalogue} from './definition'
 import {ads} from './kinds/ads'
 import {cameras} from './kinds/cameras'
 import {documents} from './kinds/documents'
