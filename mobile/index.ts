@@ -3,6 +3,6 @@ import '@/lib/pluralRules'
 import {registerRootComponent} from 'expo'
 
 import {App} from '@/app/App'
-import {startPastBank} from '@/lib/device/bankHistory'
+import {startAfterSkippingBankPages} from '@/lib/device/bankHistory'
 
-startPastBank(() => registerRootComponent(App))
+startAfterSkippingBankPages(() => registerRootComponent(App))

@@ -1,8 +1,8 @@
 import fc from 'fast-check'
 import {expect, test} from 'vitest'
 
-import {explainFault} from '../src/fault'
-import {normalisePlate, plateFault} from '../src/plate'
+import {explainRefusal} from '../src/refusal'
+import {normalisePlate, plateRefusal} from '../src/plate'
 
 test.each([
   ['bg 123-ab', 'BG123AB'],
@@ -14,7 +14,7 @@ test.each([
   ['ћу 12345 ђж', 'ĆU12345ĐŽ'],
 ])('%s is the Serbian plate %s', (typed, plate) => {
   expect(normalisePlate(typed)).toBe(plate)
-  expect(plateFault(plate, false)).toBeNull()
+  expect(plateRefusal(plate, false)).toBeNull()
 })
 
 test.each([
@@ -26,16 +26,16 @@ test.each([
   ['bg 123 a1', /ends with two letters/],
   ['bg 123 a?', /only letters and digits/],
 ])('"%s" is refused with its cause', (typed, cause) => {
-  expect(plateFault(normalisePlate(typed), false)).toMatch(cause)
+  expect(plateRefusal(normalisePlate(typed), false)).toMatch(cause)
 })
 
 test('the override takes other plates, within a length', () => {
-  expect(plateFault(normalisePlate('mü-ab 1234'), true)).toBeNull()
-  expect(plateFault('A'.repeat(13), true)).toMatch(/2 to 12/)
+  expect(plateRefusal(normalisePlate('mü-ab 1234'), true)).toBeNull()
+  expect(plateRefusal('A'.repeat(13), true)).toMatch(/2 to 12/)
 })
 
-test('a fault is explained in the reader’s script', () => {
-  expect(explainFault(plateFault('', false), 'sr-Latn')).toBe('Unesite registarsku oznaku.')
+test('a refusal is explained in the reader’s script', () => {
+  expect(explainRefusal(plateRefusal('', false), 'sr-Latn')).toBe('Unesite registarsku oznaku.')
 })
 
 test('an accepted plate does not change when it is typed again', () => {

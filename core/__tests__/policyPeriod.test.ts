@@ -2,11 +2,11 @@ import fc from 'fast-check'
 import {expect, test} from 'vitest'
 
 import {addDays, belgradeDay} from '../src/calendar'
-import {explainFault} from '../src/fault'
+import {explainRefusal} from '../src/refusal'
 import {
   daysCovered,
   movedPeriod,
-  periodFault,
+  periodRefusal,
   policyPeriod,
   renewalStart,
 } from '../src/policyPeriod'
@@ -17,18 +17,18 @@ test.each([
   ['2027-01-05', /today at the earliest/],
   ['2027-03-08', /at most 60 days/],
 ])('a start on %s is refused', (startDate, message) => {
-  const found = periodFault('vehicle', {startDate}, TODAY)
+  const found = periodRefusal('vehicle', {startDate}, TODAY)
   expect(found).toEqual({field: 'startDate', message: expect.stringMatching(message)})
-  expect(explainFault(found!.message, 'sr-Latn')).toMatch(/^Osiguranje/)
+  expect(explainRefusal(found!.message, 'sr-Latn')).toMatch(/^Osiguranje/)
 })
 
 test.each([TODAY, '2027-03-07'])('a start on %s is allowed', (startDate) => {
-  expect(periodFault('vehicle', {startDate}, TODAY)).toBeNull()
+  expect(periodRefusal('vehicle', {startDate}, TODAY)).toBeNull()
 })
 
 test('the day turns at midnight in Belgrade, not in UTC', () => {
   const today = belgradeDay(Date.parse('2027-01-06T23:10:00Z'))
-  expect(periodFault('family', {startDate: '2027-01-06'}, today)?.field).toBe('startDate')
+  expect(periodRefusal('family', {startDate: '2027-01-06'}, today)?.field).toBe('startDate')
 })
 
 test.each([
@@ -36,7 +36,7 @@ test.each([
   ['2027-01-09', /cannot come before/],
   ['2027-02-09', /at most 30 days/],
 ])('a trip from 10 January to %s is refused', (endDate, message) => {
-  expect(periodFault('travel', {startDate: '2027-01-10', endDate}, TODAY)).toEqual({
+  expect(periodRefusal('travel', {startDate: '2027-01-10', endDate}, TODAY)).toEqual({
     field: 'endDate',
     message: expect.stringMatching(message),
   })
@@ -46,7 +46,7 @@ test('a trip is allowed exactly when it covers 1 to 30 days', () => {
   const trip = fc.property(fc.nat(60), fc.integer({min: -3, max: 35}), (ahead, length) => {
     const startDate = addDays(TODAY, ahead)
     const dates = {startDate, endDate: addDays(startDate, length - 1)}
-    expect(periodFault('travel', dates, TODAY) === null).toBe(length >= 1 && length <= 30)
+    expect(periodRefusal('travel', dates, TODAY) === null).toBe(length >= 1 && length <= 30)
     expect(daysCovered(policyPeriod('travel', dates))).toBe(length)
   })
   fc.assert(trip, {seed: 4, numRuns: 300})

@@ -1,10 +1,13 @@
-import {fault} from './fault'
+import {refusal} from './refusal'
 
 export const INSURED_NAME_MAX_LENGTH = 100
 
-const FAULTS = {
-  empty: fault({sr: 'Унесите име и презиме осигураника.', en: 'Enter the insured person’s name.'}),
-  characters: fault({
+const REFUSALS = {
+  empty: refusal('insuredName.empty', {
+    sr: 'Унесите име и презиме осигураника.',
+    en: 'Enter the insured person’s name.',
+  }),
+  characters: refusal('insuredName.characters', {
     sr: 'Име може да садржи слова, размаке, тачке, зарезе, апострофе и цртице.',
     en: 'A name holds letters, spaces, full stops, commas, apostrophes and hyphens.',
   }),
@@ -20,7 +23,7 @@ export function normaliseName(typed: string): string {
 }
 
 /** Why a normalised name cannot go on a policy, or null. Any script will do. */
-export function insuredNameFault(name: string): string | null {
-  if (/[^\p{L}\p{M}\u200c\u200d .,·・'’‘`´\u2010-\u2014-]/u.test(name)) return FAULTS.characters
-  return /\p{L}/u.test(name) ? null : FAULTS.empty
+export function insuredNameRefusal(name: string): string | null {
+  if (/[^\p{L}\p{M}\u200c\u200d .,·・'’‘`´\u2010-\u2014-]/u.test(name)) return REFUSALS.characters
+  return /\p{L}/u.test(name) ? null : REFUSALS.empty
 }

@@ -1,6 +1,6 @@
 import {alphabetKey} from './alphabet'
 import type {ParkingZone} from './contract/parkingZones'
-import {fault} from './fault'
+import {refusal} from './refusal'
 import {searchKey} from './script'
 
 export type Town = Pick<ParkingZone, 'city' | 'cityKey'>
@@ -16,7 +16,7 @@ export function findTowns(zones: ParkingZone[], typed: string): Town[] {
     .sort((a, b) => (alphabetKey(a.city) < alphabetKey(b.city) ? -1 : 1))
 }
 
-export const SIGN_NUMBER_FAULT = fault({
+export const SIGN_NUMBER_NEEDED = refusal('parkingZones.signNumberNeeded', {
   sr: 'Кратки број са табле има 4 или 5 цифара, на пример 9111.',
   en: 'The short number on the sign has 4 or 5 digits, as in 9111.',
 })

@@ -1,4 +1,4 @@
-import {fault} from './fault'
+import {refusal} from './refusal'
 import {toLatin} from './script'
 
 export const PLATE_MAX_LENGTH = 12
@@ -14,38 +14,38 @@ export function normalisePlate(typed: string): string {
     .replace(/[\s.,:/_·•*\u00ad\u200b-\u2015\u2212-]/g, '')
 }
 
-const FAULTS = {
-  empty: fault({sr: 'Унесите регистарску ознаку.', en: 'Enter the plate.'}),
-  characters: fault({
+const REFUSALS = {
+  empty: refusal('plate.empty', {sr: 'Унесите регистарску ознаку.', en: 'Enter the plate.'}),
+  characters: refusal('plate.characters', {
     sr: 'Ознака може да садржи само слова и цифре.',
     en: 'A plate holds only letters and digits.',
   }),
-  length: fault({
+  length: refusal('plate.length', {
     sr: `Ознака има од 2 до ${PLATE_MAX_LENGTH} знакова.`,
     en: `A plate has 2 to ${PLATE_MAX_LENGTH} characters.`,
   }),
-  area: fault({
+  area: refusal('plate.area', {
     sr: 'Српска ознака почиње са два слова, на пример BG123AB.',
     en: 'A Serbian plate starts with two letters, as in BG123AB.',
   }),
-  digits: fault({
+  digits: refusal('plate.digits', {
     sr: 'Српска ознака има од 3 до 5 цифара, на пример BG123AB.',
     en: 'A Serbian plate has 3 to 5 digits, as in BG123AB.',
   }),
-  suffix: fault({
+  suffix: refusal('plate.suffix', {
     sr: 'Српска ознака се завршава са два слова, на пример BG123AB.',
     en: 'A Serbian plate ends with two letters, as in BG123AB.',
   }),
 }
 
 /** Why a normalised plate cannot be saved, or null. `foreign` lifts the Serbian pattern. */
-export function plateFault(plate: string, foreign: boolean): string | null {
-  if (plate === '') return FAULTS.empty
-  if (!/^[A-Z0-9ČĆŠŽĐÄÖÜÅÆØ]+$/.test(plate)) return FAULTS.characters
-  if (foreign) return plate.length < 2 || plate.length > PLATE_MAX_LENGTH ? FAULTS.length : null
+export function plateRefusal(plate: string, foreign: boolean): string | null {
+  if (plate === '') return REFUSALS.empty
+  if (!/^[A-Z0-9ČĆŠŽĐÄÖÜÅÆØ]+$/.test(plate)) return REFUSALS.characters
+  if (foreign) return plate.length < 2 || plate.length > PLATE_MAX_LENGTH ? REFUSALS.length : null
   const [, area = '', digits = '', suffix = ''] = /^(\D*)(\d*)(.*)$/.exec(plate) ?? []
   const twoLetters = /^[A-ZČĆŠŽĐ]{2}$/
-  if (!twoLetters.test(area)) return FAULTS.area
-  if (digits.length < 3 || digits.length > 5) return FAULTS.digits
-  return twoLetters.test(suffix) ? null : FAULTS.suffix
+  if (!twoLetters.test(area)) return REFUSALS.area
+  if (digits.length < 3 || digits.length > 5) return REFUSALS.digits
+  return twoLetters.test(suffix) ? null : REFUSALS.suffix
 }

@@ -1,13 +1,16 @@
 import {daysBetween, type Day} from './calendar'
 import type {InsuranceCategory} from './contract/insuranceProducts'
 import type {Policy} from './contract/policies'
-import {fault} from './fault'
+import {refusal} from './refusal'
 import {coversTrip, type Period} from './policyPeriod'
 import {searchKey} from './script'
 
 export const POLICY_ENDING_DAYS = 30
 
-export const VEHICLE_NEEDED = fault({sr: 'Изаберите возило.', en: 'Choose the vehicle.'})
+export const VEHICLE_NEEDED = refusal('policy.vehicleNeeded', {
+  sr: 'Изаберите возило.',
+  en: 'Choose the vehicle.',
+})
 export const needsVehicle = (category: InsuranceCategory): boolean => category === 'vehicle'
 
 type Dated = Period & Pick<Policy, 'status'>

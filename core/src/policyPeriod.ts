@@ -1,6 +1,6 @@
 import {addDays, addYear, daysBetween, type Day} from './calendar'
 import type {InsuranceCategory} from './contract/insuranceProducts'
-import {fault} from './fault'
+import {refusal} from './refusal'
 
 export const MAX_DAYS_AHEAD = 60
 export const MAX_TRIP_DAYS = 30
@@ -17,26 +17,29 @@ export interface ChosenDates {
   endDate?: Day | null
 }
 
-export interface PeriodFault {
+export interface PeriodRefusal {
   field: keyof Period
   message: string
 }
 
-const FAULTS = {
-  past: fault({
+const REFUSALS = {
+  past: refusal('policyPeriod.past', {
     sr: 'Осигурање може да почне најраније данас.',
     en: 'The cover can start today at the earliest.',
   }),
-  farAhead: fault({
+  farAhead: refusal('policyPeriod.farAhead', {
     sr: `Осигурање може да почне најкасније за ${MAX_DAYS_AHEAD} дана.`,
     en: `The cover can start at most ${MAX_DAYS_AHEAD} days from today.`,
   }),
-  noReturn: fault({sr: 'Изаберите датум повратка.', en: 'Choose the return date.'}),
-  returnFirst: fault({
+  noReturn: refusal('policyPeriod.noReturn', {
+    sr: 'Изаберите датум повратка.',
+    en: 'Choose the return date.',
+  }),
+  returnFirst: refusal('policyPeriod.returnFirst', {
     sr: 'Повратак не може да буде пре поласка.',
     en: 'The return cannot come before the departure.',
   }),
-  longTrip: fault({
+  longTrip: refusal('policyPeriod.longTrip', {
     sr: `Путовање може да траје највише ${MAX_TRIP_DAYS} дана, рачунајући полазак и повратак.`,
     en: `A trip can last at most ${MAX_TRIP_DAYS} days, counting departure and return.`,
   }),
@@ -50,23 +53,23 @@ export function daysCovered({startDate, endDate}: Period): number {
   return daysBetween(startDate, endDate) + 1
 }
 
-export function startFault(startDate: Day, today: Day): string | null {
-  if (startDate < today) return FAULTS.past
-  return startDate > latestStart(today) ? FAULTS.farAhead : null
+export function startRefusal(startDate: Day, today: Day): string | null {
+  if (startDate < today) return REFUSALS.past
+  return startDate > latestStart(today) ? REFUSALS.farAhead : null
 }
 
 /** Why these dates cannot be insured, or null. `today` is Belgrade's. */
-export function periodFault(
+export function periodRefusal(
   category: InsuranceCategory,
   {startDate, endDate}: ChosenDates,
   today: Day
-): PeriodFault | null {
-  const message = startFault(startDate, today)
+): PeriodRefusal | null {
+  const message = startRefusal(startDate, today)
   if (message) return {field: 'startDate', message}
   if (!coversTrip(category)) return null
-  if (!endDate) return {field: 'endDate', message: FAULTS.noReturn}
-  if (endDate < startDate) return {field: 'endDate', message: FAULTS.returnFirst}
-  return endDate > latestTripEnd(startDate) ? {field: 'endDate', message: FAULTS.longTrip} : null
+  if (!endDate) return {field: 'endDate', message: REFUSALS.noReturn}
+  if (endDate < startDate) return {field: 'endDate', message: REFUSALS.returnFirst}
+  return endDate > latestTripEnd(startDate) ? {field: 'endDate', message: REFUSALS.longTrip} : null
 }
 
 /** A trip's own dates, and a year for everything else. */

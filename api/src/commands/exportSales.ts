@@ -1,4 +1,5 @@
 import type {Day} from '@roadside/core/calendar'
+import {explainRefusal} from '@roadside/core/refusal'
 import {InvalidArgumentError, Option, type Command} from 'commander'
 
 import {calendarDay} from '../catalogues/fields/dates'
@@ -9,7 +10,8 @@ import {exportKind, type ExportOptions} from './export'
 
 function parseDay(text: string): Day {
   const day = calendarDay.read(text.trim())
-  if (day instanceof Refusal) throw new InvalidArgumentError(day.message)
+  if (day instanceof Refusal)
+    throw new InvalidArgumentError(explainRefusal(day.message, 'en') ?? day.message)
   return day
 }
 

@@ -1,7 +1,7 @@
 import {STATUS_CODES} from 'node:http'
 
 import type {Problem} from '@roadside/core/contract/problem'
-import {explainFault} from '@roadside/core/fault'
+import {explainRefusal} from '@roadside/core/refusal'
 import {inLanguage, type Language} from '@roadside/core/language'
 import type {FastifyReply, FastifyRequest} from 'fastify'
 
@@ -60,7 +60,7 @@ function asProblem(error: Error & {statusCode?: number}): ProblemError {
 
 function describe({status, type, text, particulars}: ProblemError, language: Language): Problem {
   const detail =
-    typeof text === 'string' ? (explainFault(text, language) ?? text) : inLanguage(text, language)
+    typeof text === 'string' ? (explainRefusal(text, language) ?? text) : inLanguage(text, language)
   const {field, members} = particulars
   const errors = field ? [{field, detail}] : undefined
   return {type, title: STATUS_CODES[status] ?? '', status, detail, errors, ...members}

@@ -12,7 +12,7 @@ export class ProblemError extends Error {
   constructor(
     readonly status: number,
     readonly type: string,
-    /** Both languages, or a sentence declared with core's `fault`. */
+    /** Both languages, or a sentence declared with core's `refusal`. */
     readonly text: Bilingual | string,
     readonly particulars: Particulars
   ) {

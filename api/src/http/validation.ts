@@ -1,4 +1,4 @@
-import {explainFault} from '@roadside/core/fault'
+import {explainRefusal} from '@roadside/core/refusal'
 import {inLanguage, type Bilingual, type Language} from '@roadside/core/language'
 import type {FastifySchemaCompiler} from 'fastify'
 import * as z from 'zod/mini'
@@ -23,7 +23,7 @@ export class InvalidInput extends Error {
       .slice(0, MAX_REPORTED)
       .map((issue) => {
         const field = issue.path.join('.') || 'body'
-        const declared = explainFault(issue.message, language)
+        const declared = explainRefusal(issue.message, language)
         return {field, detail: declared ?? `${field}: ${inLanguage(cause(issue), language)}`}
       })
   }

@@ -1,6 +1,6 @@
 import * as z from 'zod/mini'
 
-import {fault} from '../fault'
+import {refusal} from '../refusal'
 import {LANGUAGES} from '../language'
 import {idField, instantField, typedText} from './fields'
 
@@ -8,11 +8,11 @@ export const PASSWORD_MIN_LENGTH = 8
 export const PASSWORD_MAX_LENGTH = 128
 export const DISPLAY_NAME_MAX_LENGTH = 80
 
-const EMAIL_FAULT = fault({
+const INVALID_EMAIL = refusal('account.invalidEmail', {
   sr: 'Унесите исправну адресу е-поште.',
   en: 'Enter a valid e-mail address.',
 })
-const PASSWORD_TOO_LONG = fault({
+const PASSWORD_TOO_LONG = refusal('account.passwordTooLong', {
   sr: `Лозинка може да има највише ${PASSWORD_MAX_LENGTH} знакова.`,
   en: `A password has at most ${PASSWORD_MAX_LENGTH} characters.`,
 })
@@ -23,21 +23,24 @@ export const emailField = z
   .check(
     z.trim(),
     z.toLowerCase(),
-    z.maxLength(254, {error: EMAIL_FAULT, abort: true}),
-    z.email(EMAIL_FAULT)
+    z.maxLength(254, {error: INVALID_EMAIL, abort: true}),
+    z.email(INVALID_EMAIL)
   )
 
 const currentPasswordField = z
   .string()
   .check(
-    z.minLength(1, fault({sr: 'Унесите лозинку.', en: 'Enter your password.'})),
+    z.minLength(
+      1,
+      refusal('account.passwordMissing', {sr: 'Унесите лозинку.', en: 'Enter your password.'})
+    ),
     z.maxLength(PASSWORD_MAX_LENGTH, PASSWORD_TOO_LONG)
   )
 
 export const newPasswordField = z.string().check(
   z.minLength(
     PASSWORD_MIN_LENGTH,
-    fault({
+    refusal('account.passwordTooShort', {
       sr: `Лозинка мора да има најмање ${PASSWORD_MIN_LENGTH} знакова.`,
       en: `A password needs at least ${PASSWORD_MIN_LENGTH} characters.`,
     })
@@ -46,7 +49,10 @@ export const newPasswordField = z.string().check(
 )
 
 export const displayNameField = typedText(DISPLAY_NAME_MAX_LENGTH).check(
-  z.minLength(1, fault({sr: 'Унесите име и презиме.', en: 'Enter your name.'}))
+  z.minLength(
+    1,
+    refusal('account.nameMissing', {sr: 'Унесите име и презиме.', en: 'Enter your name.'})
+  )
 )
 
 const languageField = z.enum(LANGUAGES)

@@ -1,11 +1,11 @@
 import * as z from 'zod/mini'
 
-import {fault} from '../fault'
-import {normalisePlate, plateFault} from '../plate'
+import {refusal} from '../refusal'
+import {normalisePlate, plateRefusal} from '../plate'
 
 // PostgreSQL stores neither NUL nor half a surrogate pair.
 const UNSTORABLE = /[\0\ud800-\udfff]/gu
-const UNSTORABLE_FAULT = fault({
+const UNSTORABLE_TEXT = refusal('fields.unstorableText', {
   sr: 'Текст садржи знак који не може да се сачува.',
   en: 'The text holds a character that cannot be stored.',
 })
@@ -19,9 +19,12 @@ export function typedText(maxLength: number): z.ZodMiniString<string> {
     z.trim(),
     z.maxLength(
       maxLength,
-      fault({sr: `Највећи број знакова је ${maxLength}.`, en: `At most ${maxLength} characters.`})
+      refusal('fields.textTooLong', {
+        sr: `Највећи број знакова је ${maxLength}.`,
+        en: `At most ${maxLength} characters.`,
+      })
     ),
-    z.refine((text) => text.search(UNSTORABLE) === -1, UNSTORABLE_FAULT)
+    z.refine((text) => text.search(UNSTORABLE) === -1, UNSTORABLE_TEXT)
   )
 }
 
@@ -29,15 +32,18 @@ export const idField = z.uuid()
 export const latField = z.number().check(z.gte(-90), z.lte(90))
 export const lonField = z.number().check(z.gte(-180), z.lte(180))
 
-const DATE_FAULT = fault({sr: 'Датум није исправан.', en: 'That is not a valid date.'})
+const INVALID_DATE = refusal('fields.invalidDate', {
+  sr: 'Датум није исправан.',
+  en: 'That is not a valid date.',
+})
 // The bounds keep out years that ISO allows and PostgreSQL does not.
 const inOurEra = z.refine<string>(
   (date) => Date.parse(date) >= 0 && Date.parse(date) < Date.UTC(2200, 0),
-  DATE_FAULT
+  INVALID_DATE
 )
 
-export const dayField = z.iso.date(DATE_FAULT).check(inOurEra)
-export const instantField = z.iso.datetime({offset: true, error: DATE_FAULT}).check(inOurEra)
+export const dayField = z.iso.date(INVALID_DATE).check(inOurEra)
+export const instantField = z.iso.datetime({offset: true, error: INVALID_DATE}).check(inOurEra)
 
 /** A plate in any spelling, normalised. Its pattern is the caller's to check. */
 export const typedPlate = z.string().check(z.maxLength(40), z.overwrite(normalisePlate))
@@ -45,7 +51,7 @@ export const typedPlate = z.string().check(z.maxLength(40), z.overwrite(normalis
 /** The plate of a vehicle that was already accepted, Serbian or not. */
 export const plateField = typedPlate.check(
   z.superRefine((plate, context) => {
-    const message = plateFault(plate, true)
+    const message = plateRefusal(plate, true)
     if (message) context.addIssue({code: 'custom', message})
   })
 )

@@ -1,6 +1,6 @@
 import * as z from 'zod/mini'
 
-import {fault} from '../fault'
+import {refusal} from '../refusal'
 import {idField, instantField, latField, lonField, plateField, typedText} from './fields'
 
 export const HELP_TYPES = ['breakdown', 'repair', 'towing', 'advice'] as const
@@ -48,7 +48,7 @@ export const helpRequestInputSchema = z
   .check(
     z.refine(({lat, lon}) => (lat === null) === (lon === null), {
       path: ['lon'],
-      error: fault({
+      error: refusal('helpRequests.halfAPosition', {
         sr: 'Наведите обе координате или ниједну.',
         en: 'Give both coordinates or neither.',
       }),

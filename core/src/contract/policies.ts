@@ -1,7 +1,7 @@
 import * as z from 'zod/mini'
 
-import {fault} from '../fault'
-import {INSURED_NAME_MAX_LENGTH, insuredNameFault, normaliseName} from '../insuredName'
+import {refusal} from '../refusal'
+import {INSURED_NAME_MAX_LENGTH, insuredNameRefusal, normaliseName} from '../insuredName'
 import {dayField, idField, instantField, plateField, typedText} from './fields'
 import {INSURANCE_CATEGORIES} from './insuranceProducts'
 import {seenPriceField} from './payments'
@@ -13,12 +13,12 @@ export const MAX_LISTED_POLICIES = 500
 export const insuredNameField = typedText(INSURED_NAME_MAX_LENGTH).check(
   z.overwrite(normaliseName),
   z.superRefine((name, context) => {
-    const message = insuredNameFault(name)
+    const message = insuredNameRefusal(name)
     if (message) context.addIssue({code: 'custom', message})
   })
 )
 
-export const TERMS_NOT_ACCEPTED = fault({
+export const TERMS_NOT_ACCEPTED = refusal('policies.termsNotAccepted', {
   sr: 'За куповину је потребно да прихватите услове осигурања.',
   en: 'Accept the terms of insurance to buy.',
 })

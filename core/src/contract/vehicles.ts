@@ -1,17 +1,17 @@
 import * as z from 'zod/mini'
 
-import {fault} from '../fault'
-import {plateFault} from '../plate'
+import {refusal} from '../refusal'
+import {plateRefusal} from '../plate'
 import {idField, instantField, typedPlate, typedText} from './fields'
 
 export const MAX_VEHICLES = 50
 export const NICKNAME_MAX_LENGTH = 40
 
-export const DUPLICATE_PLATE = fault({
+export const DUPLICATE_PLATE = refusal('vehicles.duplicatePlate', {
   sr: 'Возило са овом ознаком је већ сачувано.',
   en: 'A vehicle with this plate is already saved.',
 })
-export const TOO_MANY_VEHICLES = fault({
+export const TOO_MANY_VEHICLES = refusal('vehicles.tooManyVehicles', {
   sr: `Можете да сачувате највише ${MAX_VEHICLES} возила.`,
   en: `You can save at most ${MAX_VEHICLES} vehicles.`,
 })
@@ -25,7 +25,7 @@ export const vehicleInputSchema = z
   })
   .check(
     z.superRefine(({plate, foreign = false}, context) => {
-      const message = plateFault(plate, foreign)
+      const message = plateRefusal(plate, foreign)
       if (message) context.addIssue({code: 'custom', path: ['plate'], message})
     })
   )

@@ -13,7 +13,7 @@ import {PasswordField} from '@/forms/account/fields'
 import {SubmitButton} from '@/forms/account/SubmitButton'
 import {useServerForm} from '@/forms/account/useServerForm'
 import {resetPassword} from '@/stores/account/actions'
-import {refusalOf} from '@/lib/api/client'
+import {problemOf} from '@/lib/api/client'
 
 import {useParams} from '@/lib/navigation/navigate'
 
@@ -27,7 +27,7 @@ export function ResetPasswordScreen(): ReactElement {
   const form = useServerForm(formSchema, {password: ''}, ({password}) =>
     resetPassword({token: token ?? '', password})
   )
-  const deadLink = refusalOf(form.failure, 'invalid-reset-link')
+  const deadLink = problemOf(form.failure, 'invalid-reset-link')
 
   if (form.accepted) return <Finished title={t('account.passwordChanged')} />
   if (!token || deadLink) {

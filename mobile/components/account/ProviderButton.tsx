@@ -5,7 +5,7 @@ import {useTranslation} from 'react-i18next'
 import {Button} from '@/components/ui/Button'
 import {Notice} from '@/components/ui/Notice'
 import {signIn} from '@/stores/account/actions'
-import {refusalOf} from '@/lib/api/client'
+import {problemOf} from '@/lib/api/client'
 import {askProvider, prepareProvider, type SignInProvider} from '@/lib/device/provider'
 
 async function signInThrough(provider: SignInProvider): Promise<void> {
@@ -20,7 +20,7 @@ export function ProviderButton({provider}: {provider: SignInProvider}): ReactEle
   return (
     <>
       {error && (
-        <Notice tone="danger" text={refusalOf(error)?.detail ?? t('account.providerFailed')} />
+        <Notice tone="danger" text={problemOf(error)?.detail ?? t('account.providerFailed')} />
       )}
       <Button
         label={t('account.signInWith', {provider: provider.name})}

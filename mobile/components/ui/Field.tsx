@@ -1,6 +1,6 @@
 import type {ReactElement, ReactNode} from 'react'
 
-import {useFaultText} from '@/hooks/useFaultText'
+import {useRefusalText} from '@/hooks/useRefusalText'
 
 import {Inline, Stack} from './Stack'
 import {Text} from './Text'
@@ -10,7 +10,7 @@ export interface FieldProps {
   /** Stands opposite the label, such as `25/120`. */
   counter?: string
   hint?: string
-  /** A fault from a core schema, or a sentence already in the driver's language. */
+  /** A refusal from a core schema, or a sentence already in the driver's language. */
   error?: string
 }
 
@@ -22,7 +22,7 @@ export function Field({
   error,
   children,
 }: FieldProps & {children: ReactNode}): ReactElement {
-  const faultText = useFaultText()
+  const refusalText = useRefusalText()
   return (
     <Stack gap="xs">
       <Inline spread>
@@ -38,7 +38,7 @@ export function Field({
       {children}
       {error ? (
         <Text role="alert" variant="small" ink="danger">
-          {faultText(error)}
+          {refusalText(error)}
         </Text>
       ) : null}
       {hint && !error ? (

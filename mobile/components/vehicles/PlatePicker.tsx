@@ -1,5 +1,5 @@
 import {useFocusEffect} from '@react-navigation/native'
-import {normalisePlate, plateFault} from '@roadside/core/plate'
+import {normalisePlate, plateRefusal} from '@roadside/core/plate'
 import {memo, useCallback, useEffect, useState, type ReactElement} from 'react'
 import {useWatch} from 'react-hook-form'
 import {useTranslation} from 'react-i18next'
@@ -36,7 +36,7 @@ function NewPlate({plate, onChange, lenient = false, onDone}: NewPlateProps): Re
   const [before] = useState(plate)
   const [text, foreign = false] = useWatch({control: form.control, name: ['plate', 'foreign']})
   const typed = normalisePlate(text)
-  const usable = plateFault(typed, foreign || lenient) ? null : typed
+  const usable = plateRefusal(typed, foreign || lenient) ? null : typed
   const meant = typed === '' ? before : usable
   useEffect(() => {
     if (meant !== plate) onChange(meant)

@@ -9,7 +9,7 @@ import {
 } from 'react-hook-form'
 import type * as z from 'zod/mini'
 
-import {refusalOf} from '@/lib/api/client'
+import {problemOf} from '@/lib/api/client'
 
 export interface ServerForm<Values extends FieldValues> extends UseFormReturn<Values> {
   submit: () => void
@@ -31,7 +31,7 @@ export function useServerForm<Values extends FieldValues>(
     defaultValues: defaultValues as DefaultValues<Values>,
   })
   const fieldErrors = (error: unknown): {field: string; detail: string}[] =>
-    refusalOf(error)?.errors?.filter(({field}) => field in defaultValues) ?? []
+    problemOf(error)?.errors?.filter(({field}) => field in defaultValues) ?? []
   const {mutate, isPending, isSuccess, variables, error} = useMutation({
     mutationFn: send,
     onError(failure) {

@@ -1,4 +1,4 @@
-import {SIGN_NUMBER_FAULT} from '@roadside/core/parkingZones'
+import {SIGN_NUMBER_NEEDED} from '@roadside/core/parkingZones'
 import type {ReactElement} from 'react'
 import {useTranslation} from 'react-i18next'
 
@@ -44,7 +44,7 @@ function SignFields({form}: Props): ReactElement {
     <Stack gap="none">
       <TextField
         label={t('parking.signNumber')}
-        error={form.showFaults && !form.zone ? SIGN_NUMBER_FAULT : undefined}
+        error={form.showFaults && !form.zone ? SIGN_NUMBER_NEEDED : undefined}
         value={form.number}
         onChangeText={(number) => form.change({number})}
         inputMode="numeric"

@@ -3,7 +3,7 @@ import {paymentSchema, type Payment} from '@roadside/core/contract/payments'
 import {isOpen, paymentStage, type PaymentStage} from '@roadside/core/payment'
 import {useQuery} from '@tanstack/react-query'
 
-import {refusalOf, request} from '@/lib/api/client'
+import {problemOf, request} from '@/lib/api/client'
 import {queryClient} from '@/lib/api/queryClient'
 import {PERSONAL} from '@/lib/api/resource'
 import {MY_PAYMENTS} from '@/lib/api/resources'
@@ -16,7 +16,7 @@ const POLL_MS = 1500
 
 /** Any other refusal, such as a rate limit, may pass. */
 const isUnknown = (failure: unknown): boolean =>
-  Boolean(refusalOf(failure, 'not-found') ?? refusalOf(failure, 'invalid-input'))
+  Boolean(problemOf(failure, 'not-found') ?? problemOf(failure, 'invalid-input'))
 
 export interface PaymentState {
   payment: Payment | undefined

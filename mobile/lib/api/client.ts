@@ -24,7 +24,7 @@ export class ApiFailure extends Error {
 }
 
 /** The server's problem when it refused the call, optionally only the one of that name. */
-export function refusalOf(error: unknown, name?: string): Problem | undefined {
+export function problemOf(error: unknown, name?: string): Problem | undefined {
   const problem = error instanceof ApiFailure ? error.problem : undefined
   return !name || problem?.type === `/problems/${name}` ? problem : undefined
 }

@@ -1,2 +1,2 @@
 /** On a phone the bank's pages stay in their web view, and leave no history behind. */
-export const startPastBank = (start: () => void): void => start()
+export const startAfterSkippingBankPages = (start: () => void): void => start()

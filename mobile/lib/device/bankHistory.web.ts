@@ -24,7 +24,7 @@ function stepsPastBank(): number {
 }
 
 /** Steps back over the bank's pages first, so that Back leads into the app and not through them. */
-export function startPastBank(start: () => void): void {
+export function startAfterSkippingBankPages(start: () => void): void {
   const steps = stepsPastBank()
   sessionStorage.removeItem(KEY)
   window.addEventListener('pageshow', ({persisted}) => persisted && sessionStorage.removeItem(KEY))

@@ -5,7 +5,7 @@ import {isSuperseded, type Change, type OutboxEntry} from '@roadside/core/outbox
 import {copyOf} from './accountCopy'
 import {useOutbox} from './outbox'
 
-import {command, refusalOf, request} from '@/lib/api/client'
+import {command, problemOf, request} from '@/lib/api/client'
 
 function writeVehicle(
   method: 'POST' | 'PUT',
@@ -21,7 +21,7 @@ async function saveVehicle(entry: OutboxEntry, vehicle: Vehicle): Promise<Vehicl
   if (copyOf(entry.userId).vehicles.some(({id}) => id === vehicle.id)) return edit(vehicle)
 
   const added = await writeVehicle('POST', entry.userId, vehicle).catch((error: unknown) => {
-    const twinId = refusalOf(error, 'duplicate-plate')?.vehicleId
+    const twinId = problemOf(error, 'duplicate-plate')?.vehicleId
     if (typeof twinId !== 'string') throw error
     return {...vehicle, id: twinId}
   })
@@ -47,7 +47,7 @@ export async function sendChange(entry: OutboxEntry): Promise<Change> {
     case 'deleteVehicle':
       await command(`/vehicles/${change.record.id}`, {method: 'DELETE', as}).catch(
         (error: unknown) => {
-          if (!refusalOf(error, 'not-found')) throw error
+          if (!problemOf(error, 'not-found')) throw error
         }
       )
       return change

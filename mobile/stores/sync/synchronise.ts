@@ -8,7 +8,7 @@ import {useLanguageStore} from '@/stores/settings/language'
 import {nextToSend, removeEntry, setRefusal} from './outbox'
 import {signedInId, updateUser, useUser} from '@/stores/account/session'
 
-import {refusalOf, request} from '@/lib/api/client'
+import {problemOf, request} from '@/lib/api/client'
 import {listOf} from '@/lib/parse'
 
 import {sendChange} from './sendChange'
@@ -24,7 +24,7 @@ async function deliver(entry: OutboxEntry): Promise<void> {
       removeEntry(entry.id),
     ])
   } catch (error) {
-    const problem = refusalOf(error)
+    const problem = problemOf(error)
     if (!problem || !refusesChange(problem)) throw error
     await setRefusal(entry.id, problem)
   }

@@ -2,7 +2,7 @@ import type {ChargingPeriod} from '@roadside/core/contract/parkingZones'
 import {inLanguage, type Language} from '@roadside/core/language'
 import {searchKey} from '@roadside/core/script'
 
-import {refusal, type FieldFormat} from './field'
+import {cellRefusal, type FieldFormat} from './field'
 
 const WEEKDAYS = [
   {sr: 'пон', en: 'Mon'},
@@ -15,10 +15,10 @@ const WEEKDAYS = [
 ]
 const MINUTES_IN_A_DAY = 24 * 60
 
-const NOT_HOURS = refusal(
-  'Упишите време наплате као „пон-пет 07-21, суб 07:30-14“. Време после поноћи припада следећем дану.',
-  'Write the charging hours as "Mon-Fri 07-21, Sat 07:30-14". Time after midnight belongs to the next day.'
-)
+const NOT_HOURS = cellRefusal('chargingHours.notHours', {
+  sr: 'Упишите време наплате као „пон-пет 07-21, суб 07:30-14“. Време после поноћи припада следећем дану.',
+  en: 'Write the charging hours as "Mon-Fri 07-21, Sat 07:30-14". Time after midnight belongs to the next day.',
+})
 
 const STRETCH =
   /^([a-z]{3})[a-z]*\.?(?:-([a-z]{3})[a-z]*\.?)?:? (\d\d?)(?:[:.]([0-5]\d))?-(\d\d?)(?:[:.]([0-5]\d))? ?h?$/

@@ -2,24 +2,24 @@ import {addDays, belgradeClock, HOUR_MS, type Day} from '@roadside/core/calendar
 import {dayField, instantField} from '@roadside/core/contract/fields'
 import {searchKey} from '@roadside/core/script'
 
-import {Refusal, refusal, type FieldFormat} from './field'
+import {Refusal, cellRefusal, type FieldFormat} from './field'
 
-const NOT_A_DATE = refusal(
-  'Ово није исправан датум. Упишите га као 5.3.2027. 14:00 или 2027-03-05 14:00.',
-  'This is not a valid date. Write it as 5.3.2027. 14:00 or 2027-03-05 14:00.'
-)
-const DAY_OR_MONTH = refusal(
-  'Уз косе црте није јасно да ли је први дан или месец. Упишите датум као 5.3.2027. или 2027-03-05.',
-  'With slashes it is ambiguous whether the day or the month comes first. Write the date as 5.3.2027. or 2027-03-05.'
-)
-const SKIPPED_HOUR = refusal(
-  'То време у Београду не постоји, јер се те ноћи сат помера унапред.',
-  'That time does not exist in Belgrade, because the clocks go forward that night.'
-)
-const REPEATED_HOUR = refusal(
-  'То време се у Београду те ноћи понавља. Додајте +02:00 за прво или +01:00 за друго.',
-  'That time comes twice in Belgrade that night. Add +02:00 for the first or +01:00 for the second.'
-)
+const NOT_A_DATE = cellRefusal('dates.notADate', {
+  sr: 'Ово није исправан датум. Упишите га као 5.3.2027. 14:00 или 2027-03-05 14:00.',
+  en: 'This is not a valid date. Write it as 5.3.2027. 14:00 or 2027-03-05 14:00.',
+})
+const DAY_OR_MONTH = cellRefusal('dates.dayOrMonth', {
+  sr: 'Уз косе црте није јасно да ли је први дан или месец. Упишите датум као 5.3.2027. или 2027-03-05.',
+  en: 'With slashes it is ambiguous whether the day or the month comes first. Write the date as 5.3.2027. or 2027-03-05.',
+})
+const SKIPPED_HOUR = cellRefusal('dates.skippedHour', {
+  sr: 'То време у Београду не постоји, јер се те ноћи сат помера унапред.',
+  en: 'That time does not exist in Belgrade, because the clocks go forward that night.',
+})
+const REPEATED_HOUR = cellRefusal('dates.repeatedHour', {
+  sr: 'То време се у Београду те ноћи понавља. Додајте +02:00 за прво или +01:00 за друго.',
+  en: 'That time comes twice in Belgrade that night. Add +02:00 for the first or +01:00 for the second.',
+})
 
 const YEAR_FIRST = /^(\d{4})[-/.](\d\d?)[-/.](\d\d?)\.?/
 const YEAR_LAST = /^(\d\d?)([-/.])\s?(\d\d?)\2\s?(\d{4})\.?/

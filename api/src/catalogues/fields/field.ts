@@ -1,4 +1,5 @@
-import {fault} from '@roadside/core/fault'
+import type {Bilingual} from '@roadside/core/language'
+import {refusal} from '@roadside/core/refusal'
 import * as z from 'zod/mini'
 
 /** What a reader answers in place of a value. */
@@ -11,7 +12,8 @@ export class Refusal {
 }
 
 /** Declares a refusal beside its rule. */
-export const refusal = (sr: string, en: string): Refusal => new Refusal(fault({sr, en}))
+export const cellRefusal = (key: string, text: Bilingual): Refusal =>
+  new Refusal(refusal(key, text))
 
 /** Decodes a CSV cell or a JSON value into what is stored, and encodes it back for an export. */
 export type Field<Stored> = z.ZodMiniType<Stored, unknown>
@@ -22,7 +24,10 @@ export interface FieldFormat<Stored> {
   write?: (stored: Stored) => unknown
 }
 
-export const MISSING = refusal('Вредност недостаје.', 'A value is missing.')
+export const MISSING = cellRefusal('field.missing', {
+  sr: 'Вредност недостаје.',
+  en: 'A value is missing.',
+})
 
 export function isBlank(value: unknown): boolean {
   return value === undefined || value === null || (typeof value === 'string' && !value.trim())
@@ -56,8 +61,11 @@ export function optional<Stored>(format: FieldFormat<Stored>): Field<Stored | nu
   return withDefault(format, null)
 }
 
-const UNKNOWN_FIELD = fault({sr: 'Такво поље не постоји.', en: 'There is no such field.'})
-const NOT_A_RECORD = fault({
+const UNKNOWN_FIELD = refusal('field.unknownField', {
+  sr: 'Такво поље не постоји.',
+  en: 'There is no such field.',
+})
+const NOT_A_RECORD = refusal('field.notARecord', {
   sr: 'Овде треба да стоји објекат: {…}.',
   en: 'An object belongs here: {…}.',
 })
@@ -74,7 +82,7 @@ export function record<Shape extends z.core.$ZodLooseShape>(
 const MAX_LIST_LENGTH = 200
 
 export function listOf<Entry>(entry: Field<Entry>, minLength = 0): Field<Entry[]> {
-  const wrong = fault({
+  const wrong = refusal('field.wrong', {
     sr: `Овде треба да стоји листа која има од ${minLength} до ${MAX_LIST_LENGTH} ставки: […].`,
     en: `A list of ${minLength} to ${MAX_LIST_LENGTH} entries belongs here: […].`,
   })

@@ -1,12 +1,15 @@
 import {toDinars, toPara} from '@roadside/core/money'
 
-import {Refusal, refusal, type FieldFormat} from './field'
+import {Refusal, cellRefusal, type FieldFormat} from './field'
 
-const NOT_A_NUMBER = refusal('Ово није број.', 'This is not a number.')
-const AMBIGUOUS = refusal(
-  'Није јасно да ли знак одваја хиљаде или децимале. Упишите број без њега (1200) или са две децимале (1.200,00).',
-  'It is ambiguous whether the mark separates thousands or decimals. Leave it out (1200) or add two decimals (1.200,00).'
-)
+const NOT_A_NUMBER = cellRefusal('numbers.notANumber', {
+  sr: 'Ово није број.',
+  en: 'This is not a number.',
+})
+const AMBIGUOUS = cellRefusal('numbers.ambiguous', {
+  sr: 'Није јасно да ли знак одваја хиљаде или децимале. Упишите број без њега (1200) или са две децимале (1.200,00).',
+  en: 'It is ambiguous whether the mark separates thousands or decimals. Leave it out (1200) or add two decimals (1.200,00).',
+})
 
 const PLAIN = /^[+-]?\d+([.,]\d+)?(e[+-]?\d+)?$/i
 const ONE_MARK_BEFORE_THREE_DIGITS = /^[+-]?[1-9]\d{0,2}[.,]\d{3}$/
@@ -28,10 +31,10 @@ function readAmount(value: unknown): number | Refusal {
 }
 
 export function minutes(min: number, max: number): FieldFormat<number> {
-  const outOfRange = refusal(
-    `Упишите цео број минута, од ${min} до ${max}.`,
-    `Write a whole number of minutes, from ${min} to ${max}.`
-  )
+  const outOfRange = cellRefusal('numbers.outOfRange', {
+    sr: `Упишите цео број минута, од ${min} до ${max}.`,
+    en: `Write a whole number of minutes, from ${min} to ${max}.`,
+  })
   return {
     read(value) {
       const count = readAmount(value)
@@ -50,10 +53,10 @@ export interface Money {
 const MAX_DINARS = 10_000_000
 
 function dinarsFrom(min: number): FieldFormat<Money> {
-  const outOfRange = refusal(
-    `Упишите износ у динарима, од ${min} до ${MAX_DINARS}, са највише две децимале.`,
-    `Write an amount in dinars, from ${min} to ${MAX_DINARS}, with at most two decimals.`
-  )
+  const outOfRange = cellRefusal('numbers.outOfRange', {
+    sr: `Упишите износ у динарима, од ${min} до ${MAX_DINARS}, са највише две децимале.`,
+    en: `Write an amount in dinars, from ${min} to ${MAX_DINARS}, with at most two decimals.`,
+  })
   return {
     read(value) {
       const amount = readAmount(
@@ -78,16 +81,16 @@ const LATITUDES = {min: 39, max: 49}
 const LONGITUDES = {min: 13, max: 30}
 type Range = typeof LATITUDES
 
-const SWAPPED = refusal(
-  'Географска ширина и дужина су замењене: у Србији је lat око 44, а lon око 21.',
-  'Latitude and longitude are swapped: in Serbia lat is about 44 and lon about 21.'
-)
+const SWAPPED = cellRefusal('numbers.swapped', {
+  sr: 'Географска ширина и дужина су замењене: у Србији је lat око 44, а lon око 21.',
+  en: 'Latitude and longitude are swapped: in Serbia lat is about 44 and lon about 21.',
+})
 
 function degrees(own: Range, other: Range): FieldFormat<number> {
-  const tooFar = refusal(
-    `Место је далеко од Србије: упишите степене од ${own.min} до ${own.max}.`,
-    `The place is far from Serbia: write degrees from ${own.min} to ${own.max}.`
-  )
+  const tooFar = cellRefusal('numbers.tooFar', {
+    sr: `Место је далеко од Србије: упишите степене од ${own.min} до ${own.max}.`,
+    en: `The place is far from Serbia: write degrees from ${own.min} to ${own.max}.`,
+  })
   return {
     read(value) {
       const angle = readDecimal(value)

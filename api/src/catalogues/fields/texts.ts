@@ -2,7 +2,7 @@ import {typedText} from '@roadside/core/contract/fields'
 import {inLanguage, type Bilingual, type Language} from '@roadside/core/language'
 import {toLatin} from '@roadside/core/script'
 
-import {isBlank, MISSING, Refusal, refusal, type FieldFormat} from './field'
+import {isBlank, MISSING, Refusal, cellRefusal, type FieldFormat} from './field'
 
 /** As staff wrote it: Serbian in either script, and English only if someone translated it. */
 export interface Text {
@@ -17,18 +17,18 @@ export function say(text: Text | null, language: Language): string {
   return inLanguage(language === 'en' ? bothLanguages(text) : {sr: text.sr, en: ''}, language)
 }
 
-const NOT_TEXT = refusal(
-  'Овде треба да стоји текст: "…" или {"sr": "…", "en": "…"}.',
-  'Text belongs here: "…" or {"sr": "…", "en": "…"}.'
-)
-const ONLY_ENGLISH = refusal(
-  'Уз енглески текст недостаје српски.',
-  'The English text has no Serbian text beside it.'
-)
-const LOST_LETTERS = refusal(
-  'Слова су замењена упитницима. Сачувајте табелу поново, као „CSV UTF-8“.',
-  'Letters were replaced by question marks. Save the sheet again, as "CSV UTF-8".'
-)
+const NOT_TEXT = cellRefusal('texts.notText', {
+  sr: 'Овде треба да стоји текст: "…" или {"sr": "…", "en": "…"}.',
+  en: 'Text belongs here: "…" or {"sr": "…", "en": "…"}.',
+})
+const ONLY_ENGLISH = cellRefusal('texts.onlyEnglish', {
+  sr: 'Уз енглески текст недостаје српски.',
+  en: 'The English text has no Serbian text beside it.',
+})
+const LOST_LETTERS = cellRefusal('texts.lostLetters', {
+  sr: 'Слова су замењена упитницима. Сачувајте табелу поново, као „CSV UTF-8“.',
+  en: 'Letters were replaced by question marks. Save the sheet again, as "CSV UTF-8".',
+})
 // What is left of a Cyrillic word once a spreadsheet has saved it in a Western code page.
 const LOST_WORD = /\ufffd|(^|\s)\?{3}/
 

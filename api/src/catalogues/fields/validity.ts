@@ -1,4 +1,4 @@
-import {fault} from '@roadside/core/fault'
+import {refusal} from '@roadside/core/refusal'
 import type {Validity} from '@roadside/core/validity'
 import * as z from 'zod/mini'
 
@@ -11,7 +11,7 @@ export const endsAfterStart = z.refine<Validity>(
   ({validFrom, validTo}) => !validFrom || !validTo || validFrom < validTo,
   {
     path: ['validTo'],
-    error: fault({
+    error: refusal('validity.endBeforeStart', {
       sr: 'Крај мора да буде после почетка.',
       en: 'The end must come after the start.',
     }),

@@ -1,7 +1,7 @@
 import {phoneNumberField} from '@roadside/core/contract/config'
 import {searchKey} from '@roadside/core/script'
 
-import {refusal, type Refusal, type FieldFormat} from './field'
+import {cellRefusal, type Refusal, type FieldFormat} from './field'
 
 /** The form in which "Traffic stop", "traffic_stop" and "trafficStop" are equal. */
 export const wordKey = (word: string): string => searchKey(word).replace(/[\s_.()-]/g, '')
@@ -9,13 +9,19 @@ export const wordKey = (word: string): string => searchKey(word).replace(/[\s_.(
 export function oneOf<Word extends string>(words: readonly Word[]): FieldFormat<Word> {
   const byKey = new Map(words.map((word) => [wordKey(word), word]))
   const list = words.join(', ')
-  const unknown = refusal(`Дозвољене вредности су: ${list}.`, `The allowed values are: ${list}.`)
+  const unknown = cellRefusal('words.unknown', {
+    sr: `Дозвољене вредности су: ${list}.`,
+    en: `The allowed values are: ${list}.`,
+  })
   return {read: (value) => (typeof value === 'string' && byKey.get(wordKey(value))) || unknown}
 }
 
 const YES = ['true', 'yes', 'y', '1', 'da', 'tacno']
 const NO = ['false', 'no', 'n', '0', 'ne', 'netacno']
-const NOT_YES_OR_NO = refusal('Упишите „да“ или „не“.', 'Write "yes" or "no".')
+const NOT_YES_OR_NO = cellRefusal('words.notYesOrNo', {
+  sr: 'Упишите „да“ или „не“.',
+  en: 'Write "yes" or "no".',
+})
 
 export const yesOrNo: FieldFormat<boolean> = {
   read(value) {
@@ -35,15 +41,18 @@ function code(isValid: (text: string) => boolean, otherwise: Refusal): FieldForm
 
 export const identifier = code(
   (text) => /^[\p{L}\p{N}][\p{L}\p{M}\p{N}._:-]{0,63}$/u.test(text),
-  refusal(
-    'Ознака има до 64 слова, цифре, цртице или тачке, без размака, на пример horgos-izlaz.',
-    'An id has up to 64 letters, digits, hyphens or dots and no spaces, as in horgos-izlaz.'
-  )
+  cellRefusal('words.notAnId', {
+    sr: 'Ознака има до 64 слова, цифре, цртице или тачке, без размака, на пример horgos-izlaz.',
+    en: 'An id has up to 64 letters, digits, hyphens or dots and no spaces, as in horgos-izlaz.',
+  })
 )
 
 export const shortNumber = code(
   (text) => phoneNumberField.safeParse(text).success,
-  refusal('Број садржи само цифре, на пример 9111.', 'The number holds only digits, as in 9111.')
+  cellRefusal('words.notDigits', {
+    sr: 'Број садржи само цифре, на пример 9111.',
+    en: 'The number holds only digits, as in 9111.',
+  })
 )
 
 // A browser reads a backslash as a slash, which would turn the path "/\host" into another host.
@@ -53,17 +62,17 @@ const isHttps = (text: string): boolean =>
 
 export const httpsLink = code(
   isHttps,
-  refusal(
-    'Адреса мора да почиње са https:// и не сме да садржи размаке.',
-    'The address must start with https:// and hold no spaces.'
-  )
+  cellRefusal('words.notHttps', {
+    sr: 'Адреса мора да почиње са https:// и не сме да садржи размаке.',
+    en: 'The address must start with https:// and hold no spaces.',
+  })
 )
 
 /** Phones refuse plain http, so such a camera would only ever show as offline. */
 export const mediaAddress = code(
   (text) => isHttps(text) || (isAddress(text) && /^\/[^/]/.test(text)),
-  refusal(
-    'Адреса мора да почиње са https://, или са / ако је на овом серверу, и не сме да садржи размаке.',
-    'The address must start with https://, or with / for a path on this server, and hold no spaces.'
-  )
+  cellRefusal('words.notHttpsOrPath', {
+    sr: 'Адреса мора да почиње са https://, или са / ако је на овом серверу, и не сме да садржи размаке.',
+    en: 'The address must start with https://, or with / for a path on this server, and hold no spaces.',
+  })
 )

@@ -1,4 +1,4 @@
-import {fault} from '@roadside/core/fault'
+import {refusal} from '@roadside/core/refusal'
 import * as z from 'zod/mini'
 
 import type {Catalogue, Item} from '../definition'
@@ -8,11 +8,11 @@ import {SET_BY_THE_SERVER} from './columns'
 import type {ContentFile, Entry} from './contentFile'
 import {RefusedFile, type FileRefusal} from './refusals'
 
-const REPEATED_ID = fault({
+const REPEATED_ID = refusal('checkEntries.repeatedId', {
   sr: 'Исти id већ стоји у једном од претходних редова.',
   en: 'An earlier row has the same id.',
 })
-const UNKNOWN_ID = fault({
+const UNKNOWN_ID = refusal('checkEntries.unknownId', {
   sr: 'У каталогу нема ставке са овим id, а ред нема све што је потребно за нову.',
   en: 'The catalogue has no item with this id, and the row lacks what a new one needs.',
 })

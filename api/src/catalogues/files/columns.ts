@@ -1,4 +1,4 @@
-import {fault} from '@roadside/core/fault'
+import {refusal} from '@roadside/core/refusal'
 import * as z from 'zod/mini'
 
 import type {Catalogue, Sheet} from '../definition'
@@ -26,15 +26,18 @@ export function columnsOf({fields, texts}: Sheet): Column[] {
   )
 }
 
-const REPEATED = fault({sr: 'Ова колона се понавља.', en: 'This column appears twice.'})
-const ABSENT = fault({
+const REPEATED = refusal('columns.repeated', {
+  sr: 'Ова колона се понавља.',
+  en: 'This column appears twice.',
+})
+const ABSENT = refusal('columns.absent', {
   sr: 'Ова колона недостаје. Може да се изостави само када се мењају поједини редови (--update, PATCH).',
   en: 'This column is missing. It can be left out only when updating some rows (--update, PATCH).',
 })
 
 function unknownColumn(columns: Column[]): string {
   const names = columns.map(({name}) => name).join(', ')
-  return fault({
+  return refusal('columns.unknownColumn', {
     sr: `Таква колона не постоји. Колоне су: ${names}.`,
     en: `There is no such column. The columns are: ${names}.`,
   })

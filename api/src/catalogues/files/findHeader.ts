@@ -1,12 +1,12 @@
-import {fault} from '@roadside/core/fault'
+import {refusal} from '@roadside/core/refusal'
 
 import {RefusedFile} from './refusals'
 
-const NO_HEADER = fault({
+const NO_HEADER = refusal('findHeader.noHeader', {
   sr: 'Нема реда са називима колона, међу којима је id. Очекује се CSV или JSON, сачуван као UTF-8.',
   en: 'No row names the columns, with id among them. CSV or JSON is expected, saved as UTF-8.',
 })
-const DATA_ABOVE_HEADER = fault({
+const DATA_ABOVE_HEADER = refusal('findHeader.dataAboveHeader', {
   sr: 'Овај ред са подацима стоји изнад назива колона. Вратите називе колона на врх.',
   en: 'This row of data stands above the column names. Move the names back to the top.',
 })

@@ -1,7 +1,7 @@
 import {pipeline} from 'node:stream/promises'
 import {setImmediate as nextTurn} from 'node:timers/promises'
 
-import {fault} from '@roadside/core/fault'
+import {refusal} from '@roadside/core/refusal'
 import {CsvError, parse} from 'csv-parse'
 
 import {unguardFormulas} from '../../csv'
@@ -12,15 +12,15 @@ import {RefusedFile} from './refusals'
 import type {HeaderPlace} from './findHeader'
 import {MAX_ITEMS, TOO_MANY_ITEMS} from './limits'
 
-const STRAY_QUOTE = fault({
+const STRAY_QUOTE = refusal('readCsv.strayQuote', {
   sr: 'Наводници нису исправни. Ћелија која их садржи ставља се под наводнике, а они у њој се удвајају.',
   en: 'A quotation mark is unclosed or out of place. A cell that holds one is quoted, with the mark doubled.',
 })
-const TOO_FEW_CELLS = fault({
+const TOO_FEW_CELLS = refusal('readCsv.tooFewCells', {
   sr: 'Ред има мање ћелија него што има колона, па се не зна која недостаје.',
   en: 'The row has fewer cells than there are columns, so it is unclear which is missing.',
 })
-const CELL_WITHOUT_COLUMN = fault({
+const CELL_WITHOUT_COLUMN = refusal('readCsv.cellWithoutColumn', {
   sr: 'Ова ћелија нема назив колоне. Можда неки зарез или тачка и зарез у реду није под наводницима.',
   en: 'This cell has no column name. Perhaps a comma or semicolon in the row is not quoted.',
 })

@@ -1,6 +1,6 @@
 import {isUtf8} from 'node:buffer'
 
-import {fault} from '@roadside/core/fault'
+import {refusal} from '@roadside/core/refusal'
 
 import type {Catalogue} from '../definition'
 import type {ContentFile} from './contentFile'
@@ -9,20 +9,23 @@ import {findHeader} from './findHeader'
 import {MAX_ITEMS, TOO_MANY_ITEMS} from './limits'
 import {readCsv} from './readCsv'
 
-const NOT_UTF8 = fault({
+const NOT_UTF8 = refusal('readFile.notUtf8', {
   sr: 'Датотека није UTF-8 текст. У програму за табеле сачувајте је као „CSV UTF-8“.',
   en: 'The file is not UTF-8 text. In a spreadsheet, save it as "CSV UTF-8".',
 })
-const EMPTY = fault({
+const EMPTY = refusal('readFile.empty', {
   sr: 'Датотека нема ниједан ред са подацима. Празна датотека никада не брише каталог.',
   en: 'The file has no rows of data. An empty file never wipes a catalogue.',
 })
-const NOT_JSON = fault({sr: 'JSON није исправан.', en: 'The JSON is malformed.'})
-const NOT_A_LIST = fault({
+const NOT_JSON = refusal('readFile.notJson', {
+  sr: 'JSON није исправан.',
+  en: 'The JSON is malformed.',
+})
+const NOT_A_LIST = refusal('readFile.notAList', {
   sr: 'Очекује се JSON листа: [{…}, {…}].',
   en: 'A JSON list is expected: [{…}, {…}].',
 })
-const JSON_ONLY = fault({
+const JSON_ONLY = refusal('readFile.jsonOnly', {
   sr: 'Овај каталог садржи листе, па се увози само као JSON: [{…}, {…}].',
   en: 'This catalogue holds lists, so it is imported only as JSON: [{…}, {…}].',
 })

@@ -1,4 +1,4 @@
-import {explainFault} from '@roadside/core/fault'
+import {explainRefusal} from '@roadside/core/refusal'
 import {inLanguage, type Language} from '@roadside/core/language'
 
 export interface FileRefusal {
@@ -7,7 +7,7 @@ export interface FileRefusal {
   /** As the file's header spells it; in JSON, the path inside the record. */
   column?: string
   value?: unknown
-  /** Declared with core's `fault`. */
+  /** Declared with core's `refusal`. */
   cause: string
   /** The parser's own words. */
   hint?: string
@@ -32,7 +32,7 @@ export function describeRefusal(refusal: FileRefusal, language: Language): strin
     isQuotable && `"${printable(String(value))}"`,
   ].filter(Boolean)
   const start = place.length > 0 ? `${place.join(', ')}: ` : ''
-  return start + (explainFault(cause, language) ?? cause) + (hint ? ` ${hint}` : '')
+  return start + (explainRefusal(cause, language) ?? cause) + (hint ? ` ${hint}` : '')
 }
 
 /** Short, and without the control characters that a terminal would obey. */

@@ -3,7 +3,7 @@ import {
   insuranceProductSchema,
   type InsuranceProduct,
 } from '@roadside/core/contract/insuranceProducts'
-import {fault} from '@roadside/core/fault'
+import {refusal} from '@roadside/core/refusal'
 import {LANGUAGES} from '@roadside/core/language'
 import {toDinars} from '@roadside/core/money'
 import * as z from 'zod/mini'
@@ -36,7 +36,10 @@ const stored = record({
 }).check(
   z.refine(({tiers}) => haveDistinctNames(tiers), {
     path: ['tiers'],
-    error: fault({sr: 'Два пакета имају исти назив.', en: 'Two tiers have the same name.'}),
+    error: refusal('insuranceProducts.repeatedTier', {
+      sr: 'Два пакета имају исти назив.',
+      en: 'Two tiers have the same name.',
+    }),
   })
 )
 export type StoredProduct = z.output<typeof stored>

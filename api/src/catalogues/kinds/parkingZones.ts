@@ -3,7 +3,7 @@ import {
   parkingZoneSchema,
   type ParkingZone,
 } from '@roadside/core/contract/parkingZones'
-import {fault} from '@roadside/core/fault'
+import {refusal} from '@roadside/core/refusal'
 import {toDinars} from '@roadside/core/money'
 import {searchKey} from '@roadside/core/script'
 import * as z from 'zod/mini'
@@ -11,16 +11,16 @@ import * as z from 'zod/mini'
 import type {Catalogue} from '../definition'
 import {chargingHours, describeHours} from '../fields/chargingHours'
 import {calendarDay} from '../fields/dates'
-import {optional, record, Refusal, refusal, required, withDefault} from '../fields/field'
+import {optional, record, Refusal, cellRefusal, required, withDefault} from '../fields/field'
 import {fee, minutes} from '../fields/numbers'
 import {line, say} from '../fields/texts'
 import {identifier, oneOf, shortNumber} from '../fields/words'
 
 const duration = minutes(1, 24 * 60)
-const NOT_A_MAXIMUM = refusal(
-  'Упишите цео број минута, до 1440, или „неограничено“.',
-  'Write a whole number of minutes, up to 1440, or "unlimited".'
-)
+const NOT_A_MAXIMUM = cellRefusal('parkingZones.notAMaximum', {
+  sr: 'Упишите цео број минута, до 1440, или „неограничено“.',
+  en: 'Write a whole number of minutes, up to 1440, or "unlimited".',
+})
 
 function readMaximum(value: unknown): number | 'unlimited' | Refusal {
   if (typeof value === 'string' && ['unlimited', 'neograniceno'].includes(searchKey(value))) {
@@ -47,7 +47,7 @@ const stored = record({
       typeof maxMinutes !== 'number' || maxMinutes >= (minutesPerSms ?? 15),
     {
       path: ['maxMinutes'],
-      error: fault({
+      error: refusal('parkingZones.maximumBelowOneSms', {
         sr: 'Најдуже задржавање се наводи у минутима и не може да буде краће од једне поруке.',
         en: 'The maximum is given in minutes, and cannot be less than one SMS buys.',
       }),

@@ -12,7 +12,7 @@ import {toDinars} from '@roadside/core/money'
 import {isUnpaid, needsVehicle, VEHICLE_NEEDED} from '@roadside/core/policy'
 import {
   movedPeriod,
-  periodFault,
+  periodRefusal,
   policyPeriod,
   type ChosenDates,
   type Period,
@@ -28,11 +28,11 @@ import {tooManyUnpaid} from '../problems'
 import {policies, type PolicyRow} from '../tables'
 import {ownPolicy, requireUnpaid} from './records'
 
-const invalid = (field: string, fault: string): Error =>
-  problem(400, 'invalid-input', fault)({field})
+const invalid = (field: string, refusal: string): Error =>
+  problem(400, 'invalid-input', refusal)({field})
 
 function insurablePeriod(category: InsuranceCategory, dates: ChosenDates, now: Date): Period {
-  const found = periodFault(category, dates, belgradeDay(now))
+  const found = periodRefusal(category, dates, belgradeDay(now))
   if (found) throw invalid(found.field, found.message)
   return policyPeriod(category, dates)
 }

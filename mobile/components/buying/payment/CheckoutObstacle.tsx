@@ -1,5 +1,5 @@
 import {dayField} from '@roadside/core/contract/fields'
-import {latestStart, startFault} from '@roadside/core/policyPeriod'
+import {latestStart, startRefusal} from '@roadside/core/policyPeriod'
 import {useState, type ReactElement} from 'react'
 import {useTranslation} from 'react-i18next'
 
@@ -22,7 +22,7 @@ function NewDateQuestion({onAgree, onDismiss}: Answers): ReactElement {
   const today = useToday()
   const [startDate, setStartDate] = useState(today)
   const error =
-    dayField.safeParse(startDate).error?.issues[0]?.message ?? startFault(startDate, today)
+    dayField.safeParse(startDate).error?.issues[0]?.message ?? startRefusal(startDate, today)
   return (
     <Confirm
       title={t('payment.newDateTitle')}

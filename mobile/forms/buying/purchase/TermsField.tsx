@@ -6,7 +6,7 @@ import {Terms} from '@/components/buying/insurance/Terms'
 import {Checkbox} from '@/components/ui/Checkbox'
 import {Stack} from '@/components/ui/Stack'
 import {Text} from '@/components/ui/Text'
-import {useFaultText} from '@/hooks/useFaultText'
+import {useRefusalText} from '@/hooks/useRefusalText'
 
 import type {PurchaseValues} from './schema'
 
@@ -17,7 +17,7 @@ interface Props {
 
 export function TermsField({control, terms}: Props): ReactElement {
   const {t} = useTranslation()
-  const faultText = useFaultText()
+  const refusalText = useRefusalText()
   const {field, fieldState} = useController({control, name: 'termsAccepted'})
   const error = fieldState.error?.message
   return (
@@ -31,7 +31,7 @@ export function TermsField({control, terms}: Props): ReactElement {
       />
       {error ? (
         <Text role="alert" variant="small" ink="danger">
-          {faultText(error)}
+          {refusalText(error)}
         </Text>
       ) : null}
     </Stack>

@@ -3,7 +3,7 @@ import {dayField} from '@roadside/core/contract/fields'
 import type {InsuranceCategory} from '@roadside/core/contract/insuranceProducts'
 import {insuredNameField, TERMS_NOT_ACCEPTED} from '@roadside/core/contract/policies'
 import {needsVehicle, VEHICLE_NEEDED} from '@roadside/core/policy'
-import {periodFault} from '@roadside/core/policyPeriod'
+import {periodRefusal} from '@roadside/core/policyPeriod'
 import * as z from 'zod/mini'
 
 export interface PurchaseValues {
@@ -36,7 +36,7 @@ export function purchaseSchema(
     })
     .check(
       z.superRefine((dates, context) => {
-        const found = periodFault(category, dates, today)
+        const found = periodRefusal(category, dates, today)
         if (found) context.addIssue({code: 'custom', path: [found.field], message: found.message})
       })
     )
