@@ -2,7 +2,7 @@ import {randomUUID} from 'node:crypto'
 
 import {MAX_HELP_REQUESTS} from '@roadside/core/contract/helpRequests'
 import {eq} from 'drizzle-orm'
-import {expect, onTestFinished, test, vi} from 'vitest'
+import {expect, test} from 'vitest'
 
 import {helpRequests} from '../src/helpRequests/tables'
 import {appForFile} from './support/app'
@@ -83,10 +83,22 @@ test('only the newest are kept', async () => {
   await app.db.insert(helpRequests).values(old)
   expect((await member.get('/help-requests')).body).toHaveLength(MAX_HELP_REQUESTS)
 
-  onTestFinished(vi.spyOn(Math, 'random').mockReturnValue(0).mockRestore)
   const newest = (await member.post('/help-requests', sms())).body
   const {body: history} = await member.get('/help-requests')
   expect([history[0].id, history.at(-1).id]).toEqual([newest.id, old[6].id])
   expect(await app.db.$count(helpRequests, eq(helpRequests.userId, userId))).toBe(MAX_HELP_REQUESTS)
   expect((await other.get('/help-requests')).body).toHaveLength(1)
+})
+
+test('requests that arrive together leave a full history at its limit', async () => {
+  const member = await app.newUser()
+  const userId = member.user.id
+  const old = Array.from({length: MAX_HELP_REQUESTS}, (_, second) =>
+    sms({userId, sentAt: new Date(second * 1000)})
+  )
+  await app.db.insert(helpRequests).values(old)
+
+  const burst = Array.from({length: 20}, () => member.post('/help-requests', sms()))
+  expect((await Promise.all(burst)).map(({status}) => status)).toEqual(Array(20).fill(201))
+  expect(await app.db.$count(helpRequests, eq(helpRequests.userId, userId))).toBe(MAX_HELP_REQUESTS)
 })

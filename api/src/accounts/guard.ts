@@ -2,7 +2,6 @@ import {and, eq, gt, sql} from 'drizzle-orm'
 import type {FastifyReply, FastifyRequest} from 'fastify'
 
 import type {Api} from '../http/api'
-import {sendProblem} from '../http/errors'
 import {unauthorized} from '../http/problem'
 import type {Services} from '../services'
 import {sessions} from './tables'
@@ -18,47 +17,30 @@ export function presentedTokenHash(request: FastifyRequest): string {
   return hashToken(token)
 }
 
-/** The condition on `sessions` in a prepared query; `sessionOf` gives its values. */
-export const isLiveSession = and(
-  eq(sessions.tokenHash, sql.placeholder('tokenHash')),
-  gt(sessions.expiresAt, sql.placeholder('now'))
-)
-
-export function sessionOf(request: FastifyRequest, now: Date): {tokenHash: string; now: string} {
-  return {tokenHash: presentedTokenHash(request), now: now.toISOString()}
-}
-
-/** Guards every route added after it, except public ones, which then pay nothing for it. */
+/** Makes every route added after it need a session, unless the route is marked public. */
 export function requireSessions(api: Api, {db, now}: Services): void {
   const findSession = db
     .select({userId: sessions.userId})
     .from(sessions)
-    .where(isLiveSession)
+    .where(
+      and(
+        eq(sessions.tokenHash, sql.placeholder('tokenHash')),
+        gt(sessions.expiresAt, sql.placeholder('now'))
+      )
+    )
     .prepare('find_session')
 
   async function authenticate(request: FastifyRequest): Promise<void> {
-    const [session] = await findSession.execute(sessionOf(request, now()))
+    const tokenHash = presentedTokenHash(request)
+    const [session] = await findSession.execute({tokenHash, now: now().toISOString()})
     if (!session) throw unauthorized()
     request.userId = session.userId
-  }
-
-  /** Whatever went wrong, someone without a session hears only that. */
-  function authenticateLate(error: Error, request: FastifyRequest, reply: FastifyReply): void {
-    void authenticate(request)
-      .then(
-        () => error,
-        (refusal: Error) => refusal
-      )
-      .then((answer) => sendProblem(answer, request, reply))
   }
 
   api.decorateRequest('userId', '')
   api.addHook('onRoute', (route) => {
     if (route.config?.public) return
-    const hooks = [route.onRequest ?? []].flat()
-    if (route.config?.sessionInQuery) route.errorHandler = authenticateLate
-    else hooks.unshift(authenticate)
-    route.onRequest = [keepPrivate, ...hooks]
+    route.onRequest = [keepPrivate, authenticate, ...[route.onRequest ?? []].flat()]
   })
 }
 

@@ -8,10 +8,10 @@ import {eq} from 'drizzle-orm'
 
 import {NO_CONTENT, type Feature} from '../http/api'
 import {problem} from '../http/problem'
+import {tryPassword} from './passwordGuesses'
 import {hashPassword} from './passwords'
 import {revokeTokens, startSession} from './sessions'
 import {users} from './tables'
-import {tryPassword} from './throttle'
 import {getUser, lockUser, presentUser, updateUser} from './users'
 
 // Not 401, which would sign the app out over a typing mistake.

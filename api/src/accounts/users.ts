@@ -13,22 +13,29 @@ export function presentUser(row: UserRow): User {
 }
 
 /** An account can be deleted between the check of its session and the route's own query. */
-function stillThere([user]: UserRow[]): UserRow {
+export function stillThere(user: UserRow | undefined): UserRow {
   if (!user) throw unauthorized()
   return user
 }
 
 export async function getUser(db: Db, id: string): Promise<UserRow> {
-  return stillThere(await db.select().from(users).where(eq(users.id, id)))
+  const [user] = await db.select().from(users).where(eq(users.id, id))
+  return stillThere(user)
 }
 
 /** Makes the user's other transactions, and the account's deletion, wait for this one. */
+export async function lockUserIfAny(tx: Db, id: string): Promise<UserRow | undefined> {
+  const [user] = await tx.select().from(users).where(eq(users.id, id)).for('update')
+  return user
+}
+
 export async function lockUser(tx: Db, id: string): Promise<UserRow> {
-  return stillThere(await tx.select().from(users).where(eq(users.id, id)).for('update'))
+  return stillThere(await lockUserIfAny(tx, id))
 }
 
 export async function updateUser(db: Db, id: string, change: Partial<UserRow>): Promise<UserRow> {
-  return stillThere(await db.update(users).set(change).where(eq(users.id, id)).returning())
+  const [user] = await db.update(users).set(change).where(eq(users.id, id)).returning()
+  return stillThere(user)
 }
 
 export async function findUserByEmail(db: Db, email: string): Promise<UserRow | undefined> {

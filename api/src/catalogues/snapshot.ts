@@ -6,10 +6,9 @@ import type {Rendered} from './render'
 
 export type Answers = Record<Language, Answer>
 
-/** A catalogue at one revision. It needs no database to drop an item whose time is up. */
+/** A catalogue at one revision. Its answers are rebuilt from memory when an item starts or ends. */
 export class Snapshot {
-  private building?: Promise<Answers>
-  private built?: Answers
+  private answers?: Promise<Answers>
   /** No item starts or ends inside this stretch of time, so the answers hold throughout it. */
   private from = 0
   private until = 0
@@ -19,20 +18,9 @@ export class Snapshot {
     readonly items: Map<string, Rendered>
   ) {}
 
-  /** The answers if they stand ready, which spares nearly every request a promise. */
-  readyAt(now: number): Answers | undefined {
-    return this.holdsAt(now) ? this.built : undefined
-  }
-
   answersAt(now: number): Promise<Answers> {
-    if (this.building && this.holdsAt(now)) return this.building
-    this.built = undefined
-    const building = this.build(now).then((answers) => {
-      if (this.building === building) this.built = answers
-      return answers
-    })
-    this.building = building
-    return building
+    if (!this.answers || !this.holdsAt(now)) this.answers = this.build(now)
+    return this.answers
   }
 
   private holdsAt(now: number): boolean {

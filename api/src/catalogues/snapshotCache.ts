@@ -18,11 +18,7 @@ export class SnapshotCache {
 
   constructor(private readonly services: Services) {}
 
-  ready(catalogue: Catalogue): Answers | undefined {
-    return this.current.get(catalogue)?.readyAt(this.services.now().getTime())
-  }
-
-  /** Waits when none is `ready`: just after the start, or when an item has begun or ended. */
+  /** Has to wait only just after the server starts, or when an item has begun or ended. */
   async answers(catalogue: Catalogue): Promise<Answers> {
     if (!this.current.has(catalogue)) await this.lastRefresh
     const snapshot = this.current.get(catalogue)

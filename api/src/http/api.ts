@@ -28,8 +28,6 @@ declare module 'fastify' {
   interface FastifyContextConfig {
     /** A route needs a signed-in user unless it sets this. */
     public?: boolean
-    /** The route's own queries test `isLiveSession`, and `userId` stays empty. */
-    sessionInQuery?: boolean
   }
   interface FastifyRequest {
     /** The signed-in user. Empty on a public route. */

@@ -3,17 +3,11 @@ import cors from '@fastify/cors'
 import type {Settings} from '../settings/settings'
 import type {Api} from './api'
 
-/** What every answer carries beside its id. It is little, as catalogue reads pay for each header. */
-export function commonHeaders({publicUrl}: Settings): Record<string, string> {
-  return {
+export function addCommonHeaders(server: Api, {publicUrl, corsOrigins}: Settings): void {
+  const common = {
     'x-content-type-options': 'nosniff',
     ...(publicUrl?.startsWith('https:') && {'strict-transport-security': 'max-age=31536000'}),
   }
-}
-
-export function addCommonHeaders(server: Api, settings: Settings): void {
-  const {corsOrigins} = settings
-  const common = commonHeaders(settings)
   server.addHook('onRequest', (request, reply, done) => {
     reply.header('x-request-id', request.id).headers(common)
     done()

@@ -1,12 +1,8 @@
 import {createTransport} from 'nodemailer'
 
 import {isLoopback} from '../settings/rules'
+import type {SmtpSettings} from '../settings/settings'
 import type {Deliver} from './mail'
-
-export interface SmtpSettings {
-  url: string
-  from: string
-}
 
 /** Short enough that a stalled server fails the job before another server takes it over. */
 const TIMEOUT_MS = 15_000

@@ -1,8 +1,6 @@
-import {eq} from 'drizzle-orm'
-
-import {users, type UserRow} from '../accounts/tables'
+import type {UserRow} from '../accounts/tables'
+import {lockUserIfAny, stillThere} from '../accounts/users'
 import type {Db} from '../db/database'
-import {unauthorized} from '../http/problem'
 import type {Mail} from '../mail/mail'
 import type {Services} from '../services'
 
@@ -24,9 +22,7 @@ export function withBuyerLocked<Result>(
   work: (sale: Sale) => Promise<Result>
 ): Promise<Result> {
   return db.transaction(async (tx) => {
-    const [buyer] = userId
-      ? await tx.select().from(users).where(eq(users.id, userId)).for('update')
-      : []
+    const buyer = userId ? await lockUserIfAny(tx, userId) : undefined
     return work({tx, buyer, now: now(), mail})
   })
 }
@@ -39,8 +35,5 @@ export function asBuyer<Result>(
   userId: string,
   work: (sale: OwnSale) => Promise<Result>
 ): Promise<Result> {
-  return withBuyerLocked(services, userId, ({buyer, ...sale}) => {
-    if (!buyer) throw unauthorized()
-    return work({...sale, buyer})
-  })
+  return withBuyerLocked(services, userId, (sale) => work({...sale, buyer: stillThere(sale.buyer)}))
 }

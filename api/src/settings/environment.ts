@@ -1,8 +1,7 @@
 import {readCenter, readEnvironment, type Reader} from '@roadside/core/settings'
 
-import type {SmtpSettings} from '../mail/smtp'
 import * as rules from './rules'
-import type {Address, Settings} from './settings'
+import type {Address, Settings, SmtpSettings} from './settings'
 
 interface Production {
   address: Address

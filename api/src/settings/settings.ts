@@ -1,7 +1,5 @@
 import type {Center, Config} from '@roadside/core/contract/config'
 
-import type {GatewaySettings} from '../sales/gateway/httpGateway'
-
 /** `environment.ts` reads these for production, and `stand-in/settings.ts` fixes the demo's. */
 export interface Settings {
   demo: boolean
@@ -16,6 +14,20 @@ export interface Settings {
   corsOrigins: string[]
   trustedProxies: string[]
   logLevel: string
+}
+
+export interface GatewaySettings {
+  /** A path means this same server, where the demo mounts its stand-in. */
+  url: string
+  /** Proves our calls to the gateway. */
+  key: string
+  /** Proves the gateway's callbacks to us. */
+  callbackSecret: string
+}
+
+export interface SmtpSettings {
+  url: string
+  from: string
 }
 
 export interface Address {

@@ -1,3 +1,4 @@
+import type {GatewaySettings} from '../../settings/settings'
 import {
   GatewayError,
   orderReportSchema,
@@ -9,15 +10,6 @@ import {isSignedLately} from './signature'
 
 /** Well inside the app's own 10 s, so that the buyer hears from us why nothing happened. */
 const TIMEOUT_MS = 6000
-
-export interface GatewaySettings {
-  /** A path means this same server, where the demo mounts its stand-in. */
-  url: string
-  /** Proves our calls to the gateway. */
-  key: string
-  /** Proves the gateway's callbacks to us. */
-  callbackSecret: string
-}
 
 /** The protocol of docs/gateway.md. */
 export function httpGateway(settings: GatewaySettings, ownOrigin: () => string): Gateway {

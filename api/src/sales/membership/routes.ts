@@ -1,13 +1,11 @@
 import {belgradeDay, type Day} from '@roadside/core/calendar'
 import {membershipSchema, type Membership} from '@roadside/core/contract/membership'
 import {renewedValidity, tierOn} from '@roadside/core/membership'
-import {eq} from 'drizzle-orm'
 import * as z from 'zod/mini'
 
-import {users} from '../../accounts/tables'
+import {getUser} from '../../accounts/users'
 import type {Db} from '../../db/database'
 import type {Api} from '../../http/api'
-import {unauthorized} from '../../http/problem'
 import type {Services} from '../../services'
 import {openMembershipPayment} from '../payments/records'
 import {yearsOf} from './years'
@@ -43,12 +41,8 @@ export function membershipRoutes(api: Api, {db, now}: Services): void {
       const today = belgradeDay(now())
       const term = (await paidTerm(db, userId, today)) ?? (await pendingTerm(db, userId, today))
       if (!term) return null
-      const [holder] = await db
-        .select({holderName: users.displayName, memberNumber: users.memberNumber})
-        .from(users)
-        .where(eq(users.id, userId))
-      if (!holder) throw unauthorized()
-      return {...term, ...holder, userId}
+      const {displayName: holderName, memberNumber} = await getUser(db, userId)
+      return {...term, holderName, memberNumber, userId}
     }
   )
 }

@@ -1,0 +1,80 @@
+import {MINUTE_MS} from '@roadside/core/calendar'
+import {eq, sql} from 'drizzle-orm'
+import ipaddr from 'ipaddr.js'
+
+import type {Db} from '../db/database'
+import {problem} from '../http/problem'
+import type {Services} from '../services'
+import {attempts} from './tables'
+import {hashToken} from './tokens'
+
+function tooMany(waitMs: number): Error {
+  const minutes = Math.ceil(waitMs / MINUTE_MS)
+  return problem(429, 'too-many-attempts', {
+    sr: `Превише покушаја. Покушајте поново за ${minutes} мин.`,
+    en: `Too many attempts. Try again in ${minutes} min.`,
+  })({headers: {'retry-after': String(Math.ceil(waitMs / 1000))}})
+}
+
+/** An IPv4 address, or an IPv6 address's /64, since one subscriber holds all of that. */
+export function networkOf(ip: string): string {
+  if (!ipaddr.isValid(ip)) return 'unknown'
+  return ipaddr.process(ip).toByteArray().slice(0, 8).join('.')
+}
+
+export interface Tally {
+  count: number
+  waitMs: number
+}
+
+type Counter = (values: {
+  key: string
+  now: string
+  end: Date
+}) => Promise<(typeof attempts.$inferSelect)[]>
+
+function prepareCounter(db: Db): Counter {
+  const isOver = sql`${attempts.expiresAt} <= ${sql.placeholder('now')}`
+  const upsert = db
+    .insert(attempts)
+    .values({key: sql.placeholder('key'), count: 1, expiresAt: sql.placeholder('end')})
+    .onConflictDoUpdate({
+      target: attempts.key,
+      set: {
+        count: sql`case when ${isOver} then 1 else ${attempts.count} + 1 end`,
+        expiresAt: sql`case when ${isOver} then excluded.expires_at else ${attempts.expiresAt} end`,
+      },
+    })
+    .returning()
+    .prepare('count_attempt')
+  return (values) => upsert.execute(values)
+}
+
+/** Building the statement for each sign-in of a burst would hold up every other request. */
+const counters = new WeakMap<Db, Counter>()
+
+/**
+ * The count is in the database, so all servers share it. Call this before the work that it limits,
+ * or parallel attempts would all pass.
+ */
+export async function countAttempt(
+  {db, now}: Services,
+  subject: string,
+  windowMs: number
+): Promise<Tally> {
+  const count = counters.get(db) ?? prepareCounter(db)
+  counters.set(db, count)
+  const time = now()
+  const end = new Date(time.getTime() + windowMs)
+  const [row] = await count({key: hashToken(subject), now: time.toISOString(), end})
+  if (!row) throw new Error('An upsert returned no row')
+  return {count: row.count, waitMs: row.expiresAt.getTime() - time.getTime()}
+}
+
+export function requireWithin(limit: number, {count, waitMs}: Tally): void {
+  if (count > limit) throw tooMany(waitMs)
+}
+
+export async function forgetAttempts({db}: Services, subject: string): Promise<void> {
+  await db.delete(attempts).where(eq(attempts.key, hashToken(subject)))
+}
