@@ -6,6 +6,8 @@ const {require: requireTypeScript} = require('tsx/cjs/api')
 module.exports = async () => {
   const {startDemo} = requireTypeScript('../../../e2e/support/demo.ts', __filename)
   const cli = path.join(__dirname, '../../../api/src/cli.ts')
+  // Servers that tests start must not inherit the app's tsconfig, which narrows zod.
+  process.env.TSX_TSCONFIG_PATH = path.join(__dirname, '../../../api/tsconfig.json')
   globalThis.demoServer = await startDemo(['--import', 'tsx', cli])
   process.env.DEMO_URL = globalThis.demoServer.url
 }
