@@ -28,6 +28,15 @@ const HEAVY_IMPORTS = {
   regex: '^(zod|date-fns|@expo/vector-icons(/MaterialCommunityIcons)?)$',
   message: 'This entry bundles the whole library. Use zod/mini, date-fns/<function> or ui/Icon.',
 }
+const NOT_THE_APP = {
+  group: ['@roadside/mobile*', '**/mobile/**'],
+  message: 'Share it through core.',
+}
+// It lists what is allowed, so that a new feature is covered from its first day.
+const API_FEATURES = {
+  regex: String.raw`^(\.\./)+(?!(\.\.|http|db|settings)/|(operatorError|paths|services|package\.json)$)`,
+  message: 'http/, db/ and settings/ lie below the features, and import none.',
+}
 const NOT_THE_API = {group: ['@roadside/api*', '**/api/src/**'], message: 'Share it through core.'}
 
 const forbidImports = (...patterns) => ({'no-restricted-imports': ['error', {patterns}]})
@@ -102,13 +111,8 @@ export default defineConfig([
       ],
     },
   },
-  {
-    files: ['api/src/**'],
-    rules: forbidImports({
-      group: ['@roadside/mobile*', '**/mobile/**'],
-      message: 'Share it through core.',
-    }),
-  },
+  {files: ['api/src/**'], rules: forbidImports(NOT_THE_APP)},
+  {files: ['api/src/{http,db,settings}/**'], rules: forbidImports(NOT_THE_APP, API_FEATURES)},
   {
     files: ['mobile/**/*.{ts,tsx}'],
     ignores: TESTS,
