@@ -43,7 +43,7 @@ describe('problems', () => {
     })
   })
 
-  test('name each field at fault', async () => {
+  test('name each refused field', async () => {
     const {status, body} = await guest.post('/auth/register', {email: 'nobody', password: 5})
     expect(status).toBe(400)
     expect(body.errors).toEqual([

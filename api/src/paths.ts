@@ -1,6 +1,9 @@
 import {fileURLToPath} from 'node:url'
 
-/** The build defines this; the bundle lies beside its files, and the source one folder below. */
+/**
+ * Set by the build, which puts migrations and assets beside the bundle. In a checkout they are
+ * beside `src`.
+ */
 const isBundled = process.env.ROADSIDE_BUNDLED === 'true'
 
 /** Where a file of `api/migrations` or `api/assets` is, in the checkout and in the package. */

@@ -5,7 +5,7 @@ import type {Jobs} from './jobs/jobs'
 import type {Mail} from './mail/mail'
 import type {Settings} from './settings/settings'
 
-/** Everything outside itself that a feature may use. */
+/** The shared parts that each feature is given. */
 export interface Services {
   db: Db
   now(): Date

@@ -5,7 +5,7 @@ import * as z from 'zod/mini'
 import type {Feature} from './http/api'
 import type {Settings} from './settings/settings'
 
-/** What the app may know of the settings. */
+/** The part of the settings that is safe to send to the app. */
 export function publicConfig(settings: Settings): Config {
   const {center, demo, signInProvider} = settings
   return {center, demo, signInProvider, purchasesAvailable: settings.gateway !== null}

@@ -74,7 +74,7 @@ test('a dry run reports and saves nothing, and a misspelt one is refused', async
   expect(await storedEvents()).toEqual(before)
 })
 
-test('one fault keeps every row out', async () => {
+test('one refused row keeps every row out', async () => {
   const before = await storedEvents()
   const {status} = await replace('road-events', events('a,toll,A,44,20', 'b,toll,,44,20'))
   expect(status).toBe(422)
@@ -93,7 +93,7 @@ test('a database failure in a later batch undoes the earlier ones', async () => 
   expect(await storedEvents()).toEqual(before)
 })
 
-test('a fault in a later batch undoes the earlier ones', async () => {
+test('a refusal in a later batch undoes the earlier ones', async () => {
   const before = await storedEvents()
   const rows = Array.from({length: 300}, (_, index) => `e${index},toll,T,44,20`)
   const {body} = await replace('road-events', events(...rows, 'e0,toll,T,44,20'))

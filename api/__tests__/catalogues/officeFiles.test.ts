@@ -7,7 +7,7 @@ const {list, replace} = await appWithStaff()
 
 const HEADER = 'id,kind,titleSr,titleEn,lat,lon,validTo,waitCarMin'
 const ROW = 'a,trafficStop,"Čačak, most",Bridge,43.891,20.35,2027-03-05T13:00:00Z,30'
-const faultsOf = async (name, file) =>
+const refusalsOf = async (name, file) =>
   (await replace(name, file)).body.errors.map(({detail}) => detail)
 
 describe('a file as an office saves it means the same as a clean one', () => {
@@ -58,7 +58,9 @@ test.each([
   ['5.3.2027. 14:60', 'not a valid date'],
   [46451, 'not a valid date'],
 ])('the end "%s" is refused: %s', async (written, cause) => {
-  expect(await faultsOf('road-events', withEnd(written))).toEqual([expect.stringContaining(cause)])
+  expect(await refusalsOf('road-events', withEnd(written))).toEqual([
+    expect.stringContaining(cause),
+  ])
 })
 
 const zone = (fields) => [{id: 'a', city: 'Niš', zoneName: 'I', shortNumber: 9181, ...fields}]
@@ -86,10 +88,10 @@ test.each([
   [{city: {en: 'Nish'}}, 'no Serbian text'],
   [{price: 60}, 'column price: There is no such field'],
 ])('a zone with %j is refused: %s', async (written, cause) => {
-  expect(await faultsOf('parking-zones', zone(written))).toEqual([expect.stringContaining(cause)])
+  expect(await refusalsOf('parking-zones', zone(written))).toEqual([expect.stringContaining(cause)])
 })
 
-test('every fault is named with its spreadsheet row, column and cause', async () => {
+test('every refusal is named with its spreadsheet row, column and cause', async () => {
   const file = [
     'Izveštaj',
     'ID;Kind;Title;Lat;Lon;Valid from;Valid to',
@@ -110,7 +112,7 @@ test('every fault is named with its spreadsheet row, column and cause', async ()
     'Row 8: The row has fewer cells',
     'Row 9, column 8, "1.1.2028.": This cell has no column name',
   ]
-  expect(await faultsOf('road-events', file)).toEqual(
+  expect(await refusalsOf('road-events', file)).toEqual(
     starts.map((start) => expect.stringContaining(start))
   )
 
@@ -142,40 +144,40 @@ test.each([
   ['a JSON object', '{"id": "a"}', 'A JSON list is expected'],
   ['too many rows', `${HEADER}\n${'a,,,,,,,\n'.repeat(MAX_ITEMS + 1)}`, 'at most 100,000 rows'],
 ])('a file with %s is refused', async (_, file, cause) => {
-  expect(await faultsOf('road-events', file)).toEqual([expect.stringContaining(cause)])
+  expect(await refusalsOf('road-events', file)).toEqual([expect.stringContaining(cause)])
 })
 
 test('an ad’s link must be https, and a camera’s address https or local', async () => {
   for (const linkUrl of ['http://example.com', 'javascript:void(0)', '/offer']) {
-    expect(await faultsOf('ads', [{id: 'a', title: 'A', linkUrl}])).toEqual([
+    expect(await refusalsOf('ads', [{id: 'a', title: 'A', linkUrl}])).toEqual([
       expect.stringContaining('https://'),
     ])
   }
   const camera = {id: 'a', name: 'A', group: 'border', lat: 44, lon: 20}
   const addresses = {streamUrl: '//example.com/a.m3u8', snapshotUrl: '/\\example.com/a.jpg'}
-  expect(await faultsOf('cameras', [{...camera, ...addresses}])).toHaveLength(2)
+  expect(await refusalsOf('cameras', [{...camera, ...addresses}])).toHaveLength(2)
 })
 
-test('a fault inside a product is named by its path', async () => {
+test('a refusal inside a product is named by its path', async () => {
   const product = (...tiers) => [
     {id: 'p', name: 'P', category: 'travel', coverage: ['C'], terms: 'T', tiers},
   ]
   expect(
-    await faultsOf(
+    await refusalsOf(
       'insurance-products',
       product({name: 'A', priceRsd: 1}, {name: 'B', priceRsd: 0})
     )
   ).toEqual([expect.stringContaining('Row 1, column tiers.2.priceRsd, "0"')])
   expect(
-    await faultsOf(
+    await refusalsOf(
       'insurance-products',
       product({name: 'Плус', priceRsd: 1}, {name: 'Plus', priceRsd: 2})
     )
   ).toEqual([expect.stringContaining('same name')])
-  expect(await faultsOf('insurance-products', product())).toEqual([
+  expect(await refusalsOf('insurance-products', product())).toEqual([
     expect.stringContaining('A list of 1 to'),
   ])
-  expect(await faultsOf('insurance-products', 'id,name\np,P')).toEqual([
+  expect(await refusalsOf('insurance-products', 'id,name\np,P')).toEqual([
     expect.stringContaining('only as JSON'),
   ])
 })

@@ -6,8 +6,8 @@ import {runDrill} from './drill'
 test.runIf(onPostgres)(
   'the ledgers agree after kills, a database crash and a gateway that loses messages',
   async () => {
-    const {faults, figures} = await runDrill({purchases: 100, seed: 1})
-    expect(faults).toEqual([])
+    const {discrepancies, figures} = await runDrill({purchases: 100, seed: 1})
+    expect(discrepancies).toEqual([])
     for (const [name, figure] of Object.entries(figures)) expect(figure, name).toBeGreaterThan(0)
   },
   240_000

@@ -48,9 +48,9 @@ async function drill(plan: Plan, atEnd: Cleanup) {
   }
 
   const {orders} = stage.bank.ledger
-  const {faults, ...books} = await audit(db, orders)
+  const {discrepancies, ...books} = await audit(db, orders)
   return {
-    faults: [...faults, ...(await brokenPromises(db, promises)), ...left],
+    discrepancies: [...discrepancies, ...(await brokenPromises(db, promises)), ...left],
     figures: {
       ...stage.tally,
       orders: orders.length,

@@ -20,13 +20,13 @@ const plan = program
 // Exiting, unlike dying of the signal, stops the servers and the database.
 for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => process.exit(1))
 
-const {faults, figures} = await runDrill(plan)
+const {discrepancies, figures} = await runDrill(plan)
 console.table({...plan, ...figures, seconds: Math.round(process.uptime())})
 
-const kinds = faults.map((fault) => fault.split(':')[0])
+const kinds = discrepancies.map((found) => found.split(':')[0])
 for (const kind of new Set(kinds)) {
   const count = kinds.filter((each) => each === kind).length
-  console.log(`${count} like "${faults[kinds.indexOf(kind)]}"`)
+  console.log(`${count} like "${discrepancies[kinds.indexOf(kind)]}"`)
 }
-console.log(faults.length === 0 ? 'The ledgers agree.' : 'The drill failed.')
-process.exitCode = faults.length === 0 ? 0 : 1
+console.log(discrepancies.length === 0 ? 'The ledgers agree.' : 'The drill failed.')
+process.exitCode = discrepancies.length === 0 ? 0 : 1

@@ -29,23 +29,26 @@ export async function brokenPromises(db: Db, promises: Promises): Promise<string
   const storedPolicies = byId(await db.select().from(policies))
   const storedPayments = byId(await db.select().from(payments))
   const storedUsers = byId(await db.select().from(users))
-  const faults: string[] = []
+  const discrepancies: string[] = []
 
   for (const [id, {userId, number, cancelled}] of promises.policies) {
     const policy = storedPolicies.get(id)
     if (!policy && !number && promises.deletedUsers.has(userId)) continue
-    if (!policy) faults.push(`policy lost: ${id}`)
-    else if (number && policy.policyNumber !== number) faults.push(`number changed: ${number}`)
-    else if (cancelled && policy.status !== 'cancelled') faults.push(`cancellation lost: ${id}`)
+    if (!policy) discrepancies.push(`policy lost: ${id}`)
+    else if (number && policy.policyNumber !== number)
+      discrepancies.push(`number changed: ${number}`)
+    else if (cancelled && policy.status !== 'cancelled')
+      discrepancies.push(`cancellation lost: ${id}`)
   }
   for (const [id, {captured}] of promises.payments) {
     const status = storedPayments.get(id)?.status
     const promised = promises.refundedByStaff.has(id) ? 'refunded' : 'captured'
-    if (!status) faults.push(`payment lost: ${id}`)
-    else if (captured && status !== promised) faults.push(`${promised} became ${status}: ${id}`)
+    if (!status) discrepancies.push(`payment lost: ${id}`)
+    else if (captured && status !== promised)
+      discrepancies.push(`${promised} became ${status}: ${id}`)
   }
   for (const id of promises.deletedUsers) {
-    if (storedUsers.has(id)) faults.push(`deletion lost: ${id}`)
+    if (storedUsers.has(id)) discrepancies.push(`deletion lost: ${id}`)
   }
-  return faults
+  return discrepancies
 }

@@ -13,31 +13,32 @@ export async function audit(db: Db, orders: Order[]) {
   const theirs = new Map(orders.map((order) => [order.orderId, order]))
   const known = new Set(ours.map(({orderId}) => orderId))
   const charges = ours.filter(({orderId}) => theirs.get(orderId)?.state === 'captured')
-  const faults: string[] = []
+  const discrepancies: string[] = []
 
   for (const {orderId, state} of orders) {
-    if (!known.has(orderId)) faults.push(`unknown order: ${orderId} is only at the gateway`)
-    if (state === 'approved') faults.push(`money left on hold: ${orderId}`)
+    if (!known.has(orderId)) discrepancies.push(`unknown order: ${orderId} is only at the gateway`)
+    if (state === 'approved') discrepancies.push(`money left on hold: ${orderId}`)
   }
 
   for (const {id, orderId, status, purpose, policyId, userId} of ours) {
     const state = theirs.get(orderId)?.state
     for (const ending of ['captured', 'refunded']) {
       if ((status === ending) === (state === ending)) continue
-      faults.push(`ledgers differ: ${orderId} is ${status} here and ${state} there`)
+      discrepancies.push(`ledgers differ: ${orderId} is ${status} here and ${state} there`)
     }
-    if (years.has(id) && state !== 'captured') faults.push(`year without a charge: ${orderId}`)
+    if (years.has(id) && state !== 'captured')
+      discrepancies.push(`year without a charge: ${orderId}`)
     if (state !== 'captured') continue
     // A deleted account takes its membership with it.
     const hasBought =
       purpose === 'membership' ? years.has(id) || !userId : paid.some((one) => one.id === policyId)
-    if (!hasBought) faults.push(`charge that bought nothing: ${orderId}`)
+    if (!hasBought) discrepancies.push(`charge that bought nothing: ${orderId}`)
   }
 
   for (const {id, policyNumber} of paid) {
     const count = charges.filter(({policyId}) => policyId === id).length
-    if (count === 0) faults.push(`policy without a charge: ${policyNumber}`)
-    if (count > 1) faults.push(`double charge: ${policyNumber}`)
+    if (count === 0) discrepancies.push(`policy without a charge: ${policyNumber}`)
+    if (count > 1) discrepancies.push(`double charge: ${policyNumber}`)
   }
 
   const memberships = ours.filter(
@@ -48,6 +49,7 @@ export async function audit(db: Db, orders: Order[]) {
   const issuedPara =
     total(paid.map(({pricePara}) => pricePara)) +
     total(memberships.map(({amountPara}) => amountPara))
-  if (keptPara !== issuedPara) faults.push(`totals differ: kept ${keptPara}, issued ${issuedPara}`)
-  return {faults, keptPara, issuedPara, policies: paid.length, years: memberships.length}
+  if (keptPara !== issuedPara)
+    discrepancies.push(`totals differ: kept ${keptPara}, issued ${issuedPara}`)
+  return {discrepancies, keptPara, issuedPara, policies: paid.length, years: memberships.length}
 }

@@ -154,7 +154,7 @@ test('in any order of events, the money kept equals what was issued', async () =
       )
     }
     await expectTheModel(world)
-    expect((await audit(shop.db, shop.bank.ledger.orders)).faults).toEqual([])
+    expect((await audit(shop.db, shop.bank.ledger.orders)).discrepancies).toEqual([])
   })
   await fc.assert(story, {
     seed: Number(process.env.SEED ?? 2027),

@@ -18,7 +18,7 @@ const distinct = <Item>(items: Item[]) => [...new Set(items)]
 describe.runIf(onPostgres)('on parallel connections', () => {
   afterEach(async () => {
     await shop.wait(60_000)
-    expect((await audit(shop.db, shop.bank.ledger.orders)).faults).toEqual([])
+    expect((await audit(shop.db, shop.bank.ledger.orders)).discrepancies).toEqual([])
   })
 
   test('50 submissions of one form make one policy', async () => {

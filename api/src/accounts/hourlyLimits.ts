@@ -3,7 +3,7 @@ import {HOUR_MS} from '@roadside/core/calendar'
 import type {Services} from '../services'
 import {countAttempt, networkOf, requireWithin} from './attempts'
 
-/** One carrier address stands for thousands of phones. */
+/** High, because a mobile carrier puts thousands of phones behind one address. */
 const HOURLY_PER_NETWORK = 2000
 const HOURLY_RESET_MAILS = 5
 

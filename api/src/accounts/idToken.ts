@@ -63,7 +63,7 @@ export function idTokenVerifier({
       issuer: provider.issuer,
       audience: provider.clientId,
       requiredClaims: ['exp'],
-      // The app exchanges it at once, so an older one has leaked from somewhere.
+      // The app sends a token as soon as it gets it, so an older one has leaked from somewhere.
       maxTokenAge: '10 minutes',
       clockTolerance: '1 minute',
       currentDate: now(),

@@ -6,9 +6,9 @@ import {unavailable} from '../http/problem'
 /** OWASP's figures for Argon2id, which is the library's default algorithm: 19 MiB a hash. */
 const COST = {memoryCost: 19_456, timeCost: 2, parallelism: 1}
 
-/** Two at a time leaves cores, threads and memory for every other request. */
+/** Hashing only two at a time leaves cores, threads and memory for every other request. */
 const hashing = pLimit(2)
-/** A longer queue would outlast the app's timeout. */
+/** With a longer queue, the app would time out before its turn came. */
 const MAX_WAITING = 400
 
 function inTurn<Result>(work: () => Promise<Result>): Promise<Result> {

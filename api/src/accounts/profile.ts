@@ -54,13 +54,13 @@ export const profile: Feature = (api, services) => {
       },
     },
     async ({userId, body, ip}) => {
-      const refusal = wrongPassword({field: 'currentPassword'})
+      const rejection = wrongPassword({field: 'currentPassword'})
       const {email, passwordHash: checked} = await getUser(db, userId)
       const guess = {stored: checked, typed: body.currentPassword}
-      if (!(await tryPassword(services, email, ip, guess))) throw refusal
+      if (!(await tryPassword(services, email, ip, guess))) throw rejection
       const passwordHash = await hashPassword(body.newPassword)
       return db.transaction(async (tx) => {
-        if ((await lockUser(tx, userId)).passwordHash !== checked) throw refusal
+        if ((await lockUser(tx, userId)).passwordHash !== checked) throw rejection
         await revokeTokens(tx, userId)
         return startSession(tx, await updateUser(tx, userId, {passwordHash}), now())
       })

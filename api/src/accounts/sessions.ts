@@ -7,7 +7,7 @@ import {passwordResets, sessions, type UserRow} from './tables'
 import {hashToken, newToken} from './tokens'
 import {presentUser} from './users'
 
-/** A member may open the app only to renew, once a year. */
+/** Over a year, because some members open the app only for the yearly renewal. */
 const SESSION_LIFE_MS = 400 * DAY_MS
 const MAX_SESSIONS = 100
 

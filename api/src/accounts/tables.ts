@@ -17,7 +17,7 @@ export const users = pgTable('users', {
   id: uuid().primaryKey().defaultRandom(),
   /** Trimmed and in lower case. */
   email: text().notNull().unique(),
-  /** By a reset link or the provider. Until then the account may be anyone's doing. */
+  /** Set by a reset link or the provider. Until then, anyone may have registered the address. */
   emailProven: boolean().notNull().default(false),
   displayName: text().notNull(),
   /** Given with the first paid membership. */
@@ -29,7 +29,7 @@ export const users = pgTable('users', {
 })
 export type UserRow = typeof users.$inferSelect
 
-/** The column of a table whose rows go with their user. */
+/** The user column of a table whose rows are deleted with the account. */
 export const owner = (): NotNull<PgUUIDBuilderInitial<''>> =>
   uuid()
     .notNull()

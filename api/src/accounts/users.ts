@@ -12,7 +12,7 @@ export function presentUser(row: UserRow): User {
   return {id, email, displayName, memberNumber, language, hasPassword, createdAt}
 }
 
-/** An account can be deleted between the check of its session and the route's own query. */
+/** Answers 401 if the account was deleted between the check of its session and this query. */
 export function stillThere(user: UserRow | undefined): UserRow {
   if (!user) throw unauthorized()
   return user

@@ -4,7 +4,7 @@ import {constants, createBrotliCompress, createGzip} from 'node:zlib'
 
 /** One language's list, ready to send in each encoding. */
 export interface Answer {
-  /** Made from the content, so every server gives the same one. Weak, as it spans the encodings. */
+  /** Made from the content, so every server gives the same one. Weak, as all encodings share it. */
   etag: string
   identity: Buffer
   gzip: Buffer
@@ -49,7 +49,7 @@ export async function answerWith(items: Buffer[]): Promise<Answer> {
     etag: `W/"${hash.digest('base64url').slice(0, 22)}"`,
     gzip,
     br,
-    // It is ten times the size, and every phone and browser takes one of the others.
+    // Built on demand: it is ten times the size, and phones and browsers all accept compression.
     get identity() {
       return (identity ??= Buffer.concat([...partsOfList(items)]))
     },

@@ -25,7 +25,7 @@ function render(catalogue: Catalogue, {item, updatedAt}: Row, version: string): 
 
 /**
  * The catalogue at one moment, by id and in its order. Only rows written since `earlier` are read,
- * so a feed that changes a few waits does not pay for every event.
+ * so a feed that changes a few waits does not make every event render again.
  */
 export function renderCatalogue(
   db: Db,

@@ -50,7 +50,7 @@ export async function readVersions(db: Db, {name}: Catalogue): Promise<Version[]
   return rows
 }
 
-/** By catalogue name. One that was never written has none. */
+/** By catalogue name. A catalogue that was never written has no revision. */
 export async function readRevisions(db: Db): Promise<Map<string, string>> {
   const rows = await db.select().from(catalogueRevisions)
   return new Map(rows.map(({catalogue, revision}) => [catalogue, revision]))

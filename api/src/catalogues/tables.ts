@@ -12,7 +12,7 @@ export const catalogueItems = pgTable(
     position: integer().notNull(),
     /** As the catalogue's `stored` schema decodes it. */
     item: jsonb().notNull(),
-    /** The demo's own, which it may rewrite. An import takes over every item that it names. */
+    /** Marks the demo's sample items, which it may rewrite. Importing an item clears the mark. */
     sample: boolean().notNull(),
     updatedAt: instant().notNull(),
   },

@@ -26,7 +26,7 @@ async function deliver(text: string, output: string | undefined): Promise<void> 
   }
 }
 
-/** A name that promises another format would give a file that its program cannot open. */
+/** Follows the output's extension, since a file that is not what its name says would not open. */
 function chooseFormat(offered: Format[], {format, output = ''}: ExportOptions): Format {
   const named = /\.(csv|json|xlsx?|ods)$/i.exec(output)?.[1]?.toLowerCase()
   const possible = format ? [format] : offered
@@ -35,7 +35,7 @@ function chooseFormat(offered: Format[], {format, output = ''}: ExportOptions): 
   throw new OperatorError(`This export is not ${named}. End its name in .${possible.join(' or .')}`)
 }
 
-/** A kind of `roadside export`. It opens the database, and writes what `render` makes of it. */
+/** A subcommand of `roadside export`. It opens the database, and writes what `render` makes of it. */
 export function exportKind<Options extends ExportOptions>(
   name: string,
   formats: Format[],

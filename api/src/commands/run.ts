@@ -30,7 +30,7 @@ export async function run(app: App, database: Database, {host, port}: Address): 
   let stopping: Promise<void> | undefined
   async function stop(): Promise<void> {
     app.services.log.info('stopping')
-    // Node closes only the connections that are idle now, not those that become so.
+    // Node closes only the connections that are idle now, so those that go idle later need this.
     setInterval(() => app.server.server.closeIdleConnections(), 100)
     setTimeout(() => process.exit(1), SHUTDOWN_LIMIT_MS)
     await Promise.all([app.server.close(), stopWorker()])

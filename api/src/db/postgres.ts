@@ -27,7 +27,8 @@ export async function openPostgres(url: string): Promise<Database> {
     connectionTimeoutMillis: 5000,
     keepAlive: true,
   })
-  // A lost connection fails its query and leaves the pool. Unheard, it would also end the process.
+  // A lost connection fails its query and leaves the pool. With no listener, its error event would
+  // also end the process.
   const ignore = (): void => {}
   pool.on('error', ignore).on('connect', (client) => client.on('error', ignore))
 

@@ -18,7 +18,9 @@ export type Api = FastifyInstance<
   ZodTypeProvider
 >
 
-/** Adds routes under `/api` and defines jobs. Its hooks and parsers stay its own. */
+/**
+ * Adds routes under `/api` and defines jobs. Hooks and parsers that it adds affect only its routes.
+ */
 export type Feature = (api: Api, services: Services) => void | Promise<void>
 
 /** The `response` of a route that answers with no body. */

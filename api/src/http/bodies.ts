@@ -2,7 +2,7 @@ import type {FastifyRequest} from 'fastify'
 
 import type {Api} from './api'
 
-/** Makes JSON the scope's only kind of body. `problemOf` sees it as sent, before it is parsed. */
+/** Accepts only JSON bodies in the scope. `problemOf` can reject the raw text before it is parsed. */
 export function readJsonBodies(
   api: Api,
   problemOf?: (request: FastifyRequest, body: string) => Error | null
@@ -13,8 +13,8 @@ export function readJsonBodies(
     'application/json',
     {parseAs: 'string'},
     (request, body, done) => {
-      const refusal = problemOf?.(request, body)
-      if (refusal) done(refusal)
+      const problem = problemOf?.(request, body)
+      if (problem) done(problem)
       // Many clients name the type on every call, also on a DELETE with no body.
       else if (!body) done(null)
       else parseJson(request, body, done)

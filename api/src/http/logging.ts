@@ -17,7 +17,7 @@ interface LoggedError {
   stack: string
 }
 
-/** Only these members: a database error's others quote the row, with its coordinates or hashes. */
+/** Logs only these members, because a database error's others quote the row, such as a position. */
 export function loggedError(thrown: unknown): LoggedError {
   const {name = 'Error', message = '', stack = '', code} = Object(driverError(thrown))
   return {type: name, message, stack, code}
@@ -32,7 +32,7 @@ export class RequestLog extends LogController {
   override requestCompleted(_error: unknown, request: FastifyRequest, reply: FastifyReply): void {
     const {method} = request
     const status = reply.statusCode
-    // Catalogues, files and health checks: nearly all the traffic, and nothing to learn from it.
+    // Successful public reads (catalogues, files, health checks) would drown every other line.
     if (method === 'GET' && status < 400 && !request.userId) return
     const ms = Math.round(reply.elapsedTime)
     request.log.info({method, route: request.routeOptions.url, status, ms}, 'request')

@@ -1,7 +1,7 @@
 import type {Bilingual} from '@roadside/core/language'
 
 interface Particulars {
-  /** The input that is at fault, so that a form can show the message beside it. */
+  /** The input that was refused, so that a form can show the message beside it. */
   field?: string
   /** Further members of the problem's JSON. */
   members?: Record<string, unknown>
@@ -20,7 +20,9 @@ export class ProblemError extends Error {
   }
 }
 
-/** Declares a refusal: `const soldOut = problem(409, 'sold-out', {sr, en})`, then `throw soldOut()`. */
+/**
+ * Declares a problem: `const soldOut = problem(409, 'sold-out', {sr, en})`, then `throw soldOut()`.
+ */
 export function problem(
   status: number,
   name: string,
@@ -29,7 +31,7 @@ export function problem(
   return (particulars = {}) => new ProblemError(status, `/problems/${name}`, text, particulars)
 }
 
-/** Also the answer for another user's record, whose existence is no one else's business. */
+/** Also the answer for another user's record, so that its existence is not revealed. */
 export const notFound = problem(404, 'not-found', {
   sr: 'Тражени податак не постоји.',
   en: 'There is no such record.',

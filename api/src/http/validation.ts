@@ -37,7 +37,7 @@ export const validateWithZod: FastifySchemaCompiler<z.ZodMiniType> = ({schema}) 
   }
 }
 
-/** A union fails as a whole; the branch with the fewest faults is the one that was meant. */
+/** A union fails as a whole; the branch with the fewest issues is the one that was meant. */
 function nearestBranch(issue: Issue): Issue[] {
   if (issue.code !== 'invalid_union') return [issue]
   const [nearest = []] = issue.errors.toSorted((a, b) => a.length - b.length)

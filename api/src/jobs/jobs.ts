@@ -7,7 +7,7 @@ import type {FastifyBaseLogger} from 'fastify'
 import type {Db} from '../db/database'
 import {jobs} from './tables'
 
-/** Pass the caller's transaction, and the job exists only if that commits. */
+/** The job is stored in `tx`, so it runs only if that transaction commits. */
 export type Enqueue<Payload> = (tx: Db, payload: Payload) => Promise<void>
 
 interface Kind {

@@ -12,8 +12,8 @@ export function newOrderId(): string {
 }
 
 /**
- * For a policy or a member. One that is taken fails its unique constraint, and the payment's next
- * check draws another.
+ * A policy or member number. If it is taken, its unique constraint fails the transaction, and the
+ * payment's next check draws another.
  */
 export function tenRandomDigits(): string {
   return String(randomInt(1e9, 1e10))

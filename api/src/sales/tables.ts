@@ -37,7 +37,7 @@ export interface SoldCover {
   terms: Bilingual
 }
 
-/** Orders rows that share a millisecond. */
+/** The order of creation, which `createdAt` cannot give for rows of the same millisecond. */
 const serial = () => bigint({mode: 'number'}).generatedAlwaysAsIdentity()
 
 export const policies = pgTable(
@@ -84,7 +84,10 @@ export const payments = pgTable(
     tier: text({enum: MEMBERSHIP_TIERS}),
     description: jsonb().$type<Bilingual>().notNull(),
     amountPara: integer().notNull(),
-    /** `captured` means that what it bought was issued. Money that bought nothing never has it. */
+    /**
+     * `captured` means that what it bought was issued. A charge that bought nothing is never
+     * `captured`.
+     */
     status: text({enum: PAYMENT_STATUSES}).notNull(),
     failure: text({enum: PAYMENT_FAILURES}),
     cardSubmitted: boolean().notNull().default(false),

@@ -25,7 +25,7 @@ export function pagePolicy({signInProvider}: Settings): FastifyHelmetOptions {
     },
     // The provider's sign-in window reports back through `window.opener`.
     crossOriginOpenerPolicy: false,
-    // Every answer of the server carries it already.
+    // `addCommonHeaders` already sets it on every answer.
     strictTransportSecurity: false,
   }
 }

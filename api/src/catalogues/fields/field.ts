@@ -2,11 +2,11 @@ import type {Bilingual} from '@roadside/core/language'
 import {refusal} from '@roadside/core/refusal'
 import * as z from 'zod/mini'
 
-/** What a reader answers in place of a value. */
+/** What `FieldFormat.read` returns for a value that it does not accept. */
 export class Refusal {
   constructor(
     readonly message: string,
-    /** The key at fault, where the value is an object. */
+    /** The key that was refused, where the value is an object. */
     readonly key?: string
   ) {}
 }
@@ -18,6 +18,7 @@ export const cellRefusal = (key: string, text: Bilingual): Refusal =>
 /** Decodes a CSV cell or a JSON value into what is stored, and encodes it back for an export. */
 export type Field<Stored> = z.ZodMiniType<Stored, unknown>
 
+/** How a value is written in a file, and how that is read into what is stored. */
 export interface FieldFormat<Stored> {
   /** Never given an empty value, and strings come trimmed. */
   read: (value: unknown) => Stored | Refusal
@@ -70,7 +71,10 @@ const NOT_A_RECORD = refusal('field.notARecord', {
   en: 'An object belongs here: {…}.',
 })
 
-/** A misspelt name is refused: left out, it would silently empty the field that was meant. */
+/**
+ * An unknown name is refused: ignoring a misspelt one would silently empty the field that was
+ * meant.
+ */
 export function record<Shape extends z.core.$ZodLooseShape>(
   shape: Shape
 ): z.ZodMiniObject<Shape, z.core.$strict> {

@@ -73,7 +73,7 @@ function dinarsFrom(min: number): FieldFormat<Money> {
 }
 
 export const fee = dinarsFrom(0)
-/** What is sold cannot be free: a card cannot be charged nothing. */
+/** At least one dinar, because a card cannot be charged zero. */
 export const price = dinarsFrom(1)
 
 // Serbia and its neighbours. The two ranges share no value, so a swap cannot pass.

@@ -54,7 +54,7 @@ export interface Header {
 /** An unknown heading is ignored only where it cannot be the misspelling of an absent column. */
 export function matchColumns(headings: string[], row: number, sheet: Sheet): Header {
   const known = columnsOf(sheet)
-  // A text's bare name finds its Serbian column, which comes first.
+  // A heading with no language, such as "title", matches the Serbian column, which comes first.
   const matches = headings
     .map(wordKey)
     .map((key) => known.find(({name, field}) => wordKey(name) === key || wordKey(field) === key))

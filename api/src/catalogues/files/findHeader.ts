@@ -29,7 +29,7 @@ export function findHeader(start: string): HeaderPlace {
   const delimiter = before ?? after
   if (!delimiter) throw new RefusedFile([{cause: NO_HEADER}])
 
-  // Sorting a sheet can sink its header, and the rows above would then be dropped as a title.
+  // Sorting a sheet can move its header down, and the rows above would then be dropped as a title.
   const filledCells = (line = ''): number =>
     line.split(delimiter).filter((cell) => /[^\s"]/.test(cell)).length
   const titles = lines.slice(0, index)

@@ -42,7 +42,7 @@ function planRow(
   if (isSame) report.unchanged++
   else report[old ? 'changed' : 'added'].push(item.id)
 
-  // A feed that repeats a wait confirms it, and drivers judge a wait by its time.
+  // An update that repeats a border wait confirms it, so its time moves on: drivers judge it by age.
   const updatedAt = isSame && !update ? old.updatedAt : now
   const canStay = !update && isSame && !old.sample && old.position === position
   return canStay ? [] : [{item, position, sample: false, updatedAt}]

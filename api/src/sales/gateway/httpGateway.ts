@@ -8,7 +8,7 @@ import {
 } from './protocol'
 import {isSignedLately} from './signature'
 
-/** Well inside the app's own 10 s, so that the buyer hears from us why nothing happened. */
+/** Well inside the app's own 10 s, so that the buyer gets our error and not a timeout. */
 const TIMEOUT_MS = 6000
 
 /** The protocol of docs/gateway.md. */

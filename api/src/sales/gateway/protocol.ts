@@ -52,7 +52,7 @@ export type OrderReport = z.infer<typeof orderReportSchema>
 
 /** All that the server asks of a card gateway. Joining an acquirer means implementing this. */
 export interface Gateway {
-  /** The same order id again gives the order that exists. */
+  /** Repeating an order id returns the existing order. */
   create(order: NewOrder): Promise<OrderReport>
   /** Null for an order that the gateway never heard of. */
   status(orderId: string): Promise<OrderReport | null>

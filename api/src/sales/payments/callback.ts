@@ -25,7 +25,7 @@ const wrongAmount = problem(409, 'wrong-amount', {
 export function callbackRoute(api: Api, services: Services, gateway: Gateway): void {
   const {db, now} = services
 
-  // The signature covers the bytes as sent, and no body gets past this one parser without it.
+  // Checked in the scope's only parser, because the signature covers the bytes as they were sent.
   readJsonBodies(api, ({headers}, body) => {
     const signature = headers[SIGNATURE_HEADER]?.toString()
     return gateway.isAuthentic(body, signature, now().getTime()) ? null : badSignature()

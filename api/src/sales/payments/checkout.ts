@@ -32,7 +32,7 @@ async function placeOrder(
   payment: PaymentRow
 ): Promise<string> {
   const language = languageOf(request)
-  // The demo answers to several names at once, and a bare path keeps the browser on the one it uses.
+  // The demo is reached as localhost or by its LAN address; a bare path returns to whichever it was.
   const origin = services.settings.demo ? '' : services.publicUrl()
   try {
     const report = await gateway.create({

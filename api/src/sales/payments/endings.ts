@@ -12,7 +12,7 @@ import {confirmation, type News} from './confirmation'
 import {isOverdue} from './nextStep'
 import {updatePayment} from './records'
 
-// Each ending changes the payment, what it buys and the buyer's mail in the caller's transaction.
+// Each ending updates the payment and its purchase and queues the mail, in the caller's transaction.
 
 export async function capture(sale: Sale, open: PaymentRow): Promise<PaymentRow> {
   const payment = await updatePayment(sale.tx, open, {status: 'captured'})
@@ -46,7 +46,7 @@ export async function refund(sale: Sale, before: PaymentRow): Promise<PaymentRow
   return payment
 }
 
-/** The buyer's own way out, which closes once the bank has their card. */
+/** The buyer abandons the payment, which is possible only until the card is submitted. */
 export async function giveUp(sale: Sale, payment: PaymentRow): Promise<PaymentRow> {
   const members = {paymentId: payment.id}
   if (payment.status === 'captured') throw alreadyPaid({members})
@@ -68,7 +68,7 @@ async function issue(sale: Sale, payment: PaymentRow): Promise<News> {
   return {kind: 'paid', policy}
 }
 
-/** Only a policy's latest payment speaks for it. */
+/** Changes nothing unless this is the policy's latest payment. */
 async function updatePolicyOf(
   {tx}: Sale,
   {id, policyId}: PaymentRow,

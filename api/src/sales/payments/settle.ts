@@ -9,7 +9,10 @@ import {capture, fail, refund} from './endings'
 import {endingOf, nextGatewayAction, type GatewayAction} from './nextStep'
 import {updatePayment} from './records'
 
-/** Often while the buyer is likely to be watching, and seldom later. */
+/**
+ * When to ask the gateway again: soon while the buyer is likely to be waiting, and less often
+ * later.
+ */
 export function nextCheck({createdAt}: Pick<PaymentRow, 'createdAt'>, now: Date): Date {
   const age = now.getTime() - createdAt.getTime()
   return new Date(now.getTime() + Math.min(Math.max(age / 10, 3000), 5 * MINUTE_MS))
@@ -54,7 +57,7 @@ async function record(sale: Sale, id: string, report: OrderReport | null): Promi
   return action
 }
 
-/** Facts only add up, so an old report cannot take back what a newer one told. */
+/** Only fills in what is unknown, so a late report cannot undo a newer one. */
 function learnedFrom(report: OrderReport, payment: PaymentRow, now: Date): Partial<PaymentRow> {
   const withoutCard = ['open', 'cancelled', 'expired'].includes(report.state)
   return {

@@ -31,7 +31,7 @@ async function check(services: Services, gateway: Gateway, payment: PaymentRow):
     await settle(services, gateway, payment, await gateway.status(payment.orderId))
   } catch (err) {
     log.warn({err, orderId: payment.orderId}, 'payment left unsettled')
-    // To the back of the queue, so that a payment that keeps failing starves no other.
+    // Checked later, so that a payment that keeps failing does not hold up the others.
     await db
       .update(payments)
       .set({checkAt: nextCheck(payment, now())})
