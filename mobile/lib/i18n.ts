@@ -1,8 +1,13 @@
-import {inLanguage, LANGUAGES, type Bilingual, type Language} from '@roadside/core/language'
+import {
+  DEFAULT_LANGUAGE,
+  inLanguage,
+  LANGUAGES,
+  type Bilingual,
+  type Language,
+} from '@roadside/core/language'
 import {createInstance} from 'i18next'
 import {initReactI18next} from 'react-i18next'
 
-import {useLanguageStore} from '@/stores/settings/language'
 import {TEXTS} from '@/translations'
 import type {Counted} from '@/translations/define'
 
@@ -49,7 +54,7 @@ function bundleFor(language: Language): object {
 export const i18n = createInstance().use(initReactI18next)
 
 void i18n.init({
-  lng: useLanguageStore.getState(),
+  lng: DEFAULT_LANGUAGE,
   resources: Object.fromEntries(
     LANGUAGES.map((language) => [language, {translation: bundleFor(language)}])
   ),
@@ -58,5 +63,3 @@ void i18n.init({
   load: 'currentOnly',
   interpolation: {escapeValue: false},
 })
-
-useLanguageStore.subscribe((language) => void i18n.changeLanguage(language))

@@ -4,8 +4,8 @@ import type * as z from 'zod/mini'
 
 import {BUILD} from '@/lib/device/build'
 import {parseJson} from '@/lib/parse'
-import {useLanguageStore} from '@/stores/settings/language'
-import {expireSession, readToken, signedInId} from '@/stores/account/session'
+
+import {caller} from './caller'
 
 export const TIMEOUT_MS = 10_000
 
@@ -14,7 +14,7 @@ export class ApiFailure extends Error {
   constructor(
     readonly kind: 'unreachable' | 'timeout' | 'refused',
     readonly problem?: Problem,
-    /** What a 5xx said. It is no refusal: the same call may succeed later. */
+    /** The problem in a 5xx answer. Unlike after `problem`, the same call may succeed later. */
     readonly outage?: Problem,
     /** The time before which the server asked not to be called again. */
     readonly retryAt = 0
@@ -54,8 +54,8 @@ export async function exchange<Result>(
   {method = 'GET', body, headers, as}: Call,
   read: (response: Response) => Promise<Result>
 ): Promise<Result> {
-  const token = await readToken()
-  if (as && (!token || as !== signedInId())) throw new ApiFailure('unreachable')
+  const token = await caller().token()
+  if (as && (!token || as !== caller().userId())) throw new ApiFailure('unreachable')
   const deadline = new AbortController()
   const timer = setTimeout(() => deadline.abort(), TIMEOUT_MS)
   try {
@@ -64,7 +64,7 @@ export async function exchange<Result>(
       signal: deadline.signal,
       body: body === undefined ? undefined : JSON.stringify(body),
       headers: {
-        'Accept-Language': useLanguageStore.getState(),
+        'Accept-Language': caller().language(),
         ...(body !== undefined && {'Content-Type': 'application/json'}),
         ...(token && {Authorization: `Bearer ${token}`}),
         ...headers,
@@ -77,7 +77,7 @@ export async function exchange<Result>(
     if (!problem || response.status >= 500) {
       throw new ApiFailure('unreachable', undefined, problem, retryTime(response))
     }
-    if (response.status === 401 && token) await expireSession(token)
+    if (response.status === 401 && token) await caller().onUnauthorized(token)
     throw new ApiFailure('refused', problem, undefined, retryTime(response))
   } catch (error) {
     if (error instanceof ApiFailure) throw error

@@ -3,8 +3,8 @@ import type * as z from 'zod/mini'
 
 import {parseJson} from '@/lib/parse'
 import {forgetCopies, keepCopy, readCopy} from '@/lib/storage/copies'
-import {signedInId} from '@/stores/account/session'
 
+import {caller} from './caller'
 import {exchange} from './client'
 import {queryClient} from './queryClient'
 
@@ -29,7 +29,7 @@ function remember<Data>(data: Data, body = ''): Data {
 
 export function resourceQuery<Data>(
   {path, schema, personal}: Resource<Data>,
-  userId = signedInId()
+  userId = caller().userId()
 ): UseQueryOptions<Data> {
   const queryKey = personal ? [PERSONAL, userId, path] : ['public', path]
   const name = queryKey.join(':')
@@ -52,7 +52,7 @@ export function resourceQuery<Data>(
         const unchanged = shown instanceof Object && parsedFrom.get(shown) === body
         const data = unchanged ? shown : remember(schema.parse(JSON.parse(body)), body)
         // An answer that arrives after sign-out must not stay on the phone.
-        if (!personal || userId === signedInId()) {
+        if (!personal || userId === caller().userId()) {
           const etag = response.headers.get('ETag') ?? (body === copy?.body ? copy.etag : null)
           keepCopy(name, {body, etag, updatedAt: Date.now()})
         }

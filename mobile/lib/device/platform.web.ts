@@ -1,7 +1,7 @@
 import {enableScreens} from 'react-native-screens'
 
+import {i18n} from '@/lib/i18n'
 import {openStorage} from '@/lib/storage/records'
-import {useLanguageStore} from '@/stores/settings/language'
 
 import {dropStrayClicks} from './doubleClick.web'
 
@@ -12,10 +12,10 @@ export function connectPlatform(): void {
   dropStrayClicks()
 
   const showLanguage = (): void => {
-    document.documentElement.lang = useLanguageStore.getState()
+    document.documentElement.lang = i18n.language
   }
   showLanguage()
-  useLanguageStore.subscribe(showLanguage)
+  i18n.on('languageChanged', showLanguage)
 
   // Without this, a save here would overwrite what another tab has saved since.
   window.addEventListener('storage', ({key}) => {

@@ -37,6 +37,13 @@ export type OpenLink = (url: string) => Promise<boolean>
 /** The props with which the space bar presses a control of that role. */
 export type SpaceBarPress = (role?: string) => object | null
 
+export interface KeyValueStore {
+  keys: () => Promise<readonly string[]>
+  read: (key: string) => Promise<string | null>
+  write: (entries: [key: string, text: string][]) => Promise<void>
+  erase: (keys: string[]) => Promise<void>
+}
+
 export interface TokenVault {
   read: () => Promise<string | null>
   write: (token: string) => Promise<void>

@@ -1,7 +1,7 @@
-import AsyncStorage from '@react-native-async-storage/async-storage'
 import * as z from 'zod/mini'
 
-import {parseJson} from '../parse'
+import {keyValueStore} from '@/lib/device/keyValueStore'
+import {parseJson} from '@/lib/parse'
 
 /** Raise it, and migrate in `decode`, when a stored shape changes. */
 const STORAGE_VERSION = 1
@@ -10,9 +10,9 @@ const STORAGE_VERSION = 1
 export const disk = new Map<string, string>()
 
 export async function readDisk(): Promise<void> {
-  const keys = await AsyncStorage.getAllKeys().catch(() => [])
+  const keys = await keyValueStore.keys().catch(() => [])
   // One read a key: Android fails a whole batch for one value that it cannot read.
-  const values = await Promise.all(keys.map((key) => AsyncStorage.getItem(key).catch(() => null)))
+  const values = await Promise.all(keys.map((key) => keyValueStore.read(key).catch(() => null)))
   disk.clear()
   keys.forEach((key, index) => {
     const value = values[index]
@@ -22,13 +22,13 @@ export async function readDisk(): Promise<void> {
 
 export function writeDisk(entries: [key: string, text: string][]): Promise<void> {
   for (const [key, text] of entries) disk.set(key, text)
-  return AsyncStorage.multiSet(entries)
+  return keyValueStore.write(entries)
 }
 
 export async function eraseDisk(prefix: string): Promise<void> {
   const keys = [...disk.keys()].filter((key) => key.startsWith(prefix))
   for (const key of keys) disk.delete(key)
-  if (keys.length > 0) await AsyncStorage.multiRemove(keys)
+  if (keys.length > 0) await keyValueStore.erase(keys)
 }
 
 const envelopeSchema = z.object({version: z.literal(STORAGE_VERSION), value: z.unknown()})

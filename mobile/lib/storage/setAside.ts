@@ -2,7 +2,7 @@ import * as z from 'zod/mini'
 
 import {storedRecord, type StoredRecord} from './records'
 
-export interface Shelf<Item> {
+export interface SetAside<Item> {
   /** Moves the list out of sight, to wait for that user. */
   putAway: (userId: string) => Promise<unknown>
   /** Puts that user's items back, before any that were added since. */
@@ -16,23 +16,23 @@ const withoutRepeats = <Item>(items: Item[]): Item[] => [
 ]
 
 /** Keeps a list that exists only on this phone for a user whose session has expired. */
-export function shelfFor<Item>(name: string, list: StoredRecord<Item[]>): Shelf<Item> {
-  const useShelves = storedRecord(`shelved/${name}`, z.record(z.string(), list.schema), {})
+export function setAsideFor<Item>(name: string, list: StoredRecord<Item[]>): SetAside<Item> {
+  const useByUser = storedRecord(`shelved/${name}`, z.record(z.string(), list.schema), {})
   const allOf = (userId: string): Item[] =>
-    withoutRepeats([...(useShelves.getState()[userId] ?? []), ...list.getState()])
+    withoutRepeats([...(useByUser.getState()[userId] ?? []), ...list.getState()])
   const others = (userId: string): [string, Item[]][] =>
-    Object.entries(useShelves.getState()).filter(([owner]) => owner !== userId)
+    Object.entries(useByUser.getState()).filter(([owner]) => owner !== userId)
   const discard = (userId: string): Promise<void> =>
-    useShelves.save(Object.fromEntries(others(userId)))
+    useByUser.save(Object.fromEntries(others(userId)))
 
   return {
     putAway: (userId) =>
       Promise.all([
-        useShelves.save({...useShelves.getState(), [userId]: allOf(userId)}),
+        useByUser.save({...useByUser.getState(), [userId]: allOf(userId)}),
         list.save([]),
       ]),
     bringBack: async (userId) =>
-      userId in useShelves.getState() && Promise.all([list.save(allOf(userId)), discard(userId)]),
+      userId in useByUser.getState() && Promise.all([list.save(allOf(userId)), discard(userId)]),
     ofOthersThan: (userId) => others(userId).flatMap(([, items]) => items),
   }
 }

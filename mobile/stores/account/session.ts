@@ -14,21 +14,24 @@ export const useUser = storedRecord('user', z.nullable(userSchema), null)
 export const signedInId = (): string | undefined => useUser.getState()?.id
 
 /**
- * What happens to a person's data on the phone. Each step starts all its writes before it returns.
- * They reach the disk in order, while the stored user still or already names that person, so
- * after a crash between any two of them nobody else sees what is left.
+ * What happens to a person's data on the phone when their session starts, ends or expires. Each
+ * step must start all its writes before it returns. They then reach the disk while that person is
+ * the stored user, so a crash between any two writes shows nobody else what is left.
  */
-export type Handover = Record<'started' | 'ended' | 'expired', (userId: string) => Promise<unknown>>
+export type UserDataSteps = Record<
+  'started' | 'ended' | 'expired',
+  (userId: string) => Promise<unknown>
+>
 
-let handover: Handover | undefined
+let userData: UserDataSteps | undefined
 
 // A token that stays behind is never used without a user, and the next launch tries again.
 const eraseToken = (): Promise<void> => tokenVault.erase().catch(() => {})
 const inTurn = (change: () => Promise<unknown>): Promise<unknown> => exclusive('session', change)
 
 /** At launch: finishes a sign-in that a crash cut short, or drops a token that outlived its app. */
-export function resumeSession(steps: Handover): void {
-  handover = steps
+export function resumeSession(steps: UserDataSteps): void {
+  userData = steps
   const userId = signedInId()
   if (userId) void steps.started(userId)
   else void inTurn(async () => signedInId() ?? eraseToken())
@@ -38,7 +41,7 @@ async function leave(how: 'ended' | 'expired'): Promise<void> {
   const userId = signedInId()
   if (!userId) return
   await Promise.all([
-    handover?.[how](userId),
+    userData?.[how](userId),
     useExpiredUserId.save(how === 'expired' ? userId : null),
     useUser.save(null),
   ])
@@ -62,7 +65,7 @@ export async function startSession({token, user}: Session): Promise<void> {
     // A reset link can open another account over the current one.
     if (signedInId() !== user.id) await leave('expired')
     await tokenVault.write(token)
-    await Promise.all([useUser.save(user), useExpiredUserId.save(null), handover?.started(user.id)])
+    await Promise.all([useUser.save(user), useExpiredUserId.save(null), userData?.started(user.id)])
   })
 }
 
@@ -71,7 +74,7 @@ export async function endSession(userId: string): Promise<void> {
   await inTurn(async () => {
     if (signedInId() === userId) return leave('ended')
     if (useExpiredUserId.getState() !== userId) return
-    await Promise.all([handover?.ended(userId), useExpiredUserId.save(null)])
+    await Promise.all([userData?.ended(userId), useExpiredUserId.save(null)])
   })
 }
 
@@ -83,7 +86,7 @@ export async function expireSession(refusedToken: string | null): Promise<void> 
   })
 }
 
-/** Takes the server's newer word on the user, unless someone else is signed in by now. */
+/** Saves the profile that the server answered, unless someone else is signed in by now. */
 export async function updateUser(user: User): Promise<void> {
   const changed = JSON.stringify(user) !== JSON.stringify(useUser.getState())
   if (changed && signedInId() === user.id) await useUser.save(user)

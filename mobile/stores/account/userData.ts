@@ -2,42 +2,42 @@ import type {ParkingSession} from '@roadside/core/parking'
 
 import {forgetPersonalResources} from '@/lib/api/resource'
 import {notifier} from '@/lib/device/notifier'
-import {shelfFor} from '@/lib/storage/setAside'
+import {setAsideFor} from '@/lib/storage/setAside'
 
 import {useAccountCopy} from '@/stores/sync/accountCopy'
 import {helpSms, useHelpDraft} from '@/stores/help/draft'
 import {emptyOutbox} from '@/stores/sync/outbox'
 import {adoptGuestRecords} from '@/stores/sync/ownRecords'
 import {forgetParking, parkingSms, useParkingSessions} from '@/stores/parking/sessions'
-import type {Handover} from './session'
+import type {UserDataSteps} from './session'
 import {useLastPlate} from '@/stores/vehicles/vehicles'
 
-const parkingShelf = shelfFor('parking', useParkingSessions)
-const SHELVES = [
-  parkingShelf,
-  shelfFor('parking-sms', parkingSms.useAttempts),
-  shelfFor('help-sms', helpSms.useAttempts),
+const parkingSetAside = setAsideFor('parking', useParkingSessions)
+const SET_ASIDE = [
+  parkingSetAside,
+  setAsideFor('parking-sms', parkingSms.useAttempts),
+  setAsideFor('help-sms', helpSms.useAttempts),
 ]
 
-const silence = async ({reminderId}: ParkingSession): Promise<unknown> =>
+const cancelReminder = async ({reminderId}: ParkingSession): Promise<unknown> =>
   reminderId && notifier.cancel(reminderId)
 
 /** Whatever the server can send again, or the driver can pick again. */
 const forgetReplaceable = (): Promise<unknown> =>
   Promise.all([useAccountCopy.save(null), useLastPlate.save(null), forgetPersonalResources()])
 
-export const handover: Handover = {
+export const userDataSteps: UserDataSteps = {
   started: (userId) =>
     Promise.all([
       adoptGuestRecords(userId),
-      ...SHELVES.map((shelf) => shelf.bringBack(userId)),
-      ...parkingShelf.ofOthersThan(userId).map(silence),
+      ...SET_ASIDE.map((list) => list.bringBack(userId)),
+      ...parkingSetAside.ofOthersThan(userId).map(cancelReminder),
     ]),
 
   ended: (userId) =>
     Promise.all([
-      // Back first, so that their reminders are cancelled with the rest.
-      ...SHELVES.map((shelf) => shelf.bringBack(userId)),
+      // What was set aside comes back first, so that `forgetParking` cancels its reminders too.
+      ...SET_ASIDE.map((list) => list.bringBack(userId)),
       forgetParking(),
       helpSms.forgetAll(),
       emptyOutbox(userId),
@@ -48,6 +48,6 @@ export const handover: Handover = {
   // reminder still rings, and a note that they are typing on Help stays.
   expired(userId) {
     useHelpDraft.setState({plate: undefined})
-    return Promise.all([...SHELVES.map((shelf) => shelf.putAway(userId)), forgetReplaceable()])
+    return Promise.all([...SET_ASIDE.map((list) => list.putAway(userId)), forgetReplaceable()])
   },
 }

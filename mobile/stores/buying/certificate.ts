@@ -18,7 +18,10 @@ export async function showCertificate({id, userId, policyNumber}: Policy): Promi
   await pdfViewer.show(`${policyNumber}.pdf`, pdf)
 }
 
-/** Removes shown certificates now, and whenever their owner's session ends. Returns its stop. */
+/**
+ * Removes shown certificates now, and whenever their owner's session ends, until the returned
+ * function is called.
+ */
 export function discardCertificates(): () => void {
   const discard = (): void => {
     try {

@@ -37,7 +37,7 @@ export async function syncNow(): Promise<void> {
   await queryClient.invalidateQueries({queryKey})
 }
 
-/** Keeps whoever is signed in synchronised, on any screen. Returns its stop. */
+/** Keeps whoever is signed in synchronised on any screen, until the returned function is called. */
 export function startSync(): () => void {
   const optionsFor = (userId?: string): QueryObserverOptions<null> => ({
     ...syncQuery(userId),
