@@ -11,7 +11,7 @@ import {isSignedLately} from './signature'
 /** Well inside the app's own 10 s, so that the buyer gets our error and not a timeout. */
 const TIMEOUT_MS = 6000
 
-/** The protocol of docs/gateway.md. */
+/** The protocol of docs/running/gateway.md. */
 export function httpGateway(settings: GatewaySettings, ownOrigin: () => string): Gateway {
   async function call(method: string, path: string, order?: NewOrder): Promise<OrderReport | null> {
     const url = new URL(`${settings.url.replace(/\/$/, '')}/orders${path}`, ownOrigin())

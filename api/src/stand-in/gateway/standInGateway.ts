@@ -16,7 +16,7 @@ export interface StandInGateway {
   outcome: () => CardOutcome | 'ask'
 }
 
-/** A card gateway that speaks docs/gateway.md and moves no money. */
+/** A card gateway that speaks docs/running/gateway.md and moves no money. */
 export const standInGateway: FastifyPluginAsync<StandInGateway> = async (app, gateway) => {
   const {ledger} = gateway
   const pagePath = (order: Order): string => `${app.prefix}/pay/${order.reference}`
