@@ -2,7 +2,7 @@ import * as z from 'zod/mini'
 
 import {helpRequestSchema, MAX_HELP_REQUESTS, type HelpRequest} from './contract/helpRequests'
 import {problemSchema, type Problem} from './contract/problem'
-import {vehicleSchema, type Vehicle} from './contract/vehicles'
+import {optionalDetailsOf, vehicleSchema, type Vehicle} from './contract/vehicles'
 
 const changeSchema = z.union([
   z.object({kind: z.literal(['saveVehicle', 'deleteVehicle']), record: vehicleSchema}),
@@ -16,7 +16,7 @@ export const outboxEntrySchema = z.object({
   /** The only user who sees it, and in whose name it is sent. */
   userId: z.string(),
   change: changeSchema,
-  /** Set aside: it is not sent again until the driver says so. */
+  /** The server's answer if it refused the change, which then waits until the driver retries. */
   refusal: z.nullable(problemSchema),
 })
 export type OutboxEntry = z.infer<typeof outboxEntrySchema>
@@ -27,19 +27,19 @@ export interface OwnRecords {
   history: HelpRequest[]
 }
 
-/** A plate is listed once: adding it again can only give it a nickname. */
+/** A plate is listed once: adding it again can only fill in optional details, such as a nickname. */
 function withVehicle(vehicles: Vehicle[], saved: Vehicle): Vehicle[] {
   const earlier = vehicles.find(({id}) => id === saved.id)
   const twin = vehicles.find(({id, plate}) => plate === saved.plate && id !== saved.id)
   if (earlier && twin) return vehicles
   if (!earlier && !twin) return [...vehicles, saved]
   return vehicles.map((vehicle) => {
-    if (vehicle === twin) return {...twin, nickname: saved.nickname ?? twin.nickname}
+    if (vehicle === twin) return {...twin, ...optionalDetailsOf(saved)}
     return vehicle === earlier ? saved : vehicle
   })
 }
 
-// An SMS confirmed late belongs where it was sent, which may be under a later call.
+// Sorted by when each was sent, since the driver may confirm an SMS after making a later call.
 function withHelpRequests(history: HelpRequest[], added: HelpRequest[]): HelpRequest[] {
   const byId = new Map([...added, ...history].map((request) => [request.id, request]))
   return [...byId.values()]

@@ -1,15 +1,20 @@
 import {idField} from '@roadside/core/contract/fields'
-import {vehicleInputSchema, vehicleSchema, type Vehicle} from '@roadside/core/contract/vehicles'
+import {
+  detailsOf,
+  vehicleInputSchema,
+  vehicleSchema,
+  type Vehicle,
+} from '@roadside/core/contract/vehicles'
 import * as z from 'zod/mini'
 
 import {NO_CONTENT, type Feature} from '../http/api'
-import {addVehicle, deleteVehicle, editVehicle, listVehicles} from './garage'
+import {addVehicle, deleteVehicle, editVehicle, listVehicles} from './records'
 import type {VehicleRow} from './tables'
 
 const params = z.object({id: idField})
 
-function present({id, userId, plate, nickname, foreign, createdAt}: VehicleRow): Vehicle {
-  return {id, userId, plate, nickname, foreign, createdAt: createdAt.toISOString()}
+function present({id, userId, createdAt, ...row}: VehicleRow): Vehicle {
+  return {id, userId, ...detailsOf(row), createdAt: createdAt.toISOString()}
 }
 
 export const vehicleRoutes: Feature = (api, {db, now}) => {

@@ -1,4 +1,5 @@
 import {
+  detailsOf,
   DUPLICATE_PLATE,
   MAX_VEHICLES,
   TOO_MANY_VEHICLES,
@@ -34,12 +35,10 @@ export function vehicleConflict({id, plate}: VehicleInput): string | null {
 const vehicleWithId = (id?: string): Vehicle | undefined =>
   useVehicles.getState().find((vehicle) => vehicle.id === id)
 
-export function saveVehicle({id, plate, nickname, foreign}: VehicleInput): Promise<void> {
+export function saveVehicle({id, ...input}: VehicleInput): Promise<void> {
   const record: Vehicle = {
     ...(vehicleWithId(id) ?? {id: newId(), userId: null, createdAt: new Date().toISOString()}),
-    plate,
-    nickname: nickname || null,
-    foreign: foreign ?? false,
+    ...detailsOf(input),
   }
   return makeChange({kind: 'saveVehicle', record})
 }

@@ -1,6 +1,8 @@
 import {randomUUID} from 'node:crypto'
 
 import {
+  BLANK_DETAILS,
+  detailsOf,
   DUPLICATE_PLATE,
   MAX_VEHICLES,
   TOO_MANY_VEHICLES,
@@ -17,12 +19,6 @@ const MAX_DELETED_IDS = 1000
 
 const duplicatePlate = problem(409, 'duplicate-plate', DUPLICATE_PLATE)
 const tooManyVehicles = problem(409, 'too-many-vehicles', TOO_MANY_VEHICLES)
-
-type Details = Pick<VehicleRow, 'plate' | 'nickname' | 'foreign'>
-
-function detailsOf({plate, nickname, foreign = false}: VehicleInput): Details {
-  return {plate, nickname: nickname || null, foreign}
-}
 
 function refuseDuplicate(others: VehicleRow[], plate: string): void {
   const twin = others.find((vehicle) => vehicle.plate === plate)
@@ -88,7 +84,7 @@ export async function deleteVehicle(tx: Db, userId: string, id: string, now: Dat
   const isOwn = eq(vehicles.userId, userId)
   const deleted = await tx
     .update(vehicles)
-    .set({plate: '', nickname: null, deletedAt: now})
+    .set({...BLANK_DETAILS, deletedAt: now})
     .where(and(eq(vehicles.id, id), isOwn))
     .returning({id: vehicles.id})
   if (deleted.length === 0) throw notFound()
