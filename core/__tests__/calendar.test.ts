@@ -36,6 +36,7 @@ test('days are counted across clock changes and leap days', () => {
   expect(addDays('2027-03-27', 2)).toBe('2027-03-29')
   expect(daysBetween('2028-02-28', '2028-03-01')).toBe(2)
   expect(addYear('2028-02-29')).toBe('2029-02-28')
+  expect(addYear('2028-02-29', -1)).toBe('2027-02-28')
   expect(addYear('2027-02-28')).toBe('2028-02-28')
   expect(weekdayOf('2027-01-10')).toBe(6)
 })

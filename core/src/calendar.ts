@@ -1,3 +1,8 @@
+// eslint-disable-next-line @typescript-eslint/triple-slash-reference -- the library ships no types
+/// <reference path="./timezone.d.ts" />
+import inZone from 'timezone'
+import belgradeRules from 'timezone/Europe/Belgrade.js'
+
 /** A calendar day as `YYYY-MM-DD`. Such strings compare in calendar order. */
 export type Day = string
 
@@ -14,21 +19,25 @@ export interface WallClock {
 // Days are counted in UTC, where each has 24 hours whatever the device's zone.
 const dayAt = (utcMs: number): Day => new Date(utcMs).toISOString().slice(0, 10)
 
-/** The clocks change at 01:00 UTC on the last Sunday of March and of October. */
-function clockChange(year: number, month: 2 | 9): number {
-  const lastDay = new Date(Date.UTC(year, month, 31, 1))
-  return lastDay.getTime() - lastDay.getUTCDay() * DAY_MS
+export const TIME_ZONE = 'Europe/Belgrade'
+
+// Not Intl: it loads all its zone tables during launch, and Hermes's differs between platforms.
+const formatInBelgrade = inZone(belgradeRules, TIME_ZONE)
+// The library walks the zone's rules at every call, too slowly for an export's thousands of rows.
+const offsetByHour = new Map<number, number>()
+
+/** How many hours Belgrade's clocks are ahead of UTC at that instant. */
+export function belgradeOffset(instant: number): number {
+  const hour = Math.floor(instant / HOUR_MS)
+  const offset = offsetByHour.get(hour) ?? parseInt(formatInBelgrade(hour * HOUR_MS, '%:z'), 10)
+  offsetByHour.set(hour, offset)
+  return offset
 }
 
-/**
- * What a clock in Belgrade shows at that instant, wherever the phone or server stands. Intl would
- * load its zone tables during launch; a test holds this rule to them.
- */
+/** What a clock in Belgrade shows at that instant, wherever the phone or server stands. */
 export function belgradeClock(instant: Date | number): WallClock {
   const time = Number(instant)
-  const year = new Date(time).getUTCFullYear()
-  const isSummer = time >= clockChange(year, 2) && time < clockChange(year, 9)
-  const wall = new Date(time + (isSummer ? 2 : 1) * HOUR_MS)
+  const wall = new Date(time + belgradeOffset(time) * HOUR_MS)
   return {day: dayAt(wall.getTime()), hour: wall.getUTCHours(), minute: wall.getUTCMinutes()}
 }
 
@@ -40,9 +49,9 @@ export function addDays(day: Day, count: number): Day {
   return dayAt(Date.parse(day) + count * DAY_MS)
 }
 
-/** The same date a year on; 29 February gives 28 February. */
-export function addYear(day: Day): Day {
-  return `${Number(day.slice(0, 4)) + 1}${day.slice(4).replace('-02-29', '-02-28')}`
+/** The same date a year on, or with -1 a year before. 29 February gives 28 February. */
+export function addYear(day: Day, direction: 1 | -1 = 1): Day {
+  return `${Number(day.slice(0, 4)) + direction}${day.slice(4).replace('-02-29', '-02-28')}`
 }
 
 export function daysBetween(from: Day, to: Day): number {

@@ -27,7 +27,7 @@ export const parkingSessionSchema = z.object({
   status: z.enum(['active', 'ended']),
   /** As it was when paid, so that the session is shown and extended without the catalogue. */
   zone: parkingZoneSchema,
-  /** The messages already counted. */
+  /** The messages whose time is already added, so that a repeated confirmation adds none. */
   smsIds: z.array(z.string()),
   reminderId: z.nullable(z.string()),
 })

@@ -21,5 +21,14 @@ export function paymentStage(payment: Pick<Payment, 'status' | 'cardSubmitted'>)
   }
 }
 
-/** Where on our own origin the card page sends the browser back to. It proves nothing. */
+/** The date on a receipt, on screen and in the mail. A refund has a line of its own. */
+export function transactionTime<Instant>(payment: {
+  capturedAt: Instant | null
+  failedAt: Instant | null
+  createdAt: Instant
+}): Instant {
+  return payment.capturedAt ?? payment.failedAt ?? payment.createdAt
+}
+
+/** The path to which the card page sends the browser back. Arriving there proves no payment. */
 export const paymentReturnPath = (paymentId: string): string => `/payment/${paymentId}`

@@ -16,7 +16,7 @@ export const needsVehicle = (category: InsuranceCategory): boolean => category =
 type Dated = Period & Pick<Policy, 'status'>
 export type Subject = Period & Pick<Policy, 'productId' | 'category' | 'insuredName' | 'plate'>
 
-/** The status, with `paid` told apart by the calendar. */
+/** The status, with `paid` split by whether the policy's period is ahead, running or over. */
 export type PolicyStanding = Exclude<Policy['status'], 'paid'> | 'upcoming' | 'valid' | 'ended'
 
 export function policyStanding({status, startDate, endDate}: Dated, today: Day): PolicyStanding {

@@ -8,7 +8,7 @@ export function visibleEvents(events: RoadEvent[], now: number): RoadEvent[] {
   return events.filter((event) => !hasEnded(event, now))
 }
 
-/** The last moment up to `now` at which an event ended. The visible ones are the same ever since. */
+/** When an event last ended, up to `now`. The list of visible events has not changed since then. */
 export function lastExpiry(events: RoadEvent[], now: number): number {
   return events.map(endOf).reduce((last, end) => (end <= now ? Math.max(last, end) : last), 0)
 }

@@ -16,32 +16,32 @@ export interface Reader {
 
 export class SettingsError extends Error {}
 
-/** Reads to the end and then throws one message with every fault. It never quotes a value. */
+/** Reads to the end and then throws one message with every mistake. It never quotes a value. */
 export function readEnvironment<Result>(
   env: Environment,
   read: (reader: Reader) => Result
 ): Result {
-  const faults: string[] = []
+  const mistakes: string[] = []
   const isSet = (name: string): boolean => Boolean(env[name]?.trim())
 
   function optional<Value>(name: string, rule: Rule<Value>): Value | undefined {
     if (!isSet(name)) return undefined
     const {data, error} = rule.safeParse(env[name]?.trim())
-    if (error) faults.push(`${name} ${error.issues[0]?.message}`)
+    if (error) mistakes.push(`${name} ${error.issues[0]?.message}`)
     return data
   }
 
   const result = read({
     optional,
     required<Value>(name: string, rule: Rule<Value>) {
-      if (!isSet(name)) faults.push(`${name} is missing`)
-      // A result with a hole in it never leaves this function.
+      if (!isSet(name)) mistakes.push(`${name} is missing`)
+      // If the value is missing, `readEnvironment` throws and the result is never used.
       return optional(name, rule) as Value
     },
     hasAny: (...names) => names.some(isSet),
   })
-  if (faults.length === 0) return result
-  throw new SettingsError(['Mend these settings:', ...faults].join('\n  - '))
+  if (mistakes.length === 0) return result
+  throw new SettingsError(['Mend these settings:', ...mistakes].join('\n  - '))
 }
 
 export const rule = (holds: (text: string) => boolean, error: string): z.core.$ZodCheck<string> =>

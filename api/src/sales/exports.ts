@@ -1,4 +1,4 @@
-import {belgradeDay, type Day} from '@roadside/core/calendar'
+import {belgradeDay, TIME_ZONE, type Day} from '@roadside/core/calendar'
 import {formatTime} from '@roadside/core/format'
 import {toDinars} from '@roadside/core/money'
 import {toLatin} from '@roadside/core/script'
@@ -15,7 +15,7 @@ export interface DayRange {
 }
 
 function within({from, to}: DayRange, ...moments: Column[]): SQL | undefined {
-  const days = moments.map((moment) => sql`(${moment} at time zone 'Europe/Belgrade')::date`)
+  const days = moments.map((moment) => sql`(${moment} at time zone ${TIME_ZONE})::date`)
   return or(...days.map((day) => sql`${day} between ${from} and ${to}`))
 }
 

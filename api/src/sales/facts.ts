@@ -2,6 +2,7 @@ import {formatDay, formatDayAndTime, formatMoney} from '@roadside/core/format'
 import {inLanguage, type Bilingual, type Language} from '@roadside/core/language'
 import type {MembershipPeriod} from '@roadside/core/membership'
 import {toDinars} from '@roadside/core/money'
+import {transactionTime} from '@roadside/core/payment'
 
 import type {PaymentRow, PolicyRow} from './tables'
 
@@ -38,12 +39,13 @@ export function membershipFacts({memberNumber, validTo}: MemberCard, language: L
 
 /** What Serbian acquirers require on every confirmation. */
 export function paymentFacts(payment: PaymentRow, language: Language): Fact[] {
-  const {refundedAt, failedAt, capturedAt, createdAt} = payment
-  const endedAt = refundedAt ?? failedAt ?? capturedAt ?? createdAt
+  const written = (instant: Date | null): string | null =>
+    instant && formatDayAndTime(instant, language)
   return factsIn(language, [
     [{sr: 'Износ', en: 'Amount'}, formatMoney(toDinars(payment.amountPara), language)],
     [{sr: 'Број наруџбине', en: 'Order id'}, payment.orderId],
     [{sr: 'Код ауторизације', en: 'Authorisation code'}, payment.authorisationCode ?? '–'],
-    [{sr: 'Датум трансакције', en: 'Transaction date'}, formatDayAndTime(endedAt, language)],
+    [{sr: 'Датум трансакције', en: 'Transaction date'}, written(transactionTime(payment))],
+    [{sr: 'Враћено', en: 'Refunded'}, written(payment.refundedAt)],
   ])
 }

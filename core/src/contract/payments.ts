@@ -61,7 +61,7 @@ export const paymentSchema = z.object({
 })
 export type Payment = z.infer<typeof paymentSchema>
 
-/** The refusals that the app answers with more than their `detail`. None has charged anything. */
+/** The problems that the app answers with more than their `detail`. None has charged anything. */
 export const saleProblemSchema = z.discriminatedUnion('type', [
   // 409. Show the new price, then send it: in the same call again, or by `PATCH /policies/:id`.
   z.extend(problemSchema, {type: z.literal('/problems/price-changed'), priceRsd: z.number()}),

@@ -47,7 +47,7 @@ export function staleMinutes(fix: Fix, now: number): number | null {
   return age > STALE_AFTER_MS ? Math.floor(age / MINUTE_MS) : null
 }
 
-/** What the phone lets the app know. `blocked` is a refusal that only Settings can lift. */
+/** What the phone lets the app know. `blocked` is a denial that only Settings can lift. */
 export type LocationAccess = 'precise' | 'approximate' | 'servicesOff' | 'denied' | 'blocked'
 
 export type LocationState =

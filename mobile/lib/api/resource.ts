@@ -19,7 +19,8 @@ export interface Resource<Data> {
 /** Starts the key of every query that sign-out drops. */
 export const PERSONAL = 'personal'
 
-// Another tab or a late answer can replace the copy, which is then no longer what the screen shows.
+// The text that each shown value was parsed from. The stored copy cannot say: another tab or a late
+// answer may have replaced it.
 const parsedFrom = new WeakMap<object, string>()
 
 function remember<Data>(data: Data, body = ''): Data {

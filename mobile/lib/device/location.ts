@@ -43,7 +43,7 @@ function follow({ask, onAccess, onFix, onFailure}: LocationListener): () => void
       stopWaiting = () => clearTimeout(poll)
     }
     if (access !== 'precise' && access !== 'approximate') return
-    // Only a head start: the watch decides whether the search failed.
+    // The last known fix is optional: only the watch decides whether the search failed.
     Location.getLastKnownPositionAsync().then(report, () => {})
     const watch = await Location.watchPositionAsync(WATCH, report, onFailure)
     stopWaiting = watch.remove

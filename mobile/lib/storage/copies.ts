@@ -28,7 +28,7 @@ const ignore = (): void => {}
 
 export function keepCopy(name: string, {body, ...label}: Copy): void {
   if (body.length > PART_LENGTH * MAX_PARTS) return void forgetCopies(`${name}/`).catch(ignore)
-  // Never between the halves of an emoji, which a store may mangle.
+  // A part never ends between the halves of an emoji, which the storage may mangle.
   const cutAt = (part: number): number =>
     part * PART_LENGTH - Number(/[\udc00-\udfff]/.test(body.charAt(part * PART_LENGTH)))
   const changedParts = PARTS.map((part): [string, string] => [

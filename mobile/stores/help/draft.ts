@@ -47,7 +47,10 @@ export const helpSms = createSmsFlow('help', helpRequestSchema, async (request) 
   await recordHelpRequest(request)
 })
 
-/** A second try within a minute corrects the first. After that the first may well have gone. */
+/**
+ * The `subject` of this request's SMS attempt. A second try within a minute shares the first's, and
+ * so replaces it. After that the first may well have been sent, and is asked about separately.
+ */
 export function subjectOf({id, sentAt}: HelpRequest): string {
   const [last] = helpSms.useAttempts.getState()
   return last && Date.parse(sentAt) - Date.parse(last.kept.sentAt) < MINUTE_MS ? last.subject : id

@@ -1,4 +1,11 @@
-import {addDays, belgradeClock, HOUR_MS, type Day} from '@roadside/core/calendar'
+import {
+  addDays,
+  belgradeClock,
+  belgradeOffset,
+  DAY_MS,
+  HOUR_MS,
+  type Day,
+} from '@roadside/core/calendar'
 import {dayField, instantField} from '@roadside/core/contract/fields'
 import {searchKey} from '@roadside/core/script'
 
@@ -57,14 +64,11 @@ function splitDay(given: unknown): [Day, string] | Refusal {
   return dayField.safeParse(day).success ? [day, value.slice(written.length)] : NOT_A_DATE
 }
 
-const BELGRADE_OFFSETS = [1, 2]
-
 /** The offsets, in hours, at which Belgrade's clocks show that hour: none, one or two. */
 function offsetsAt(day: Day, hour: number): number[] {
   const asIfUtc = Date.parse(day) + hour * HOUR_MS
-  return BELGRADE_OFFSETS.filter(
-    (offset) => belgradeClock(asIfUtc - offset * HOUR_MS).hour === hour
-  )
+  const nearby = new Set([asIfUtc - DAY_MS, asIfUtc + DAY_MS].map(belgradeOffset))
+  return [...nearby].filter((offset) => belgradeOffset(asIfUtc - offset * HOUR_MS) === offset)
 }
 
 function isoOffset(zone: string): string {
@@ -91,8 +95,8 @@ function writeInstant(instant: string): string {
   const {day, hour, minute} = belgradeClock(Date.parse(instant))
   const seconds = instant.slice(16, 19).replace(':00', '')
   const written = `${day} ${twoDigits(hour)}:${twoDigits(minute)}${seconds}`
-  if (hour !== 2 || offsetsAt(day, hour).length === 1) return written
-  return `${written}+0${hour - new Date(instant).getUTCHours()}:00`
+  if (offsetsAt(day, hour).length === 1) return written
+  return `${written}+0${belgradeOffset(Date.parse(instant))}:00`
 }
 
 function instant(timeOfBareDate: string): FieldFormat<string> {

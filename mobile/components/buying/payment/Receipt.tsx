@@ -1,4 +1,5 @@
 import type {Payment} from '@roadside/core/contract/payments'
+import {transactionTime} from '@roadside/core/payment'
 import type {ReactElement} from 'react'
 import {useTranslation} from 'react-i18next'
 
@@ -10,16 +11,13 @@ import {useFormat} from '@/hooks/useFormat'
 export function Receipt({payment}: {payment: Payment}): ReactElement {
   const {t} = useTranslation()
   const format = useFormat()
-  const {orderId, authorisationCode, capturedAt, failedAt, refundedAt, createdAt} = payment
+  const {orderId, authorisationCode, refundedAt} = payment
   return (
     <Card testID="receipt">
       <Fact label={t('payment.amount')} value={format.money(payment.amountRsd)} figure />
       <Fact label={t('payment.order')} value={orderId} figure />
       <Fact label={t('payment.authorisation')} value={authorisationCode} figure />
-      <Fact
-        label={t('payment.date')}
-        value={format.dayAndTime(capturedAt ?? failedAt ?? createdAt)}
-      />
+      <Fact label={t('payment.date')} value={format.dayAndTime(transactionTime(payment))} />
       <Fact label={t('payment.refundedOn')} value={refundedAt && format.dayAndTime(refundedAt)} />
     </Card>
   )
