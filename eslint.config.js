@@ -6,23 +6,21 @@ import typescript from 'typescript-eslint'
 
 const TESTS = ['**/__tests__/**', 'e2e/**']
 
+// The app's layers, from the top. Each imports only from itself and those after it.
+const LAYERS = ['app', 'forms', 'components', 'hooks', 'stores', 'lib']
+
+// These only draw, lay out or follow a finger, and work alike on every platform.
+const DRAWING_LIBRARIES = [
+  'gesture-handler',
+  'qrcode-svg',
+  'reanimated',
+  'safe-area-context',
+  'svg',
+  'worklets',
+]
 const NATIVE_MODULES = {
-  group: [
-    'expo-auth-session',
-    'expo-clipboard',
-    'expo-file-system',
-    'expo-location',
-    'expo-notifications',
-    'expo-secure-store',
-    'expo-sharing',
-    'expo-sms',
-    'expo-video',
-    'expo-web-browser',
-    'react-native-maps',
-    'react-native-webview',
-    '@react-native-community/*',
-  ],
-  message: 'Native modules stay behind lib/device/ or the map, video and date components.',
+  regex: `^(@?expo|@react-native|react-native-(?!(${DRAWING_LIBRARIES.join('|')})$))`,
+  message: 'Native modules are imported only in lib/device.',
 }
 const HEAVY_IMPORTS = {
   regex: '^(zod|date-fns|@expo/vector-icons(/MaterialCommunityIcons)?)$',
@@ -40,6 +38,21 @@ const API_FEATURES = {
 const NOT_THE_API = {group: ['@roadside/api*', '**/api/src/**'], message: 'Share it through core.'}
 
 const forbidImports = (...patterns) => ({'no-restricted-imports': ['error', {patterns}]})
+const layersAbove = (layer) => ({
+  regex: `^(@|(.*/)?\\.\\.)/(${LAYERS.slice(0, LAYERS.indexOf(layer)).join('|')})(/|$)`,
+  message: `Imports run one way: ${LAYERS.join(' > ')}.`,
+})
+/** Also covers `require()` and `import()`, which no-restricted-imports does not see. */
+const forbidInApp = (...patterns) => ({
+  ...forbidImports(...patterns, HEAVY_IMPORTS, NOT_THE_API),
+  'no-restricted-syntax': [
+    'error',
+    ...patterns.map(({regex, message}) => ({
+      selector: `:matches(ImportExpression, CallExpression[callee.name='require']) > Literal[value=/${regex.replaceAll('/', '\\x2F')}/]`,
+      message,
+    })),
+  ],
+})
 const missingFromHermes = (names) => ({...names, message: 'Hermes does not have it.'})
 
 export default defineConfig([
@@ -116,10 +129,16 @@ export default defineConfig([
   {
     files: ['mobile/**/*.{ts,tsx}'],
     ignores: TESTS,
-    rules: forbidImports(NATIVE_MODULES, HEAVY_IMPORTS, NOT_THE_API),
+    rules: forbidInApp(NATIVE_MODULES),
   },
+  ...LAYERS.slice(1).map((layer) => ({
+    files: [`mobile/${layer}/**`],
+    rules: forbidInApp(NATIVE_MODULES, layersAbove(layer)),
+  })),
   {
-    files: ['mobile/lib/device/**', 'mobile/components/{map,video,date}/**'],
-    rules: forbidImports(HEAVY_IMPORTS, NOT_THE_API),
+    files: ['mobile/{styles,translations}/**'],
+    rules: forbidInApp(NATIVE_MODULES, layersAbove('lib')),
   },
+  {files: ['mobile/lib/device/**'], rules: forbidInApp(layersAbove('lib'))},
+  {files: ['mobile/app.config.ts'], rules: forbidInApp()},
 ])

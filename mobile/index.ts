@@ -1,8 +1,7 @@
 import '@/lib/pluralRules'
 
-import {registerRootComponent} from 'expo'
-
 import {App} from '@/app/App'
 import {startAfterSkippingBankPages} from '@/lib/device/bankHistory'
+import {registerRootComponent} from '@/lib/device/shell'
 
 startAfterSkippingBankPages(() => registerRootComponent(App))

@@ -1,6 +1,4 @@
 import {QueryClientProvider} from '@tanstack/react-query'
-import {useFonts} from 'expo-font'
-import {StatusBar} from 'expo-status-bar'
 import {useEffect, useState, type ReactElement} from 'react'
 import {I18nextProvider} from 'react-i18next'
 import {StyleSheet, useColorScheme, View} from 'react-native'
@@ -8,6 +6,8 @@ import {initialWindowMetrics, SafeAreaProvider} from 'react-native-safe-area-con
 
 import {ICON_FONT_FILE} from '@/components/ui/Icon'
 import {queryClient} from '@/lib/api/queryClient'
+import {useFonts} from '@/lib/device/fonts'
+import {StatusBar} from '@/lib/device/shell'
 import {i18n} from '@/lib/i18n'
 import {openStorage} from '@/lib/storage/records'
 import {COLUMN_WIDTH} from '@/styles/metrics'

@@ -4,16 +4,16 @@ import {QueryObserver} from '@tanstack/react-query'
 import {setCaller} from '@/lib/api/caller'
 import {queryClient} from '@/lib/api/queryClient'
 import {connectPlatform} from '@/lib/device/platform'
-import {discardCertificates} from '@/stores/buying/certificate'
-import {startSync} from '@/stores/sync/schedule'
-import {useLanguageStore} from '@/stores/settings/language'
-import {refreshConfig} from '@/stores/settings/config'
-import {userDataSteps} from '@/stores/account/userData'
 import {expireSession, readToken, resumeSession, signedInId} from '@/stores/account/session'
+import {userDataSteps} from '@/stores/account/userData'
+import {discardCertificates} from '@/stores/buying/certificate'
+import {refreshConfig} from '@/stores/settings/config'
+import {useLanguageStore} from '@/stores/settings/language'
+import {startSync} from '@/stores/sync/schedule'
 
-import {watchChangeOfHands} from './resetOnUserChange'
+import {resetOnUserChange} from './resetOnUserChange'
 
-/** What runs for as long as the app does, whichever screen is open. Returns its stop. */
+/** Starts the work that belongs to no screen, and returns a function that stops it. */
 export function startBackgroundWork(): () => void {
   connectPlatform()
   setCaller({
@@ -28,7 +28,7 @@ export function startBackgroundWork(): () => void {
     discardCertificates(),
     new QueryObserver(queryClient, config).subscribe(() => {}),
     startSync(),
-    watchChangeOfHands(),
+    resetOnUserChange(),
   ]
   return () => stops.forEach((stop) => stop())
 }

@@ -1,19 +1,18 @@
 import {StackActions} from '@react-navigation/native'
 
 import {derivedStore} from '@/lib/derivedStore'
-import {clearHelpDraft} from '@/stores/help/draft'
-import {signedInId, useExpiredUserId, useUser} from '@/stores/account/session'
-
 import {navigator} from '@/lib/navigation/navigate'
 import {PATHS, type RouteName} from '@/lib/navigation/routes'
+import {signedInId, useExpiredUserId, useUser} from '@/stores/account/session'
+import {clearHelpDraft} from '@/stores/help/draft'
 
-// After a 401 the phone is presumably in the same hands, until someone else signs in.
-const useHolder = derivedStore(
+// An expired session is no change of user: that takes a sign-out or someone else's sign-in.
+const useLastUserId = derivedStore(
   [useUser, useExpiredUserId],
   () => signedInId() ?? useExpiredUserId.getState()
 )
 
-/** A tab would keep its half-filled form. The one where someone is signing in or out stays. */
+/** Takes each tab back to its first screen, except the one where someone is signing in or out. */
 function closeOpenTasks(): void {
   const tabs = navigator.isReady() ? navigator.getRootState()?.routes : []
   for (const {state: stack} of tabs ?? []) {
@@ -25,9 +24,9 @@ function closeOpenTasks(): void {
   }
 }
 
-/** Drops what the last person left on the screens, in every browser tab. Returns its stop. */
-export function watchChangeOfHands(): () => void {
-  return useHolder.subscribe((_holder, previous) => {
+/** Clears the previous user's open forms on each change of user, until the result is called. */
+export function resetOnUserChange(): () => void {
+  return useLastUserId.subscribe((_current, previous) => {
     if (!previous) return
     clearHelpDraft()
     closeOpenTasks()

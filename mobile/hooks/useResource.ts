@@ -1,9 +1,21 @@
+import {useFocusEffect, useNavigation} from '@react-navigation/native'
 import {useQuery} from '@tanstack/react-query'
+import {startTransition, useCallback, useState} from 'react'
 
 import {resourceQuery, type Resource} from '@/lib/api/resource'
 import {useUser} from '@/stores/account/session'
 
-import {useIsInView} from './useIsInView'
+/** Like `useIsFocused`, but a screen that was left redraws only after the next one has shown. */
+function useIsInView(): boolean {
+  const [isInView, setIsInView] = useState(useNavigation().isFocused)
+  useFocusEffect(
+    useCallback(() => {
+      setIsInView(true)
+      return () => startTransition(() => setIsInView(false))
+    }, [])
+  )
+  return isInView
+}
 
 export interface ResourceState<Data> {
   /** The newest copy, from the first frame on. Undefined with none, or for a guest. */

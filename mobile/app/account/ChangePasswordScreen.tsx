@@ -1,42 +1,10 @@
-import {passwordChangeSchema} from '@roadside/core/contract/account'
 import type {ReactElement} from 'react'
-import {useTranslation} from 'react-i18next'
 
-import {Finished} from '@/components/account/Finished'
 import {SignInFirst} from '@/components/account/SignInFirst'
-import {Screen} from '@/components/ui/Screen'
-import {Text} from '@/components/ui/Text'
-import {PasswordField} from '@/forms/account/fields'
-import {SubmitButton} from '@/forms/account/SubmitButton'
-import {useServerForm} from '@/forms/account/useServerForm'
-import {changePassword} from '@/stores/account/actions'
+import {ChangePasswordForm} from '@/forms/account/changePassword/ChangePasswordForm'
 import {useUser} from '@/stores/account/session'
-
-const BLANK = {currentPassword: '', newPassword: ''}
-
-function PasswordForm(): ReactElement {
-  const {t} = useTranslation()
-  const form = useServerForm(passwordChangeSchema, BLANK, changePassword)
-  if (form.accepted) return <Finished title={t('account.passwordChanged')} />
-  return (
-    <Screen
-      footer={
-        <SubmitButton form={form} label={t('account.savePassword')} testID="password-submit" />
-      }
-    >
-      <PasswordField
-        form={form}
-        name="currentPassword"
-        next="newPassword"
-        label={t('account.currentPassword')}
-      />
-      <PasswordField form={form} name="newPassword" label={t('account.newPassword')} isNew />
-      <Text ink="soft">{t('account.otherDevices')}</Text>
-    </Screen>
-  )
-}
 
 export function ChangePasswordScreen(): ReactElement {
   const user = useUser()
-  return user ? <PasswordForm key={user.id} /> : <SignInFirst />
+  return user ? <ChangePasswordForm key={user.id} /> : <SignInFirst />
 }

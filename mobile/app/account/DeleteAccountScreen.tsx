@@ -1,17 +1,17 @@
-import {useMutation} from '@tanstack/react-query'
 import {useState, type ReactElement} from 'react'
 import {useTranslation} from 'react-i18next'
 
-import {FailureNotice} from '@/components/account/FailureNotice'
 import {Finished} from '@/components/account/Finished'
 import {SignInFirst} from '@/components/account/SignInFirst'
 import {Bullet} from '@/components/ui/Bullet'
 import {Button} from '@/components/ui/Button'
 import {Card} from '@/components/ui/Card'
 import {Confirm} from '@/components/ui/Confirm'
+import {FailureNotice} from '@/components/ui/FailureNotice'
 import {Outcome} from '@/components/ui/Outcome'
 import {Screen} from '@/components/ui/Screen'
 import {Section} from '@/components/ui/Section'
+import {useSingleMutation} from '@/hooks/useSingleMutation'
 import {deleteAccount} from '@/stores/account/actions'
 import {useUser} from '@/stores/account/session'
 
@@ -19,7 +19,7 @@ export function DeleteAccountScreen(): ReactElement {
   const {t} = useTranslation()
   const user = useUser()
   const [asking, setAsking] = useState(false)
-  const deletion = useMutation({mutationFn: deleteAccount})
+  const deletion = useSingleMutation({mutationFn: deleteAccount})
 
   if (deletion.isSuccess) return <Finished title={t('account.deleted')} />
   if (!user && !deletion.isPending) return <SignInFirst />

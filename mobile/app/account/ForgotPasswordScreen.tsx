@@ -1,28 +1,7 @@
-import {resetRequestSchema} from '@roadside/core/contract/account'
 import type {ReactElement} from 'react'
-import {useTranslation} from 'react-i18next'
 
-import {Finished} from '@/components/account/Finished'
-import {Screen} from '@/components/ui/Screen'
-import {Text} from '@/components/ui/Text'
-import {EmailField} from '@/forms/account/fields'
-import {SubmitButton} from '@/forms/account/SubmitButton'
-import {useServerForm} from '@/forms/account/useServerForm'
-import {askForResetLink} from '@/stores/account/actions'
+import {ForgotPasswordForm} from '@/forms/account/forgotPassword/ForgotPasswordForm'
 
 export function ForgotPasswordScreen(): ReactElement {
-  const {t} = useTranslation()
-  const form = useServerForm(resetRequestSchema, {email: ''}, askForResetLink)
-  if (form.accepted) {
-    const text = t('account.linkSentText', {email: form.accepted.email})
-    return <Finished icon="email-outline" title={t('account.linkSent')} text={text} />
-  }
-  return (
-    <Screen
-      footer={<SubmitButton form={form} label={t('account.sendLink')} testID="forgot-submit" />}
-    >
-      <Text ink="soft">{t('account.forgotText')}</Text>
-      <EmailField form={form} name="email" />
-    </Screen>
-  )
+  return <ForgotPasswordForm />
 }

@@ -1,29 +1,9 @@
-import {registrationSchema} from '@roadside/core/contract/account'
 import type {ReactElement} from 'react'
-import {useTranslation} from 'react-i18next'
 
-import {Screen} from '@/components/ui/Screen'
-import {Text} from '@/components/ui/Text'
-import {EmailField, NameField, PasswordField} from '@/forms/account/fields'
-import {SubmitButton} from '@/forms/account/SubmitButton'
-import {useServerForm} from '@/forms/account/useServerForm'
+import {RegisterForm} from '@/forms/account/register/RegisterForm'
 import {useReturnAfterSignIn} from '@/hooks/account/useReturnAfterSignIn'
-import {register} from '@/stores/account/actions'
-
-const BLANK = {displayName: '', email: '', password: ''}
 
 export function RegisterScreen(): ReactElement {
-  const {t} = useTranslation()
-  const form = useServerForm(registrationSchema, BLANK, register)
   useReturnAfterSignIn()
-  return (
-    <Screen
-      footer={<SubmitButton form={form} label={t('account.register')} testID="register-submit" />}
-    >
-      <Text ink="soft">{t('account.benefit')}</Text>
-      <NameField form={form} name="displayName" next="email" />
-      <EmailField form={form} name="email" next="password" />
-      <PasswordField form={form} name="password" label={t('account.password')} isNew />
-    </Screen>
-  )
+  return <RegisterForm />
 }

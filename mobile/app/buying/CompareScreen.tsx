@@ -15,7 +15,6 @@ import {Inline} from '@/components/ui/Stack'
 import {StaleBanner} from '@/components/ui/StaleBanner'
 import {useResource} from '@/hooks/useResource'
 import {PRODUCTS} from '@/lib/api/resources'
-
 import {openTab, useParams} from '@/lib/navigation/navigate'
 
 export function CompareScreen(): ReactElement {

@@ -21,8 +21,8 @@ import {useFormat} from '@/hooks/useFormat'
 import {useResource} from '@/hooks/useResource'
 import {useToday} from '@/hooks/useToday'
 import {MEMBERSHIP_OFFERS, MY_MEMBERSHIP} from '@/lib/api/resources'
-import {membershipOrder} from '@/stores/buying/orders'
 import {useUser} from '@/stores/account/session'
+import {membershipOrder} from '@/stores/buying/orders'
 
 export function MembershipScreen(): ReactElement {
   const {t} = useTranslation()

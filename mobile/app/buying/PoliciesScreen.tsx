@@ -12,9 +12,8 @@ import {Outcome} from '@/components/ui/Outcome'
 import {Screen} from '@/components/ui/Screen'
 import {useResource} from '@/hooks/useResource'
 import {MY_POLICIES} from '@/lib/api/resources'
-import {useUser} from '@/stores/account/session'
-
 import {openTab} from '@/lib/navigation/navigate'
+import {useUser} from '@/stores/account/session'
 
 export function PoliciesScreen(): ReactElement {
   const {t} = useTranslation()

@@ -16,9 +16,8 @@ import {StaleBanner} from '@/components/ui/StaleBanner'
 import {useResource} from '@/hooks/useResource'
 import {useToday} from '@/hooks/useToday'
 import {MY_POLICIES} from '@/lib/api/resources'
-import {useUser} from '@/stores/account/session'
-
 import {useParams} from '@/lib/navigation/navigate'
+import {useUser} from '@/stores/account/session'
 
 export function PolicyScreen(): ReactElement {
   const {t} = useTranslation()

@@ -17,7 +17,6 @@ import {Text} from '@/components/ui/Text'
 import {useFormat} from '@/hooks/useFormat'
 import {useResource} from '@/hooks/useResource'
 import {PRODUCTS} from '@/lib/api/resources'
-
 import {useParams} from '@/lib/navigation/navigate'
 
 export function ProductScreen(): ReactElement {

@@ -4,7 +4,6 @@ import {Missing} from '@/components/buying/insurance/Missing'
 import {PurchaseForm} from '@/forms/buying/purchase/PurchaseForm'
 import {useResource} from '@/hooks/useResource'
 import {MY_POLICIES, PRODUCTS} from '@/lib/api/resources'
-
 import {useParams} from '@/lib/navigation/navigate'
 
 /** With a `policyId`, the form renews that policy. */

@@ -1,7 +1,6 @@
 import {useRoute, type RouteProp} from '@react-navigation/native'
 import type {ReactElement} from 'react'
 
-import type {Routes} from '@/lib/navigation/routes'
 import {CameraPlayer} from '@/components/cameras/CameraPlayer'
 import {Loaded} from '@/components/ui/Loaded'
 import {NotFound} from '@/components/ui/NotFound'
@@ -9,6 +8,7 @@ import {SampleNotice} from '@/components/ui/SampleNotice'
 import {Screen} from '@/components/ui/Screen'
 import {useResource} from '@/hooks/useResource'
 import {CAMERAS} from '@/lib/api/resources'
+import type {Routes} from '@/lib/navigation/routes'
 
 export function CameraScreen(): ReactElement {
   const {id} = useRoute<RouteProp<Routes, 'Camera'>>().params

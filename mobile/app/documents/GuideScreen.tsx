@@ -6,7 +6,6 @@ import {NotFound} from '@/components/ui/NotFound'
 import {Screen} from '@/components/ui/Screen'
 import {useResource} from '@/hooks/useResource'
 import {DOCUMENTS} from '@/lib/api/resources'
-
 import {useParams} from '@/lib/navigation/navigate'
 
 export function GuideScreen(): ReactElement {

@@ -14,10 +14,9 @@ import {Section} from '@/components/ui/Section'
 import {Text} from '@/components/ui/Text'
 import {useCallCenter} from '@/hooks/help/useCallCenter'
 import {useFormat} from '@/hooks/useFormat'
+import {openTab, useParams} from '@/lib/navigation/navigate'
 import {draftFrom} from '@/stores/help/draft'
 import {useHelpHistory} from '@/stores/help/history'
-
-import {openTab, useParams} from '@/lib/navigation/navigate'
 
 export function HelpEntryScreen(): ReactElement {
   const {t} = useTranslation()

@@ -13,12 +13,11 @@ import {Outcome} from '@/components/ui/Outcome'
 import {Screen} from '@/components/ui/Screen'
 import {Skeleton} from '@/components/ui/Skeleton'
 import {Stack} from '@/components/ui/Stack'
+import {useSync} from '@/hooks/account/useSync'
 import {useCallCenter} from '@/hooks/help/useCallCenter'
 import {useNow} from '@/hooks/useNow'
-import {useSync} from '@/hooks/account/useSync'
-import {useHelpHistory} from '@/stores/help/history'
-
 import {openTab} from '@/lib/navigation/navigate'
+import {useHelpHistory} from '@/stores/help/history'
 
 export function HelpHistoryScreen(): ReactElement {
   const {t} = useTranslation()

@@ -10,8 +10,8 @@ import {Tiles} from '@/components/home/Tiles'
 import {Screen} from '@/components/ui/Screen'
 import {useCallCenter} from '@/hooks/help/useCallCenter'
 import {useHome} from '@/hooks/home/useHome'
-import {useIsCramped} from '@/hooks/useIsCramped'
 import {useOfflinePreparation} from '@/hooks/home/useOfflinePreparation'
+import {useIsCramped} from '@/hooks/useIsCramped'
 import {SPACE} from '@/styles/metrics'
 
 export function HomeScreen(): ReactElement {

@@ -4,10 +4,6 @@ import {createNativeStackNavigator} from '@react-navigation/native-stack'
 import {memo, startTransition, useEffect, useMemo, useState, type ReactElement} from 'react'
 import {useTranslation} from 'react-i18next'
 
-import {PALETTES} from '@/styles/palette'
-import {usePalette} from '@/styles/theme'
-
-import {preloadLaterScreens} from './laterScreen'
 import {linking} from '@/lib/navigation/linking'
 import {navigator} from '@/lib/navigation/navigate'
 import {
@@ -19,6 +15,10 @@ import {
   type Routes,
   type TabRoot,
 } from '@/lib/navigation/routes'
+import {PALETTES} from '@/styles/palette'
+import {usePalette} from '@/styles/theme'
+
+import {preloadLaterScreens} from './laterScreen'
 import {screenFor} from './screens'
 import {TabBar} from './TabBar'
 
@@ -38,7 +38,7 @@ const TabStack = memo(function TabStack({root}: {root: TabRoot}): ReactElement {
   )
 })
 
-// After the first screen has drawn, and before a thumb can reach Help or a connection can drop.
+// Late enough not to slow the first screen, and early enough to precede a tap on Help.
 const WARM_UP_AFTER_MS = 400
 
 /** True once the other screens are on their way and Help may be drawn behind the first one. */

@@ -5,12 +5,11 @@ import {useTranslation} from 'react-i18next'
 import {View} from 'react-native'
 
 import {Icon, type IconName} from '@/components/ui/Icon'
-import {Touchable} from '@/components/ui/Touchable'
 import {Text} from '@/components/ui/Text'
-import {themedStyles} from '@/styles/theme'
-
+import {Touchable} from '@/components/ui/Touchable'
 import {openTab} from '@/lib/navigation/navigate'
 import {TAB_ROOTS, tabOf, type TabRoot} from '@/lib/navigation/routes'
+import {themedStyles} from '@/styles/theme'
 
 const ICONS: Record<TabRoot, IconName> = {
   Home: 'home-outline',

@@ -1,7 +1,6 @@
 import type {ComponentType} from 'react'
 
-import {LATER_SCREENS} from './laterScreens'
-import type {LaterRoute} from './screens'
+import {LATER_SCREENS, type LaterRoute} from './laterScreens'
 
 export const laterScreen = (name: LaterRoute): ComponentType => LATER_SCREENS[name]()
 

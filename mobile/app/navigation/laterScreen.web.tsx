@@ -7,7 +7,7 @@ import {Screen} from '@/components/ui/Screen'
 import {ApiFailure} from '@/lib/api/client'
 import {queryClient} from '@/lib/api/queryClient'
 
-import type {LaterRoute} from './screens'
+import type {LaterRoute} from './laterScreens'
 
 // One file for all of them: with several, Metro would load what they share before Home.
 // A query, not React.lazy, which delays every reveal by 300 ms and cannot retry.

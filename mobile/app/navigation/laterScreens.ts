@@ -1,6 +1,8 @@
 import type {ComponentType} from 'react'
 
-import type {LaterRoute} from './screens'
+import type {RouteName} from '@/lib/navigation/routes'
+
+export type LaterRoute = Exclude<RouteName, 'Home' | 'Help'>
 
 /**
  * A screen's code runs only when it is first opened. These are not imports, because the tree-shaken
@@ -8,33 +10,37 @@ import type {LaterRoute} from './screens'
  */
 export const LATER_SCREENS: Record<LaterRoute, () => ComponentType> = {
   Account: () =>
-    (require('../account/AccountScreen') as typeof import('../account/AccountScreen'))
+    (require('@/app/account/AccountScreen') as typeof import('@/app/account/AccountScreen'))
       .AccountScreen,
   Camera: () =>
-    (require('../cameras/CameraScreen') as typeof import('../cameras/CameraScreen')).CameraScreen,
+    (require('@/app/cameras/CameraScreen') as typeof import('@/app/cameras/CameraScreen'))
+      .CameraScreen,
   Cameras: () =>
-    (require('../cameras/CamerasScreen') as typeof import('../cameras/CamerasScreen'))
+    (require('@/app/cameras/CamerasScreen') as typeof import('@/app/cameras/CamerasScreen'))
       .CamerasScreen,
   ChangeName: () =>
-    (require('../account/ChangeNameScreen') as typeof import('../account/ChangeNameScreen'))
+    (require('@/app/account/ChangeNameScreen') as typeof import('@/app/account/ChangeNameScreen'))
       .ChangeNameScreen,
   ChangePassword: () =>
-    (require('../account/ChangePasswordScreen') as typeof import('../account/ChangePasswordScreen'))
-      .ChangePasswordScreen,
+    (
+      require('@/app/account/ChangePasswordScreen') as typeof import('@/app/account/ChangePasswordScreen')
+    ).ChangePasswordScreen,
   Compare: () =>
     (require('@/app/buying/CompareScreen') as typeof import('@/app/buying/CompareScreen'))
       .CompareScreen,
   DeleteAccount: () =>
-    (require('../account/DeleteAccountScreen') as typeof import('../account/DeleteAccountScreen'))
-      .DeleteAccountScreen,
+    (
+      require('@/app/account/DeleteAccountScreen') as typeof import('@/app/account/DeleteAccountScreen')
+    ).DeleteAccountScreen,
   ForgotPassword: () =>
-    (require('../account/ForgotPasswordScreen') as typeof import('../account/ForgotPasswordScreen'))
-      .ForgotPasswordScreen,
+    (
+      require('@/app/account/ForgotPasswordScreen') as typeof import('@/app/account/ForgotPasswordScreen')
+    ).ForgotPasswordScreen,
   HelpEntry: () =>
-    (require('../help/HelpEntryScreen') as typeof import('../help/HelpEntryScreen'))
+    (require('@/app/help/HelpEntryScreen') as typeof import('@/app/help/HelpEntryScreen'))
       .HelpEntryScreen,
   HelpHistory: () =>
-    (require('../help/HelpHistoryScreen') as typeof import('../help/HelpHistoryScreen'))
+    (require('@/app/help/HelpHistoryScreen') as typeof import('@/app/help/HelpHistoryScreen'))
       .HelpHistoryScreen,
   Insurance: () =>
     (require('@/app/buying/InsuranceScreen') as typeof import('@/app/buying/InsuranceScreen'))
@@ -43,7 +49,7 @@ export const LATER_SCREENS: Record<LaterRoute, () => ComponentType> = {
     (require('@/app/buying/MembershipScreen') as typeof import('@/app/buying/MembershipScreen'))
       .MembershipScreen,
   Parking: () =>
-    (require('../parking/ParkingScreen') as typeof import('../parking/ParkingScreen'))
+    (require('@/app/parking/ParkingScreen') as typeof import('@/app/parking/ParkingScreen'))
       .ParkingScreen,
   Payment: () =>
     (require('@/app/buying/PaymentScreen') as typeof import('@/app/buying/PaymentScreen'))
@@ -61,24 +67,28 @@ export const LATER_SCREENS: Record<LaterRoute, () => ComponentType> = {
     (require('@/app/buying/PurchaseScreen') as typeof import('@/app/buying/PurchaseScreen'))
       .PurchaseScreen,
   Register: () =>
-    (require('../account/RegisterScreen') as typeof import('../account/RegisterScreen'))
+    (require('@/app/account/RegisterScreen') as typeof import('@/app/account/RegisterScreen'))
       .RegisterScreen,
   ResetPassword: () =>
-    (require('../account/ResetPasswordScreen') as typeof import('../account/ResetPasswordScreen'))
-      .ResetPasswordScreen,
+    (
+      require('@/app/account/ResetPasswordScreen') as typeof import('@/app/account/ResetPasswordScreen')
+    ).ResetPasswordScreen,
   SignIn: () =>
-    (require('../account/SignInScreen') as typeof import('../account/SignInScreen')).SignInScreen,
+    (require('@/app/account/SignInScreen') as typeof import('@/app/account/SignInScreen'))
+      .SignInScreen,
   Vehicle: () =>
-    (require('../vehicles/VehicleScreen') as typeof import('../vehicles/VehicleScreen'))
+    (require('@/app/vehicles/VehicleScreen') as typeof import('@/app/vehicles/VehicleScreen'))
       .VehicleScreen,
   Documents: () =>
-    (require('../documents/DocumentsScreen') as typeof import('../documents/DocumentsScreen'))
+    (require('@/app/documents/DocumentsScreen') as typeof import('@/app/documents/DocumentsScreen'))
       .DocumentsScreen,
   Guide: () =>
-    (require('../documents/GuideScreen') as typeof import('../documents/GuideScreen')).GuideScreen,
-  Info: () => (require('../roads/InfoScreen') as typeof import('../roads/InfoScreen')).InfoScreen,
-  Map: () => (require('../roads/MapScreen') as typeof import('../roads/MapScreen')).MapScreen,
+    (require('@/app/documents/GuideScreen') as typeof import('@/app/documents/GuideScreen'))
+      .GuideScreen,
+  Info: () =>
+    (require('@/app/roads/InfoScreen') as typeof import('@/app/roads/InfoScreen')).InfoScreen,
+  Map: () => (require('@/app/roads/MapScreen') as typeof import('@/app/roads/MapScreen')).MapScreen,
   Vehicles: () =>
-    (require('../vehicles/VehiclesScreen') as typeof import('../vehicles/VehiclesScreen'))
+    (require('@/app/vehicles/VehiclesScreen') as typeof import('@/app/vehicles/VehiclesScreen'))
       .VehiclesScreen,
 }

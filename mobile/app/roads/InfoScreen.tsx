@@ -13,9 +13,8 @@ import {Screen} from '@/components/ui/Screen'
 import {Stack} from '@/components/ui/Stack'
 import {useOpenEvent} from '@/hooks/roads/useOpenEvent'
 import {useRoadEvents} from '@/hooks/roads/useRoadEvents'
-import {SPACE} from '@/styles/metrics'
-
 import {openTab, useParams} from '@/lib/navigation/navigate'
+import {SPACE} from '@/styles/metrics'
 
 export function InfoScreen(): ReactElement {
   const {t} = useTranslation()
@@ -26,7 +25,7 @@ export function InfoScreen(): ReactElement {
   const [tapped, setTapped] = useState<{kind: RoadEventKind; after: typeof asked}>()
   const linkedKind = KIND_ORDER.find((known) => known === asked) ?? 'border'
   const kind = tapped && tapped.after === asked ? tapped.kind : linkedKind
-  // The tab answers the finger at once, and its list follows.
+  // The tab is marked at once; its list, which is slower to draw, follows.
   const listedKind = useDeferredValue(kind)
   const showOnMap = (eventId: string): void => {
     close()

@@ -32,7 +32,7 @@ export function MapScreen(): ReactElement {
   const [layers, setLayers] = useState(KIND_ORDER)
   const toggle = (kind: RoadEventKind): void =>
     setLayers((on) => (on.includes(kind) ? on.filter((other) => other !== kind) : [...on, kind]))
-  // The chip answers the finger at once, and the markers follow.
+  // The chip is marked at once; the markers, which are slower to draw, follow.
   const drawnLayers = useDeferredValue(layers)
   const pins = useMemo(
     () => events?.filter(({kind}) => drawnLayers.includes(kind)) ?? [],

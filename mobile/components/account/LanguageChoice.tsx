@@ -8,7 +8,7 @@ import {Section} from '@/components/ui/Section'
 import {chooseLanguage} from '@/stores/settings/chooseLanguage'
 import {useLanguageStore} from '@/stores/settings/language'
 
-// Each in its own words, so that someone lost in the wrong language finds theirs.
+// Each language is named in itself, so it can be found whichever one is showing.
 const NAMES: Record<Language, string> = {'sr-Latn': 'Srpski', 'sr-Cyrl': 'Српски', en: 'English'}
 
 export function LanguageChoice(): ReactElement {

@@ -11,7 +11,7 @@ import {Inline, Stack} from '@/components/ui/Stack'
 import {Text} from '@/components/ui/Text'
 import {useTextScale} from '@/styles/typography'
 
-/** Who is signed in, or the two ways in for a guest. */
+/** Who is signed in, or Sign in and Register for a guest. */
 export function ProfileCard({user}: {user: User | null}): ReactElement {
   const {t} = useTranslation()
   const navigation = useNavigation()

@@ -1,12 +1,12 @@
-import {useMutation} from '@tanstack/react-query'
 import {useEffect, type ReactElement} from 'react'
 import {useTranslation} from 'react-i18next'
 
 import {Button} from '@/components/ui/Button'
 import {Notice} from '@/components/ui/Notice'
-import {signIn} from '@/stores/account/actions'
+import {useSingleMutation} from '@/hooks/useSingleMutation'
 import {problemOf} from '@/lib/api/client'
 import {askProvider, prepareProvider, type SignInProvider} from '@/lib/device/provider'
+import {signIn} from '@/stores/account/actions'
 
 async function signInThrough(provider: SignInProvider): Promise<void> {
   const providerToken = await askProvider(provider)
@@ -15,7 +15,7 @@ async function signInThrough(provider: SignInProvider): Promise<void> {
 
 export function ProviderButton({provider}: {provider: SignInProvider}): ReactElement {
   const {t} = useTranslation()
-  const {mutate, isPending, error} = useMutation({mutationFn: signInThrough})
+  const {mutate, isPending, error} = useSingleMutation({mutationFn: signInThrough})
   useEffect(() => prepareProvider(provider), [provider])
   return (
     <>

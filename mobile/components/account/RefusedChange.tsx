@@ -8,8 +8,8 @@ import {Card} from '@/components/ui/Card'
 import {Grid} from '@/components/ui/Grid'
 import {Text} from '@/components/ui/Text'
 import {useFormat} from '@/hooks/useFormat'
-import {syncNow} from '@/stores/sync/schedule'
 import {removeEntry, setRefusal} from '@/stores/sync/outbox'
+import {syncNow} from '@/stores/sync/schedule'
 
 interface Props {
   id: string

@@ -4,8 +4,8 @@ import {useTranslation} from 'react-i18next'
 import {Notice} from '@/components/ui/Notice'
 import {StaleBanner} from '@/components/ui/StaleBanner'
 import type {SyncState} from '@/hooks/account/useSync'
-import {useUnsent} from '@/stores/sync/outbox'
 import {useExpiredUserId, useUser} from '@/stores/account/session'
+import {useUnsent} from '@/stores/sync/outbox'
 
 import {RefusedChange} from './RefusedChange'
 

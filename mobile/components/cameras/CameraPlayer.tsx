@@ -9,11 +9,11 @@ import {Card} from '@/components/ui/Card'
 import {Notice} from '@/components/ui/Notice'
 import {Stack} from '@/components/ui/Stack'
 import {Text} from '@/components/ui/Text'
-import {canPlayStreams} from '@/components/video/Stream'
-import {WatchedStream} from '@/components/video/WatchedStream'
 import {useWhileVisible} from '@/hooks/useWhileVisible'
 import {serverUrl} from '@/lib/api/client'
+import {canPlayStreams} from '@/lib/device/Stream'
 
+import {WatchedStream} from './WatchedStream'
 import {PICTURE_SHAPE, Snapshot} from './Snapshot'
 
 const TONES = {connecting: 'neutral', live: 'good', offline: 'caution'} as const

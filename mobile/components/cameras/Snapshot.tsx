@@ -1,6 +1,5 @@
 import {MINUTE_MS} from '@roadside/core/calendar'
 import type {Camera} from '@roadside/core/contract/cameras'
-import {Image} from 'expo-image'
 import {useState, type ReactElement} from 'react'
 import {useTranslation} from 'react-i18next'
 import {StyleSheet} from 'react-native'
@@ -10,6 +9,7 @@ import {Stack} from '@/components/ui/Stack'
 import {Text} from '@/components/ui/Text'
 import {useNow} from '@/hooks/useNow'
 import {serverUrl} from '@/lib/api/client'
+import {Image} from '@/lib/device/image'
 import {themedStyles} from '@/styles/theme'
 
 export const PICTURE_SHAPE = 16 / 9

@@ -2,7 +2,6 @@ import type {DocumentGuide} from '@roadside/core/contract/documents'
 import type {ReactElement} from 'react'
 import {useTranslation} from 'react-i18next'
 
-import {openTab} from '@/lib/navigation/navigate'
 import {Bullet} from '@/components/ui/Bullet'
 import {Card} from '@/components/ui/Card'
 import {Fact} from '@/components/ui/Fact'
@@ -12,6 +11,7 @@ import {Section} from '@/components/ui/Section'
 import {Stack} from '@/components/ui/Stack'
 import {Text} from '@/components/ui/Text'
 import {useFormat} from '@/hooks/useFormat'
+import {openTab} from '@/lib/navigation/navigate'
 
 import {OFFICE_LOOK} from './OfficeSheet'
 

@@ -10,7 +10,7 @@ interface Props {
   call: Omit<Action, 'label'>
 }
 
-/** The pinned pair: text in red, Call beside it. */
+/** The footer's two buttons: the SMS in red, and Call beside it. */
 export function HelpActions({send, call}: Props): ReactElement {
   const {t} = useTranslation()
   return (

@@ -4,8 +4,8 @@ import {useTranslation} from 'react-i18next'
 
 import {SentQuestion} from '@/components/sms/SentQuestion'
 import {useFormat} from '@/hooks/useFormat'
-import type {SmsAttempt} from '@/stores/sms/smsFlow'
 import {helpSms, restoreDraft} from '@/stores/help/draft'
+import type {SmsAttempt} from '@/stores/sms/smsFlow'
 
 interface Props {
   attempt: SmsAttempt<HelpRequest>

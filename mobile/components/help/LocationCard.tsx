@@ -12,12 +12,12 @@ import {locator} from '@/lib/device/location'
 import {SPACE} from '@/styles/metrics'
 import type {Tone} from '@/styles/palette'
 
-const LIFTED_IN_SETTINGS: LocationAccess[] = ['blocked', 'servicesOff', 'approximate']
+const FIXED_IN_SETTINGS: LocationAccess[] = ['blocked', 'servicesOff', 'approximate']
 
-function WayOut({state, onRetry}: Pick<Props, 'state' | 'onRetry'>): ReactElement {
+function FixLocationButton({state, onRetry}: Pick<Props, 'state' | 'onRetry'>): ReactElement {
   const {t} = useTranslation()
   const {openSettings} = locator
-  const obstacle = LIFTED_IN_SETTINGS.find((access) => access === state)
+  const obstacle = FIXED_IN_SETTINGS.find((access) => access === state)
   const action =
     obstacle && openSettings
       ? {label: t('location.openSettings'), onPress: () => openSettings(obstacle)}
@@ -72,7 +72,7 @@ export const LocationCard = memo(function LocationCard({
           {t(`location.${state}Advice`)}
         </Text>
       )}
-      {tone === 'caution' && <WayOut state={state} onRetry={onRetry} />}
+      {tone === 'caution' && <FixLocationButton state={state} onRetry={onRetry} />}
     </Card>
   )
 })

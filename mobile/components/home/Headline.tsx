@@ -19,7 +19,7 @@ interface Props {
   testID: string
 }
 
-/** Home's striped one-liner. */
+/** A low card on Home: a title, a line of details and a coloured stripe. */
 export function Headline({title, details, children, ...card}: Props): ReactElement {
   return (
     <Card {...card} style={styles.card}>

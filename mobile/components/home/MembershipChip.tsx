@@ -3,19 +3,12 @@ import type {MembershipStanding} from '@roadside/core/membership'
 import type {ReactElement} from 'react'
 import {useTranslation} from 'react-i18next'
 
+import {STANDING_TONES} from '@/components/buying/membership/standingTones'
 import {Badge} from '@/components/ui/Badge'
 import {Touchable} from '@/components/ui/Touchable'
 import {useUser} from '@/stores/account/session'
-import type {Tone} from '@/styles/palette'
 
-const TONES: Record<MembershipStanding['kind'], Tone> = {
-  active: 'good',
-  expiring: 'gold',
-  expired: 'caution',
-  guest: 'neutral',
-}
-
-/** With no standing yet, it names only where it leads: a member is never called a guest. */
+/** Until the standing is known it says only "Membership", so a member is never called a guest. */
 export function MembershipChip({
   standing,
 }: {
@@ -41,7 +34,7 @@ export function MembershipChip({
       style={{alignItems: 'flex-end'}}
       testID="membership-chip"
     >
-      <Badge label={label} tone={TONES[standing?.kind ?? 'guest']} />
+      <Badge label={label} tone={STANDING_TONES[standing?.kind ?? 'guest']} />
     </Touchable>
   )
 }

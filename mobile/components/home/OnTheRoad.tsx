@@ -10,9 +10,9 @@ import {Section} from '@/components/ui/Section'
 import {Skeleton} from '@/components/ui/Skeleton'
 import {StaleBanner} from '@/components/ui/StaleBanner'
 import {Text} from '@/components/ui/Text'
-import {useFormat} from '@/hooks/useFormat'
 import type {Home} from '@/hooks/home/useHome'
 import {useRoadWords} from '@/hooks/roads/useRoadWords'
+import {useFormat} from '@/hooks/useFormat'
 
 import {Headline} from './Headline'
 

@@ -2,11 +2,11 @@ import {useNavigation} from '@react-navigation/native'
 import type {ReactElement} from 'react'
 import {useTranslation} from 'react-i18next'
 
-import {openTab} from '@/lib/navigation/navigate'
-import {isTabRoot} from '@/lib/navigation/routes'
 import {Grid} from '@/components/ui/Grid'
 import type {Home} from '@/hooks/home/useHome'
 import {useIsCramped} from '@/hooks/useIsCramped'
+import {openTab} from '@/lib/navigation/navigate'
+import {isTabRoot} from '@/lib/navigation/routes'
 import {useTextScale} from '@/styles/typography'
 
 import {Tile} from './Tile'

@@ -1,39 +1,42 @@
 import {useEffect, useRef, useState, type ReactElement} from 'react'
 import {StyleSheet} from 'react-native'
-import MapView, {
+
+import {
+  MapView,
   Marker,
   PROVIDER_GOOGLE,
-  type Camera as GoogleCamera,
+  type GoogleViewport,
   type Region,
-} from 'react-native-maps'
+} from '@/lib/device/googleMaps'
 
-import {project, TILE_SIZE, unproject, ZOOM_RANGE, type Camera} from './camera'
+import {project, TILE_SIZE, unproject, ZOOM_RANGE, type Viewport} from './viewport'
 import {MarkerFace} from './MarkerFace'
 import type {SurfaceProps} from './types'
 
 const MIDDLE = {x: 0.5, y: 0.5}
 const GLIDE = {duration: 250}
 
-function forGoogle(camera: Camera): GoogleCamera {
-  const {lat, lon} = unproject(camera)
-  return {center: {latitude: lat, longitude: lon}, zoom: camera.zoom, heading: 0, pitch: 0}
+function forGoogle(viewport: Viewport): GoogleViewport {
+  const {lat, lon} = unproject(viewport)
+  return {center: {latitude: lat, longitude: lon}, zoom: viewport.zoom, heading: 0, pitch: 0}
 }
 
-export function GoogleMap({camera, size, markers, onMove}: SurfaceProps): ReactElement {
+export function GoogleMap({viewport, size, markers, onMove}: SurfaceProps): ReactElement {
   const map = useRef<MapView>(null)
   const [isReady, setReady] = useState(false)
-  const [firstCamera] = useState(camera)
+  const [firstViewport] = useState(viewport)
   // Google moves itself under the finger, so it is told only of moves that it did not report.
-  const [itsOwn] = useState(() => new WeakSet<Camera>())
+  const [reportedByGoogle] = useState(() => new WeakSet<Viewport>())
   useEffect(() => {
-    if (isReady && !itsOwn.has(camera)) map.current?.animateCamera(forGoogle(camera), GLIDE)
-  }, [camera, isReady, itsOwn])
+    if (isReady && !reportedByGoogle.has(viewport))
+      map.current?.animateCamera(forGoogle(viewport), GLIDE)
+  }, [viewport, isReady, reportedByGoogle])
 
   const report = ({latitude, longitude, longitudeDelta}: Region): void => {
     const zoom = Math.log2((360 / longitudeDelta) * (size.width / TILE_SIZE))
     if (!isReady || !Number.isFinite(zoom)) return
     const reported = {...project({lat: latitude, lon: longitude}), zoom}
-    itsOwn.add(reported)
+    reportedByGoogle.add(reported)
     onMove(() => reported)
   }
 
@@ -42,7 +45,7 @@ export function GoogleMap({camera, size, markers, onMove}: SurfaceProps): ReactE
       ref={map}
       provider={PROVIDER_GOOGLE}
       style={StyleSheet.absoluteFill}
-      initialCamera={forGoogle(firstCamera)}
+      initialCamera={forGoogle(firstViewport)}
       minZoomLevel={ZOOM_RANGE.min}
       rotateEnabled={false}
       pitchEnabled={false}

@@ -5,7 +5,7 @@ import Svg, {G, Path} from 'react-native-svg'
 import outline from '@/assets/outline.json'
 import {usePalette} from '@/styles/theme'
 
-import {onScreen, worldWidth, type Camera, type Size} from './camera'
+import {onScreen, worldWidth, type Viewport, type Size} from './viewport'
 
 /** Closer in, the rivers' few kilometres of error would put a bridge on dry land. */
 const LAST_RIVER_ZOOM = 9.5
@@ -30,15 +30,15 @@ const Shapes = memo(function Shapes({zoom}: {zoom: number}): ReactElement {
   )
 })
 
-export function Land({camera, size}: {camera: Camera; size: Size}): ReactElement {
-  const {x, y} = onScreen({x: 0, y: 0}, camera, size)
-  const scale = scaleAt(camera.zoom)
+export function Land({viewport, size}: {viewport: Viewport; size: Size}): ReactElement {
+  const {x, y} = onScreen({x: 0, y: 0}, viewport, size)
+  const scale = scaleAt(viewport.zoom)
   return (
     <View aria-hidden style={[StyleSheet.absoluteFill, {backgroundColor: usePalette().map.water}]}>
       <Svg {...size}>
         <G transform={[scale, 0, 0, scale, x, y]}>
           {/* Line widths follow in quarter steps, so a pinch does not resend the paths each frame. */}
-          <Shapes zoom={Math.round(camera.zoom * 4) / 4} />
+          <Shapes zoom={Math.round(viewport.zoom * 4) / 4} />
         </G>
       </Svg>
     </View>

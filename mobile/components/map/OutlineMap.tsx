@@ -5,7 +5,7 @@ import {Gesture, GestureDetector, GestureHandlerRootView} from 'react-native-ges
 import {Touchable} from '@/components/ui/Touchable'
 import {TOUCH_TARGET} from '@/styles/metrics'
 
-import {dragged, onScreen, project, zoomed} from './camera'
+import {dragged, onScreen, project, zoomed} from './viewport'
 import {Land} from './Land'
 import {MarkerFace} from './MarkerFace'
 import {TownNames} from './TownNames'
@@ -13,7 +13,7 @@ import type {Marker, SurfaceProps, Zoom} from './types'
 import {usePointer} from './usePointer'
 
 /** The bundled map. It needs no key and no connection, and calls no one. */
-export function OutlineMap({camera, size, markers, onMove}: SurfaceProps): ReactElement {
+export function OutlineMap({viewport, size, markers, onMove}: SurfaceProps): ReactElement {
   const surface = useRef<View>(null)
   const zoom = useCallback<Zoom>(
     (levels, {x, y}) =>
@@ -40,10 +40,10 @@ export function OutlineMap({camera, size, markers, onMove}: SurfaceProps): React
     <GestureHandlerRootView>
       <GestureDetector gesture={gesture}>
         <View ref={surface} collapsable={false} style={styles.surface} testID="outline-map">
-          <Land camera={camera} size={size} />
-          <TownNames camera={camera} size={size} markers={markers} />
+          <Land viewport={viewport} size={size} />
+          <TownNames viewport={viewport} size={size} markers={markers} />
           {markers.map((marker) => {
-            const {x, y} = onScreen(project(marker), camera, size)
+            const {x, y} = onScreen(project(marker), viewport, size)
             return (
               <View
                 key={marker.key}

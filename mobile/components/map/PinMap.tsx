@@ -3,13 +3,13 @@ import {createElement, memo, startTransition, useMemo, useState, type ReactEleme
 import {useTranslation} from 'react-i18next'
 import {View, type LayoutChangeEvent} from 'react-native'
 
-import {boundsOf, zoomed, type Size} from './camera'
+import {boundsOf, zoomed, type Size} from './viewport'
 import {clusterPins} from './clusters'
 import {MapControls} from './MapControls'
 import {MapCredit} from './MapCredit'
 import {OutlineMap} from './OutlineMap'
 import type {Look, Marker, Pin} from './types'
-import {useCamera} from './useCamera'
+import {useViewport} from './useViewport'
 import {useGoogleMap} from './useGoogleMap'
 
 interface Props<Item> {
@@ -56,7 +56,7 @@ function MeasuredMap<Item extends Pin>({
   const {t} = useTranslation()
   const googleMap = useGoogleMap()
   const {targetZoom, margin} = googleMap ? GOOGLE : OUTLINE
-  const {camera, move, show} = useCamera(size, target, targetZoom)
+  const {viewport, move, show} = useViewport(size, target, targetZoom)
   const findMarkers = useMemo(
     () =>
       clusterPins(pins, {
@@ -67,7 +67,7 @@ function MeasuredMap<Item extends Pin>({
       }),
     [pins, lookOf, onPick, t, show]
   )
-  const markers: Marker[] = findMarkers(boundsOf(camera, size, margin), camera.zoom).filter(
+  const markers: Marker[] = findMarkers(boundsOf(viewport, size, margin), viewport.zoom).filter(
     ({key}) => key !== chosen?.id
   )
   if (chosen) {
@@ -76,7 +76,7 @@ function MeasuredMap<Item extends Pin>({
   }
   return (
     <>
-      {createElement(googleMap ?? OutlineMap, {camera, size, markers, onMove: move})}
+      {createElement(googleMap ?? OutlineMap, {viewport, size, markers, onMove: move})}
       <MapControls
         onZoom={(levels) => startTransition(() => move((from) => zoomed(from, levels, MIDDLE)))}
         onReset={() => show(null)}

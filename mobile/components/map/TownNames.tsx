@@ -6,7 +6,7 @@ import {Text} from '@/components/ui/Text'
 import {useLanguageStore} from '@/stores/settings/language'
 import {themedStyles} from '@/styles/theme'
 
-import {onScreen, project} from './camera'
+import {onScreen, project} from './viewport'
 import {FACE_SIZE} from './MarkerFace'
 import {placeNames} from './placeNames'
 import {TOWNS} from './towns'
@@ -16,18 +16,18 @@ const LETTER_WIDTH = 7.2
 const LINE = {width: 160, height: 16}
 const DOT = 6
 
-export function TownNames({camera, size, markers}: Omit<SurfaceProps, 'onMove'>): ReactElement {
+export function TownNames({viewport, size, markers}: Omit<SurfaceProps, 'onMove'>): ReactElement {
   const styles = useStyles()
   const language = useLanguageStore()
-  const names = TOWNS.filter(({fromZoom}) => fromZoom <= camera.zoom)
-    .map((town) => ({town, ...onScreen(town, camera, size)}))
+  const names = TOWNS.filter(({fromZoom}) => fromZoom <= viewport.zoom)
+    .map((town) => ({town, ...onScreen(town, viewport, size)}))
     .filter(({x, y}) => x > 0 && x < size.width && y > 0 && y < size.height)
     .map(({town, ...dot}) => {
       const text = inLanguage(town.name, language)
       return {text, ...dot, width: text.length * LETTER_WIDTH, height: LINE.height}
     })
   const faces = markers.map((marker) => ({
-    ...onScreen(project(marker), camera, size),
+    ...onScreen(project(marker), viewport, size),
     width: FACE_SIZE + 4,
     height: FACE_SIZE + 4,
   }))

@@ -1,6 +1,6 @@
 import Supercluster, {type ClusterFeature, type PointFeature} from 'supercluster'
 
-import {project, TILE_SIZE, ZOOM_RANGE, type Camera} from './camera'
+import {project, TILE_SIZE, ZOOM_RANGE, type Viewport} from './viewport'
 import type {Look, Marker, Pin} from './types'
 
 const CLUSTER_RADIUS = 48
@@ -15,9 +15,9 @@ interface Leaf<Item> extends Shared {
 interface Options<Item> {
   lookOf: (pin: Item) => Look
   nameCluster: (count: number) => string
-  /** Takes one pin, or all of those that no zoom would part. */
+  /** Gets the tapped pin, or all the pins that overlap at every zoom. */
   onPick: (pins: Item[]) => void
-  onExpand: (camera: Camera) => void
+  onExpand: (viewport: Viewport) => void
 }
 
 export type FindMarkers = (bounds: [number, number, number, number], zoom: number) => Marker[]

@@ -1,4 +1,4 @@
-import type {Point, Size} from './camera'
+import type {Point, Size} from './viewport'
 
 /** A rectangle by its middle. */
 export type Box = Point & Size
@@ -18,7 +18,7 @@ export function placeNames<Name extends Box>(
   return names.flatMap((name, rank) => {
     const {x, y, width, height} = name
     const isCovered = markers.some((marker) => overlap(marker, {x, y, width: 0, height: 0}))
-    // The foremost town in view is worth a name that stands further off.
+    // The most important town in view may have its name placed further from its dot.
     const gaps = isCovered || rank === 0 ? CLEAR_OF_MARKER : BESIDE_DOT
     const at = gaps
       .flatMap((gap) => [

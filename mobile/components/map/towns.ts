@@ -1,7 +1,7 @@
 import type {Bilingual} from '@roadside/core/language'
 import {toLatin} from '@roadside/core/script'
 
-import {project, type Point} from './camera'
+import {project, type Point} from './viewport'
 
 export interface Town extends Point {
   name: Bilingual

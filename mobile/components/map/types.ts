@@ -5,7 +5,7 @@ import type {View} from 'react-native'
 import type {IconName} from '@/components/ui/Icon'
 import type {Tone} from '@/styles/palette'
 
-import type {Camera, Point, Size} from './camera'
+import type {Viewport, Point, Size} from './viewport'
 
 /** A place to mark. The map draws it and hands it back when it is tapped. */
 export interface Pin extends Position {
@@ -31,10 +31,10 @@ export interface Marker extends Position {
 
 /** What the Google map and the outline both take. */
 export interface SurfaceProps {
-  camera: Camera
+  viewport: Viewport
   size: Size
   markers: Marker[]
-  onMove: (change: (camera: Camera) => Camera) => void
+  onMove: (change: (viewport: Viewport) => Viewport) => void
 }
 
 /** Google's map, or null while it cannot be shown. */

@@ -3,8 +3,8 @@ import type {ReactElement} from 'react'
 
 import {SentQuestion} from '@/components/sms/SentQuestion'
 import {useFormat} from '@/hooks/useFormat'
-import type {SmsAttempt} from '@/stores/sms/smsFlow'
 import {parkingSms, zoneTitle} from '@/stores/parking/sessions'
+import type {SmsAttempt} from '@/stores/sms/smsFlow'
 
 interface Props {
   attempt: SmsAttempt<ParkingSms>

@@ -5,11 +5,11 @@ import type {ReactElement} from 'react'
 import {useTranslation} from 'react-i18next'
 import {View} from 'react-native'
 
-import {SCREENS_WITH_ADS} from '@/lib/navigation/routes'
 import {useNow} from '@/hooks/useNow'
 import {useResource} from '@/hooks/useResource'
 import {ADS} from '@/lib/api/resources'
 import {openLink} from '@/lib/device/link'
+import {SCREENS_WITH_ADS} from '@/lib/navigation/routes'
 import {CORNER, SPACE} from '@/styles/metrics'
 import {themedStyles} from '@/styles/theme'
 

@@ -1,8 +1,8 @@
-import createIconSet from '@expo/vector-icons/createIconSet'
 import {memo, type ReactElement} from 'react'
 import {View} from 'react-native'
 
 import glyphs from '@/assets/fonts/glyphs.json'
+import {createIconSet} from '@/lib/device/fonts'
 import {CORNER} from '@/styles/metrics'
 import {inkColor, type Ink, type Tone} from '@/styles/palette'
 import {usePalette} from '@/styles/theme'

@@ -73,7 +73,7 @@ function Panel({title, leading, onClose, children, testID}: Props): ReactElement
 
   return (
     <GestureHandlerRootView style={styles.scrim}>
-      {/* Keyboards and screen readers have the cross. */}
+      {/* Hidden from keyboards and screen readers, which use the close button. */}
       <View
         aria-hidden
         style={StyleSheet.absoluteFill}

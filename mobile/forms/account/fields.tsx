@@ -5,9 +5,8 @@ import {useTranslation} from 'react-i18next'
 import type {TextInputProps} from 'react-native'
 
 import {IconButton} from '@/components/ui/Button'
-import {FormTextField} from '@/components/ui/FormTextField'
-
-import type {ServerForm} from './useServerForm'
+import {FormTextField} from '@/forms/FormTextField'
+import type {ServerForm} from '@/forms/useServerForm'
 
 interface Props<Values extends FieldValues> {
   form: ServerForm<Values>

@@ -1,11 +1,10 @@
 import {useIsFocused} from '@react-navigation/native'
 import {useQuery} from '@tanstack/react-query'
 
-import {syncQuery} from '@/stores/sync/schedule'
-import {copyOf, useAccountCopy} from '@/stores/sync/accountCopy'
-import {useUser} from '@/stores/account/session'
-
 import type {ResourceState} from '@/hooks/useResource'
+import {useUser} from '@/stores/account/session'
+import {copyOf, useAccountCopy} from '@/stores/sync/accountCopy'
+import {syncQuery} from '@/stores/sync/schedule'
 
 export interface SyncState extends Omit<ResourceState<never>, 'data'> {
   /** The account's records have yet to arrive, so an empty list says nothing. */

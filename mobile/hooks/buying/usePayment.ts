@@ -3,14 +3,13 @@ import {paymentSchema, type Payment} from '@roadside/core/contract/payments'
 import {isOpen, paymentStage, type PaymentStage} from '@roadside/core/payment'
 import {useQuery} from '@tanstack/react-query'
 
+import {useResource} from '@/hooks/useResource'
 import {problemOf, request} from '@/lib/api/client'
 import {queryClient} from '@/lib/api/queryClient'
 import {PERSONAL} from '@/lib/api/resource'
 import {MY_PAYMENTS} from '@/lib/api/resources'
-import {refreshPurchases} from '@/stores/buying/refresh'
 import {useUser} from '@/stores/account/session'
-
-import {useResource} from '@/hooks/useResource'
+import {refreshPurchases} from '@/stores/buying/refresh'
 
 const POLL_MS = 1500
 
@@ -42,7 +41,7 @@ export function usePayment(id: string): PaymentState {
       !isUnknown(state.error) && (!state.data || isOpen(state.data)) && POLL_MS,
     async queryFn() {
       const payment = await request(`/payments/${encodeURIComponent(id)}`, paymentSchema)
-      // An ending is shown together with what it bought.
+      // The result is held back until the policy or membership that it bought has loaded.
       if (!isOpen(payment)) await refreshPurchases()
       return payment
     },

@@ -6,8 +6,8 @@ import {useState} from 'react'
 
 import {dial} from '@/lib/device/dialer'
 import {newId} from '@/lib/device/id'
-import {useConfig} from '@/stores/settings/config'
 import {recordHelpRequest, useHelpHistory} from '@/stores/help/history'
+import {useConfig} from '@/stores/settings/config'
 
 const NO_DETAILS: HelpDetails = {type: 'breakdown', fix: null, place: '', plate: null, note: ''}
 
@@ -24,7 +24,7 @@ export interface CallCenter {
   /** How the last tap went; null before the first. */
   outcome: 'dialled' | 'failed' | null
   call: (details?: Partial<HelpDetails>) => Promise<void>
-  /** A follow-up. It takes no place from the request, since the driver may have moved. */
+  /** Calls about an earlier request, without its position, since the driver may have moved. */
   callAbout: (request: HelpRequest) => Promise<void>
 }
 

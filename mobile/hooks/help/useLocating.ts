@@ -1,9 +1,8 @@
 import {betterFix, type Locating} from '@roadside/core/help/fix'
 import {useCallback, useRef, useState} from 'react'
 
-import {locator} from '@/lib/device/location'
-
 import {useWhileVisible} from '@/hooks/useWhileVisible'
+import {locator} from '@/lib/device/location'
 
 const SEARCH_PATIENCE_MS = 15_000
 

@@ -8,18 +8,17 @@ import {validPolicies} from '@roadside/core/policy'
 import type {Position} from '@roadside/core/position'
 import {useMemo} from 'react'
 
+import {useRunningParking} from '@/hooks/parking/useRunningParking'
+import {useRoadEvents} from '@/hooks/roads/useRoadEvents'
+import {useRoughPosition} from '@/hooks/roads/useRoughPosition'
+import {useResource, type ResourceState} from '@/hooks/useResource'
 import {refreshResource} from '@/lib/api/resource'
 import {ADS, CAMERAS, MY_MEMBERSHIP, MY_PAYMENTS, MY_POLICIES} from '@/lib/api/resources'
-import type {SmsAttempt} from '@/stores/sms/smsFlow'
+import {useUser} from '@/stores/account/session'
 import {helpSms} from '@/stores/help/draft'
 import {useHelpHistory} from '@/stores/help/history'
 import {parkingSms} from '@/stores/parking/sessions'
-import {useUser} from '@/stores/account/session'
-
-import {useResource, type ResourceState} from '@/hooks/useResource'
-import {useRoadEvents} from '@/hooks/roads/useRoadEvents'
-import {useRoughPosition} from '@/hooks/roads/useRoughPosition'
-import {useRunningParking} from '@/hooks/parking/useRunningParking'
+import type {SmsAttempt} from '@/stores/sms/smsFlow'
 
 export type UnansweredSms = {help: SmsAttempt<HelpRequest>} | {parking: SmsAttempt<ParkingSms>}
 

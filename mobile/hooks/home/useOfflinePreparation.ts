@@ -1,13 +1,12 @@
 import {HOUR_MS} from '@roadside/core/calendar'
 import {useCallback} from 'react'
 
+import {useWhileVisible} from '@/hooks/useWhileVisible'
 import {queryClient} from '@/lib/api/queryClient'
 import {resourceQuery, type Resource} from '@/lib/api/resource'
 import {DOCUMENTS, MEMBERSHIP_OFFERS, PARKING_ZONES, PRODUCTS} from '@/lib/api/resources'
 
-import {useWhileVisible} from '@/hooks/useWhileVisible'
-
-// Long enough that a driver who goes straight for Help shares the phone and the line with nothing.
+// Waits, so that these downloads do not slow a driver who goes straight to Help.
 const IDLE_AFTER_MS = 700
 const SELDOM_CHANGED: Resource<unknown>[] = [PARKING_ZONES, PRODUCTS, MEMBERSHIP_OFFERS, DOCUMENTS]
 

@@ -5,6 +5,7 @@ import {useTranslation} from 'react-i18next'
 
 import {useFormat} from '@/hooks/useFormat'
 import {useNow} from '@/hooks/useNow'
+
 import {useRunningParking} from './useRunningParking'
 
 export interface ParkingOffer extends ParkingQuote {

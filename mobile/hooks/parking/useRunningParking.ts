@@ -1,9 +1,8 @@
 import {isRunning, shownUntil, type ParkingSession} from '@roadside/core/parking'
 import {useCallback, useState} from 'react'
 
-import {useParkingSessions} from '@/stores/parking/sessions'
-
 import {useWhileVisible} from '@/hooks/useWhileVisible'
+import {useParkingSessions} from '@/stores/parking/sessions'
 
 /** The sessions to show, soonest end first. It redraws its screen only when one starts or ends. */
 export function useRunningParking(): ParkingSession[] {

@@ -3,9 +3,9 @@ import type {Office} from '@roadside/core/contract/documents'
 import {useQuery} from '@tanstack/react-query'
 import {useState} from 'react'
 
-import {useParams} from '@/lib/navigation/navigate'
 import {resourceQuery} from '@/lib/api/resource'
 import {DOCUMENTS} from '@/lib/api/resources'
+import {useParams} from '@/lib/navigation/navigate'
 
 interface LinkedOffice {
   office: Office | undefined

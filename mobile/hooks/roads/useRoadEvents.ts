@@ -3,10 +3,9 @@ import type {RoadEvent} from '@roadside/core/contract/roadEvents'
 import {lastExpiry, visibleEvents} from '@roadside/core/roadEvents'
 import {useMemo} from 'react'
 
-import {ROAD_EVENTS} from '@/lib/api/resources'
-
 import {useNow} from '@/hooks/useNow'
 import {useResource, type ResourceState} from '@/hooks/useResource'
+import {ROAD_EVENTS} from '@/lib/api/resources'
 
 const REFRESH_MS = 5 * MINUTE_MS
 

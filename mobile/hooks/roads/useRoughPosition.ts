@@ -2,9 +2,8 @@ import type {Position} from '@roadside/core/position'
 import {useCallback} from 'react'
 import {create} from 'zustand'
 
-import {locator} from '@/lib/device/location'
-
 import {useWhileVisible} from '@/hooks/useWhileVisible'
+import {locator} from '@/lib/device/location'
 
 // Shared, so that a list opened later is in distance order from its first frame.
 const useLastPosition = create<Position | null>(() => null)

@@ -2,22 +2,22 @@ import type {Policy} from '@roadside/core/contract/policies'
 import type {ReactElement} from 'react'
 import {useTranslation} from 'react-i18next'
 
-import {FailureNotice} from '@/components/account/FailureNotice'
 import {Button} from '@/components/ui/Button'
-import {useAction} from '@/hooks/useAction'
+import {FailureNotice} from '@/components/ui/FailureNotice'
+import {useSingleMutation} from '@/hooks/useSingleMutation'
 import {showCertificate} from '@/stores/buying/certificate'
 
 export function CertificateButton({policy}: {policy: Policy}): ReactElement {
   const {t} = useTranslation()
-  const {run, busy, failure} = useAction()
+  const {mutate, isPending, error} = useSingleMutation({mutationFn: showCertificate})
   return (
     <>
-      <FailureNotice failure={failure} />
+      <FailureNotice failure={error} />
       <Button
         label={t('policies.certificate')}
         icon="file-pdf-box"
-        busy={busy}
-        onPress={() => void run(() => showCertificate(policy))}
+        busy={isPending}
+        onPress={() => mutate(policy)}
         testID="policy-certificate"
       />
     </>

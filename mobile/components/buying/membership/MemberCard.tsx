@@ -1,4 +1,5 @@
 import type {Membership} from '@roadside/core/contract/membership'
+import type {MembershipStanding} from '@roadside/core/membership'
 import type {ReactElement} from 'react'
 import {useTranslation} from 'react-i18next'
 import {View} from 'react-native'
@@ -13,11 +14,11 @@ import {PALETTES} from '@/styles/palette'
 import {themedStyles} from '@/styles/theme'
 import {useTextScale, type TextVariant} from '@/styles/typography'
 
-const TONES = {active: 'good', expiring: 'caution', expired: 'danger'} as const
+import {STANDING_TONES} from './standingTones'
 
 interface Props {
   membership: Membership
-  standing: keyof typeof TONES
+  standing: Exclude<MembershipStanding['kind'], 'guest'>
   tierName: string | undefined
 }
 
@@ -49,7 +50,7 @@ export function MemberCard({membership, standing, tierName}: Props): ReactElemen
         </Text>
         <Badge
           label={t(`membership.${standing}`)}
-          tone={TONES[standing]}
+          tone={STANDING_TONES[standing]}
           testID="member-standing"
         />
       </Inline>

@@ -5,17 +5,15 @@ import {useTranslation} from 'react-i18next'
 
 import {DateField} from '@/components/date/DateField'
 import {Confirm} from '@/components/ui/Confirm'
+import type {Obstacle} from '@/hooks/buying/useCheckout'
 import {useFormat} from '@/hooks/useFormat'
 import {useToday} from '@/hooks/useToday'
-import {AlreadyInsured, type Consent} from '@/stores/buying/orders'
+import {AlreadyInsured} from '@/stores/buying/orders'
 import {saleProblemOf} from '@/stores/buying/problems'
 
 import {SaleFailure} from './SaleFailure'
 
-interface Answers {
-  onAgree: (consent: Consent) => void
-  onDismiss: () => void
-}
+type Answers = Pick<Obstacle, 'onAgree' | 'onDismiss'>
 
 function NewDateQuestion({onAgree, onDismiss}: Answers): ReactElement {
   const {t} = useTranslation()
@@ -45,13 +43,8 @@ function NewDateQuestion({onAgree, onDismiss}: Answers): ReactElement {
   )
 }
 
-interface Props extends Answers {
-  failure: Error
-  seenRsd: number
-}
-
 /** A question where the buyer's answer lets the order go on, and otherwise the reason it cannot. */
-export function CheckoutObstacle({failure, seenRsd, onAgree, onDismiss}: Props): ReactElement {
+export function CheckoutObstacle({failure, seenRsd, onAgree, onDismiss}: Obstacle): ReactElement {
   const {t} = useTranslation()
   const format = useFormat()
   const problem = saleProblemOf(failure)

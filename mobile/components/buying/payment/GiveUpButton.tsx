@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next'
 
 import {Button} from '@/components/ui/Button'
 import {Confirm} from '@/components/ui/Confirm'
-import {useAction} from '@/hooks/useAction'
+import {useSingleMutation} from '@/hooks/useSingleMutation'
 import {command} from '@/lib/api/client'
 import {refreshPurchases} from '@/stores/buying/refresh'
 
@@ -17,21 +17,20 @@ interface Props {
 
 export function GiveUpButton({path, onDone}: Props): ReactElement {
   const {t} = useTranslation()
-  const {run, busy, failure} = useAction()
   const [asking, setAsking] = useState(false)
   async function giveUp(): Promise<void> {
-    setAsking(false)
     // Awaited, or Retry would show for a moment beside a policy that is already cancelled.
     await command(`${path}/cancel`, {method: 'POST'}).finally(refreshPurchases)
     await onDone()
   }
+  const {mutate, isPending, error} = useSingleMutation({mutationFn: giveUp})
   return (
     <>
-      <SaleFailure failure={failure} />
+      <SaleFailure failure={error} />
       <Button
         label={t('policies.giveUp')}
         look="outlined"
-        busy={busy}
+        busy={isPending}
         onPress={() => setAsking(true)}
         testID="purchase-cancel"
       />
@@ -40,7 +39,10 @@ export function GiveUpButton({path, onDone}: Props): ReactElement {
           title={t('policies.giveUpTitle')}
           text={t('policies.giveUpText')}
           confirmLabel={t('policies.giveUp')}
-          onConfirm={() => void run(giveUp)}
+          onConfirm={() => {
+            setAsking(false)
+            mutate()
+          }}
           onCancel={() => setAsking(false)}
         />
       )}

@@ -4,11 +4,11 @@ import type {ReactElement} from 'react'
 import {useTranslation} from 'react-i18next'
 
 import {Notice} from '@/components/ui/Notice'
-import {useResource} from '@/hooks/useResource'
 import {useShowPayment} from '@/hooks/buying/useShowPayment'
+import {useResource} from '@/hooks/useResource'
 import {MY_PAYMENTS} from '@/lib/api/resources'
 
-/** The way back to the latest payment that was left, or that a killed app never saw end. */
+/** Links to the latest unfinished payment, also after the app was closed during it. */
 export function OpenPaymentNotice({purpose}: Pick<Payment, 'purpose'>): ReactElement | null {
   const {t} = useTranslation()
   const showPayment = useShowPayment()

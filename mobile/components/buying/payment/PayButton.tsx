@@ -5,6 +5,7 @@ import type {IconName} from '@/components/ui/Icon'
 import {useCheckout} from '@/hooks/buying/useCheckout'
 import type {Order} from '@/stores/buying/orders'
 
+import {CheckoutObstacle} from './CheckoutObstacle'
 import {IfOnSale} from './IfOnSale'
 
 interface Props {
@@ -19,7 +20,7 @@ export function PayButton({order, ...button}: Props): ReactElement {
   const {start, busy, obstacle} = useCheckout()
   return (
     <IfOnSale>
-      {obstacle}
+      {obstacle && <CheckoutObstacle {...obstacle} />}
       <Button {...button} busy={busy} onPress={() => start(order)} />
     </IfOnSale>
   )

@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react'
 
-import {FailureNotice} from '@/components/account/FailureNotice'
+import {FailureNotice} from '@/components/ui/FailureNotice'
 import {Notice} from '@/components/ui/Notice'
 import {saleProblemOf} from '@/stores/buying/problems'
 

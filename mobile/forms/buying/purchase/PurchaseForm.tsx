@@ -9,21 +9,22 @@ import {Keyboard, type ScrollView} from 'react-native'
 
 import {ProductHeading} from '@/components/buying/insurance/ProductHeading'
 import {TierChoice} from '@/components/buying/insurance/TierChoice'
+import {CheckoutObstacle} from '@/components/buying/payment/CheckoutObstacle'
 import {IfOnSale} from '@/components/buying/payment/IfOnSale'
 import {Total} from '@/components/buying/payment/Total'
 import {Button} from '@/components/ui/Button'
 import {Card} from '@/components/ui/Card'
-import {FormTextField} from '@/components/ui/FormTextField'
 import {Screen} from '@/components/ui/Screen'
 import {Stack} from '@/components/ui/Stack'
-import {PlatePicker} from '@/components/vehicles/PlatePicker'
+import {DiscardGuard} from '@/forms/DiscardGuard'
+import {FormTextField} from '@/forms/FormTextField'
+import {PlatePicker} from '@/forms/vehicles/PlatePicker'
 import {useCheckout} from '@/hooks/buying/useCheckout'
-import {useDiscardGuard} from '@/hooks/useDiscardGuard'
 import {useFormat} from '@/hooks/useFormat'
 import {useToday} from '@/hooks/useToday'
 import {newId} from '@/lib/device/id'
-import {newPolicyOrder} from '@/stores/buying/orders'
 import {useUser} from '@/stores/account/session'
+import {newPolicyOrder} from '@/stores/buying/orders'
 
 import {PeriodFields} from './PeriodFields'
 import {isDay, type PurchaseValues} from './schema'
@@ -43,7 +44,6 @@ export function PurchaseForm(prefill: Prefill): ReactElement {
   // One id for the form's whole life, so that sending it twice makes one policy.
   const [id] = useState(newId)
   const {control, handleSubmit, setValue, formState} = usePurchaseForm(prefill, today)
-  const discardQuestion = useDiscardGuard(formState.isDirty)
   const [chosen, startDate, endDate] = useWatch({control, name: ['tier', 'startDate', 'endDate']})
   const tier = tiers[chosen]
   const hasPeriod =
@@ -68,7 +68,7 @@ export function PurchaseForm(prefill: Prefill): ReactElement {
 
   const footer = (
     <IfOnSale>
-      {checkout.obstacle}
+      {checkout.obstacle && <CheckoutObstacle {...checkout.obstacle} />}
       {tier && (
         <Total
           priceRsd={tier.priceRsd}
@@ -122,7 +122,7 @@ export function PurchaseForm(prefill: Prefill): ReactElement {
         <PeriodFields control={control} today={today} />
         <TermsField control={control} terms={product.terms} />
       </Stack>
-      {discardQuestion}
+      <DiscardGuard hasChanges={formState.isDirty} />
     </Screen>
   )
 }

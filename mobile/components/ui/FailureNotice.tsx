@@ -1,0 +1,23 @@
+import type {ReactElement} from 'react'
+import {useTranslation} from 'react-i18next'
+
+import {useFailureText} from '@/hooks/useFailureText'
+import {ApiFailure} from '@/lib/api/client'
+
+import {Notice} from './Notice'
+
+/** Why a step that needs the server did not happen. */
+export function FailureNotice({failure}: {failure: Error | null}): ReactElement | null {
+  const {t} = useTranslation()
+  const failureText = useFailureText()
+  if (!failure) return null
+  const offline = failure instanceof ApiFailure && failure.kind === 'unreachable'
+  return (
+    <Notice
+      tone="danger"
+      icon={offline ? 'cloud-off-outline' : undefined}
+      text={offline ? t('account.needsConnection') : failureText(failure)}
+      testID="form-failure"
+    />
+  )
+}

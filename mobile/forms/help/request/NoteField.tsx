@@ -1,0 +1,65 @@
+import {NOTE_MAX_LENGTH} from '@roadside/core/contract/helpRequests'
+import {memo, type ReactElement} from 'react'
+import {useController, type UseFormReturn} from 'react-hook-form'
+import {useTranslation} from 'react-i18next'
+
+import {Chip} from '@/components/ui/Chip'
+import {Inline, Stack} from '@/components/ui/Stack'
+import {TextField} from '@/components/ui/TextField'
+import {SPACE} from '@/styles/metrics'
+
+import type {HelpValues} from './schema'
+
+const COMMON_CAUSES = ['battery', 'tyre', 'fuel', 'keys'] as const
+
+function withPhrase(typed: string, phrase: string): string {
+  const note = typed.trim()
+  if (note.includes(phrase)) return typed
+  const joint = note === '' ? '' : /[.,!?]$/.test(note) ? ' ' : '. '
+  return (note + joint + phrase).slice(0, NOTE_MAX_LENGTH)
+}
+
+interface Props {
+  form: UseFormReturn<HelpValues>
+}
+
+const CauseChips = memo(function CauseChips({form}: Props): ReactElement {
+  const {t} = useTranslation()
+  return (
+    <Inline wrap gap="xs">
+      {COMMON_CAUSES.map((cause) => (
+        <Chip
+          key={cause}
+          role="button"
+          label={t(`help.${cause}`)}
+          variant="small"
+          style={{flexGrow: 1, paddingHorizontal: SPACE.xs}}
+          onPress={() =>
+            form.setValue('note', withPhrase(form.getValues('note'), t(`help.${cause}Note`)))
+          }
+          testID={`help-fault-${cause}`}
+        />
+      ))}
+    </Inline>
+  )
+})
+
+export const NoteField = memo(function NoteField({form}: Props): ReactElement {
+  const {t} = useTranslation()
+  const {value: note, onChange} = useController({control: form.control, name: 'note'}).field
+  return (
+    <Stack gap="sm">
+      <TextField
+        label={t('help.note')}
+        counter={`${note.length}/${NOTE_MAX_LENGTH}`}
+        placeholder={t('help.noteExample')}
+        value={note}
+        onChangeText={onChange}
+        maxLength={NOTE_MAX_LENGTH}
+        returnKeyType="done"
+        testID="help-note"
+      />
+      <CauseChips form={form} />
+    </Stack>
+  )
+})

@@ -1,0 +1,35 @@
+import {PLACE_MAX_LENGTH} from '@roadside/core/contract/helpRequests'
+import {memo, useState, type ReactElement} from 'react'
+import {useController} from 'react-hook-form'
+import {useTranslation} from 'react-i18next'
+
+import {TextField} from '@/components/ui/TextField'
+
+import type {HelpFieldProps} from './schema'
+
+export const PlaceField = memo(function PlaceField({
+  control,
+  needed,
+}: HelpFieldProps & {
+  needed: boolean
+}): ReactElement | null {
+  const {t} = useTranslation()
+  const {value: place, onChange} = useController({control, name: 'place'}).field
+  const [typing, setTyping] = useState(false)
+  // A fix that arrives late takes neither the field from under the driver's thumb nor their words.
+  if (!needed && !typing && !place) return null
+  return (
+    <TextField
+      label={t('help.place')}
+      placeholder={t('help.placeExample')}
+      value={place}
+      onChangeText={onChange}
+      onFocus={() => setTyping(true)}
+      onBlur={() => setTyping(false)}
+      maxLength={PLACE_MAX_LENGTH}
+      autoCorrect={false}
+      returnKeyType="done"
+      testID="help-manual-location"
+    />
+  )
+})

@@ -1,0 +1,51 @@
+import {standardSchemaResolver} from '@hookform/resolvers/standard-schema'
+import type {ParkingZone} from '@roadside/core/contract/parkingZones'
+import {zoneFromSign} from '@roadside/core/parkingZones'
+import {useForm, useWatch, type UseFormReturn} from 'react-hook-form'
+import {useTranslation} from 'react-i18next'
+
+import {OTHER_TOWN, useParkingTown} from '@/stores/parking/sessions'
+import {useUsualPlate} from '@/stores/vehicles/vehicles'
+
+import {parkingSchema, USUAL_VEHICLE, type ParkingValues, type Ticket} from './schema'
+
+export interface ParkingFormState extends UseFormReturn<ParkingValues>, Ticket {
+  fromSign: boolean
+  townZones: ParkingZone[]
+  /** A zone is chosen, or a sign's number is being typed. */
+  isBegun: boolean
+  chooseTown: (cityKey: string | null) => void
+}
+
+// The zone is never remembered: yesterday's would be paid by mistake.
+const EMPTY: ParkingValues = {zoneId: null, number: '', dayTicket: false, plate: USUAL_VEHICLE}
+
+export function useParkingForm(zones: ParkingZone[]): ParkingFormState {
+  const {t} = useTranslation()
+  const town = useParkingTown()
+  const usualPlate = useUsualPlate()
+  const fromSign = town === OTHER_TOWN
+  const townZones = zones.filter(({cityKey}) => cityKey === town)
+  const ticketOf = ({zoneId, plate, ...sign}: ParkingValues): Ticket => ({
+    zone: fromSign ? zoneFromSign(zones, sign) : (townZones.find(({id}) => id === zoneId) ?? null),
+    plate: plate === USUAL_VEHICLE ? usualPlate : plate,
+  })
+  const form = useForm<ParkingValues>({
+    resolver: standardSchemaResolver(parkingSchema(ticketOf, t('parking.choosePlate'))),
+    defaultValues: EMPTY,
+    shouldFocusError: false,
+  })
+  const values = {...EMPTY, ...useWatch({control: form.control})}
+  const ticket = ticketOf(values)
+  return {
+    ...form,
+    ...ticket,
+    fromSign,
+    townZones,
+    isBegun: ticket.zone !== null || values.number !== '',
+    chooseTown(cityKey) {
+      form.reset({...EMPTY, plate: values.plate}, {keepDefaultValues: true})
+      void useParkingTown.save(cityKey)
+    },
+  }
+}

@@ -1,0 +1,110 @@
+import {useFocusEffect} from '@react-navigation/native'
+import {normalisePlate, plateRefusal} from '@roadside/core/plate'
+import {memo, useCallback, useEffect, useState, type ReactElement} from 'react'
+import {useWatch} from 'react-hook-form'
+import {useTranslation} from 'react-i18next'
+
+import {Button, IconButton} from '@/components/ui/Button'
+import {Card} from '@/components/ui/Card'
+import {Chip} from '@/components/ui/Chip'
+import {Field} from '@/components/ui/Field'
+import {Grid} from '@/components/ui/Grid'
+import {Inline} from '@/components/ui/Stack'
+import {useVehicles} from '@/stores/vehicles/vehicles'
+import {CORNER} from '@/styles/metrics'
+import {themedStyles} from '@/styles/theme'
+
+import {PlateFields} from './vehicle/PlateFields'
+import {useVehicleForm} from './vehicle/useVehicleForm'
+
+interface Props {
+  plate: string | null
+  /** Null when the driver taps the chosen plate again, or has typed only part of a new one. */
+  onChange: (plate: string | null) => void
+  /** Accepts a foreign plate without the "foreign" tick, since in Help any plate beats none. */
+  lenient?: boolean
+  error?: string
+}
+
+interface NewPlateProps extends Props {
+  onDone: (plate: string | null) => void
+}
+
+/** What is typed counts at once: a driver in a hurry presses the screen's own button, not Save. */
+function NewPlate({plate, onChange, lenient = false, onDone}: NewPlateProps): ReactElement {
+  const {t} = useTranslation()
+  const form = useVehicleForm(onDone)
+  const [before] = useState(plate)
+  const [text, foreign = false] = useWatch({control: form.control, name: ['plate', 'foreign']})
+  const typed = normalisePlate(text)
+  const usable = plateRefusal(typed, foreign || lenient) ? null : typed
+  const meant = typed === '' ? before : usable
+  useEffect(() => {
+    if (meant !== plate) onChange(meant)
+  }, [meant, plate, onChange])
+  return (
+    <Card>
+      <PlateFields form={form} autoFocus />
+      <Grid cellWidth={100}>
+        <Button label={t('common.cancel')} look="outlined" compact onPress={() => onDone(before)} />
+        <Button label={t('common.save')} compact onPress={form.submit} testID="vehicle-save" />
+      </Grid>
+    </Card>
+  )
+}
+
+/** Chooses one of the saved plates, or adds one in place. */
+export const PlatePicker = memo(function PlatePicker({
+  plate,
+  onChange,
+  lenient,
+  error,
+}: Props): ReactElement {
+  const {t} = useTranslation()
+  const styles = useStyles()
+  const [adding, setAdding] = useState(false)
+  useFocusEffect(useCallback(() => () => setAdding(false), []))
+  const vehicles = useVehicles()
+  // A plate from an old request or policy stays visible even when its vehicle is gone.
+  const isSaved = !plate || vehicles.some((vehicle) => vehicle.plate === plate)
+  const choices = isSaved || adding ? vehicles : [...vehicles, {plate, nickname: null}]
+  const add = {label: t('vehicles.add'), onPress: () => setAdding(true), testID: 'plate-add'}
+  const choose = (chosen: string | null): void => {
+    setAdding(false)
+    onChange(chosen)
+  }
+  return (
+    <Field label={t('vehicles.one')} error={error}>
+      <Inline wrap>
+        {choices.map((choice) => (
+          <Chip
+            key={choice.plate}
+            role="checkbox"
+            label={choice.plate}
+            detail={choice.nickname ?? undefined}
+            variant="figure"
+            chosen={choice.plate === plate}
+            onPress={() => choose(choice.plate === plate ? null : choice.plate)}
+            testID={`plate-${choice.plate}`}
+          />
+        ))}
+        {!adding &&
+          (choices.length > 0 ? (
+            <IconButton {...add} icon="plus" style={styles.plus} />
+          ) : (
+            <Chip {...add} role="button" icon="plus" />
+          ))}
+      </Inline>
+      {adding && <NewPlate plate={plate} onChange={onChange} lenient={lenient} onDone={choose} />}
+    </Field>
+  )
+})
+
+const useStyles = themedStyles((palette) => ({
+  plus: {
+    borderRadius: CORNER.control,
+    borderWidth: 1,
+    borderColor: palette.line,
+    backgroundColor: palette.card,
+  },
+}))

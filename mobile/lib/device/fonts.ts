@@ -1,0 +1,2 @@
+export {default as createIconSet} from '@expo/vector-icons/createIconSet'
+export {useFonts} from 'expo-font'

@@ -1,0 +1,2 @@
+export {registerRootComponent} from 'expo'
+export {StatusBar} from 'expo-status-bar'
