@@ -8,7 +8,7 @@ import {expireSession, readToken, resumeSession, signedInId} from '@/stores/acco
 import {userDataSteps} from '@/stores/account/userData'
 import {discardCertificates} from '@/stores/buying/certificate'
 import {refreshConfig} from '@/stores/settings/config'
-import {useLanguageStore} from '@/stores/settings/language'
+import {followLanguage, useLanguageStore} from '@/stores/settings/language'
 import {startSync} from '@/stores/sync/schedule'
 
 import {resetOnUserChange} from './resetOnUserChange'
@@ -25,6 +25,7 @@ export function startBackgroundWork(): () => void {
   resumeSession(userDataSteps)
   const config = {queryKey: ['config'], queryFn: refreshConfig, staleTime: 5 * MINUTE_MS}
   const stops = [
+    followLanguage(),
     discardCertificates(),
     new QueryObserver(queryClient, config).subscribe(() => {}),
     startSync(),

@@ -2,7 +2,7 @@ import {Directory, File, Paths} from 'expo-file-system'
 import {shareAsync} from 'expo-sharing'
 import {Platform} from 'react-native'
 
-import type {PdfViewer} from './salesTypes'
+import type {PdfViewer} from './types'
 
 const folder = (): Directory => new Directory(Paths.cache, 'shared-pdf')
 

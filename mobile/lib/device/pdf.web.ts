@@ -1,4 +1,4 @@
-import type {PdfViewer} from './salesTypes'
+import type {PdfViewer} from './types'
 
 const addresses: string[] = []
 

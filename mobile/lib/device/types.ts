@@ -1,4 +1,5 @@
 import type {Config} from '@roadside/core/contract/config'
+import type {Checkout} from '@roadside/core/contract/payments'
 import type {Fix, LocationAccess} from '@roadside/core/help/fix'
 import type {Position} from '@roadside/core/position'
 
@@ -54,4 +55,16 @@ export interface Notifier {
   /** Asks for permission the first time. Null when no reminder will come; never rejects. */
   schedule: (at: number, title: string, body: string) => Promise<string | null>
   cancel: (id: string) => Promise<void>
+}
+
+export interface CardPageProps {
+  checkout: Checkout
+  /** The buyer is back in the app. What happened to the payment, only the server can say. */
+  onLeave: () => void
+}
+
+export interface PdfViewer {
+  show: (fileName: string, bytes: Uint8Array<ArrayBuffer>) => Promise<void>
+  /** Removes every PDF that was shown. */
+  discardAll: () => void
 }

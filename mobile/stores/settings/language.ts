@@ -6,4 +6,9 @@ import {storedRecord} from '@/lib/storage/records'
 
 export const useLanguageStore = storedRecord('language', z.enum(LANGUAGES), DEFAULT_LANGUAGE)
 
-useLanguageStore.subscribe((language) => void i18n.changeLanguage(language))
+/** Shows the stored language now, and each new choice until the returned function is called. */
+export function followLanguage(): () => void {
+  const show = (): void => void i18n.changeLanguage(useLanguageStore.getState())
+  show()
+  return useLanguageStore.subscribe(show)
+}

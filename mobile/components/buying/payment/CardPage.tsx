@@ -9,7 +9,7 @@ import {Notice} from '@/components/ui/Notice'
 import {Outcome} from '@/components/ui/Outcome'
 import {Screen} from '@/components/ui/Screen'
 import {openLink} from '@/lib/device/link'
-import type {CardPageProps} from '@/lib/device/salesTypes'
+import type {CardPageProps} from '@/lib/device/types'
 import {WebPage} from '@/lib/device/WebPage'
 
 const IS_PAGE = /^(https?|about|data|blob):/i

@@ -5,7 +5,7 @@ import {useTranslation} from 'react-i18next'
 import {Screen} from '@/components/ui/Screen'
 import {Skeleton} from '@/components/ui/Skeleton'
 import {leaveForBank} from '@/lib/device/bankHistory.web'
-import type {CardPageProps} from '@/lib/device/salesTypes'
+import type {CardPageProps} from '@/lib/device/types'
 
 /** A bank's page refuses to be framed, so the browser goes there and is sent back. */
 export function CardPage({
