@@ -2,6 +2,7 @@ packages:
   - core
   - api
   - mobile
+  - staff
   - bench/api
 # Any script installs first, so a fresh clone needs one command.
 verifyDepsBeforeRun: install
