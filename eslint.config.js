@@ -35,6 +35,10 @@ const API_FEATURES = {
   regex: String.raw`^(\.\./)+(?!(\.\.|http|db|settings)/|(operatorError|paths|services|package\.json)$)`,
   message: 'http/, db/ and settings/ lie below the features, and import none.',
 }
+const STAFF_ONLY = {
+  group: ['@roadside/core/content/**'],
+  message: 'The editable shapes of content stay out of the drivers’ bundles. Use contract/.',
+}
 const NOT_THE_API = {group: ['@roadside/api*', '**/api/src/**'], message: 'Share it through core.'}
 
 const forbidImports = (...patterns) => ({'no-restricted-imports': ['error', {patterns}]})
@@ -44,7 +48,7 @@ const layersAbove = (layer) => ({
 })
 /** Also covers `require()` and `import()`, which no-restricted-imports does not see. */
 const forbidInApp = (...patterns) => ({
-  ...forbidImports(...patterns, HEAVY_IMPORTS, NOT_THE_API),
+  ...forbidImports(...patterns, HEAVY_IMPORTS, NOT_THE_API, STAFF_ONLY),
   'no-restricted-syntax': [
     'error',
     ...patterns.map(({regex, message}) => ({

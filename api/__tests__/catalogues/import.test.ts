@@ -1,12 +1,13 @@
 import {DAY_MS, MINUTE_MS} from '@roadside/core/calendar'
+import {ads} from '@roadside/core/content/kinds/ads'
+import {roadEvents} from '@roadside/core/content/kinds/roadEvents'
+import {CATALOGUES} from '@roadside/core/content/registry'
 import {sql} from 'drizzle-orm'
 import fc from 'fast-check'
 import {beforeEach, describe, expect, onTestFinished, test} from 'vitest'
 
-import {CATALOGUES} from '../../src/catalogues/registry'
+import {sheetOf} from '../../src/catalogues/files/columns'
 import {exportCsv, exportJson} from '../../src/catalogues/files/exportFile'
-import {ads} from '../../src/catalogues/kinds/ads'
-import {roadEvents} from '../../src/catalogues/kinds/roadEvents'
 import {readRows} from '../../src/catalogues/store'
 import {catalogueItems} from '../../src/catalogues/tables'
 import {seedContent} from '../../src/stand-in/content/seedContent'
@@ -29,7 +30,8 @@ const storedEvents = () => readRows(app.db, roadEvents)
 
 describe.each(CATALOGUES)('$name', (catalogue) => {
   test('an export imports back with no change', async () => {
-    const {name, sheet} = catalogue
+    const {name} = catalogue
+    const sheet = sheetOf(catalogue)
     const before = await readRows(app.db, catalogue)
     const files = [await exportJson(app.db, catalogue)]
     if (sheet) files.push(await exportCsv(app.db, catalogue, sheet))
@@ -167,7 +169,7 @@ test('any text survives an export, in which no cell starts a formula', async () 
     .map((title, id) => ({id, title, linkUrl: 'https://example.com'}))
   await replace('ads', items)
 
-  const file = await exportCsv(app.db, ads, ads.sheet)
+  const file = await exportCsv(app.db, ads, sheetOf(ads))
   expect(file).not.toMatch(/(^|[,\t\n]|^\d+;)"*[=+\-@]/m)
   expect((await replace('ads', file)).body).toMatchObject({...NO_CHANGES, unchanged: items.length})
 })

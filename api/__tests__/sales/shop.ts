@@ -1,8 +1,8 @@
 import {belgradeDay} from '@roadside/core/calendar'
+import {insuranceProducts} from '@roadside/core/content/kinds/insuranceProducts'
 import type {Checkout} from '@roadside/core/contract/payments'
 import {afterAll, expect} from 'vitest'
 
-import {insuranceProducts} from '../../src/catalogues/kinds/insuranceProducts'
 import {editCatalogue} from '../../src/catalogues/store'
 import type {OrderReport} from '../../src/sales/gateway/protocol'
 import {signCallback, SIGNATURE_HEADER} from '../../src/sales/gateway/signature'

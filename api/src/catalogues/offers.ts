@@ -1,11 +1,11 @@
+import {bothLanguages} from '@roadside/core/content/fields/texts'
+import {insuranceProducts} from '@roadside/core/content/kinds/insuranceProducts'
+import {membershipTiers} from '@roadside/core/content/kinds/membershipTiers'
 import type {InsuranceCategory} from '@roadside/core/contract/insuranceProducts'
 import type {MembershipTierId} from '@roadside/core/contract/membershipTiers'
 import type {Bilingual} from '@roadside/core/language'
 
 import type {Db} from '../db/database'
-import {bothLanguages} from './fields/texts'
-import {insuranceProducts} from './kinds/insuranceProducts'
-import {membershipTiers} from './kinds/membershipTiers'
 import {readRows} from './store'
 
 // A sale reads the database, because a snapshot's price can be a second out of date.

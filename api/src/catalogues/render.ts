@@ -1,9 +1,9 @@
+import type {Catalogue} from '@roadside/core/content/definition'
 import type {Language} from '@roadside/core/language'
 import type {Validity} from '@roadside/core/validity'
 
 import type {Db} from '../db/database'
 import {inBatches} from './batches'
-import type {Catalogue} from './definition'
 import {readRowsById, readVersions, type Row} from './store'
 
 /** An item as it is served: its JSON in each language, and when it is listed. */

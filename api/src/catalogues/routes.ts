@@ -1,11 +1,11 @@
 import {negotiate} from '@fastify/accept-negotiator'
+import {CATALOGUES} from '@roadside/core/content/registry'
 import type {FastifyReply, FastifyRequest} from 'fastify'
 import * as z from 'zod/mini'
 
 import type {Feature} from '../http/api'
 import {languageOf} from '../http/language'
 import type {Answer} from './answer'
-import {CATALOGUES} from './registry'
 import {SnapshotCache} from './snapshotCache'
 import {addStaffRoutes} from './staffRoutes'
 

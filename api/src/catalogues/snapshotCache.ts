@@ -1,7 +1,8 @@
+import type {Catalogue} from '@roadside/core/content/definition'
+import {CATALOGUES} from '@roadside/core/content/registry'
+
 import {unavailable} from '../http/problem'
 import type {Services} from '../services'
-import type {Catalogue} from './definition'
-import {CATALOGUES} from './registry'
 import {renderCatalogue} from './render'
 import {Snapshot, type Answers} from './snapshot'
 import {readRevisions} from './store'

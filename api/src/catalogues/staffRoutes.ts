@@ -1,5 +1,6 @@
 import {timingSafeEqual} from 'node:crypto'
 
+import {CATALOGUES} from '@roadside/core/content/registry'
 import type {FastifyRequest} from 'fastify'
 import * as z from 'zod/mini'
 
@@ -9,7 +10,6 @@ import type {Api} from '../http/api'
 import {languageOf} from '../http/language'
 import {problem, type ProblemError} from '../http/problem'
 import type {Services} from '../services'
-import {CATALOGUES} from './registry'
 import {describeRefusal, RefusedFile} from './files/refusals'
 import {importFile, reportSchema} from './files/importFile'
 import {MAX_FILE_BYTES} from './files/limits'

@@ -1,7 +1,7 @@
+import type {Catalogue, Item} from '@roadside/core/content/definition'
 import {and, eq, sql, type SQL} from 'drizzle-orm'
 
 import type {Db} from '../db/database'
-import type {Catalogue, Item} from './definition'
 import {catalogueItems, catalogueRevisions} from './tables'
 
 export interface Row<Stored extends Item = Item> {

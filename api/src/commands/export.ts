@@ -1,9 +1,10 @@
 import {writeFile} from 'node:fs/promises'
 import {pipeline} from 'node:stream/promises'
 
+import {CATALOGUES} from '@roadside/core/content/registry'
 import {Command, Option} from 'commander'
 
-import {CATALOGUES} from '../catalogues/registry'
+import {sheetOf} from '../catalogues/files/columns'
 import {exportCsv, exportJson} from '../catalogues/files/exportFile'
 import type {Db} from '../db/database'
 import {OperatorError} from '../operatorError'
@@ -57,7 +58,8 @@ export function exportKind<Options extends ExportOptions>(
 export const exportCommand = new Command('export').description('write records as CSV or JSON')
 
 for (const catalogue of CATALOGUES) {
-  const {name, aliases = [], sheet} = catalogue
+  const {name, aliases = []} = catalogue
+  const sheet = sheetOf(catalogue)
   const kind = exportKind(name, sheet ? ['csv', 'json'] : ['json'], (db, _options, format) =>
     sheet && format === 'csv' ? exportCsv(db, catalogue, sheet) : exportJson(db, catalogue)
   )

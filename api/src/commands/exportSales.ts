@@ -1,9 +1,9 @@
 import type {Day} from '@roadside/core/calendar'
+import {calendarDay} from '@roadside/core/content/fields/dates'
+import {Refusal} from '@roadside/core/content/fields/field'
 import {explainRefusal} from '@roadside/core/refusal'
 import {InvalidArgumentError, Option, type Command} from 'commander'
 
-import {calendarDay} from '../catalogues/fields/dates'
-import {Refusal} from '../catalogues/fields/field'
 import {OperatorError} from '../operatorError'
 import {paymentsCsv, policiesCsv, type DayRange} from '../sales/exports'
 import {exportKind, type ExportOptions} from './export'

@@ -1,9 +1,10 @@
 import {createReadStream} from 'node:fs'
 import {buffer} from 'node:stream/consumers'
 
+import {CATALOGUES} from '@roadside/core/content/registry'
 import {Command} from 'commander'
 
-import {CATALOGUES} from '../catalogues/registry'
+import {sheetOf} from '../catalogues/files/columns'
 import {describeRefusal, printable, RefusedFile} from '../catalogues/files/refusals'
 import {importFile, type Report} from '../catalogues/files/importFile'
 import {MAX_FILE_BYTES, TOO_LARGE} from '../catalogues/files/limits'
@@ -63,7 +64,7 @@ for (const catalogue of CATALOGUES) {
   importCommand
     .command(catalogue.name)
     .aliases(catalogue.aliases ?? [])
-    .description(catalogue.sheet ? 'from CSV or JSON' : 'from JSON')
+    .description(sheetOf(catalogue) ? 'from CSV or JSON' : 'from JSON')
     .argument('<file>', 'saved as UTF-8')
     .option('--update', 'change only the rows and columns in the file, and remove nothing')
     .option('--dry-run', 'say what would change, and save nothing')

@@ -1,8 +1,8 @@
+import type {Catalogue, Item} from '@roadside/core/content/definition'
+import {MISSING} from '@roadside/core/content/fields/field'
 import {refusal} from '@roadside/core/refusal'
 import * as z from 'zod/mini'
 
-import type {Catalogue, Item} from '../definition'
-import {MISSING} from '../fields/field'
 import type {Row} from '../store'
 import {SET_BY_THE_SERVER} from './columns'
 import type {ContentFile, Entry} from './contentFile'

@@ -1,9 +1,26 @@
+import type {Catalogue} from '@roadside/core/content/definition'
+import {formFieldsOf} from '@roadside/core/content/fields/input'
+import {wordKey} from '@roadside/core/content/fields/words'
 import {refusal} from '@roadside/core/refusal'
 import * as z from 'zod/mini'
 
-import type {Catalogue, Sheet} from '../definition'
-import {wordKey} from '../fields/words'
 import {RefusedFile, type FileRefusal} from './refusals'
+
+export interface Sheet {
+  fields: string[]
+  /** The fields that take a column for each language. */
+  texts: string[]
+}
+
+/** Only a flat catalogue has a CSV form. */
+export function sheetOf({stored}: Catalogue): Sheet | undefined {
+  const fields = Object.entries(formFieldsOf(stored))
+  if (fields.some(([, {kind}]) => kind === 'list' || kind === 'record')) return undefined
+  return {
+    fields: fields.map(([name]) => name),
+    texts: fields.filter(([, {kind}]) => kind === 'bilingual').map(([name]) => name),
+  }
+}
 
 export interface Column {
   name: string

@@ -1,10 +1,10 @@
+import type {Catalogue} from '@roadside/core/content/definition'
 import * as z from 'zod/mini'
 
 import {toCsv, type Cell} from '../../csv'
 import type {Db} from '../../db/database'
-import type {Catalogue, Sheet} from '../definition'
 import {readRows} from '../store'
-import {columnsOf} from './columns'
+import {columnsOf, type Sheet} from './columns'
 
 type FileRecord = Record<string, unknown>
 

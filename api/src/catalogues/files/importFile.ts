@@ -1,10 +1,10 @@
 import {isDeepStrictEqual} from 'node:util'
 
+import type {Catalogue, Item} from '@roadside/core/content/definition'
 import * as z from 'zod/mini'
 
 import type {Db} from '../../db/database'
 import {inBatches} from '../batches'
-import type {Catalogue, Item} from '../definition'
 import {applyEdit, readRowsById, readVersions, withCatalogueLocked, type Row} from '../store'
 import {Checker, idOf} from './checkEntries'
 import {RefusedFile} from './refusals'

@@ -1,12 +1,12 @@
 import {pipeline} from 'node:stream/promises'
 import {setImmediate as nextTurn} from 'node:timers/promises'
 
+import type {Catalogue} from '@roadside/core/content/definition'
 import {refusal} from '@roadside/core/refusal'
 import {CsvError, parse} from 'csv-parse'
 
 import {unguardFormulas} from '../../csv'
-import type {Catalogue, Sheet} from '../definition'
-import {matchColumns, requireColumns, type Column} from './columns'
+import {matchColumns, requireColumns, type Column, type Sheet} from './columns'
 import type {ContentFile} from './contentFile'
 import {RefusedFile} from './refusals'
 import type {HeaderPlace} from './findHeader'

@@ -1,8 +1,9 @@
 import {isUtf8} from 'node:buffer'
 
+import type {Catalogue} from '@roadside/core/content/definition'
 import {refusal} from '@roadside/core/refusal'
 
-import type {Catalogue} from '../definition'
+import {sheetOf} from './columns'
 import type {ContentFile} from './contentFile'
 import {RefusedFile} from './refusals'
 import {findHeader} from './findHeader'
@@ -70,7 +71,7 @@ export async function readContentFile(
   // Unlike TextDecoder, this keeps a BOM, so that the header's offset counts it.
   const start = Buffer.from(bytes.subarray(0, START_BYTES)).toString()
   if (!start.trim()) throw new RefusedFile([{cause: EMPTY}])
-  const {sheet} = catalogue
+  const sheet = sheetOf(catalogue)
   let file: ContentFile
   if (STARTS_AS_JSON.test(start)) file = readJson(new TextDecoder().decode(bytes))
   else if (sheet) file = await readCsv(bytes, findHeader(start), {catalogue, sheet, partial})

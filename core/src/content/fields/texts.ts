@@ -1,7 +1,6 @@
-import {typedText} from '@roadside/core/contract/fields'
-import {inLanguage, type Bilingual, type Language} from '@roadside/core/language'
-import {toLatin} from '@roadside/core/script'
-
+import {typedText} from '../../contract/fields'
+import {inLanguage, type Bilingual, type Language} from '../../language'
+import {toLatin} from '../../script'
 import {isBlank, MISSING, Refusal, cellRefusal, type FieldFormat} from './field'
 
 /** As staff wrote it: Serbian in either script, and English only if someone translated it. */
@@ -32,7 +31,7 @@ const LOST_LETTERS = cellRefusal('texts.lostLetters', {
 // What is left of a Cyrillic word once a spreadsheet has saved it in a Western code page.
 const LOST_WORD = /\ufffd|(^|\s)\?{3}/
 
-function textOf(maxLength: number): FieldFormat<Text> {
+function textOf(maxLength: number, multiline: boolean): FieldFormat<Text> {
   const wording = typedText(maxLength)
 
   function readWording(value: unknown): string | Refusal {
@@ -44,6 +43,7 @@ function textOf(maxLength: number): FieldFormat<Text> {
   }
 
   return {
+    input: {kind: 'bilingual', maxLength, multiline},
     read(value) {
       const given: Record<string, unknown> = typeof value === 'object' ? {...value} : {sr: value}
       if (Object.keys(given).some((key) => key !== 'sr' && key !== 'en')) return NOT_TEXT
@@ -56,6 +56,6 @@ function textOf(maxLength: number): FieldFormat<Text> {
   }
 }
 
-export const line = textOf(200)
-export const paragraph = textOf(2000)
-export const article = textOf(20_000)
+export const line = textOf(200, false)
+export const paragraph = textOf(2000, true)
+export const article = textOf(20_000, true)

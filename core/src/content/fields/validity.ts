@@ -1,7 +1,7 @@
-import {refusal} from '@roadside/core/refusal'
-import type {Validity} from '@roadside/core/validity'
 import * as z from 'zod/mini'
 
+import {refusal} from '../../refusal'
+import type {Validity} from '../../validity'
 import {end, start} from './dates'
 import {optional} from './field'
 

@@ -1,13 +1,13 @@
+import * as z from 'zod/mini'
+
 import {
   INSURANCE_CATEGORIES,
   insuranceProductSchema,
   type InsuranceProduct,
-} from '@roadside/core/contract/insuranceProducts'
-import {refusal} from '@roadside/core/refusal'
-import {LANGUAGES} from '@roadside/core/language'
-import {toDinars} from '@roadside/core/money'
-import * as z from 'zod/mini'
-
+} from '../../contract/insuranceProducts'
+import {refusal} from '../../refusal'
+import {LANGUAGES} from '../../language'
+import {toDinars} from '../../money'
 import type {Catalogue} from '../definition'
 import {listOf, optional, record, required} from '../fields/field'
 import {price} from '../fields/numbers'

@@ -1,11 +1,11 @@
+import type * as z from 'zod/mini'
+
 import {
   MEMBERSHIP_TIERS,
   membershipTierSchema,
   type MembershipTier,
-} from '@roadside/core/contract/membershipTiers'
-import {toDinars} from '@roadside/core/money'
-import type * as z from 'zod/mini'
-
+} from '../../contract/membershipTiers'
+import {toDinars} from '../../money'
 import type {Catalogue} from '../definition'
 import {listOf, optional, record, required} from '../fields/field'
 import {price} from '../fields/numbers'

@@ -1,14 +1,6 @@
-import {
-  addDays,
-  belgradeClock,
-  belgradeOffset,
-  DAY_MS,
-  HOUR_MS,
-  type Day,
-} from '@roadside/core/calendar'
-import {dayField, instantField} from '@roadside/core/contract/fields'
-import {searchKey} from '@roadside/core/script'
-
+import {addDays, belgradeClock, belgradeOffset, DAY_MS, HOUR_MS, type Day} from '../../calendar'
+import {dayField, instantField} from '../../contract/fields'
+import {searchKey} from '../../script'
 import {Refusal, cellRefusal, type FieldFormat} from './field'
 
 const NOT_A_DATE = cellRefusal('dates.notADate', {
@@ -106,6 +98,7 @@ function instant(timeOfBareDate: string): FieldFormat<string> {
       return parts instanceof Refusal ? parts : instantAt(parts[0], parts[1] || timeOfBareDate)
     },
     write: writeInstant,
+    input: {kind: 'instant'},
   }
 }
 
@@ -114,6 +107,7 @@ export const start = instant(' 00:00')
 export const end = instant(' 23:59:59')
 
 export const calendarDay: FieldFormat<Day> = {
+  input: {kind: 'day'},
   read(value) {
     const parts = splitDay(value)
     if (parts instanceof Refusal) return parts

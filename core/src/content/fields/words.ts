@@ -1,6 +1,7 @@
-import {phoneNumberField} from '@roadside/core/contract/config'
-import {searchKey} from '@roadside/core/script'
+import * as z from 'zod/mini'
 
+import {phoneNumberField} from '../../contract/config'
+import {searchKey} from '../../script'
 import {cellRefusal, type Refusal, type FieldFormat} from './field'
 
 /** The form in which "Traffic stop", "traffic_stop" and "trafficStop" are equal. */
@@ -13,7 +14,10 @@ export function oneOf<Word extends string>(words: readonly Word[]): FieldFormat<
     sr: `Дозвољене вредности су: ${list}.`,
     en: `The allowed values are: ${list}.`,
   })
-  return {read: (value) => (typeof value === 'string' && byKey.get(wordKey(value))) || unknown}
+  return {
+    input: {kind: 'choice', choices: words},
+    read: (value) => (typeof value === 'string' && byKey.get(wordKey(value))) || unknown,
+  }
 }
 
 const YES = ['true', 'yes', 'y', '1', 'da', 'tacno']
@@ -24,14 +28,20 @@ const NOT_YES_OR_NO = cellRefusal('words.notYesOrNo', {
 })
 
 export const yesOrNo: FieldFormat<boolean> = {
+  input: {kind: 'yesOrNo'},
   read(value) {
     const word = typeof value === 'object' ? '' : searchKey(String(value))
     return YES.includes(word) || (NO.includes(word) ? false : NOT_YES_OR_NO)
   },
 }
 
-function code(isValid: (text: string) => boolean, otherwise: Refusal): FieldFormat<string> {
+function code(
+  isValid: (text: string) => boolean,
+  otherwise: Refusal,
+  kind: 'plain' | 'link' = 'plain'
+): FieldFormat<string> {
   return {
+    input: {kind},
     read(value) {
       const text = typeof value === 'string' || Number.isSafeInteger(value) ? String(value) : ''
       return isValid(text) ? text.normalize('NFC') : otherwise
@@ -55,17 +65,19 @@ export const shortNumber = code(
   })
 )
 
+const ANY_URL = z.url()
 // A browser reads a backslash as a slash, which would turn the path "/\host" into another host.
 const isAddress = (text: string): boolean => /^[^\s\\\p{C}]{1,2000}$/u.test(text)
 const isHttps = (text: string): boolean =>
-  isAddress(text) && text.startsWith('https://') && URL.canParse(text)
+  isAddress(text) && text.startsWith('https://') && ANY_URL.safeParse(text).success
 
 export const httpsLink = code(
   isHttps,
   cellRefusal('words.notHttps', {
     sr: 'Адреса мора да почиње са https:// и не сме да садржи размаке.',
     en: 'The address must start with https:// and hold no spaces.',
-  })
+  }),
+  'link'
 )
 
 /** Phones refuse plain http, so such a camera would only ever show as offline. */
@@ -74,5 +86,6 @@ export const mediaAddress = code(
   cellRefusal('words.notHttpsOrPath', {
     sr: 'Адреса мора да почиње са https://, или са / ако је на овом серверу, и не сме да садржи размаке.',
     en: 'The address must start with https://, or with / for a path on this server, and hold no spaces.',
-  })
+  }),
+  'link'
 )

@@ -1,13 +1,9 @@
-import {
-  PARKING_TICKETS,
-  parkingZoneSchema,
-  type ParkingZone,
-} from '@roadside/core/contract/parkingZones'
-import {refusal} from '@roadside/core/refusal'
-import {toDinars} from '@roadside/core/money'
-import {searchKey} from '@roadside/core/script'
 import * as z from 'zod/mini'
 
+import {PARKING_TICKETS, parkingZoneSchema, type ParkingZone} from '../../contract/parkingZones'
+import {refusal} from '../../refusal'
+import {toDinars} from '../../money'
+import {searchKey} from '../../script'
 import type {Catalogue} from '../definition'
 import {chargingHours, describeHours} from '../fields/chargingHours'
 import {calendarDay} from '../fields/dates'
@@ -66,7 +62,6 @@ export const parkingZones: Catalogue<StoredParkingZone, ParkingZone> = {
   summary: 'Parking zones that are paid by SMS',
   stored,
   served: parkingZoneSchema,
-  sheet: {fields: Object.keys(stored.shape), texts: ['city', 'zoneName']},
   serve: (zone, language) => ({
     id: zone.id,
     city: say(zone.city, language),

@@ -1,7 +1,6 @@
-import type {ChargingPeriod} from '@roadside/core/contract/parkingZones'
-import {inLanguage, type Language} from '@roadside/core/language'
-import {searchKey} from '@roadside/core/script'
-
+import type {ChargingPeriod} from '../../contract/parkingZones'
+import {inLanguage, type Language} from '../../language'
+import {searchKey} from '../../script'
 import {cellRefusal, type FieldFormat} from './field'
 
 const WEEKDAYS = [

@@ -1,5 +1,4 @@
-import {toDinars, toPara} from '@roadside/core/money'
-
+import {toDinars, toPara} from '../../money'
 import {Refusal, cellRefusal, type FieldFormat} from './field'
 
 const NOT_A_NUMBER = cellRefusal('numbers.notANumber', {
@@ -36,6 +35,7 @@ export function minutes(min: number, max: number): FieldFormat<number> {
     en: `Write a whole number of minutes, from ${min} to ${max}.`,
   })
   return {
+    input: {kind: 'minutes'},
     read(value) {
       const count = readAmount(value)
       if (count === AMBIGUOUS) return count
@@ -58,6 +58,7 @@ function dinarsFrom(min: number): FieldFormat<Money> {
     en: `Write an amount in dinars, from ${min} to ${MAX_DINARS}, with at most two decimals.`,
   })
   return {
+    input: {kind: 'dinars'},
     read(value) {
       const amount = readAmount(
         typeof value === 'string' ? value.replace(/^RSD\s*|\s*(RSD|din\.?|дин\.?)$/i, '') : value
@@ -86,12 +87,13 @@ const SWAPPED = cellRefusal('numbers.swapped', {
   en: 'Latitude and longitude are swapped: in Serbia lat is about 44 and lon about 21.',
 })
 
-function degrees(own: Range, other: Range): FieldFormat<number> {
+function degrees(kind: 'latitude' | 'longitude', own: Range, other: Range): FieldFormat<number> {
   const tooFar = cellRefusal('numbers.tooFar', {
     sr: `Место је далеко од Србије: упишите степене од ${own.min} до ${own.max}.`,
     en: `The place is far from Serbia: write degrees from ${own.min} to ${own.max}.`,
   })
   return {
+    input: {kind},
     read(value) {
       const angle = readDecimal(value)
       if (angle instanceof Refusal) return angle
@@ -102,5 +104,5 @@ function degrees(own: Range, other: Range): FieldFormat<number> {
   }
 }
 
-export const latitude = degrees(LATITUDES, LONGITUDES)
-export const longitude = degrees(LONGITUDES, LATITUDES)
+export const latitude = degrees('latitude', LATITUDES, LONGITUDES)
+export const longitude = degrees('longitude', LONGITUDES, LATITUDES)

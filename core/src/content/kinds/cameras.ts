@@ -1,6 +1,6 @@
-import {CAMERA_GROUPS, cameraSchema, type Camera} from '@roadside/core/contract/cameras'
 import type * as z from 'zod/mini'
 
+import {CAMERA_GROUPS, cameraSchema, type Camera} from '../../contract/cameras'
 import type {Catalogue} from '../definition'
 import {record, required, withDefault} from '../fields/field'
 import {latitude, longitude} from '../fields/numbers'
@@ -24,6 +24,5 @@ export const cameras: Catalogue<StoredCamera, Camera> = {
   summary: 'Road cameras in Belgrade and at border crossings',
   stored,
   served: cameraSchema,
-  sheet: {fields: Object.keys(stored.shape), texts: ['name']},
   serve: (camera, language) => ({...camera, name: say(camera.name, language)}),
 }

@@ -1,6 +1,6 @@
-import {ROAD_EVENT_KINDS, roadEventSchema, type RoadEvent} from '@roadside/core/contract/roadEvents'
 import type * as z from 'zod/mini'
 
+import {ROAD_EVENT_KINDS, roadEventSchema, type RoadEvent} from '../../contract/roadEvents'
 import type {Catalogue} from '../definition'
 import {optional, record, required} from '../fields/field'
 import {latitude, longitude, minutes} from '../fields/numbers'
@@ -28,7 +28,6 @@ export const roadEvents: Catalogue<StoredRoadEvent, RoadEvent> = {
   summary: 'Works, closures, traffic stops, toll stations and border waits that have not ended',
   stored,
   served: roadEventSchema,
-  sheet: {fields: Object.keys(stored.shape), texts: ['title', 'description']},
   serve: (event, language, updatedAt) => ({
     ...event,
     title: say(event.title, language),

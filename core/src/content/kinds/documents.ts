@@ -1,7 +1,7 @@
-import {documentGuideSchema, type DocumentGuide} from '@roadside/core/contract/documents'
-import {toDinars} from '@roadside/core/money'
 import type * as z from 'zod/mini'
 
+import {documentGuideSchema, type DocumentGuide} from '../../contract/documents'
+import {toDinars} from '../../money'
 import type {Catalogue} from '../definition'
 import {listOf, optional, record, required} from '../fields/field'
 import {fee, latitude, longitude} from '../fields/numbers'

@@ -1,6 +1,8 @@
-import type {Bilingual} from '@roadside/core/language'
-import {refusal} from '@roadside/core/refusal'
 import * as z from 'zod/mini'
+
+import type {Bilingual} from '../../language'
+import {refusal} from '../../refusal'
+import {askedAs, formFieldOf, type Input} from './input'
 
 /** What `FieldFormat.read` returns for a value that it does not accept. */
 export class Refusal {
@@ -23,6 +25,8 @@ export interface FieldFormat<Stored> {
   /** Never given an empty value, and strings come trimmed. */
   read: (value: unknown) => Stored | Refusal
   write?: (stored: Stored) => unknown
+  /** One line of plain text, if this is left out. */
+  input?: Input
 }
 
 export const MISSING = cellRefusal('field.missing', {
@@ -36,22 +40,24 @@ export function isBlank(value: unknown): boolean {
 
 /** A field that is `whenBlank` if its cell is empty or its key is absent. */
 export function withDefault<Stored, Blank>(
-  {read, write = (stored) => stored}: FieldFormat<Stored>,
+  {read, write = (stored) => stored, input = {kind: 'plain'}}: FieldFormat<Stored>,
   whenBlank: Blank | Refusal
 ): Field<Stored | Blank> {
-  return z.codec(z.optional(z.unknown()), z.any(), {
-    decode(input, context) {
-      const value = isBlank(input)
+  const codec = z.codec(z.optional(z.unknown()), z.any(), {
+    decode(given, context) {
+      const value = isBlank(given)
         ? whenBlank
-        : read(typeof input === 'string' ? input.trim() : input)
+        : read(typeof given === 'string' ? given.trim() : given)
       if (!(value instanceof Refusal)) return value
       const {message, key} = value
-      const culprit = key ? {path: [key], input: Object(input)[key]} : {input}
+      const culprit = key ? {path: [key], input: Object(given)[key]} : {input: given}
       context.issues.push({code: 'custom', message, ...culprit})
       return z.NEVER
     },
     encode: (stored: Stored | null) => (stored === null ? null : write(stored)),
   })
+  const blank = whenBlank instanceof Refusal ? {required: true} : {required: false, whenBlank}
+  return askedAs({...input, ...blank}, codec)
 }
 
 export function required<Stored>(format: FieldFormat<Stored>): Field<Stored> {
@@ -93,5 +99,8 @@ export function listOf<Entry>(entry: Field<Entry>, minLength = 0): Field<Entry[]
   const list = z
     .array(z.unknown(), wrong)
     .check(z.minLength(minLength, wrong), z.maxLength(MAX_LIST_LENGTH, wrong))
-  return z.prefault(z.pipe(list, z.array(entry)), [])
+  return askedAs(
+    {kind: 'list', entry: formFieldOf(entry), required: minLength > 0},
+    z.prefault(z.pipe(list, z.array(entry)), [])
+  )
 }

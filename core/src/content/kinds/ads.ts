@@ -1,6 +1,6 @@
-import {adSchema, type Ad} from '@roadside/core/contract/ads'
 import type * as z from 'zod/mini'
 
+import {adSchema, type Ad} from '../../contract/ads'
 import type {Catalogue} from '../definition'
 import {optional, record, required} from '../fields/field'
 import {line, say} from '../fields/texts'
@@ -21,7 +21,6 @@ export const ads: Catalogue<StoredAd, Ad> = {
   summary: 'The association’s own ads that are running now',
   stored,
   served: adSchema,
-  sheet: {fields: Object.keys(stored.shape), texts: ['title', 'body']},
   serve: (ad, language) => ({...ad, title: say(ad.title, language), body: say(ad.body, language)}),
   listed: (ad) => ad,
 }
