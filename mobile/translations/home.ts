@@ -63,6 +63,9 @@ export const home = defineTexts({
   policyEnding: {sr: 'Полиса истиче', en: 'A policy is ending'},
   lastDay: {sr: 'Последњи дан: {{day}}', en: 'Last day: {{day}}'},
 
+  pin: {sr: 'Закачи на почетну: {{name}}', en: 'Pin to Home: {{name}}'},
+  unpin: {sr: 'Откачи са почетне: {{name}}', en: 'Unpin from Home: {{name}}'},
+
   onTheRoad: {sr: 'На путу', en: 'On the road'},
   dataAsOf: {sr: 'Стање: {{time}}', en: 'As of {{time}}'},
   carsWait: {sr: 'Чекање за аутомобиле', en: 'Wait for cars'},

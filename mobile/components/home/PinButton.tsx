@@ -1,0 +1,25 @@
+import type {ReactElement} from 'react'
+import {useTranslation} from 'react-i18next'
+
+import {IconButton} from '@/components/ui/Button'
+import {setPinned, useIsPinned, type Pin} from '@/stores/home/pins'
+
+interface Props extends Pin {
+  /** What a screen reader calls the crossing or camera. */
+  name: string
+}
+
+/** Pins a crossing or a camera to Home, or takes it off. It must not stand inside a control. */
+export function PinButton({name, ...pin}: Props): ReactElement {
+  const {t} = useTranslation()
+  const isPinned = useIsPinned(pin)
+  return (
+    <IconButton
+      icon={isPinned ? 'pin' : 'pin-outline'}
+      tone={isPinned ? 'brand' : 'neutral'}
+      label={t(isPinned ? 'home.unpin' : 'home.pin', {name})}
+      onPress={() => void setPinned(pin, !isPinned)}
+      testID={`pin-${pin.kind}-${pin.id}`}
+    />
+  )
+}

@@ -1,0 +1,20 @@
+import * as z from 'zod/mini'
+
+import {listOf} from '@/lib/parse'
+import {storedRecord} from '@/lib/storage/records'
+
+const pinSchema = z.object({kind: z.enum(['crossing', 'camera']), id: z.string()})
+export type Pin = z.infer<typeof pinSchema>
+
+/** What the driver keeps on Home, in the order of pinning. */
+export const usePins = storedRecord('pins', listOf(pinSchema), [])
+
+const isSame = (one: Pin, other: Pin): boolean => one.kind === other.kind && one.id === other.id
+
+export const useIsPinned = (pin: Pin): boolean =>
+  usePins((pins) => pins.some((held) => isSame(held, pin)))
+
+export function setPinned(pin: Pin, isPinned: boolean): Promise<void> {
+  const others = usePins.getState().filter((held) => !isSame(held, pin))
+  return usePins.save(isPinned ? [...others, pin] : others)
+}
