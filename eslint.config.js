@@ -26,6 +26,11 @@ const HEAVY_IMPORTS = {
   regex: '^(zod|date-fns|@expo/vector-icons(/MaterialCommunityIcons)?)$',
   message: 'This entry bundles the whole library. Use zod/mini, date-fns/<function> or ui/Icon.',
 }
+const BELGRADE_TIMES = {
+  regex: '^@roadside/core/format$',
+  importNames: ['formatTime', 'formatDayAndTime', 'formatMoment'],
+  message: 'The app shows times on the phone’s clock: use useFormat or lib/phoneTime.',
+}
 const NOT_THE_APP = {
   group: ['@roadside/mobile*', '**/mobile/**'],
   message: 'Share it through core.',
@@ -48,7 +53,7 @@ const layersAbove = (layer) => ({
 })
 /** Also covers `require()` and `import()`, which no-restricted-imports does not see. */
 const forbidInApp = (...patterns) => ({
-  ...forbidImports(...patterns, HEAVY_IMPORTS, NOT_THE_API, STAFF_ONLY),
+  ...forbidImports(...patterns, BELGRADE_TIMES, HEAVY_IMPORTS, NOT_THE_API, STAFF_ONLY),
   'no-restricted-syntax': [
     'error',
     ...patterns.map(({regex, message}) => ({

@@ -13,6 +13,9 @@ const project = (platform) => ({
 // Leaves Node's fetch in place: Expo's own needs a native module.
 process.env.EXPO_PUBLIC_USE_RN_FETCH = '1'
 
+// The app shows times on the phone's clock, and this phone is in Serbia.
+process.env.TZ = 'Europe/Belgrade'
+
 module.exports = {
   projects: [project('ios'), project('android')],
   globalSetup: '<rootDir>/__tests__/support/startServer.js',

@@ -89,7 +89,7 @@ describe('the road digest', () => {
     validFrom: null,
     validTo: null,
     waitCarMin: null,
-    updatedAt: inHours(-9),
+    updatedAt: inHours(0),
     ...fields,
   })
   const events = [
@@ -97,7 +97,9 @@ describe('the road digest', () => {
     event('unknown', 'border'),
     event('long', 'border', {waitCarMin: 240}),
     event('middling', 'border', {waitCarMin: 45}),
-    event('far', 'condition', {lat: 46, updatedAt: inHours(-1)}),
+    event('old', 'border', {waitCarMin: 300, waitCarAt: inHours(-72)}),
+    event('fog', 'condition', {lat: 48, updatedAt: inHours(-9)}),
+    event('far', 'condition', {closed: true, lat: 46, updatedAt: inHours(-1)}),
     event('near', 'roadwork', {updatedAt: inHours(-3)}),
     event('between', 'trafficStop', {lat: 45, updatedAt: inHours(-2)}),
     event('over', 'condition', {validTo: inHours(-1)}),

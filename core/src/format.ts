@@ -1,4 +1,4 @@
-import {belgradeClock, belgradeDay, type Day} from './calendar'
+import {belgradeClock, type Day, type WallClock} from './calendar'
 import type {Language} from './language'
 import {toPara} from './money'
 
@@ -15,21 +15,33 @@ export function formatDay(day: Day, language: Language): string {
     : `${date}. ${month}. ${year}.`
 }
 
-/** `14:05`, in Belgrade time. */
-export function formatTime(instant: Date | number): string {
-  const {hour, minute} = belgradeClock(instant)
+/** Whose clock a time is read from. The server writes Belgrade's, and the app the phone's. */
+export type Clock = (instant: Date | number) => WallClock
+
+/** `14:05` */
+export function formatTime(instant: Date | number, clock: Clock = belgradeClock): string {
+  const {hour, minute} = clock(instant)
   return `${twoDigits(hour)}:${twoDigits(minute)}`
 }
 
-export function formatDayAndTime(instant: Date | number, language: Language): string {
-  return `${formatDay(belgradeDay(instant), language)} ${formatTime(instant)}`
+export function formatDayAndTime(
+  instant: Date | number,
+  language: Language,
+  clock: Clock = belgradeClock
+): string {
+  return `${formatDay(clock(instant).day, language)} ${formatTime(instant, clock)}`
 }
 
 /** The time alone today, and with its date on any other day. */
-export function formatMoment(instant: number, now: number, language: Language): string {
-  return belgradeDay(instant) === belgradeDay(now)
-    ? formatTime(instant)
-    : formatDayAndTime(instant, language)
+export function formatMoment(
+  instant: number,
+  now: number,
+  language: Language,
+  clock: Clock = belgradeClock
+): string {
+  return clock(instant).day === clock(now).day
+    ? formatTime(instant, clock)
+    : formatDayAndTime(instant, language, clock)
 }
 
 /** `1.234,5` or `1,234.5` */

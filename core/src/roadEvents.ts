@@ -13,8 +13,16 @@ export function lastExpiry(events: RoadEvent[], now: number): number {
   return events.map(endOf).reduce((last, end) => (end <= now ? Math.max(last, end) : last), 0)
 }
 
+/** Whether traffic cannot pass. A condition may be only fog, so it counts when staff say so. */
+export function isClosure({kind, closed}: Pick<RoadEvent, 'kind' | 'closed'>): boolean {
+  return closed ?? kind === 'trafficStop'
+}
+
 /** Nearest first, and by name for equal distances or with no position. */
-export function orderEvents(events: RoadEvent[], from: Position | null): RoadEvent[] {
+export function orderEvents<Item extends Position & {title: string}>(
+  events: Item[],
+  from: Position | null
+): Item[] {
   return events
     .map((event) => ({
       event,

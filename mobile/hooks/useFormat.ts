@@ -1,14 +1,9 @@
 import type {Day} from '@roadside/core/calendar'
-import {
-  formatAmount,
-  formatDay,
-  formatDayAndTime,
-  formatMoment,
-  formatMoney,
-} from '@roadside/core/format'
+import {formatAmount, formatDay, formatMoney} from '@roadside/core/format'
 import type {Period} from '@roadside/core/policyPeriod'
 import {useMemo} from 'react'
 
+import {phoneDayAndTime, phoneMoment} from '@/lib/phoneTime'
 import {useLanguageStore} from '@/stores/settings/language'
 
 /** An ISO string from the server, or milliseconds. */
@@ -34,8 +29,8 @@ export function useFormat(): Format {
         [startDate, endDate]
           .map((day) => formatDay(day, language).replace(/ /g, '\u00a0'))
           .join(' – '),
-      dayAndTime: (instant) => formatDayAndTime(new Date(instant), language),
-      moment: (instant) => formatMoment(new Date(instant).getTime(), Date.now(), language),
+      dayAndTime: (instant) => phoneDayAndTime(new Date(instant).getTime(), language),
+      moment: (instant) => phoneMoment(new Date(instant).getTime(), Date.now(), language),
       money: (dinars) => formatMoney(dinars, language),
       amount: (dinars) => formatAmount(dinars, language),
     }),

@@ -1,19 +1,19 @@
 import type {RoadEvent} from '../contract/roadEvents'
 import {distanceKm, type Position} from '../position'
+import {isClosure} from '../roadEvents'
+import {currentCarWait} from '../roads/waits'
 import {isInForce} from '../validity'
 
 const WAITS_SHOWN = 2
 const INCIDENTS_SHOWN = 3
 
 export interface RoadDigest {
-  /** The border crossings where cars wait longest. */
+  /** The border crossings where cars wait longest, by figures that are not old. */
   waits: RoadEvent[]
-  /** The nearest closures and works, or the newest without a position. */
+  /** The nearest closures, works and conditions, or the newest without a position. */
   incidents: RoadEvent[]
   closures: number
 }
-
-const isClosure = ({kind}: RoadEvent): boolean => kind === 'condition' || kind === 'trafficStop'
 
 function lowest(
   events: RoadEvent[],
@@ -30,14 +30,15 @@ function lowest(
 /** Home's summary of the events that are in force now. */
 export function roadDigest(events: RoadEvent[], from: Position | null, now: number): RoadDigest {
   const current = events.filter((event) => isInForce(event, now))
-  const closures = current.filter(isClosure)
-  const works = current.filter(({kind}) => kind === 'roadwork')
-  const queues = current.filter(({kind, waitCarMin}) => kind === 'border' && waitCarMin)
+  const incidents = current.filter(
+    (event) => isClosure(event) || (event.kind !== 'border' && event.kind !== 'toll')
+  )
+  const queues = current.filter((event) => event.kind === 'border' && currentCarWait(event, now))
   return {
     waits: lowest(queues, WAITS_SHOWN, ({waitCarMin}) => -(waitCarMin ?? 0)),
-    incidents: lowest([...closures, ...works], INCIDENTS_SHOWN, (event) =>
+    incidents: lowest(incidents, INCIDENTS_SHOWN, (event) =>
       from ? distanceKm(from, event) : -Date.parse(event.updatedAt)
     ),
-    closures: closures.length,
+    closures: current.filter(isClosure).length,
   }
 }

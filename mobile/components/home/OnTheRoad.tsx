@@ -1,10 +1,12 @@
 import {useNavigation} from '@react-navigation/native'
 import type {RoadEvent} from '@roadside/core/contract/roadEvents'
 import {distanceKm} from '@roadside/core/position'
+import {isClosure} from '@roadside/core/roadEvents'
 import type {ReactElement} from 'react'
 import {useTranslation} from 'react-i18next'
 
 import {EVENT_KINDS} from '@/components/roads/eventKinds'
+import {WaitFigure} from '@/components/roads/WaitFigure'
 import {SampleNotice} from '@/components/ui/SampleNotice'
 import {Section} from '@/components/ui/Section'
 import {Skeleton} from '@/components/ui/Skeleton'
@@ -25,13 +27,10 @@ export function OnTheRoad({home: {road, position, now}}: {home: Home}): ReactEle
 
   function headline(event: RoadEvent): ReactElement {
     const {id, kind, title} = event
-    const [details, figure] =
-      kind === 'border'
-        ? [[t('home.carsWait')], words.wait(event.waitCarMin)]
-        : [
-            [t(`roads.${kind}`), words.validity(event, now)],
-            position && words.distance(distanceKm(position, event)),
-          ]
+    const isQueue = kind === 'border' && !isClosure(event)
+    const details = isQueue
+      ? [t('home.carsWait')]
+      : [t(isClosure(event) ? 'roads.closed' : `roads.${kind}`), words.validity(event, now)]
     return (
       <Headline
         key={id}
@@ -41,7 +40,11 @@ export function OnTheRoad({home: {road, position, now}}: {home: Home}): ReactEle
         onPress={() => navigation.navigate('Info', {kind, eventId: id})}
         testID="home-event"
       >
-        {figure ? <Text variant="figure">{figure}</Text> : null}
+        {isQueue ? (
+          <WaitFigure event={event} lane="car" now={now} />
+        ) : (
+          position && <Text variant="figure">{words.distance(distanceKm(position, event))}</Text>
+        )}
       </Headline>
     )
   }

@@ -1,36 +1,34 @@
 import type {RoadEvent} from '@roadside/core/contract/roadEvents'
+import type {Lane} from '@roadside/core/roads/waits'
 import type {ReactElement} from 'react'
 import {useTranslation} from 'react-i18next'
+import {View} from 'react-native'
 
-import {Grid} from '@/components/ui/Grid'
-import {Icon, type IconName} from '@/components/ui/Icon'
-import {Inline, Stack} from '@/components/ui/Stack'
 import {Text} from '@/components/ui/Text'
-import {useRoadWords} from '@/hooks/roads/useRoadWords'
+import {Inline} from '@/components/ui/Stack'
+import {useTextScale} from '@/styles/typography'
 
-export function BorderWaits({event}: {event: RoadEvent}): ReactElement {
+import {WaitFigure} from './WaitFigure'
+
+const LANES = [
+  ['car', 'roads.cars'],
+  ['truck', 'roads.trucks'],
+] as const satisfies [Lane, string][]
+
+/** One direction's waits for cars and for trucks. */
+export function BorderWaits({event, now}: {event: RoadEvent; now: number}): ReactElement {
   const {t} = useTranslation()
-  const words = useRoadWords()
-  const wait = (icon: IconName, label: string, minutes: number | null): ReactElement => (
-    <Inline>
-      <Icon name={icon} />
-      <Stack gap="none" fill>
-        <Text variant="caption" ink="soft">
-          {label}
-        </Text>
-        <Text
-          variant={minutes ? 'figure' : 'smallStrong'}
-          ink={minutes === null ? 'faint' : minutes === 0 ? 'good' : 'strong'}
-        >
-          {words.wait(minutes)}
-        </Text>
-      </Stack>
-    </Inline>
-  )
+  const cell = {flexBasis: 100 * useTextScale(), flexGrow: 1, flexShrink: 1}
   return (
-    <Grid cellWidth={122}>
-      {wait('car-outline', t('roads.cars'), event.waitCarMin)}
-      {wait('truck-outline', t('roads.trucks'), event.waitTruckMin)}
-    </Grid>
+    <Inline wrap align="flex-start">
+      {LANES.map(([lane, name]) => (
+        <View key={lane} style={cell}>
+          <Text variant="caption" ink="soft">
+            {t(name)}
+          </Text>
+          <WaitFigure event={event} lane={lane} now={now} />
+        </View>
+      ))}
+    </Inline>
   )
 }

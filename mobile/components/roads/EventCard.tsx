@@ -40,7 +40,7 @@ export const EventCard = memo(function EventCard({event, now, from, onOpen}: Pro
         )}
       </Inline>
       {event.kind === 'border' ? (
-        <BorderWaits event={event} />
+        <BorderWaits event={event} now={now} />
       ) : (
         event.description !== '' && (
           <Text variant="small" ink="soft" numberOfLines={2}>

@@ -43,7 +43,7 @@ export function EventSheet({event, now, onClose, children}: Props): ReactElement
       {description !== '' && <Text>{description}</Text>}
       {kind === 'border' && (
         <Card>
-          <BorderWaits event={event} />
+          <BorderWaits event={event} now={now} />
         </Card>
       )}
       <Stack gap="sm">

@@ -1,5 +1,4 @@
 import type {ParkingZone} from '@roadside/core/contract/parkingZones'
-import {formatTime} from '@roadside/core/format'
 import {
   parkingSessionSchema,
   parkingSmsSchema,
@@ -12,6 +11,7 @@ import {
 import * as z from 'zod/mini'
 
 import {notifier} from '@/lib/device/notifier'
+import {phoneTime} from '@/lib/phoneTime'
 import type {ComposerResult} from '@/lib/device/types'
 import {i18n} from '@/lib/i18n'
 import {newId} from '@/lib/device/id'
@@ -47,7 +47,7 @@ async function moveReminder(session: ParkingSession): Promise<void> {
   if (at === null || session.status === 'ended') return
   const reminderId = await notifier.schedule(
     at,
-    i18n.t('parking.reminderTitle', {time: formatTime(shownUntil(session))}),
+    i18n.t('parking.reminderTitle', {time: phoneTime(shownUntil(session))}),
     `${session.plate} · ${zoneTitle(session.zone)}`
   )
   // The session may have been ended, extended or forgotten while the system asked for permission.
