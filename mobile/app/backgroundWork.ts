@@ -5,13 +5,12 @@ import {setCaller} from '@/lib/api/caller'
 import {queryClient} from '@/lib/api/queryClient'
 import {connectPlatform} from '@/lib/device/platform'
 import {expireSession, readToken, resumeSession, signedInId} from '@/stores/account/session'
+import {restoreShelved} from '@/stores/account/shelved'
 import {userDataSteps} from '@/stores/account/userData'
 import {discardCertificates} from '@/stores/buying/certificate'
 import {refreshConfig} from '@/stores/settings/config'
 import {followLanguage, useLanguageStore} from '@/stores/settings/language'
 import {startSync} from '@/stores/sync/schedule'
-
-import {resetOnUserChange} from './resetOnUserChange'
 
 /** Starts the work that belongs to no screen, and returns a function that stops it. */
 export function startBackgroundWork(): () => void {
@@ -22,6 +21,7 @@ export function startBackgroundWork(): () => void {
     language: useLanguageStore.getState,
     onUnauthorized: expireSession,
   })
+  void restoreShelved()
   resumeSession(userDataSteps)
   const config = {queryKey: ['config'], queryFn: refreshConfig, staleTime: 5 * MINUTE_MS}
   const stops = [
@@ -29,7 +29,6 @@ export function startBackgroundWork(): () => void {
     discardCertificates(),
     new QueryObserver(queryClient, config).subscribe(() => {}),
     startSync(),
-    resetOnUserChange(),
   ]
   return () => stops.forEach((stop) => stop())
 }

@@ -26,8 +26,11 @@ describe('storage of format 1', () => {
     restore(phone)
     await launch()
     const stored = Object.entries(VERSION_1[phone])
-    for (const [, text] of stored.filter(([key]) => key.startsWith('record/'))) {
-      expect(inMemory()).toContainEqual(JSON.parse(text).value)
+    for (const [key, text] of stored.filter(([key]) => key.startsWith('record/'))) {
+      const {value} = JSON.parse(text)
+      for (const record of key.includes('/shelved/') ? Object.values(value) : [value]) {
+        expect(inMemory()).toContainEqual(record)
+      }
     }
     const shown = queryClient.getQueriesData({}).map(([, data]) => data)
     for (const [, body] of stored.filter(([key]) => /^copy\/.*\/0$/.test(key))) {

@@ -84,26 +84,30 @@ describe('after a 401', () => {
     await syncNow()
   })
 
-  test('a guest sees none of it, but the reminder and the note being typed stay', () => {
-    expect([signedInId(), onPhone(), onlyOnPhone()]).toEqual([undefined, NOTHING, [0, 0, 0]])
-    expect(useHelpDraft.getState()).toMatchObject({plate: undefined, note: 'kod pumpe'})
-    expect(notifications.scheduled.size).toBe(1)
+  test('the account is out of sight, but help, parking and the note being typed stay', () => {
+    expect([signedInId(), onPhone()]).toEqual([undefined, {vehicles: [], notes: ['guma']}])
+    expect([onlyOnPhone(), notifications.scheduled.size]).toEqual([[1, 1, 1], 1])
+    expect(useHelpDraft.getState().note).toBe('kod pumpe')
   })
 
-  test('the next user gets none of it, and the first finds it all later', async () => {
-    const next = await register()
-    await startSession(next)
-    await syncNow()
-    expect([onPhone(), await onServer(next), onlyOnPhone()]).toEqual([NOTHING, NOTHING, [0, 0, 0]])
-    expect([useHelpDraft.getState().note, notifications.scheduled.size]).toEqual(['', 0])
-    await signOut(next.user.id)
-
+  test('the same user signs in again and finds it all, with what they did meanwhile', async () => {
+    await recordHelpRequest(helpRequest('šlep'))
     await boot()
     const again = await openSession(session.user.email)
     await startSession(again)
     await syncNow()
-    expect(await onServer(again)).toEqual({vehicles: [PLATE], notes: ['guma']})
+    expect(await onServer(again)).toEqual({vehicles: [PLATE], notes: ['guma', 'šlep']})
     expect(onlyOnPhone()).toEqual([1, 1, 1])
+  })
+
+  test('someone else signs in and gets none of it', async () => {
+    await recordHelpRequest(helpRequest('šlep'))
+    const next = await register()
+    await startSession(next)
+    await syncNow()
+    expect([onPhone(), await onServer(next), onlyOnPhone()]).toEqual([NOTHING, NOTHING, [0, 0, 0]])
+    keychain.values.clear()
+    expectNoTrace()
   })
 
   test('another late 401 for the old token leaves the new session alone', async () => {

@@ -15,9 +15,11 @@ import {
   type Routes,
   type TabRoot,
 } from '@/lib/navigation/routes'
+import {onPersonEnd} from '@/lib/storage/owners'
 import {PALETTES} from '@/styles/palette'
 import {usePalette} from '@/styles/theme'
 
+import {closeOpenTasks, EndsWithPerson} from './EndsWithPerson'
 import {preloadLaterScreens} from './laterScreen'
 import {screenFor} from './screens'
 import {TabBar} from './TabBar'
@@ -30,7 +32,10 @@ const NO_HEADER = {headerShown: false}
 
 const TabStack = memo(function TabStack({root}: {root: TabRoot}): ReactElement {
   return (
-    <Stack.Navigator screenOptions={NO_HEADER}>
+    <Stack.Navigator
+      screenOptions={NO_HEADER}
+      screenLayout={({children}) => <EndsWithPerson>{children}</EndsWithPerson>}
+    >
       {[root, ...INNER_ROUTES].map((name) => (
         <Stack.Screen key={name} name={name} getComponent={() => screenFor(name)} />
       ))}
@@ -56,6 +61,7 @@ function useWarmUp(): boolean {
 
 export function Navigation(): ReactElement {
   const isWarm = useWarmUp()
+  useEffect(() => onPersonEnd(closeOpenTasks), [])
   const {t} = useTranslation()
   const palette = usePalette()
   const theme = useMemo(() => {

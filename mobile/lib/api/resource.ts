@@ -3,6 +3,7 @@ import type * as z from 'zod/mini'
 
 import {parseJson} from '@/lib/parse'
 import {forgetCopies, keepCopy, readCopy} from '@/lib/storage/copies'
+import {onPersonEnd} from '@/lib/storage/owners'
 
 import {caller} from './caller'
 import {exchange} from './client'
@@ -78,3 +79,5 @@ export async function forgetPersonalResources(): Promise<void> {
   // A copy that stays behind is filed under its user's id, so no one else is shown it.
   await forgetCopies(PERSONAL).catch(() => {})
 }
+
+onPersonEnd(forgetPersonalResources)

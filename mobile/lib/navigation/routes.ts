@@ -78,6 +78,12 @@ export const PATHS: Record<RouteName, string> = {
 /** An ad shows nowhere else. Never list Help, the camera player or any step of a payment. */
 export const SCREENS_WITH_ADS: RouteName[] = ['Home']
 
+/**
+ * While in front, these go on through a change of person: Help is never interrupted, and the others
+ * report the change themselves.
+ */
+export const SCREENS_THAT_GO_ON: RouteName[] = ['Help', 'DeleteAccount', 'ResetPassword']
+
 export const TAB_ROOTS = ['Home', 'Map', 'Help', 'Insurance'] as const
 export type TabRoot = (typeof TAB_ROOTS)[number]
 

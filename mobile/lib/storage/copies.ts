@@ -1,6 +1,7 @@
 import * as z from 'zod/mini'
 
-import {decode, disk, encode, eraseDisk, writeDisk} from './disk'
+import {disk, eraseDisk, keysUnder, writeDisk} from './disk'
+import {openEnvelope} from './envelope'
 
 // Android reads back at most 2 MB a value and holds 6 MB in all. Serbian takes up to two bytes a
 // character, so a long answer is stored in parts, and one too long to leave room is not stored.
@@ -19,7 +20,7 @@ const keyOf = (name: string, part: number | 'label'): string => `copy/${name}/${
 const PARTS = Array.from({length: MAX_PARTS}, (_, part) => part)
 
 export function readCopy(name: string): Copy | undefined {
-  const label = decode(keyOf(name, 'label'), labelSchema)
+  const label = labelSchema.safeParse(openEnvelope(disk.get(keyOf(name, 'label')) ?? '').value).data
   return label && {...label, body: PARTS.map((part) => disk.get(keyOf(name, part))).join('')}
 }
 
@@ -35,9 +36,11 @@ export function keepCopy(name: string, {body, ...label}: Copy): void {
     keyOf(name, part),
     body.slice(cutAt(part), cutAt(part + 1)),
   ]).filter(([key, text]) => (disk.get(key) ?? '') !== text)
-  writeDisk([...changedParts, [keyOf(name, 'label'), encode(label)]]).catch(() =>
+  const labelText = JSON.stringify({version: 1, value: label})
+  writeDisk([...changedParts, [keyOf(name, 'label'), labelText]]).catch(() =>
     forgetCopies(`${name}/`).catch(ignore)
   )
 }
 
-export const forgetCopies = (namePrefix = ''): Promise<void> => eraseDisk(`copy/${namePrefix}`)
+export const forgetCopies = (namePrefix = ''): Promise<void> =>
+  eraseDisk(keysUnder(`copy/${namePrefix}`))

@@ -1,10 +1,4 @@
-import * as z from 'zod/mini'
-
 import {keyValueStore} from '@/lib/device/keyValueStore'
-import {parseJson} from '@/lib/parse'
-
-/** Raise it, and migrate in `decode`, when a stored shape changes. */
-const STORAGE_VERSION = 1
 
 /** Everything stored, read once at launch so that the first frame can draw from it. */
 export const disk = new Map<string, string>()
@@ -25,18 +19,10 @@ export function writeDisk(entries: [key: string, text: string][]): Promise<void>
   return keyValueStore.write(entries)
 }
 
-export async function eraseDisk(prefix: string): Promise<void> {
-  const keys = [...disk.keys()].filter((key) => key.startsWith(prefix))
+export const keysUnder = (prefix: string): string[] =>
+  [...disk.keys()].filter((key) => key.startsWith(prefix))
+
+export async function eraseDisk(keys: string[]): Promise<void> {
   for (const key of keys) disk.delete(key)
   if (keys.length > 0) await keyValueStore.erase(keys)
-}
-
-const envelopeSchema = z.object({version: z.literal(STORAGE_VERSION), value: z.unknown()})
-
-export const encode = (value: unknown): string => JSON.stringify({version: STORAGE_VERSION, value})
-
-/** Undefined for a value that is missing or damaged. */
-export function decode<Value>(key: string, schema: z.ZodMiniType<Value>): Value | undefined {
-  const envelope = parseJson(disk.get(key), envelopeSchema)
-  return envelope && schema.safeParse(envelope.value).data
 }

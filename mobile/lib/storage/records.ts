@@ -2,13 +2,23 @@ import type * as z from 'zod/mini'
 import {create, type StoreApi, type UseBoundStore} from 'zustand'
 
 import {forgetCopies} from './copies'
-import {decode, encode, readDisk, writeDisk} from './disk'
+import {disk, eraseDisk, keysUnder, readDisk, writeDisk} from './disk'
+import {
+  openEnvelope,
+  readList,
+  readValue,
+  type Envelope,
+  type Migration,
+  type Piece,
+  type Reading,
+} from './envelope'
+import {endWithOwner, onPersonEnd, type Ownership} from './owners'
 
 /** True while something of the driver's exists only in memory. */
 export const useSaveFailed = create<boolean>(() => false)
 
 const unsaved = new Map<string, string>()
-const reloads: (() => void)[] = []
+const reloads = new Map<string, () => void>()
 
 async function persist(key: string, text: string): Promise<void> {
   unsaved.set(key, text)
@@ -32,27 +42,94 @@ async function persist(key: string, text: string): Promise<void> {
 export type StoredRecord<Value> = UseBoundStore<StoreApi<Value>> & {
   /** Changes the value at once and resolves when it is on disk. Never rejects. */
   save: (value: Value) => Promise<void>
-  schema: z.ZodMiniType<Value>
 }
 
-/** A zustand store of the driver's own data, kept under one key. */
+export type StoredList<Item> = StoredRecord<Item[]> & {
+  /** Adds items that an older version stored elsewhere, except those that it has. */
+  takeIn: (older: Piece) => Promise<void>
+}
+
+export interface RecordOptions<Value> extends Ownership<Value> {
+  /** One for each change of shape since version 1. A list's take one item at a time. */
+  migrations?: Migration[]
+}
+
+function keptOnDisk<Value>(
+  name: string,
+  {empty, migrations = [], ...ownership}: RecordOptions<Value> & {empty: Value},
+  read: (envelope: Envelope) => Reading<Value>
+): [StoredRecord<Value>, (reading: Reading<Value>) => Promise<void>] {
+  const key = `record/${name}`
+  let unread: Piece[] = []
+  function load(): Value {
+    const text = disk.get(key)
+    const reading = text === undefined ? {value: empty, unread: []} : read(openEnvelope(text))
+    unread = reading.unread
+    return reading.value
+  }
+  const store = create<Value>(load)
+  reloads.set(key, () => store.setState(load(), true))
+
+  function save(value: Value): Promise<void> {
+    store.setState(value, true)
+    const envelope: Envelope = {
+      version: migrations.length + 1,
+      owner: ownership.owner,
+      // A listener may have saved a newer value already.
+      value: store.getState(),
+      unread: unread.length > 0 ? unread : undefined,
+    }
+    return persist(key, JSON.stringify(envelope))
+  }
+  endWithOwner(ownership, store, () => {
+    unread = []
+    return save(empty)
+  })
+  function saveReading(reading: Reading<Value>): Promise<void> {
+    unread = [...unread, ...reading.unread]
+    return save(reading.value)
+  }
+  return [Object.assign(store, {save}), saveReading]
+}
+
+/** A zustand store kept on disk under one key. */
 export function storedRecord<Value>(
   name: string,
-  schema: z.ZodMiniType<Value>,
-  empty: Value
+  options: RecordOptions<Value> & {schema: z.ZodMiniType<Value>; empty: NoInfer<Value>}
 ): StoredRecord<Value> {
-  const key = `record/${name}`
-  const read = (): Value => decode(key, schema) ?? empty
-  const store = create<Value>(read)
-  reloads.push(() => store.setState(read(), true))
-  const save = (value: Value): Promise<void> => {
-    store.setState(value, true)
-    return persist(key, encode(value))
-  }
-  return Object.assign(store, {save, schema})
+  const {schema, empty, migrations = []} = options
+  return keptOnDisk(name, options, (envelope) =>
+    readValue(envelope, {schema, migrations}, empty)
+  )[0]
 }
+
+/** The same for a list, in which an item that cannot be read hides no other. */
+export function storedList<Item>(
+  name: string,
+  options: RecordOptions<Item[]> & {item: z.ZodMiniType<Item>}
+): StoredList<Item> {
+  const {item: schema, migrations = []} = options
+  const read = (envelope: Envelope): Reading<Item[]> => readList(envelope, {schema, migrations})
+  const [list, saveReading] = keptOnDisk<Item[]>(name, {...options, empty: []}, read)
+  function takeIn(older: Piece): Promise<void> {
+    const {value, unread} = read(older)
+    const byText = new Map([...value, ...list.getState()].map((one) => [JSON.stringify(one), one]))
+    return saveReading({value: [...byText.values()], unread})
+  }
+  return Object.assign(list, {takeIn})
+}
+
+// A screen's code loads when it is first shown, so its stores may not have been declared yet.
+onPersonEnd(() =>
+  eraseDisk(
+    keysUnder('record/').filter((key) => {
+      const {owner = 'phone'} = openEnvelope(disk.get(key) ?? '')
+      return owner !== 'phone' && !reloads.has(key)
+    })
+  )
+)
 
 export async function openStorage(): Promise<void> {
   await readDisk()
-  for (const reload of reloads) reload()
+  for (const reload of reloads.values()) reload()
 }

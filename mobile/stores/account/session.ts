@@ -3,25 +3,34 @@ import * as z from 'zod/mini'
 
 import {tokenVault} from '@/lib/device/token'
 import {exclusive} from '@/lib/exclusive'
+import {endPerson} from '@/lib/storage/owners'
 import {storedRecord} from '@/lib/storage/records'
 
 /** Whose session ended without their signing out, until someone signs in. */
-export const useExpiredUserId = storedRecord('expired-user', z.nullable(z.string()), null)
+export const useExpiredUserId = storedRecord('expired-user', {
+  owner: 'phone',
+  schema: z.nullable(z.string()),
+  empty: null,
+})
 
 /** Who is signed in, or null for a guest. The token itself stays in the secure store. */
-export const useUser = storedRecord('user', z.nullable(userSchema), null)
+export const useUser = storedRecord('user', {
+  owner: 'phone',
+  schema: z.nullable(userSchema),
+  empty: null,
+})
 
 export const signedInId = (): string | undefined => useUser.getState()?.id
 
+/** Whose phone it is, also after a 401. Undefined for a guest. */
+export const personId = (): string | undefined =>
+  signedInId() ?? useExpiredUserId.getState() ?? undefined
+
 /**
- * What happens to a person's data on the phone when their session starts, ends or expires. Each
- * step must start all its writes before it returns. They then reach the disk while that person is
- * the stored user, so a crash between any two writes shows nobody else what is left.
+ * What happens to an account's records on the phone when its session starts or expires. Each step
+ * must start all its writes before it returns, so that they reach the disk in order.
  */
-export type UserDataSteps = Record<
-  'started' | 'ended' | 'expired',
-  (userId: string) => Promise<unknown>
->
+export type UserDataSteps = Record<'started' | 'expired', (userId: string) => Promise<unknown>>
 
 let userData: UserDataSteps | undefined
 
@@ -37,11 +46,12 @@ export function resumeSession(steps: UserDataSteps): void {
   else void inTurn(async () => signedInId() ?? eraseToken())
 }
 
+// The user is written last, so a crash between any two writes shows nobody else what is left.
 async function leave(how: 'ended' | 'expired'): Promise<void> {
-  const userId = signedInId()
+  const userId = personId()
   if (!userId) return
   await Promise.all([
-    userData?.[how](userId),
+    how === 'ended' ? endPerson() : userData?.expired(userId),
     useExpiredUserId.save(how === 'expired' ? userId : null),
     useUser.save(null),
   ])
@@ -62,8 +72,7 @@ export async function readToken(): Promise<string | null> {
 
 export async function startSession({token, user}: Session): Promise<void> {
   await inTurn(async () => {
-    // A reset link can open another account over the current one.
-    if (signedInId() !== user.id) await leave('expired')
+    if (personId() !== user.id) await leave('ended')
     await tokenVault.write(token)
     await Promise.all([useUser.save(user), useExpiredUserId.save(null), userData?.started(user.id)])
   })
@@ -72,9 +81,7 @@ export async function startSession({token, user}: Session): Promise<void> {
 /** Sign-out or deletion. It still clears that user's data if a 401 got there first. */
 export async function endSession(userId: string): Promise<void> {
   await inTurn(async () => {
-    if (signedInId() === userId) return leave('ended')
-    if (useExpiredUserId.getState() !== userId) return
-    await Promise.all([userData?.ended(userId), useExpiredUserId.save(null)])
+    if (personId() === userId) await leave('ended')
   })
 }
 
@@ -82,7 +89,7 @@ export async function endSession(userId: string): Promise<void> {
 export async function expireSession(refusedToken: string | null): Promise<void> {
   await inTurn(async () => {
     const token = await storedToken()
-    if (!token || token === refusedToken) await leave('expired')
+    if (signedInId() && (!token || token === refusedToken)) await leave('expired')
   })
 }
 

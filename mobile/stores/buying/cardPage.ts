@@ -1,11 +1,12 @@
 import type {Checkout} from '@roadside/core/contract/payments'
-import {create} from 'zustand'
+
+import {memoryStore} from '@/lib/storage/owners'
 
 /**
  * The card page that the buyer has just asked for. It is in neither the URL nor the storage, so no
  * reload, restart or Back opens the bank's page unasked.
  */
-export const useCardPage = create<Checkout | null>(() => null)
+export const useCardPage = memoryStore<Checkout | null>({owner: 'task', empty: null})
 
 export const openCardPage = (checkout: Checkout): void => useCardPage.setState(checkout, true)
 

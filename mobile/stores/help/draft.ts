@@ -6,8 +6,8 @@ import {
   type HelpType,
 } from '@roadside/core/contract/helpRequests'
 import {isStillWaiting} from '@roadside/core/help/request'
-import {create} from 'zustand'
 
+import {memoryStore} from '@/lib/storage/owners'
 import {createSmsFlow} from '@/stores/sms/smsFlow'
 
 import {recordHelpRequest} from './history'
@@ -23,7 +23,7 @@ export interface HelpDraft {
 const EMPTY: HelpDraft = {type: 'breakdown', plate: undefined, place: '', note: ''}
 
 /** The Help form. It lives outside its screen, since the history and Home also fill and clear it. */
-export const useHelpDraft = create<HelpDraft>(() => EMPTY)
+export const useHelpDraft = memoryStore({owner: 'task', goesOnAt: 'Help', empty: EMPTY})
 
 export const clearHelpDraft = (): void => useHelpDraft.setState(EMPTY)
 

@@ -15,18 +15,25 @@ import {phoneTime} from '@/lib/phoneTime'
 import type {ComposerResult} from '@/lib/device/types'
 import {i18n} from '@/lib/i18n'
 import {newId} from '@/lib/device/id'
-import {listOf} from '@/lib/parse'
 import {createSmsFlow} from '@/stores/sms/smsFlow'
-import {storedRecord} from '@/lib/storage/records'
+import {storedList, storedRecord} from '@/lib/storage/records'
 
 import {useLastPlate} from '@/stores/vehicles/vehicles'
 
 /** Soonest end first, finished ones included: `useRunningParking` has those to show. */
-export const useParkingSessions = storedRecord('parking', listOf(parkingSessionSchema), [])
+export const useParkingSessions = storedList('parking', {
+  owner: 'person',
+  item: parkingSessionSchema,
+  onEnd: (sessions) => Promise.all(sessions.map(({reminderId}) => cancelReminder(reminderId))),
+})
 
 /** In place of a `cityKey`, which has no capitals: the driver types the number from the sign. */
 export const OTHER_TOWN = 'OTHER'
-export const useParkingTown = storedRecord('parking-town', z.nullable(z.string()), null)
+export const useParkingTown = storedRecord('parking-town', {
+  owner: 'person',
+  schema: z.nullable(z.string()),
+  empty: null,
+})
 
 export function zoneTitle({city, zoneName, shortNumber}: ParkingZone): string {
   return city ? `${city}, ${zoneName}` : i18n.t('parking.signZone', {number: shortNumber})
@@ -79,14 +86,5 @@ export async function endParking(id: string): Promise<void> {
   await Promise.all([
     saveSession({...session, status: 'ended', reminderId: null}),
     cancelReminder(session.reminderId),
-  ])
-}
-
-export async function forgetParking(): Promise<void> {
-  await Promise.all([
-    ...useParkingSessions.getState().map(({reminderId}) => cancelReminder(reminderId)),
-    useParkingSessions.save([]),
-    useParkingTown.save(null),
-    parkingSms.forgetAll(),
   ])
 }

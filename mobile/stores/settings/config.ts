@@ -8,11 +8,11 @@ import {storedRecord} from '@/lib/storage/records'
 const shipped = JSON.stringify(BUILD.config)
 
 // The server's answer is kept beside the build it replaced: a newer build overrules it.
-const useFetched = storedRecord(
-  'config',
-  z.nullable(z.object({shipped: z.string(), config: configSchema})),
-  null
-)
+const useFetched = storedRecord('config', {
+  owner: 'phone',
+  schema: z.nullable(z.object({shipped: z.string(), config: configSchema})),
+  empty: null,
+})
 
 function choose(fetched: {shipped: string; config: Config} | null): Config {
   return fetched?.shipped === shipped ? fetched.config : BUILD.config

@@ -4,7 +4,11 @@ import * as z from 'zod/mini'
 import {i18n} from '@/lib/i18n'
 import {storedRecord} from '@/lib/storage/records'
 
-export const useLanguageStore = storedRecord('language', z.enum(LANGUAGES), DEFAULT_LANGUAGE)
+export const useLanguageStore = storedRecord('language', {
+  owner: 'phone',
+  schema: z.enum(LANGUAGES),
+  empty: DEFAULT_LANGUAGE,
+})
 
 /** Shows the stored language now, and each new choice until the returned function is called. */
 export function followLanguage(): () => void {

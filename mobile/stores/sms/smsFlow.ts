@@ -3,8 +3,7 @@ import {create} from 'zustand'
 
 import {openComposer} from '@/lib/device/composer'
 import type {ComposerResult} from '@/lib/device/types'
-import {listOf} from '@/lib/parse'
-import {storedRecord, type StoredRecord} from '@/lib/storage/records'
+import {storedList, type StoredList} from '@/lib/storage/records'
 
 /** A message handed to the composer, and what to keep if it turns out to have been sent. */
 export interface SmsAttempt<Kept> {
@@ -16,13 +15,12 @@ export interface SmsAttempt<Kept> {
 }
 
 export interface SmsFlow<Kept> {
-  useAttempts: StoredRecord<SmsAttempt<Kept>[]>
+  useAttempts: StoredList<SmsAttempt<Kept>>
   /** The attempts about which to ask "Did you send it?", also after the app was killed. */
   useUnanswered: () => SmsAttempt<Kept>[]
   /** `repeat` answers the second half of a double tap, which does nothing. */
   send: (attempt: SmsAttempt<Kept>) => Promise<ComposerResult | 'repeat'>
   answer: (attempt: SmsAttempt<Kept>, wasSent: boolean) => Promise<void>
-  forgetAll: () => Promise<void>
 }
 
 // A lock that waited for the composer's answer would disable Send for good when iOS gives none.
@@ -40,7 +38,7 @@ export function createSmsFlow<Kept>(
     text: z.string(),
     kept: keptSchema,
   }) as z.ZodMiniType<SmsAttempt<Kept>>
-  const useAttempts = storedRecord(`sms-attempts/${name}`, listOf(attemptSchema), [])
+  const useAttempts = storedList(`sms-attempts/${name}`, {owner: 'task', item: attemptSchema})
   const useComposer = create<{showing: SmsAttempt<Kept> | null; openedAt: number}>(() => ({
     showing: null,
     openedAt: 0,
@@ -71,5 +69,5 @@ export function createSmsFlow<Kept>(
     return useAttempts().filter((attempt) => attempt !== inComposer)
   }
 
-  return {useAttempts, useUnanswered, send, answer, forgetAll: () => useAttempts.save([])}
+  return {useAttempts, useUnanswered, send, answer}
 }

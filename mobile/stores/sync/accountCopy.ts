@@ -1,5 +1,6 @@
 import {helpRequestSchema} from '@roadside/core/contract/helpRequests'
 import {vehicleSchema} from '@roadside/core/contract/vehicles'
+import {isStillWaiting} from '@roadside/core/help/request'
 import * as z from 'zod/mini'
 
 import {listOf} from '@/lib/parse'
@@ -14,8 +15,18 @@ const copySchema = z.object({
 type AccountCopy = z.infer<typeof copySchema>
 
 /** The account's records as the server last had them. Only sync writes here, never an edit. */
-export const useAccountCopy = storedRecord('account-copy', z.nullable(copySchema), null)
+export const useAccountCopy = storedRecord('account-copy', {
+  owner: 'person',
+  schema: z.nullable(copySchema),
+  empty: null,
+})
 
 export function copyOf(userId: string, copy = useAccountCopy.getState()): AccountCopy {
   return copy?.userId === userId ? copy : {userId, vehicles: [], history: [], pulledAt: null}
+}
+
+/** After a 401 only a request whose help may still be on its way stays in sight. */
+export function keepOnlyAwaitedHelp(userId: string): Promise<void> {
+  const history = copyOf(userId).history.filter((request) => isStillWaiting(request, Date.now()))
+  return useAccountCopy.save({userId, vehicles: [], history, pulledAt: null})
 }

@@ -7,13 +7,12 @@ import {
 } from '@roadside/core/outbox'
 
 import {newId} from '@/lib/device/id'
-import {listOf} from '@/lib/parse'
-import {storedRecord} from '@/lib/storage/records'
+import {storedList} from '@/lib/storage/records'
 
 import {useUser} from '@/stores/account/session'
 
-/** Oldest first. It can hold several users' changes, so read it through `entriesOf`. */
-export const useOutbox = storedRecord('outbox', listOf(outboxEntrySchema), [])
+/** Oldest first. Version 1 kept several users' changes here, so read it through `entriesOf`. */
+export const useOutbox = storedList('outbox', {owner: 'person', item: outboxEntrySchema})
 
 export const entriesOf = (userId?: string, outbox = useOutbox.getState()): OutboxEntry[] =>
   outbox.filter((entry) => entry.userId === userId)
@@ -46,6 +45,3 @@ export const removeEntry = (id: string): Promise<void> => replaceEntry(id, () =>
 /** Sets the entry aside, or with null puts it back in line. */
 export const setRefusal = (id: string, refusal: Problem | null): Promise<void> =>
   replaceEntry(id, (entry) => [{...entry, refusal}])
-
-export const emptyOutbox = (userId: string): Promise<void> =>
-  edit((outbox) => outbox.filter((entry) => entry.userId !== userId))

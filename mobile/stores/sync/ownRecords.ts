@@ -3,16 +3,16 @@ import {vehicleSchema} from '@roadside/core/contract/vehicles'
 import {withChange, withOutbox, type Change, type OwnRecords} from '@roadside/core/outbox'
 
 import {derivedStore} from '@/lib/derivedStore'
-import {listOf} from '@/lib/parse'
-import {storedRecord} from '@/lib/storage/records'
+import {storedList} from '@/lib/storage/records'
 import {syncNow} from './schedule'
 
 import {copyOf, useAccountCopy} from './accountCopy'
 import {enqueue, entriesOf, useOutbox} from './outbox'
-import {signedInId, useUser} from '@/stores/account/session'
+import {personId, signedInId, useExpiredUserId, useUser} from '@/stores/account/session'
 
-const useGuestVehicles = storedRecord('vehicles', listOf(vehicleSchema), [])
-const useGuestHistory = storedRecord('help-history', listOf(helpRequestSchema), [])
+// They wait on the phone until an account adopts them.
+const useGuestVehicles = storedList('vehicles', {owner: 'phone', item: vehicleSchema})
+const useGuestHistory = storedList('help-history', {owner: 'phone', item: helpRequestSchema})
 
 const guestRecords = (): OwnRecords => ({
   vehicles: useGuestVehicles.getState(),
@@ -21,18 +21,25 @@ const guestRecords = (): OwnRecords => ({
 
 /** The vehicles and help history of whoever is using the app now. */
 export const useOwnRecords = derivedStore(
-  [useUser, useAccountCopy, useOutbox, useGuestVehicles, useGuestHistory],
+  [useUser, useExpiredUserId, useAccountCopy, useOutbox, useGuestVehicles, useGuestHistory],
   (): OwnRecords => {
-    const userId = signedInId()
+    const userId = personId()
     if (!userId) return guestRecords()
     const {vehicles, history} = copyOf(userId)
-    return withOutbox({vehicles, history}, entriesOf(userId))
+    const own = withOutbox({vehicles, history}, entriesOf(userId))
+    if (signedInId()) return own
+    // The session has expired, but the help that was asked for here is still on its way.
+    return own.history.reduce(
+      (shown, record) => withChange(shown, {kind: 'addHelpRequest', record}),
+      guestRecords()
+    )
   }
 )
 
 /** Shows the change at once and resolves when it is on disk, in one write. It awaits no server. */
 export async function makeChange(change: Change): Promise<void> {
-  const userId = signedInId()
+  // Where someone broke down must not go to whoever else signs in after their session expired.
+  const userId = change.kind === 'addHelpRequest' ? personId() : signedInId()
   if (userId) {
     await enqueue(userId, [change])
     void syncNow()

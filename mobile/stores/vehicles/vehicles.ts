@@ -15,7 +15,11 @@ import {storedRecord} from '@/lib/storage/records'
 import {makeChange, useOwnRecords} from '@/stores/sync/ownRecords'
 
 export const useVehicles = derivedStore([useOwnRecords], () => useOwnRecords.getState().vehicles)
-export const useLastPlate = storedRecord('last-plate', z.nullable(z.string()), null)
+export const useLastPlate = storedRecord('last-plate', {
+  owner: 'person',
+  schema: z.nullable(z.string()),
+  empty: null,
+})
 
 /** The plate to preselect: the one used last, or the only one there is. */
 export function useUsualPlate(): string | null {
