@@ -1,13 +1,12 @@
 import * as z from 'zod/mini'
 
-import {listOf} from '@/lib/parse'
-import {storedRecord} from '@/lib/storage/records'
+import {storedList} from '@/lib/storage/records'
 
 const pinSchema = z.object({kind: z.enum(['crossing', 'camera']), id: z.string()})
 export type Pin = z.infer<typeof pinSchema>
 
 /** What the driver keeps on Home, in the order of pinning. */
-export const usePins = storedRecord('pins', listOf(pinSchema), [])
+export const usePins = storedList('pins', {owner: 'phone', item: pinSchema})
 
 const isSame = (one: Pin, other: Pin): boolean => one.kind === other.kind && one.id === other.id
 
