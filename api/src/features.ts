@@ -2,6 +2,7 @@ import {accounts} from './accounts/routes'
 import {catalogueRoutes} from './catalogues/routes'
 import {helpRequestRoutes} from './helpRequests/routes'
 import type {Feature} from './http/api'
+import {reminders} from './reminders/routes'
 import {sales} from './sales/sales'
 import {status} from './status'
 import {vehicleRoutes} from './vehicles/routes'
@@ -13,4 +14,5 @@ export const FEATURES: Feature[] = [
   helpRequestRoutes,
   catalogueRoutes,
   sales,
+  reminders,
 ]

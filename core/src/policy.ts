@@ -76,16 +76,23 @@ export function unpaidAttempt<P extends Subject & Dated>(
 }
 
 /**
- * Policies worth a reminder, the soonest to end first. A trip always ends within 30 days, and a
- * policy that is already renewed leaves nothing to do, so neither is among them.
+ * The yearly policies that no later one follows, the soonest to end first. A trip is not renewed.
  */
-export function endingPolicies<P extends Subject & Dated>(policies: readonly P[], today: Day): P[] {
-  const valid = validPolicies(policies, today)
+export function unrenewedPolicies<P extends Subject & Dated>(
+  policies: readonly P[],
+  today: Day
+): P[] {
+  const held = validPolicies(policies, today)
   const isRenewed = (policy: P): boolean =>
-    valid.some((next) => next.endDate > policy.endDate && insureTheSame(next, policy))
-  return valid
-    .filter(({category}) => !coversTrip(category))
-    .filter(({endDate}) => daysBetween(today, endDate) <= POLICY_ENDING_DAYS)
-    .filter((policy) => !isRenewed(policy))
+    held.some((next) => next.endDate > policy.endDate && insureTheSame(next, policy))
+  return held
+    .filter((policy) => !coversTrip(policy.category) && !isRenewed(policy))
     .sort((one, other) => daysBetween(other.endDate, one.endDate))
+}
+
+/** Those of them that it is time to renew. */
+export function endingPolicies<P extends Subject & Dated>(policies: readonly P[], today: Day): P[] {
+  return unrenewedPolicies(policies, today).filter(
+    ({endDate}) => daysBetween(today, endDate) <= POLICY_ENDING_DAYS
+  )
 }

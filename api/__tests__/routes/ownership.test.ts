@@ -40,6 +40,7 @@ test('the only open routes are the status, signing in and the catalogues', () =>
     'POST /auth/session',
     // It needs the gateway's signature.
     'POST /gateway/callback',
+    'POST /reminders/stop',
   ])
 })
 

@@ -8,6 +8,7 @@ export function validBodies(shop: Shop, id: string = randomUUID()): Record<strin
   return {
     'PATCH /me': {displayName: 'Ime Prezime', language: 'en'},
     'PUT /me/password': {currentPassword: PASSWORD, newPassword: PASSWORD},
+    'PUT /me/reminders': {byMail: true},
     'POST /vehicles': {id, plate: 'NS456CD', nickname: 'Kombi'},
     'PUT /vehicles/{id}': {plate: 'NI789EF'},
     'POST /help-requests': {
