@@ -22,3 +22,9 @@ export const formatDegrees = (degrees: number): string => degrees.toFixed(5)
 export function formatPosition({lat, lon}: Position): string {
   return `${formatDegrees(lat)}, ${formatDegrees(lon)}`
 }
+
+/** Clockwise from north, 0 to 360. Flat geometry, which holds over a few hundred kilometres. */
+export function bearingDegrees(from: Position, to: Position): number {
+  const east = (to.lon - from.lon) * Math.cos(radians((from.lat + to.lat) / 2))
+  return ((Math.atan2(east, to.lat - from.lat) * 180) / Math.PI + 360) % 360
+}
