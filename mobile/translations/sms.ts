@@ -12,6 +12,7 @@ export const sms = defineTexts({
     sr: 'Ако се апликација за поруке не отвара, пошаљите овај текст сами.',
     en: 'If your messaging app does not open, send this text yourself.',
   },
+  sentByHand: {sr: 'Порука је послата', en: 'I sent it'},
   number: {sr: 'Број', en: 'Number'},
   copy: {sr: 'Копирај текст', en: 'Copy text'},
   copied: {sr: 'Копирано', en: 'Copied'},

@@ -52,7 +52,7 @@ beforeEach(async () => {
   await boot()
   await saveVehicle({plate: 'BG111AA'})
   await recordHelpRequest(helpRequest('guma'))
-  const attempt = {subject: 'help', number: '123', text: 'HELP', kept: helpRequest('akumulator')}
+  const attempt = {number: '123', text: 'HELP', kept: helpRequest('akumulator')}
   await helpSms.useAttempts.save([attempt])
 })
 

@@ -20,7 +20,7 @@ const PLATE = 'BG111AA'
 const NOTHING = {vehicles: [], notes: []}
 let session
 
-const attempt = (kept) => ({subject: PLATE, number: '123', text: PLATE, kept})
+const attempt = (kept) => ({number: '123', text: PLATE, kept})
 const onlyOnPhone = () =>
   [useParkingSessions, parkingSms.useAttempts, helpSms.useAttempts].map(
     (list) => list.getState().length

@@ -1,4 +1,3 @@
-import {MINUTE_MS} from '@roadside/core/calendar'
 import {storableText} from '@roadside/core/contract/fields'
 import {
   helpRequestSchema,
@@ -46,12 +45,3 @@ export const helpSms = createSmsFlow('help', helpRequestSchema, async (request) 
   if (storableText(place) === request.place && storableText(note) === request.note) clearHelpDraft()
   await recordHelpRequest(request)
 })
-
-/**
- * The `subject` of this request's SMS attempt. A second try within a minute shares the first's, and
- * so replaces it. After that the first may well have been sent, and is asked about separately.
- */
-export function subjectOf({id, sentAt}: HelpRequest): string {
-  const [last] = helpSms.useAttempts.getState()
-  return last && Date.parse(sentAt) - Date.parse(last.kept.sentAt) < MINUTE_MS ? last.subject : id
-}

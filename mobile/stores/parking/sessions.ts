@@ -65,7 +65,6 @@ async function moveReminder(session: ParkingSession): Promise<void> {
   await Promise.all([saveSession({...current, reminderId}), cancelReminder(current.reminderId)])
 }
 
-/** Its subject is the plate, so each car has its own "Did you send it?". */
 export const parkingSms = createSmsFlow('parking', parkingSmsSchema, async (sms) => {
   const session = sessionAfter(useParkingSessions.getState(), sms)
   await saveSession(session)
@@ -77,7 +76,7 @@ export const parkingSms = createSmsFlow('parking', parkingSmsSchema, async (sms)
 export function textOperator(zone: ParkingZone, plate: string): Promise<ComposerResult | 'repeat'> {
   void useLastPlate.save(plate)
   const kept = {id: newId(), plate, zone, sentAt: new Date().toISOString()}
-  return parkingSms.send({subject: plate, number: zone.shortNumber, text: plate, kept})
+  return parkingSms.send({number: zone.shortNumber, text: plate, kept})
 }
 
 export async function endParking(id: string): Promise<void> {

@@ -7,8 +7,6 @@ import {storedList, type StoredList} from '@/lib/storage/records'
 
 /** A message handed to the composer, and what to keep if it turns out to have been sent. */
 export interface SmsAttempt<Kept> {
-  /** A new attempt replaces an unanswered one about the same subject. */
-  subject: string
   number: string
   text: string
   kept: Kept
@@ -20,20 +18,23 @@ export interface SmsFlow<Kept> {
   useUnanswered: () => SmsAttempt<Kept>[]
   /** `repeat` answers the second half of a double tap, which does nothing. */
   send: (attempt: SmsAttempt<Kept>) => Promise<ComposerResult | 'repeat'>
+  /** Also for a message that the driver sent by hand. */
   answer: (attempt: SmsAttempt<Kept>, wasSent: boolean) => Promise<void>
 }
 
 // A lock that waited for the composer's answer would disable Send for good when iOS gives none.
 const DOUBLE_TAP_MS = 1500
 
-/** The one way to text from the app. `keep` may run twice for one attempt, after a crash. */
-export function createSmsFlow<Kept>(
+/**
+ * The one way to text from the app. Each attempt is known by `kept.id` and stays until it has its
+ * own answer: an earlier one may well have been sent. `keep` may run twice for one, after a crash.
+ */
+export function createSmsFlow<Kept extends {id: string}>(
   name: string,
   keptSchema: z.ZodMiniType<Kept>,
   keep: (kept: Kept) => Promise<void>
 ): SmsFlow<Kept> {
   const attemptSchema = z.object({
-    subject: z.string(),
     number: z.string(),
     text: z.string(),
     kept: keptSchema,
@@ -44,8 +45,8 @@ export function createSmsFlow<Kept>(
     openedAt: 0,
   }))
 
-  const others = ({subject}: SmsAttempt<Kept>): SmsAttempt<Kept>[] =>
-    useAttempts.getState().filter((attempt) => attempt.subject !== subject)
+  const others = ({kept}: SmsAttempt<Kept>): SmsAttempt<Kept>[] =>
+    useAttempts.getState().filter((attempt) => attempt.kept.id !== kept.id)
 
   async function answer(attempt: SmsAttempt<Kept>, wasSent: boolean): Promise<void> {
     useComposer.setState({openedAt: 0})
@@ -66,7 +67,7 @@ export function createSmsFlow<Kept>(
 
   function useUnanswered(): SmsAttempt<Kept>[] {
     const inComposer = useComposer(({showing}) => showing)
-    return useAttempts().filter((attempt) => attempt !== inComposer)
+    return useAttempts().filter((attempt) => attempt.kept.id !== inComposer?.kept.id)
   }
 
   return {useAttempts, useUnanswered, send, answer}

@@ -8,7 +8,7 @@ import {useLocating} from '@/hooks/help/useLocating'
 import {useNow} from '@/hooks/useNow'
 import {newId} from '@/lib/device/id'
 import type {ComposerResult} from '@/lib/device/types'
-import {helpSms, subjectOf, useHelpDraft} from '@/stores/help/draft'
+import {helpSms, useHelpDraft} from '@/stores/help/draft'
 import {useConfig} from '@/stores/settings/config'
 import {useLastPlate, useUsualPlate} from '@/stores/vehicles/vehicles'
 
@@ -62,7 +62,7 @@ export function useHelpForm(): HelpFormState {
     const {text} = message
     if (plate) void useLastPlate.save(plate)
     const kept = describeHelpRequest(details, {id: newId(), text, now: Date.now()})
-    return helpSms.send({subject: subjectOf(kept), number: smsNumber, text, kept})
+    return helpSms.send({number: smsNumber, text, kept})
   }
 
   const minutesOld = (locating.fix && staleMinutes(locating.fix, now)) ?? 0

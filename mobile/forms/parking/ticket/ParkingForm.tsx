@@ -60,7 +60,7 @@ export function ParkingForm({catalogue, sessions}: Props): ReactElement {
     <Screen scrollRef={page} footer={pinsPayBar && payBar}>
       {unanswered.map((attempt) => (
         <ParkingQuestion
-          key={attempt.subject}
+          key={attempt.kept.id}
           attempt={attempt}
           onAnswered={(wasSent) => {
             const {number, text} = attempt
