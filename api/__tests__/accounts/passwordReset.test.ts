@@ -5,7 +5,7 @@ import {smtpDelivery} from '../../src/mail/smtp'
 import {appForFile} from '../support/app'
 import {PASSWORD} from '../support/client'
 import {everyRow} from '../support/database'
-import {resetTokenIn, startSmtp} from '../support/smtp'
+import {tokenIn, startSmtp} from '../support/smtp'
 
 const smtp = await startSmtp()
 afterAll(smtp.close)
@@ -22,7 +22,7 @@ const signIn = (email, password) => app.guest.post('/auth/session', {email, pass
 async function mailedToken(email) {
   await ask(email)
   await app.runJobs()
-  return resetTokenIn(smtp.to(email).at(-1))
+  return tokenIn(smtp.to(email).at(-1))
 }
 
 test.each([
@@ -34,7 +34,7 @@ test.each([
   const token = await mailedToken(user.email)
   expect(smtp.to(user.email)).toMatchObject([{subject, from: 'help@example.com'}])
   expect(smtp.to(user.email)[0].text).toContain(
-    `https://app.example.com/account/reset?token=${token}`
+    `https://app.example.com/account/reset#token=${token}`
   )
   expect(JSON.stringify(await everyRow(app.db))).not.toContain(token)
 })
@@ -50,6 +50,15 @@ test('the link works once and shuts out whoever had the account before', async (
   expect((await before.get('/me')).status).toBe(401)
   expect((await signIn(email, PASSWORD)).status).toBe(401)
   expect((await signIn(email, 'a new password')).status).toBe(200)
+})
+
+test('a check names the account and leaves the link unspent, until it is used', async () => {
+  const {email} = (await app.newUser()).user
+  const token = await mailedToken(email)
+  const check = async () => (await app.guest.post('/auth/password-reset/check', {token})).body
+  expect(await check()).toEqual({email})
+  expect((await confirm(token)).status).toBe(200)
+  expect((await check()).type).toBe('/problems/invalid-reset-link')
 })
 
 test('the link expires after an hour', async () => {
@@ -75,7 +84,7 @@ test('a busy mail server delays the mail and loses nothing', async () => {
   app.clock.advance(MINUTE_MS)
   await app.runJobs()
   expect(smtp.to(email)).toHaveLength(1)
-  expect((await confirm(resetTokenIn(smtp.to(email)[0]))).status).toBe(200)
+  expect((await confirm(tokenIn(smtp.to(email)[0]))).status).toBe(200)
 })
 
 test('an inbox gets five links an hour, and the first still works', async () => {

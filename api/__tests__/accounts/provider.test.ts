@@ -1,4 +1,4 @@
-import {randomUUID} from 'node:crypto'
+import {hash, randomUUID} from 'node:crypto'
 
 import {UnsecuredJWT, decodeJwt} from 'jose'
 import {OAuth2Server} from 'oauth2-mock-server'
@@ -6,7 +6,7 @@ import {afterAll, expect, test} from 'vitest'
 
 import {appForFile, startApp} from '../support/app'
 import {PASSWORD} from '../support/client'
-import {resetTokenIn} from '../support/smtp'
+import {tokenIn} from '../support/smtp'
 
 async function startIssuer() {
   const server = new OAuth2Server()
@@ -52,6 +52,8 @@ test('the first visit makes an account, and later ones find it even under a new 
 const now = Math.floor(Date.now() / 1000)
 test.each([
   ['for another app', () => idToken({aud: 'another'})],
+  ['issued to another app', () => idToken({azp: 'another'})],
+  ['for several apps, with none named', () => idToken({aud: ['roadside', 'another']})],
   ['of another issuer', () => idToken({iss: impostor.issuer.url})],
   ['signed with another key', () => idToken({iss: provider.issuer.url}, impostor)],
   ['expired', () => idToken({exp: now - 300})],
@@ -61,6 +63,16 @@ test.each([
   ['not a token', () => 'a.b.c'],
 ])('a token %s is refused', async (_name, token) => {
   expect((await exchange(token())).body.type).toBe('/problems/invalid-provider-token')
+})
+
+test('a token signs in only with the secret behind its nonce', async () => {
+  const nonce = hash('sha256', 'secret')
+  const token = await idToken({nonce, aud: ['roadside', 'another'], azp: 'roadside'})
+  const statusOf = async (providerToken, nonce) =>
+    (await app.guest.post('/auth/session', {providerToken, nonce})).status
+  for (const copied of [undefined, nonce]) expect(await statusOf(token, copied)).toBe(401)
+  expect(await statusOf(await idToken(), 'secret')).toBe(401)
+  expect(await statusOf(token, 'secret')).toBe(200)
 })
 
 test.each([false, 'false', undefined])('email_verified %s takes over nothing', async (verified) => {
@@ -82,7 +94,7 @@ test('a member who has proven the address keeps the password', async () => {
   const {email, id} = (await app.newUser()).user
   await app.guest.post('/auth/password-reset', {email})
   await app.runJobs()
-  const token = resetTokenIn(app.mails.at(-1))
+  const token = tokenIn(app.mails.at(-1))
   await app.guest.post('/auth/password-reset/confirm', {token, password: PASSWORD})
 
   expect((await exchange(idToken({email}))).body.user.id).toBe(id)

@@ -1,6 +1,8 @@
 import {MINUTE_MS} from '@roadside/core/calendar'
-import {expect, test} from 'vitest'
+import {expect, test, vi} from 'vitest'
 
+import * as passwords from '../../src/accounts/passwords'
+import {unavailable} from '../../src/http/problem'
 import {appForFile, startApp} from '../support/app'
 import {PASSWORD} from '../support/client'
 
@@ -30,6 +32,16 @@ test('the right password is never refused for coming many times at once', async 
   const {user} = await app.newUser()
   const burst = Array.from({length: 35}, () => attempt(user.email, PASSWORD, '192.0.2.4'))
   expect((await Promise.all(burst)).map(({status}) => status)).toEqual(Array(35).fill(200))
+})
+
+test('tries that the server was too busy to check cost no guess', async () => {
+  const {user} = await app.newUser()
+  const busy = vi.spyOn(passwords, 'passwordMatches').mockRejectedValue(unavailable())
+  for (let count = 0; count < 35; count++) {
+    expect((await attempt(user.email, PASSWORD, '192.0.2.5')).status).toBe(503)
+  }
+  busy.mockRestore()
+  expect(await guesses(12, user.email, () => '192.0.2.5')).toBe(10)
 })
 
 test('an unknown address is throttled alike, and an IPv6 /64 counts as one network', async () => {

@@ -24,6 +24,7 @@ test('the only open routes are the status, signing in and the catalogues', () =>
   const open = operations.filter(({isOpen}) => isOpen).map(({name}) => name)
   expect(open.sort()).toEqual([
     'GET /ads',
+    'GET /auth/accounts/{id}',
     'GET /cameras',
     'GET /config',
     'GET /documents',
@@ -34,7 +35,10 @@ test('the only open routes are the status, signing in and the catalogues', () =>
     'GET /parking-zones',
     'GET /ready',
     'GET /road-events',
+    'POST /auth/email/check',
+    'POST /auth/email/confirm',
     'POST /auth/password-reset',
+    'POST /auth/password-reset/check',
     'POST /auth/password-reset/confirm',
     'POST /auth/register',
     'POST /auth/session',

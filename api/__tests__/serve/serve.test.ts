@@ -7,7 +7,7 @@ import {afterAll, beforeAll, describe, expect, test, vi} from 'vitest'
 import {newUser, PASSWORD, signedIn} from '../support/client'
 import {createPostgresDatabase, freshDatabase, onPostgres} from '../support/database'
 import {PRODUCTION_ENV, roadside, startProcess} from '../support/process'
-import {resetTokenIn, startSmtp} from '../support/smtp'
+import {tokenIn, startSmtp} from '../support/smtp'
 import {startRelay} from './relay'
 
 const STAFF_TOKEN = 's'.repeat(32)
@@ -95,7 +95,7 @@ describe.runIf(onPostgres)('two production servers on one database', () => {
     relay.cutAt('44.81257')
     expect((await member.post('/help-requests', help)).status).toBe(503)
     relay.cutAt()
-    const resetToken = resetTokenIn(smtp.received[0])
+    const resetToken = tokenIn(smtp.received[0])
     await fetch(`${first.url}/account/reset?token=${resetToken}`)
     const {headers} = await member.get('/me')
 

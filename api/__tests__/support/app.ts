@@ -7,6 +7,7 @@ import {seedDemo} from '../../src/stand-in/seed'
 import {DEMO_SETTINGS} from '../../src/stand-in/settings'
 import {apiClient, newUser, signedIn} from './client'
 import {freshDatabase} from './database'
+import {isConfirmation} from './smtp'
 
 interface Options {
   settings?: Partial<Settings>
@@ -24,11 +25,14 @@ interface Options {
 export async function startApp(options: Options = {}) {
   let time = Date.parse(options.now ?? '2027-03-05T10:00:00Z')
   const mails: Message[] = []
+  const confirmations: Message[] = []
+  const keep: Deliver = async (mail) =>
+    void (isConfirmation(mail) ? confirmations : mails).push(mail)
   const database = options.database ?? (await freshDatabase())
   const {server, services} = createDemoApp({
     db: database.db,
     settings: {...DEMO_SETTINGS, logLevel: 'error', ...options.settings},
-    deliverMail: options.deliverMail ?? (async (message) => void mails.push(message)),
+    deliverMail: options.deliverMail ?? keep,
     now: () => new Date(time),
     webRoot: options.webRoot,
   })
@@ -42,6 +46,7 @@ export async function startApp(options: Options = {}) {
     db: database.db,
     databaseUrl: database.url,
     mails,
+    confirmations,
     clock: {
       set: (instant: string) => void (time = Date.parse(instant)),
       advance: (ms: number) => void (time += ms),

@@ -18,6 +18,7 @@ export async function startSmtp(host = '127.0.0.1') {
       if (!mail) return
       const {to, from, subject, text} = mail
       if (state.busy) return done(Object.assign(new Error('Try later'), {responseCode: 451}))
+      if (isConfirmation({text})) return done()
       state.received.push({
         to: (to as AddressObject).text,
         from: from?.value[0]?.address,
@@ -37,5 +38,7 @@ export async function startSmtp(host = '127.0.0.1') {
   })
 }
 
-export const resetTokenIn = ({text = ''}: Received) =>
-  /\/account\/reset\?token=(\S+)/.exec(text)![1]
+export const tokenIn = ({text = ''}: Received) => /#token=(\S+)/.exec(text)![1]
+
+/** Every registration sends one of these, so they are kept apart from the mail under test. */
+export const isConfirmation = ({text = ''}: Received) => text.includes('/account/confirm#')

@@ -27,15 +27,16 @@ export interface Tally {
   waitMs: number
 }
 
-type Counter = (values: {
-  key: string
-  now: string
-  end: Date
-}) => Promise<(typeof attempts.$inferSelect)[]>
+type Statement<Values> = {execute(values: Values): Promise<(typeof attempts.$inferSelect)[]>}
 
-function prepareCounter(db: Db): Counter {
+interface Statements {
+  add: Statement<{key: string; now: string; end: Date}>
+  read: Statement<{key: string; now: string}>
+}
+
+function prepare(db: Db): Statements {
   const isOver = sql`${attempts.expiresAt} <= ${sql.placeholder('now')}`
-  const upsert = db
+  const add = db
     .insert(attempts)
     .values({key: sql.placeholder('key'), count: 1, expiresAt: sql.placeholder('end')})
     .onConflictDoUpdate({
@@ -47,11 +48,22 @@ function prepareCounter(db: Db): Counter {
     })
     .returning()
     .prepare('count_attempt')
-  return (values) => upsert.execute(values)
+  const read = db
+    .select()
+    .from(attempts)
+    .where(sql`${attempts.key} = ${sql.placeholder('key')} and not (${isOver})`)
+    .prepare('read_attempts')
+  return {add, read}
 }
 
-/** Building the statement for each sign-in of a burst would hold up every other request. */
-const counters = new WeakMap<Db, Counter>()
+/** Building the statements for each sign-in of a burst would hold up every other request. */
+const prepared = new WeakMap<Db, Statements>()
+
+function statementsOf(db: Db): Statements {
+  const statements = prepared.get(db) ?? prepare(db)
+  prepared.set(db, statements)
+  return statements
+}
 
 /**
  * The count is in the database, so all servers share it. Call this before the work that it limits,
@@ -62,13 +74,20 @@ export async function countAttempt(
   subject: string,
   windowMs: number
 ): Promise<Tally> {
-  const count = counters.get(db) ?? prepareCounter(db)
-  counters.set(db, count)
   const time = now()
   const end = new Date(time.getTime() + windowMs)
-  const [row] = await count({key: hashToken(subject), now: time.toISOString(), end})
+  const key = hashToken(subject)
+  const [row] = await statementsOf(db).add.execute({key, now: time.toISOString(), end})
   if (!row) throw new Error('An upsert returned no row')
   return {count: row.count, waitMs: row.expiresAt.getTime() - time.getTime()}
+}
+
+/** What the tally would be with one more attempt. Nothing is counted. */
+export async function nextAttempt({db, now}: Services, subject: string): Promise<Tally> {
+  const time = now()
+  const key = hashToken(subject)
+  const [row] = await statementsOf(db).read.execute({key, now: time.toISOString()})
+  return {count: (row?.count ?? 0) + 1, waitMs: Number(row?.expiresAt ?? time) - time.getTime()}
 }
 
 export function requireWithin(limit: number, {count, waitMs}: Tally): void {

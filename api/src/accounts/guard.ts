@@ -1,9 +1,11 @@
+import {DAY_MS} from '@roadside/core/calendar'
 import {and, eq, gt, sql} from 'drizzle-orm'
 import type {FastifyReply, FastifyRequest} from 'fastify'
 
 import type {Api} from '../http/api'
 import {unauthorized} from '../http/problem'
 import type {Services} from '../services'
+import {idleLimit} from './sessions'
 import {sessions} from './tables'
 import {hashToken} from './tokens'
 
@@ -20,7 +22,7 @@ export function presentedTokenHash(request: FastifyRequest): string {
 /** Makes every route added after it need a session, unless the route is marked public. */
 export function requireSessions(api: Api, {db, now}: Services): void {
   const findSession = db
-    .select({userId: sessions.userId})
+    .select({userId: sessions.userId, usedAt: sessions.usedAt})
     .from(sessions)
     .where(
       and(
@@ -32,8 +34,12 @@ export function requireSessions(api: Api, {db, now}: Services): void {
 
   async function authenticate(request: FastifyRequest): Promise<void> {
     const tokenHash = presentedTokenHash(request)
-    const [session] = await findSession.execute({tokenHash, now: now().toISOString()})
-    if (!session) throw unauthorized()
+    const time = now()
+    const [session] = await findSession.execute({tokenHash, now: time.toISOString()})
+    if (!session || session.usedAt <= idleLimit(time)) throw unauthorized()
+    if (time.getTime() - session.usedAt.getTime() >= DAY_MS) {
+      await db.update(sessions).set({usedAt: time}).where(eq(sessions.tokenHash, tokenHash))
+    }
     request.userId = session.userId
   }
 

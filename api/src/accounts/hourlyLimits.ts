@@ -5,7 +5,7 @@ import {countAttempt, networkOf, requireWithin} from './attempts'
 
 /** High, because a mobile carrier puts thousands of phones behind one address. */
 const HOURLY_PER_NETWORK = 2000
-const HOURLY_RESET_MAILS = 5
+const HOURLY_MAILS = 5
 
 export async function countRegistration(services: Services, ip: string): Promise<void> {
   requireWithin(
@@ -20,5 +20,15 @@ export async function countResetMail(services: Services, email: string, ip: stri
     HOURLY_PER_NETWORK,
     await countAttempt(services, `reset from ${networkOf(ip)}`, HOUR_MS)
   )
-  requireWithin(HOURLY_RESET_MAILS, await countAttempt(services, `reset for ${email}`, HOUR_MS))
+  requireWithin(HOURLY_MAILS, await countAttempt(services, `reset for ${email}`, HOUR_MS))
+}
+
+export async function countConfirmationMail(
+  services: Services,
+  userId: string,
+  email: string
+): Promise<void> {
+  for (const subject of [`confirmation by ${userId}`, `confirmation for ${email}`]) {
+    requireWithin(HOURLY_MAILS, await countAttempt(services, subject, HOUR_MS))
+  }
 }

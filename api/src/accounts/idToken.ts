@@ -1,7 +1,9 @@
-import {displayNameField, emailField} from '@roadside/core/contract/account'
+import {hash} from 'node:crypto'
+
+import {displayNameField, emailField, type ProviderSignIn} from '@roadside/core/contract/account'
 import type {Config} from '@roadside/core/contract/config'
 import {typedText} from '@roadside/core/contract/fields'
-import {createRemoteJWKSet, errors, jwtVerify, type JWTVerifyGetKey} from 'jose'
+import {createRemoteJWKSet, errors, jwtVerify, type JWTPayload, type JWTVerifyGetKey} from 'jose'
 import * as z from 'zod/mini'
 
 import {problem, ProblemError} from '../http/problem'
@@ -36,12 +38,22 @@ async function discoverKeys({
   return createRemoteJWKSet(new URL(jwks_uri))
 }
 
-/** Checks an ID token's signature, issuer, audience and age against the configured provider. */
+/** A token that names us among several audiences may have been issued to one of the others. */
+function wasIssuedTo(clientId: string, {aud, azp}: JWTPayload): boolean {
+  return azp === undefined ? [aud].flat().length === 1 : azp === clientId
+}
+
+/** The token holds only the nonce's hash, so whoever copies the token cannot sign in with it. */
+function answersNonce(nonce: string | undefined, payload: JWTPayload): boolean {
+  return payload.nonce === (nonce && hash('sha256', nonce))
+}
+
+/** Checks an ID token's signature, issuer, audience, age and nonce against the configured provider. */
 export function idTokenVerifier({
   settings,
   now,
   log,
-}: Services): (token: string) => Promise<Claims> {
+}: Services): (signIn: ProviderSignIn) => Promise<Claims> {
   const provider = settings.signInProvider
   if (!provider) return () => Promise.reject(invalidToken())
   let keys: JWTVerifyGetKey | undefined
@@ -58,8 +70,8 @@ export function idTokenVerifier({
     }
   }
 
-  return async (token) => {
-    const {payload} = await jwtVerify(token, findKey, {
+  return async ({providerToken, nonce}) => {
+    const {payload} = await jwtVerify(providerToken, findKey, {
       issuer: provider.issuer,
       audience: provider.clientId,
       requiredClaims: ['exp'],
@@ -71,7 +83,8 @@ export function idTokenVerifier({
       throw error instanceof ProblemError ? error : invalidToken()
     })
     const {data: claims} = claimsSchema.safeParse(payload)
-    if (!claims) throw invalidToken()
+    if (!claims || !wasIssuedTo(provider.clientId, payload) || !answersNonce(nonce, payload))
+      throw invalidToken()
     return claims
   }
 }

@@ -1,5 +1,7 @@
 import {HOUR_MS} from '@roadside/core/calendar'
 import {
+  linkAddressSchema,
+  linkSchema,
   passwordResetSchema,
   resetRequestSchema,
   sessionSchema,
@@ -13,12 +15,13 @@ import {NO_CONTENT, type Feature} from '../http/api'
 import {problem} from '../http/problem'
 import type {Message} from '../mail/mail'
 import {countResetMail} from './hourlyLimits'
+import {linkWithToken} from './mailedLinks'
 import {forgiveGuesses} from './passwordGuesses'
 import {hashPassword} from './passwords'
 import {revokeTokens, startSession} from './sessions'
 import {passwordResets, type UserRow} from './tables'
 import {hashToken, newToken} from './tokens'
-import {findUserByEmail, lockUser, updateUser} from './users'
+import {findUserByEmail, getUser, lockUser, updateUser} from './users'
 
 const deadLink = problem(400, 'invalid-reset-link', {
   sr: 'Линк је истекао или је већ искоришћен. Затражите нови.',
@@ -53,7 +56,7 @@ export const passwordReset: Feature = (api, services) => {
     await db
       .insert(passwordResets)
       .values({tokenHash: hashToken(token), userId: user.id, expiresAt})
-    await mail.deliver(resetMail(user, `${services.publicUrl()}/account/reset?token=${token}`))
+    await mail.deliver(resetMail(user, linkWithToken(services, 'account/reset', token)))
   })
 
   async function holderOf(tx: Db, token: string): Promise<string> {
@@ -82,6 +85,19 @@ export const passwordReset: Feature = (api, services) => {
       await sendLink(db, body)
       return reply.code(204).send()
     }
+  )
+
+  api.post(
+    '/auth/password-reset/check',
+    {
+      config: {public: true},
+      schema: {
+        summary: "The address of the link's account. The link stays unspent",
+        body: linkSchema,
+        response: {200: linkAddressSchema},
+      },
+    },
+    async ({body}) => ({email: (await getUser(db, await holderOf(db, body.token))).email})
   )
 
   api.post(

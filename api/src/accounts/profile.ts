@@ -1,24 +1,21 @@
 import {
+  accountStatusSchema,
   passwordChangeSchema,
   profileChangeSchema,
   sessionSchema,
   userSchema,
 } from '@roadside/core/contract/account'
+import {idField} from '@roadside/core/contract/fields'
 import {eq} from 'drizzle-orm'
+import * as z from 'zod/mini'
 
 import {NO_CONTENT, type Feature} from '../http/api'
-import {problem} from '../http/problem'
-import {tryPassword} from './passwordGuesses'
+import {requirePassword} from './passwordGuesses'
 import {hashPassword} from './passwords'
+import {wrongPassword} from './problems'
 import {revokeTokens, startSession} from './sessions'
 import {users} from './tables'
 import {getUser, lockUser, presentUser, updateUser} from './users'
-
-// Not 401, which would sign the app out over a typing mistake.
-const wrongPassword = problem(403, 'wrong-password', {
-  sr: 'Тренутна лозинка није тачна.',
-  en: 'The current password is wrong.',
-})
 
 export const profile: Feature = (api, services) => {
   const {db, now} = services
@@ -54,16 +51,30 @@ export const profile: Feature = (api, services) => {
       },
     },
     async ({userId, body, ip}) => {
-      const rejection = wrongPassword({field: 'currentPassword'})
-      const {email, passwordHash: checked} = await getUser(db, userId)
-      const guess = {stored: checked, typed: body.currentPassword}
-      if (!(await tryPassword(services, email, ip, guess))) throw rejection
+      const checked = await requirePassword(services, userId, ip, body.currentPassword)
       const passwordHash = await hashPassword(body.newPassword)
       return db.transaction(async (tx) => {
-        if ((await lockUser(tx, userId)).passwordHash !== checked) throw rejection
+        if ((await lockUser(tx, userId)).passwordHash !== checked) throw wrongPassword()
         await revokeTokens(tx, userId)
         return startSession(tx, await updateUser(tx, userId, {passwordHash}), now())
       })
+    }
+  )
+
+  // Public, because the phone that asks has lost its session. Only the user's own phones know the id.
+  api.get(
+    '/auth/accounts/:id',
+    {
+      config: {public: true},
+      schema: {
+        summary: 'Whether the account was deleted, so that a phone can erase what it kept',
+        params: z.object({id: idField}),
+        response: {200: accountStatusSchema},
+      },
+    },
+    async ({params}, reply) => {
+      reply.header('cache-control', 'no-store')
+      return {deleted: (await db.$count(users, eq(users.id, params.id))) === 0}
     }
   )
 

@@ -2,18 +2,24 @@ import {HOUR_MS} from '@roadside/core/calendar'
 import {lte} from 'drizzle-orm'
 
 import type {Feature} from '../http/api'
+import {defineEmailLinks, emailAddressRoutes} from './emailAddress'
 import {passwordReset} from './passwordReset'
 import {profile} from './profile'
-import {signIn} from './signIn'
-import {attempts, passwordResets, sessions} from './tables'
+import {idleLimit} from './sessions'
+import {signInRoutes} from './signIn'
+import {attempts, mailedLinks, passwordResets, sessions} from './tables'
 
 export const accounts: Feature = async (api, services) => {
   const {db, now, jobs} = services
-  for (const part of [signIn, profile, passwordReset]) await part(api, services)
+  const emailLinks = defineEmailLinks(services)
+  signInRoutes(api, services, emailLinks)
+  emailAddressRoutes(api, services, emailLinks)
+  for (const part of [profile, passwordReset]) await part(api, services)
 
   jobs.every('forget-expired-tokens', HOUR_MS, async () => {
-    for (const table of [sessions, passwordResets, attempts]) {
+    for (const table of [sessions, passwordResets, mailedLinks, attempts]) {
       await db.delete(table).where(lte(table.expiresAt, now()))
     }
+    await db.delete(sessions).where(lte(sessions.usedAt, idleLimit(now())))
   })
 }

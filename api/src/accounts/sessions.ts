@@ -3,13 +3,18 @@ import type {Session} from '@roadside/core/contract/account'
 import {desc, eq, inArray} from 'drizzle-orm'
 
 import type {Db} from '../db/database'
-import {passwordResets, sessions, type UserRow} from './tables'
+import {mailedLinks, passwordResets, sessions, type UserRow} from './tables'
 import {hashToken, newToken} from './tokens'
 import {presentUser} from './users'
 
 /** Over a year, because some members open the app only for the yearly renewal. */
 const SESSION_LIFE_MS = 400 * DAY_MS
+/** A lost or sold phone stops being a key to the account after this long. */
+const IDLE_LIFE_MS = 180 * DAY_MS
 const MAX_SESSIONS = 100
+
+/** A session last used at or before this time has ended. */
+export const idleLimit = (now: Date): Date => new Date(now.getTime() - IDLE_LIFE_MS)
 
 export async function startSession(tx: Db, user: UserRow, now: Date): Promise<Session> {
   const oldest = tx
@@ -22,12 +27,15 @@ export async function startSession(tx: Db, user: UserRow, now: Date): Promise<Se
 
   const token = newToken()
   const expiresAt = new Date(now.getTime() + SESSION_LIFE_MS)
-  await tx.insert(sessions).values({tokenHash: hashToken(token), userId: user.id, expiresAt})
+  await tx
+    .insert(sessions)
+    .values({tokenHash: hashToken(token), userId: user.id, expiresAt, usedAt: now})
   return {token, user: presentUser(user)}
 }
 
-/** Ends every session and voids every reset link. */
+/** Ends every session and voids every mailed link. */
 export async function revokeTokens(tx: Db, userId: string): Promise<void> {
-  await tx.delete(sessions).where(eq(sessions.userId, userId))
-  await tx.delete(passwordResets).where(eq(passwordResets.userId, userId))
+  for (const table of [sessions, passwordResets, mailedLinks]) {
+    await tx.delete(table).where(eq(table.userId, userId))
+  }
 }

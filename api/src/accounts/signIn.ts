@@ -7,29 +7,28 @@ import {
 } from '@roadside/core/contract/account'
 import {eq} from 'drizzle-orm'
 
-import {NO_CONTENT, type Feature} from '../http/api'
+import {NO_CONTENT, type Api} from '../http/api'
 import {languageOf} from '../http/language'
 import {problem} from '../http/problem'
+import type {Services} from '../services'
 import {presentedTokenHash} from './guard'
 import {countRegistration} from './hourlyLimits'
 import {idTokenVerifier} from './idToken'
+import type {MailedLinks} from './mailedLinks'
 import {tryPassword} from './passwordGuesses'
 import {hashPassword} from './passwords'
+import {emailTaken} from './problems'
 import {providerAccount} from './providerAccount'
 import {startSession} from './sessions'
 import {sessions, users} from './tables'
 import {findUserByEmail, lockUser} from './users'
 
-const emailTaken = problem(409, 'email-taken', {
-  sr: 'Налог са овом адресом већ постоји. Пријавите се или затражите нову лозинку.',
-  en: 'An account with this address already exists. Sign in, or reset the password.',
-})
 const wrongCredentials = problem(401, 'wrong-credentials', {
   sr: 'Адреса е-поште или лозинка није тачна.',
   en: 'The e-mail address or the password is wrong.',
 })
 
-export const signIn: Feature = (api, services) => {
+export function signInRoutes(api: Api, services: Services, emailLinks: MailedLinks): void {
   const {db, now} = services
   const verifyIdToken = idTokenVerifier(services)
 
@@ -63,6 +62,7 @@ export const signIn: Feature = (api, services) => {
           .onConflictDoNothing()
           .returning()
         if (!user) throw emailTaken({field: 'email'})
+        await emailLinks.send(tx, user.id, user.email)
         return startSession(tx, user, now())
       })
       return reply.code(201).send(session)
@@ -77,7 +77,7 @@ export const signIn: Feature = (api, services) => {
     },
     async (request) => {
       if ('password' in request.body) return withPassword(request.body, request.ip)
-      const claims = await verifyIdToken(request.body.providerToken)
+      const claims = await verifyIdToken(request.body)
       const defaults = {language: languageOf(request), createdAt: now()}
       return db.transaction(async (tx) =>
         startSession(tx, await providerAccount(tx, claims, defaults), now())

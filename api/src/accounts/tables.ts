@@ -17,7 +17,7 @@ export const users = pgTable('users', {
   id: uuid().primaryKey().defaultRandom(),
   /** Trimmed and in lower case. */
   email: text().notNull().unique(),
-  /** Set by a reset link or the provider. Until then, anyone may have registered the address. */
+  /** Set by a mailed link or the provider. Until then, anyone may have registered the address. */
   emailProven: boolean().notNull().default(false),
   displayName: text().notNull(),
   /** Given with the first paid membership. */
@@ -37,7 +37,13 @@ export const owner = (): NotNull<PgUUIDBuilderInitial<''>> =>
 
 export const sessions = pgTable(
   'sessions',
-  {tokenHash: text().primaryKey(), userId: owner(), expiresAt: instant().notNull()},
+  {
+    tokenHash: text().primaryKey(),
+    userId: owner(),
+    expiresAt: instant().notNull(),
+    /** To within a day, so that a request seldom writes. */
+    usedAt: instant().notNull(),
+  },
   (table) => [index('sessions_user').on(table.userId), index('sessions_expiry').on(table.expiresAt)]
 )
 
@@ -48,6 +54,21 @@ export const passwordResets = pgTable(
     index('password_resets_user').on(table.userId),
     index('password_resets_expiry').on(table.expiresAt),
   ]
+)
+
+export const mailedLinks = pgTable(
+  'mailed_links',
+  {
+    id: uuid().primaryKey(),
+    userId: owner(),
+    purpose: text({enum: ['email', 'card']}).notNull(),
+    /** The address to confirm, or the number of the card to link. */
+    subject: text().notNull(),
+    /** Null until the mail is sent. */
+    tokenHash: text().unique('mailed_links_token_unique'),
+    expiresAt: instant().notNull(),
+  },
+  (table) => [index('mailed_links_user').on(table.userId)]
 )
 
 export const identities = pgTable(

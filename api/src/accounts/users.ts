@@ -6,10 +6,10 @@ import {unauthorized} from '../http/problem'
 import {users, type UserRow} from './tables'
 
 export function presentUser(row: UserRow): User {
-  const {id, email, displayName, memberNumber, language} = row
+  const {id, email, displayName, memberNumber, language, emailProven: emailConfirmed} = row
   const hasPassword = row.passwordHash !== null
   const createdAt = row.createdAt.toISOString()
-  return {id, email, displayName, memberNumber, language, hasPassword, createdAt}
+  return {id, email, emailConfirmed, displayName, memberNumber, language, hasPassword, createdAt}
 }
 
 /** Answers 401 if the account was deleted between the check of its session and this query. */

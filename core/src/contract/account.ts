@@ -60,6 +60,8 @@ const languageField = z.enum(LANGUAGES)
 export const userSchema = z.object({
   id: idField,
   email: z.string(),
+  /** Whether a mailed link or the provider has proved the address. Absent from an older copy. */
+  emailConfirmed: z.optional(z.boolean()),
   displayName: z.string(),
   memberNumber: z.nullable(z.string()),
   language: languageField,
@@ -84,11 +86,15 @@ export type Registration = z.infer<typeof registrationSchema>
 export const passwordSignInSchema = z.object({email: emailField, password: currentPasswordField})
 export type PasswordSignIn = z.infer<typeof passwordSignInSchema>
 
-export const signInSchema = z.union([
-  passwordSignInSchema,
+const providerSignInSchema = z.object({
   /** The ID token of the configured OpenID Connect issuer. */
-  z.object({providerToken: z.string().check(z.minLength(1), z.maxLength(8192))}),
-])
+  providerToken: z.string().check(z.minLength(1), z.maxLength(8192)),
+  /** The secret whose SHA-256, in hex, is the token's `nonce`. Absent only if the token has none. */
+  nonce: z.optional(z.string().check(z.minLength(1), z.maxLength(200))),
+})
+export type ProviderSignIn = z.infer<typeof providerSignInSchema>
+
+export const signInSchema = z.union([passwordSignInSchema, providerSignInSchema])
 export type SignIn = z.infer<typeof signInSchema>
 
 /** `PUT /me/password`, which ends every session and answers a new one. */
@@ -102,11 +108,24 @@ export type PasswordChange = z.infer<typeof passwordChangeSchema>
 export const resetRequestSchema = z.object({email: emailField})
 export type ResetRequest = z.infer<typeof resetRequestSchema>
 
-/** `POST /auth/password-reset/confirm`, which ends every session and answers a new one. */
-export const passwordResetSchema = z.object({
-  token: z.string().check(z.minLength(1), z.maxLength(100)),
-  password: newPasswordField,
+/** The token from the fragment of a mailed link. */
+export const linkSchema = z.object({token: z.string().check(z.minLength(1), z.maxLength(100))})
+
+/** The address that a mailed link is about. */
+export const linkAddressSchema = z.object({email: z.string()})
+
+/** `PUT /me/email`, which changes nothing until the link that it mails is opened. */
+export const emailChangeSchema = z.object({
+  email: emailField,
+  currentPassword: currentPasswordField,
 })
+export type EmailChange = z.infer<typeof emailChangeSchema>
+
+/** `GET /auth/accounts/:id` */
+export const accountStatusSchema = z.object({deleted: z.boolean()})
+
+/** `POST /auth/password-reset/confirm`, which ends every session and answers a new one. */
+export const passwordResetSchema = z.extend(linkSchema, {password: newPasswordField})
 export type PasswordReset = z.infer<typeof passwordResetSchema>
 
 /** `PATCH /me` */
