@@ -25,6 +25,7 @@ import {
 
 import {users} from '../accounts/tables'
 import {instant} from '../db/columns'
+import {memberRegister} from '../members/tables'
 
 /** A copy of what the buyer accepted, which no later change of the catalogue touches. */
 export interface SoldCover {
@@ -119,7 +120,10 @@ export const payments = pgTable(
 )
 export type PaymentRow = typeof payments.$inferSelect
 
-/** One row for each paid year. The dates are the whole membership's after that payment. */
+/**
+ * One row for each paid year, whose dates are the whole membership's after that payment. One more
+ * row links a card from the register, and mirrors its tier and last day.
+ */
 export const membershipYears = pgTable(
   'membership_years',
   {
@@ -135,7 +139,20 @@ export const membershipYears = pgTable(
     paidOn: date().notNull(),
     validFrom: date().notNull(),
     validTo: date().notNull(),
+    cardNumber: text()
+      .references(() => memberRegister.memberNumber)
+      .unique('membership_years_one_per_card'),
+    /**
+     * The card's last day as it stood when this year was put on top of it. The year never follows
+     * the register's later date, which may already include it.
+     */
+    startsAfter: date(),
   },
-  ({userId, validTo}) => [uniqueIndex('membership_years_user').on(userId, validTo)]
+  ({userId, validTo, cardNumber}) => [
+    index('membership_years_user').on(userId, validTo),
+    uniqueIndex('membership_years_one_per_end')
+      .on(userId, validTo)
+      .where(sql`${cardNumber} is null`),
+  ]
 )
 export type MembershipYear = typeof membershipYears.$inferSelect
