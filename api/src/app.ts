@@ -18,6 +18,8 @@ import {Jobs} from './jobs/jobs'
 import {createMail, type Deliver} from './mail/mail'
 import type {Services} from './services'
 import type {Settings} from './settings/settings'
+import {consoleRoutes} from './staff/routes'
+import {serveConsole} from './web/console'
 import {serveWebApp} from './web/webApp'
 
 const BODY_LIMIT_BYTES = 16 * 1024
@@ -31,6 +33,8 @@ export interface AppParts {
   now?: () => Date
   /** The folder of the web build. Without it only the API is served. */
   webRoot?: string
+  /** The folder of the staff console's build. */
+  consoleRoot?: string
 }
 
 export interface App {
@@ -40,7 +44,7 @@ export interface App {
 
 /** Assembles the server. It does not listen or run jobs until someone starts it. */
 export function createApp(parts: AppParts): App {
-  const {db, settings, deliverMail, now = () => new Date(), webRoot} = parts
+  const {db, settings, deliverMail, now = () => new Date(), webRoot, consoleRoot} = parts
   const server = fastify({
     logger: {level: settings.logLevel, stream: logStream(), serializers: {err: loggedError}},
     logController: new RequestLog(),
@@ -70,6 +74,7 @@ export function createApp(parts: AppParts): App {
   server.setErrorHandler(sendProblem)
   addCommonHeaders(server, settings)
   if (webRoot) server.register((scope) => serveWebApp(scope, webRoot, settings))
+  if (consoleRoot) server.register((scope) => serveConsole(scope, consoleRoot))
   server.register((api) => mountApi(api, services), {prefix: '/api'})
   return {server, services}
 }
@@ -77,7 +82,10 @@ export function createApp(parts: AppParts): App {
 async function mountApi(api: Api, services: Services): Promise<void> {
   api.setNotFoundHandler((request, reply) => sendProblem(notFound(), request, reply))
   readJsonBodies(api)
-  requireSessions(api, services)
   await describeRoutes(api)
-  for (const feature of FEATURES) api.register(async (scope) => feature(scope, services))
+  api.register(async (staff) => consoleRoutes(staff, services), {prefix: '/staff'})
+  api.register(async (drivers: Api) => {
+    requireSessions(drivers, services)
+    for (const feature of FEATURES) drivers.register(async (scope) => feature(scope, services))
+  })
 }

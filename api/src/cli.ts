@@ -8,6 +8,7 @@ import {exportCommand} from './commands/export'
 import {salesExports} from './commands/exportSales'
 import {importCommand} from './commands/import'
 import {serveCommand} from './commands/serve'
+import {staffCommand} from './commands/staff'
 import {OperatorError} from './operatorError'
 
 program.name('roadside').description(description).version(version)
@@ -15,6 +16,7 @@ program.addCommand(demoCommand)
 program.addCommand(serveCommand)
 program.addCommand(importCommand)
 program.addCommand(exportCommand)
+program.addCommand(staffCommand)
 
 for (const kind of salesExports) exportCommand.addCommand(kind)
 

@@ -1,3 +1,4 @@
+import type {Options} from 'csv-stringify'
 import {stringify} from 'csv-stringify/sync'
 
 export type Cell = string | number | boolean | null
@@ -14,19 +15,35 @@ const guardFormulas = (text: string): string => text.replace(BEFORE_FORMULA, "$1
 export const unguardFormulas = (cell: string): string => cell.replace(FORMULA_GUARD, '$1')
 
 /**
- * A table as a spreadsheet set to Serbian opens it: UTF-8 with a BOM, semicolons, decimal commas
- * and CRLF. Text stays text.
+ * As a spreadsheet set to Serbian opens it: UTF-8 with a BOM, semicolons, decimal commas and CRLF.
+ * Text stays text.
  */
+const FORMAT: Options = {
+  delimiter: ';',
+  record_delimiter: 'windows',
+  quoted_match: /[\r\n]/,
+  cast: {
+    string: guardFormulas,
+    number: (number) => String(number).replace('.', ','),
+    boolean: String,
+  },
+}
+
 export function toCsv(header: string[], rows: Cell[][]): string {
-  return stringify([header, ...rows], {
-    bom: true,
-    delimiter: ';',
-    record_delimiter: 'windows',
-    quoted_match: /[\r\n]/,
-    cast: {
-      string: guardFormulas,
-      number: (number) => String(number).replace('.', ','),
-      boolean: String,
-    },
-  })
+  return stringify([header, ...rows], {...FORMAT, bom: true})
+}
+
+/** The same table, holding one batch at a time. A failure of the first comes before any output. */
+export async function* streamCsv<Row>(
+  batches: AsyncIterable<Row[]>,
+  columns: Record<string, (row: Row) => Cell>
+): AsyncGenerator<string> {
+  const readers = Object.values(columns)
+  let header = toCsv(Object.keys(columns), [])
+  for await (const batch of batches) {
+    const rows = batch.map((row) => readers.map((read) => read(row)))
+    yield header + stringify(rows, FORMAT)
+    header = ''
+  }
+  if (header) yield header
 }

@@ -11,6 +11,8 @@ export async function operationsOf(guest: Client) {
       parameters,
       body: requestBody?.content['application/json']?.schema,
       needsSession: security.some((scheme) => 'session' in scheme),
+      /** For a route of the console: the role that it needs, if any, in a list. */
+      staffRoles: security.find((scheme) => 'console' in scheme)?.console,
       isOpen: security.length === 0,
     }))
   )

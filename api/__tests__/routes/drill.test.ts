@@ -5,6 +5,7 @@ import {expect, test, vi} from 'vitest'
 
 import {signCallback, SIGNATURE_HEADER} from '../../src/sales/gateway/signature'
 import {shopForFile} from '../sales/shop'
+import {newStaff} from '../staff/staff'
 import {operationsOf, type Operation} from './document'
 import {BAD_VALUES, badValue, validValue, withOneChanged} from './inputs'
 import {memberWithRecords, validBodies} from './records'
@@ -81,11 +82,13 @@ const headers = fc.record({
 test.each(operations)(
   '$name answers any input without failing',
   async (operation) => {
-    const {method, path, needsSession, isOpen} = operation
+    const {method, path, needsSession, isOpen, staffRoles} = operation
     shop.clock.advance(HOUR_MS)
     const errors = vi.spyOn(shop.services.log, 'error')
     let member = await memberWithRecords(shop)
-    const ids = member.ids[path.split('/')[1]] ?? []
+    const staff = staffRoles && (await newStaff(shop))
+    const ids =
+      member.ids[path.split('/')[1]] ?? (staff ? [member.user.id, ...member.ids.payments] : [])
     const known = [...ids, ...ids, ...member.ids.policies]
 
     const requests = fc.tuple(urls(operation, known), bodies(operation, known), headers)
@@ -101,7 +104,7 @@ test.each(operations)(
         text,
         shop.services.now().getTime()
       )
-      const client = needsSession || isOpen ? member : shop.withToken(staffToken)
+      const client = staff ?? (needsSession || isOpen ? member : shop.withToken(staffToken))
       const answer = await client.send(method, url, body, {
         ...(body !== undefined && chosenHeaders),
         'accept-language': chosenHeaders['accept-language'],

@@ -45,6 +45,9 @@ test('the only open routes are the status, signing in and the catalogues', () =>
     // It needs the gateway's signature.
     'POST /gateway/callback',
     'POST /reminders/stop',
+    'POST /staff/invitation',
+    'POST /staff/invitation/accept',
+    'POST /staff/session',
   ])
 })
 
@@ -62,7 +65,9 @@ test.each(guarded)(
   }
 )
 
-const forStaff = operations.filter(({needsSession, isOpen}) => !needsSession && !isOpen)
+const forStaff = operations.filter(
+  ({needsSession, isOpen, staffRoles}) => !needsSession && !isOpen && !staffRoles
+)
 
 test.each(forStaff)('$name answers 401 to a member', async ({method, path}) => {
   expect((await owner.send(method, path, [])).status).toBe(401)
@@ -91,7 +96,9 @@ test.each(namingARecord)(
   }
 )
 
-const lists = operations.filter(({method, path}) => method === 'GET' && !path.includes('{'))
+const lists = operations.filter(
+  ({method, path, staffRoles}) => method === 'GET' && !path.includes('{') && !staffRoles
+)
 
 test.each(lists)("$name shows nothing of another user's", async ({path, needsSession}) => {
   const {status, bytes, headers} = await stranger.get(path)

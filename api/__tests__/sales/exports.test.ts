@@ -1,3 +1,5 @@
+import {text} from 'node:stream/consumers'
+
 import {parse} from 'csv-parse/sync'
 import {expect, test} from 'vitest'
 
@@ -26,7 +28,7 @@ shop.clock.set('2027-04-01T10:00:00Z')
 await shop.pay(second.checkout, 'refund')
 
 test('a day is Belgrade’s, a deleted account’s policy is there, and text stays text', async () => {
-  expect(rowsOf(await policiesCsv(shop.db, on('2027-03-05')))).toEqual([
+  expect(rowsOf(await text(policiesCsv(shop.db, on('2027-03-05'))))).toEqual([
     {
       policyNumber,
       status: 'paid',
@@ -42,21 +44,25 @@ test('a day is Belgrade’s, a deleted account’s policy is there, and text sta
       termsAcceptedAt: '2027-03-05 23:30',
       issuedAt: '2027-03-05 23:30',
       refundedAt: '',
+      email: '',
+      memberNumber: '',
     },
   ])
 })
 
 test.each(['2027-03-06', '2027-04-01'])('a refunded sale shows on %s', async (day) => {
   const refundedAt = '2027-04-01 12:00'
-  expect(rowsOf(await policiesCsv(shop.db, on(day)))).toMatchObject([
+  expect(rowsOf(await text(policiesCsv(shop.db, on(day))))).toMatchObject([
     {status: 'cancelled', issuedAt: '2027-03-06 00:30', refundedAt},
   ])
-  expect(rowsOf(await paymentsCsv(shop.db, on(day)))).toMatchObject([{refundedAt}])
+  expect(rowsOf(await text(paymentsCsv(shop.db, on(day))))).toMatchObject([
+    {refundedAt, email: second.buyer.user.email},
+  ])
 })
 
 test('only the payment that bought a policy carries its number', async () => {
   const {authorisationCode} = shop.orderOf(retry)
-  expect(rowsOf(await paymentsCsv(shop.db, on('2027-03-05')))).toMatchObject([
+  expect(rowsOf(await text(paymentsCsv(shop.db, on('2027-03-05'))))).toMatchObject([
     {status: 'failed', failure: 'refused', policyNumber: '', capturedAt: ''},
     {status: 'captured', policyNumber, authorisationCode, amountRsd: '8900'},
   ])

@@ -7,6 +7,7 @@ import {Command, Option} from 'commander'
 import {sheetOf} from '../catalogues/files/columns'
 import {exportCsv, exportJson} from '../catalogues/files/exportFile'
 import type {Db} from '../db/database'
+import {driverError} from '../db/errors'
 import {OperatorError} from '../operatorError'
 import {demoFolderOption, withDatabase, type DatabaseChoice} from './withDatabase'
 
@@ -17,11 +18,15 @@ export interface ExportOptions extends DatabaseChoice {
   format?: Format
 }
 
-async function deliver(text: string, output: string | undefined): Promise<void> {
+/** The whole text, or its parts as they are made. */
+type Rendered = Promise<string> | AsyncIterable<string>
+
+async function deliver(rendered: Rendered, output: string | undefined): Promise<void> {
+  const parts = rendered instanceof Promise ? [await rendered] : rendered
   try {
-    await (output ? writeFile(output, text) : pipeline([text], process.stdout, {end: false}))
+    await (output ? writeFile(output, parts) : pipeline(parts, process.stdout, {end: false}))
   } catch (error) {
-    const {code, message} = error as NodeJS.ErrnoException
+    const {code, message} = driverError(error) as NodeJS.ErrnoException
     // A reader such as `head` closes the pipe once it has enough.
     if (code !== 'EPIPE') throw new OperatorError(`Cannot write the export: ${message}`)
   }
@@ -40,7 +45,7 @@ function chooseFormat(offered: Format[], {format, output = ''}: ExportOptions): 
 export function exportKind<Options extends ExportOptions>(
   name: string,
   formats: Format[],
-  render: (db: Db, options: Options, format: Format) => Promise<string>
+  render: (db: Db, options: Options, format: Format) => Rendered
 ): Command {
   return new Command(name)
     .option('-o, --output <file>', 'write to this file, not to standard output')
@@ -48,10 +53,7 @@ export function exportKind<Options extends ExportOptions>(
     .addOption(demoFolderOption())
     .action(async (options: Options) => {
       const format = chooseFormat(formats, options)
-      await deliver(
-        await withDatabase(options, (db) => render(db, options, format)),
-        options.output
-      )
+      await withDatabase(options, (db) => deliver(render(db, options, format), options.output))
     })
 }
 

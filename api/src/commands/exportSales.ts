@@ -1,11 +1,12 @@
 import type {Day} from '@roadside/core/calendar'
 import {calendarDay} from '@roadside/core/content/fields/dates'
 import {Refusal} from '@roadside/core/content/fields/field'
+import type {DayRange} from '@roadside/core/contract/staff/accounting'
 import {explainRefusal} from '@roadside/core/refusal'
 import {InvalidArgumentError, Option, type Command} from 'commander'
 
 import {OperatorError} from '../operatorError'
-import {paymentsCsv, policiesCsv, type DayRange} from '../sales/exports'
+import {paymentsCsv, policiesCsv} from '../sales/exports'
 import {exportKind, type ExportOptions} from './export'
 
 function parseDay(text: string): Day {

@@ -22,6 +22,7 @@ export async function describeRoutes(api: Api): Promise<void> {
         securitySchemes: {
           session: {type: 'http', scheme: 'bearer'},
           staff: {type: 'http', scheme: 'bearer'},
+          console: {type: 'apiKey', in: 'cookie', name: 'roadside_staff'},
         },
       },
     },

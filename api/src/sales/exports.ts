@@ -1,23 +1,40 @@
-import {belgradeDay, TIME_ZONE, type Day} from '@roadside/core/calendar'
+import {belgradeDay} from '@roadside/core/calendar'
+import type {DayRange} from '@roadside/core/contract/staff/accounting'
 import {formatTime} from '@roadside/core/format'
 import {toDinars} from '@roadside/core/money'
 import {toLatin} from '@roadside/core/script'
 import {and, eq, isNotNull, or, sql, type Column, type SQL} from 'drizzle-orm'
 
-import {toCsv, type Cell} from '../csv'
+import {users} from '../accounts/tables'
+import {streamCsv, type Cell} from '../csv'
 import type {Db} from '../db/database'
 import {payments, policies} from './tables'
+import {isWithin} from './totals'
 
-/** Days in Belgrade, both included. */
-export interface DayRange {
-  from: Day
-  to: Day
+const BATCH_ROWS = 500
+
+const within = (range: DayRange, ...moments: Column[]): SQL | undefined =>
+  or(...moments.map((moment) => isWithin(range, moment)))
+
+/**
+ * Picks the payments' ids, then reads their rows a batch at a time. A cursor would hold a
+ * connection for as long as the slowest download lasts.
+ */
+async function* inBatches<Row>(
+  pick: PromiseLike<{id: string}[]>,
+  read: (isInBatch: SQL) => PromiseLike<Row[]>
+): AsyncGenerator<Row[]> {
+  const picked = await pick
+  while (picked.length > 0) {
+    const ids = picked.splice(0, BATCH_ROWS).map(({id}) => id)
+    yield await read(sql`${payments.id} = any(${sql.param(ids)}::uuid[])`)
+  }
 }
 
-function within({from, to}: DayRange, ...moments: Column[]): SQL | undefined {
-  const days = moments.map((moment) => sql`(${moment} at time zone ${TIME_ZONE})::date`)
-  return or(...days.map((day) => sql`${day} between ${from} and ${to}`))
-}
+const isItsPayment = and(eq(policies.id, payments.policyId), eq(policies.paymentId, payments.id))
+
+/** Empty once the account is deleted. */
+const buyer = {email: users.email, memberNumber: users.memberNumber}
 
 const wallTime = (instant: Date | null): Cell =>
   instant && `${belgradeDay(instant)} ${formatTime(instant)}`
@@ -26,35 +43,38 @@ const wallTime = (instant: Date | null): Cell =>
 const asCode = (code: string | null): Cell =>
   code?.replace(/^(0\d+|\d{12,}|\d+E\d+)$/i, "'$1") ?? null
 
-function sheet<Row>(rows: Row[], columns: Record<string, (row: Row) => Cell>): string {
-  const readers = Object.values(columns)
-  return toCsv(
-    Object.keys(columns),
-    rows.map((row) => readers.map((read) => read(row)))
-  )
-}
-
 /** Policies that were issued, or withdrawn by a refund, in the range. */
-export async function policiesCsv(db: Db, range: DayRange): Promise<string> {
+export function policiesCsv(db: Db, range: DayRange): AsyncIterable<string> {
   const {policyNumber, status, productId, insuredName, plate, startDate, endDate} = policies
-  const rows = await db
-    .select({
-      ...{policyNumber, status, productId, insuredName, plate, startDate, endDate},
-      // The rest of the cover is its terms, which would be most of what is read.
-      product: sql<string>`${policies.cover} -> 'productName' ->> 'sr'`,
-      tier: sql<string>`${policies.cover} -> 'tierName' ->> 'sr'`,
-      pricePara: policies.pricePara,
-      termsAcceptedAt: policies.termsAcceptedAt,
-      orderId: payments.orderId,
-      issuedAt: payments.capturedAt,
-      refundedAt: payments.refundedAt,
-    })
-    .from(policies)
-    .innerJoin(payments, eq(payments.id, policies.paymentId))
+  const order = [payments.capturedAt, payments.serial]
+  const picked = db
+    .select({id: payments.id})
+    .from(payments)
+    .innerJoin(policies, isItsPayment)
     .where(and(isNotNull(policyNumber), within(range, payments.capturedAt, payments.refundedAt)))
-    .orderBy(payments.capturedAt, payments.serial)
+    .orderBy(...order)
+  const rows = inBatches(picked, (isInBatch) =>
+    db
+      .select({
+        ...buyer,
+        ...{policyNumber, status, productId, insuredName, plate, startDate, endDate},
+        // The rest of the cover is its terms, which would be most of what is read.
+        product: sql<string>`${policies.cover} -> 'productName' ->> 'sr'`,
+        tier: sql<string>`${policies.cover} -> 'tierName' ->> 'sr'`,
+        pricePara: policies.pricePara,
+        termsAcceptedAt: policies.termsAcceptedAt,
+        orderId: payments.orderId,
+        issuedAt: payments.capturedAt,
+        refundedAt: payments.refundedAt,
+      })
+      .from(payments)
+      .innerJoin(policies, isItsPayment)
+      .leftJoin(users, eq(users.id, payments.userId))
+      .where(isInBatch)
+      .orderBy(...order)
+  )
 
-  return sheet(rows, {
+  return streamCsv(rows, {
     policyNumber: (row) => row.policyNumber,
     status: (row) => row.status,
     productId: (row) => row.productId,
@@ -69,22 +89,29 @@ export async function policiesCsv(db: Db, range: DayRange): Promise<string> {
     termsAcceptedAt: (row) => wallTime(row.termsAcceptedAt),
     issuedAt: (row) => wallTime(row.issuedAt),
     refundedAt: (row) => wallTime(row.refundedAt),
+    email: (row) => row.email,
+    memberNumber: (row) => asCode(row.memberNumber),
   })
 }
 
 /** Payments that were started, captured or refunded in the range. */
-export async function paymentsCsv(db: Db, range: DayRange): Promise<string> {
-  const rows = await db
-    .select({payment: payments, policyNumber: policies.policyNumber})
+export function paymentsCsv(db: Db, range: DayRange): AsyncIterable<string> {
+  const picked = db
+    .select({id: payments.id})
     .from(payments)
-    .leftJoin(
-      policies,
-      and(eq(policies.id, payments.policyId), eq(policies.paymentId, payments.id))
-    )
     .where(within(range, payments.createdAt, payments.capturedAt, payments.refundedAt))
     .orderBy(payments.serial)
+  const rows = inBatches(picked, (isInBatch) =>
+    db
+      .select({payment: payments, policyNumber: policies.policyNumber, ...buyer})
+      .from(payments)
+      .leftJoin(policies, isItsPayment)
+      .leftJoin(users, eq(users.id, payments.userId))
+      .where(isInBatch)
+      .orderBy(payments.serial)
+  )
 
-  return sheet(rows, {
+  return streamCsv(rows, {
     orderId: ({payment}) => payment.orderId,
     purpose: ({payment}) => payment.purpose,
     description: ({payment}) => toLatin(payment.description.sr),
@@ -97,5 +124,7 @@ export async function paymentsCsv(db: Db, range: DayRange): Promise<string> {
     createdAt: ({payment}) => wallTime(payment.createdAt),
     capturedAt: ({payment}) => wallTime(payment.capturedAt),
     refundedAt: ({payment}) => wallTime(payment.refundedAt),
+    email: (row) => row.email,
+    memberNumber: (row) => asCode(row.memberNumber),
   })
 }
