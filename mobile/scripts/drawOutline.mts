@@ -1,4 +1,4 @@
-// Rebuilds assets/outline.json from Natural Earth, which is in the public domain.
+// Rebuilds core's map/paths.json from Natural Earth, which is in the public domain.
 import {geoArea, geoMercator, geoPath, type GeoPermissibleObjects} from 'd3-geo'
 import {writeFile} from 'node:fs/promises'
 import {createRequire} from 'node:module'
@@ -73,4 +73,4 @@ const outline = {
   rivers: pathOf(feature(waters, waters.objects.rivers), 4),
   lakes: pathOf(feature(waters, waters.objects.lakes), 8),
 }
-await writeFile('assets/outline.json', `${JSON.stringify(outline, null, 2)}\n`)
+await writeFile('../core/src/map/paths.json', `${JSON.stringify(outline, null, 2)}\n`)

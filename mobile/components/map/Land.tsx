@@ -1,8 +1,8 @@
+import {OUTLINE} from '@roadside/core/map/outline'
 import {memo, type ReactElement} from 'react'
 import {StyleSheet, View} from 'react-native'
 import Svg, {G, Path} from 'react-native-svg'
 
-import outline from '@/assets/outline.json'
 import {usePalette} from '@/styles/theme'
 
 import {onScreen, worldWidth, type Viewport, type Size} from './viewport'
@@ -10,22 +10,22 @@ import {onScreen, worldWidth, type Viewport, type Size} from './viewport'
 /** Closer in, the rivers' few kilometres of error would put a bridge on dry land. */
 const LAST_RIVER_ZOOM = 9.5
 
-const scaleAt = (zoom: number): number => worldWidth(zoom) / outline.worldWidth
+const scaleAt = (zoom: number): number => worldWidth(zoom) / OUTLINE.worldWidth
 
 const Shapes = memo(function Shapes({zoom}: {zoom: number}): ReactElement {
   const {map, fieldOutline} = usePalette()
   const point = 1 / scaleAt(zoom)
   return (
     <G fill="none" strokeLinejoin="round" strokeWidth={1.25 * point}>
-      <Path d={outline.land} fill={map.abroad} />
-      <Path d={outline.home} fill={map.home} />
-      <Path d={outline.lakes} fill={map.water} />
+      <Path d={OUTLINE.land} fill={map.abroad} />
+      <Path d={OUTLINE.home} fill={map.home} />
+      <Path d={OUTLINE.lakes} fill={map.water} />
       {zoom <= LAST_RIVER_ZOOM && (
-        <Path d={outline.rivers} stroke={map.water} strokeWidth={2 * point} />
+        <Path d={OUTLINE.rivers} stroke={map.water} strokeWidth={2 * point} />
       )}
-      <Path d={outline.borders} stroke={map.border} />
-      <Path d={outline.dashed} stroke={fieldOutline} strokeDasharray={[3 * point, 4 * point]} />
-      <Path d={outline.home} stroke={fieldOutline} />
+      <Path d={OUTLINE.borders} stroke={map.border} />
+      <Path d={OUTLINE.dashed} stroke={fieldOutline} strokeDasharray={[3 * point, 4 * point]} />
+      <Path d={OUTLINE.home} stroke={fieldOutline} />
     </G>
   )
 })
