@@ -1,6 +1,7 @@
 import {act, fireEvent, screen, within} from '@testing-library/react-native'
 
 import {controlTime, launch, pass, tap} from './support/launch'
+import {network} from './support/phone/network'
 import {system} from './support/phone/system'
 import {video} from './support/phone/video'
 
@@ -8,7 +9,7 @@ const status = () => screen.getByTestId('camera-status')
 const snapshotUrl = () => screen.getByTestId('snapshot').props.source[0].uri
 
 async function watch(id, server = 'plays') {
-  controlTime()
+  controlTime(Date.parse('2027-03-05T12:00:00+01:00'))
   video.server = server
   await launch(`cameras/${id}`)
   await screen.findByTestId('camera-status')
@@ -87,6 +88,35 @@ test('a dead camera opens on its snapshot, which is renewed every minute, also a
   expect(screen.getByTestId('snapshot-missing')).toBeVisible()
   await pass(60_000)
   expect(snapshotUrl()).not.toBe(first)
+})
+
+test('a hung snapshot is named, and Try again and a reconnection each ask for it anew', async () => {
+  await watch('takovska', 'refuses')
+  const asked = [snapshotUrl()]
+  expect(screen.getByTestId('snapshot-loading')).toBeVisible()
+  await pass(10_000)
+  expect(screen.getByTestId('snapshot-missing')).toBeVisible()
+  await tap('camera-retry')
+  asked.push(snapshotUrl())
+  await network.setOnline(false)
+  await network.setOnline(true)
+  expect(new Set([...asked, snapshotUrl()]).size).toBe(3)
+
+  await act(async () => fireEvent(screen.getByTestId('snapshot'), 'load', {nativeEvent: {}}))
+  expect(screen.getByTestId('snapshot-time')).toHaveTextContent(/^Preuzeto 12:00$/)
+})
+
+test('a camera without a snapshot plays, and promises no picture when it fails', async () => {
+  const [camera] = await (await network.fetch('/api/cameras')).json()
+  network.intercept = (path) =>
+    path === '/api/cameras' ? new Response(JSON.stringify([{...camera, snapshotUrl: null}])) : null
+  await watch(camera.id)
+  await pass(2000)
+  expect(status()).toHaveTextContent('Uživo')
+  video.server = 'stalls'
+  await pass(9500)
+  expect(screen.getByTestId('snapshot-none')).toBeVisible()
+  expect(screen.queryByText(/svakog minuta/)).toBeNull()
 })
 
 test('a link to a camera that is gone says so', async () => {

@@ -107,15 +107,22 @@ describe.each([
     expect(await marker('Niš')).toBeVisible()
   })
 
-  test('both directions of a crossing at the very same spot can be opened', async () => {
-    serveEvents([roadEvent('Horgoš, ulaz', HORGOS), roadEvent('Horgoš, izlaz', HORGOS)])
+  test('a crossing is one marker, and events at one spot share one sheet', async () => {
+    serveEvents([
+      roadEvent('Horgoš, ulaz', HORGOS),
+      roadEvent('Horgoš, izlaz', HORGOS),
+      roadEvent('Radovi kod Horgoša', {...HORGOS, kind: 'roadwork'}),
+    ])
     await openMap()
     await tap(marker('2 obaveštenja ovde'))
-    for (const title of ['Horgoš, izlaz', 'Horgoš, ulaz']) {
-      await tapText(title)
-      expect(screen.getByText(`Opis: ${title}`)).toBeVisible()
-      await tap('sheet-close')
-    }
+    const modal = screen.UNSAFE_getByType(Modal).instance
+    await tapText('Horgoš')
+    expect(screen.getByTestId('event-sheet')).toHaveTextContent(/Horgoš, izlaz.*Horgoš, ulaz/)
+    await tap('spot-back')
+    await tapText('Radovi kod Horgoša')
+    expect(screen.UNSAFE_getByType(Modal).instance === modal).toBe(true)
+    await tap('sheet-close')
+    expect(screen.UNSAFE_queryByType(Modal)).toBeNull()
   })
 
   test('an office of a guide opens on the map, with its own marker and sheet', async () => {
@@ -129,8 +136,29 @@ describe.each([
     await tap('sheet-close')
     expect(screen.queryByTestId('office-sheet')).toBeNull()
     await tap(marker('Poslovnica Niš (primer)'))
-    expect(screen.getByTestId('office-sheet')).toBeVisible()
+    await tap('office-guide')
+    expect(await screen.findByTestId('guide-fee')).toBeVisible()
   })
+})
+
+test('the banner comes when the connection drops on an open map', async () => {
+  await openMap()
+  await waitFor(() => expect(markerCount()).toBeGreaterThan(5))
+  await network.setOnline(false)
+  expect(await screen.findByTestId('stale-banner')).toBeVisible()
+})
+
+test('Show on map switches that layer on, so the marker outlasts its sheet', async () => {
+  serveEvents([roadEvent('Gazela')])
+  await openMap()
+  await tap('kind-roadwork')
+  await tap(marker('Prikaži kao listu'))
+  await tap('kind-roadwork')
+  await tap('event-card')
+  await tap('show-on-map')
+  await tap('sheet-close')
+  expect(screen.getByTestId('kind-roadwork')).toBeChecked()
+  expect(await marker('Gazela')).toBeVisible()
 })
 
 describe('Google’s camera', () => {
@@ -145,6 +173,17 @@ describe('Google’s camera', () => {
     await waitFor(() => expect(google.camera.zoom).toBe(14))
     expect(google.camera.center.longitude).toBeCloseTo(NIS.lon, 3)
     expect(google.camera.center.latitude).toBeCloseTo(NIS.lat, 1)
+  })
+
+  test('returns to an office that is opened again', async () => {
+    await launch('documents/international-driving-permit')
+    await tapText('Poslovnica Niš (primer)')
+    await showMap()
+    await tap('sheet-close')
+    await google.drag({center: {latitude: 46, longitude: 19.7}, zoom: 12})
+    await tap('map-guide')
+    await tapText('Poslovnica Niš (primer)')
+    await waitFor(() => expect(google.camera.center.longitude).toBeCloseTo(NIS.lon, 1))
   })
 
   test('is left where the finger put it, and the outline takes over there', async () => {

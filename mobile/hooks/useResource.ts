@@ -1,6 +1,6 @@
 import {useFocusEffect, useNavigation} from '@react-navigation/native'
-import {useQuery} from '@tanstack/react-query'
-import {startTransition, useCallback, useState} from 'react'
+import {onlineManager, useQuery} from '@tanstack/react-query'
+import {startTransition, useCallback, useEffect, useState} from 'react'
 
 import {resourceQuery, type Resource} from '@/lib/api/resource'
 import {useUser} from '@/stores/account/session'
@@ -28,7 +28,7 @@ export interface ResourceState<Data> {
 
 /**
  * Server data for a screen. It is asked for whenever the screen comes into view or the connection
- * returns, and never while the screen is hidden or the app is in the background.
+ * drops or returns, and never on a timer while the screen is hidden or in the background.
  */
 export function useResource<Data>(
   resource: Resource<Data>,
@@ -36,7 +36,14 @@ export function useResource<Data>(
 ): ResourceState<Data> {
   const userId = useUser((user) => user?.id)
   const options = resourceQuery(resource, userId)
-  const query = useQuery({...options, subscribed: useIsInView(), refetchInterval: refreshEveryMs})
+  const isInView = useIsInView()
+  const query = useQuery({...options, subscribed: isInView, refetchInterval: refreshEveryMs})
+  const {refetch} = query
+  const isWatched = isInView && options.enabled
+  // Only a failed request shows the banner, so the phone's word that it is offline is put to the test.
+  useEffect(() => {
+    if (isWatched) return onlineManager.subscribe((isOnline) => isOnline || void refetch())
+  }, [isWatched, refetch])
   return {
     data: query.data,
     updatedAt: query.data === undefined ? null : query.dataUpdatedAt,

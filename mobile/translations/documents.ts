@@ -14,6 +14,8 @@ export const documents = defineTexts({
   feeUnknown: {sr: 'Питајте у пословници', en: 'Ask at the office'},
   required: {sr: 'Шта је потребно', en: 'What to bring'},
   offices: {sr: 'Где се издаје', en: 'Issuing offices'},
+  guide: {sr: 'Упутство', en: 'Guide'},
+  backToGuide: {sr: 'Назад на упутство', en: 'Back to the guide'},
   address: {sr: 'Адреса', en: 'Address'},
   hours: {sr: 'Радно време', en: 'Opening hours'},
 })

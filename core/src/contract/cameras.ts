@@ -11,7 +11,8 @@ export const cameraSchema = z.object({
   group: z.enum(CAMERA_GROUPS),
   /** An HLS playlist. Like `snapshotUrl`, it is https or a path on this server (`/…`). */
   streamUrl: z.string(),
-  snapshotUrl: z.string(),
+  /** Null for a camera that publishes no still picture. */
+  snapshotUrl: z.nullable(z.string()),
   lat: latField,
   lon: lonField,
   /** What the association last said; the stream of an online camera can still fail. */

@@ -1,7 +1,9 @@
 import type {Camera} from '../contract/cameras'
 import type {Direction, Neighbour, RoadEvent} from '../contract/roadEvents'
 import {distanceKm, type Position} from '../position'
+import {isClosure} from '../roadEvents'
 import {searchKey} from '../script'
+import {isInForce} from '../validity'
 
 /** One event of a crossing. Without a direction, it holds for the whole crossing. */
 export interface Passage {
@@ -61,6 +63,14 @@ export function crossingsOf(events: RoadEvent[]): Crossing[] {
     byId.set(id, crossing)
   }
   return [...byId.values()]
+}
+
+/** Whether that direction is closed now, by its own event or by one for the whole crossing. */
+export function isClosedAt({passages}: Crossing, way: Direction | null, now: number): boolean {
+  return passages.some(
+    ({direction, event}) =>
+      (direction === way || direction === null) && isClosure(event) && isInForce(event, now)
+  )
 }
 
 const CAMERA_REACH_KM = 2

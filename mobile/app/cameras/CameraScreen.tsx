@@ -2,6 +2,7 @@ import {useRoute, type RouteProp} from '@react-navigation/native'
 import type {ReactElement} from 'react'
 
 import {CameraPlayer} from '@/components/cameras/CameraPlayer'
+import {PinButton} from '@/components/home/PinButton'
 import {Loaded} from '@/components/ui/Loaded'
 import {NotFound} from '@/components/ui/NotFound'
 import {SampleNotice} from '@/components/ui/SampleNotice'
@@ -15,7 +16,10 @@ export function CameraScreen(): ReactElement {
   const catalogue = useResource(CAMERAS)
   const camera = catalogue.data?.find((listed) => listed.id === id)
   return (
-    <Screen title={camera?.name}>
+    <Screen
+      title={camera?.name}
+      headerAccessory={camera && <PinButton kind="camera" id={id} name={camera.name} />}
+    >
       <Loaded resource={catalogue}>
         {() => (camera ? <CameraPlayer key={id} camera={camera} /> : <NotFound />)}
       </Loaded>

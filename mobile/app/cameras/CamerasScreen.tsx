@@ -9,6 +9,7 @@ import {Outcome} from '@/components/ui/Outcome'
 import {SampleNotice} from '@/components/ui/SampleNotice'
 import {Screen} from '@/components/ui/Screen'
 import {Section} from '@/components/ui/Section'
+import {retryCameras} from '@/hooks/cameras/useSnapshot'
 import {useResource} from '@/hooks/useResource'
 import {CAMERAS} from '@/lib/api/resources'
 
@@ -35,8 +36,12 @@ function Groups({cameras}: {cameras: Camera[]}): ReactElement {
 
 export function CamerasScreen(): ReactElement {
   const catalogue = useResource(CAMERAS)
+  const refresh = (): Promise<unknown> => {
+    retryCameras()
+    return catalogue.refresh()
+  }
   return (
-    <Screen onPull={catalogue.refresh}>
+    <Screen onPull={refresh}>
       <SampleNotice />
       <Loaded resource={catalogue}>{(cameras) => <Groups cameras={cameras} />}</Loaded>
     </Screen>

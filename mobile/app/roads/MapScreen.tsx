@@ -1,63 +1,92 @@
-import {useNavigation} from '@react-navigation/native'
-import type {RoadEvent, RoadEventKind} from '@roadside/core/contract/roadEvents'
+import {useNavigation, useRoute} from '@react-navigation/native'
+import type {Listing} from '@roadside/core/roads/listings'
 import {useCallback, useDeferredValue, useMemo, useState, type ReactElement} from 'react'
 import {useTranslation} from 'react-i18next'
 
-import {OFFICE_LOOK, OfficeSheet} from '@/components/documents/OfficeSheet'
+import {OFFICE_LOOK, officeSheet} from '@/components/documents/OfficeDetails'
 import {PinMap} from '@/components/map/PinMap'
 import type {Look} from '@/components/map/types'
-import {EVENT_KINDS, KIND_ORDER} from '@/components/roads/eventKinds'
-import {EventSheet} from '@/components/roads/EventSheet'
+import {EVENT_KINDS} from '@/components/roads/eventKinds'
 import {GoneNotice} from '@/components/roads/GoneNotice'
 import {KindStrip} from '@/components/roads/KindStrip'
-import {SpotSheet} from '@/components/roads/SpotSheet'
-import {IconButton} from '@/components/ui/Button'
+import {listingSheet} from '@/components/roads/ListingDetails'
+import {SpotList} from '@/components/roads/SpotList'
+import {Button, IconButton} from '@/components/ui/Button'
 import {Notice} from '@/components/ui/Notice'
 import {Screen} from '@/components/ui/Screen'
+import {Sheet, type SheetContent} from '@/components/ui/Sheet'
 import {StaleBanner} from '@/components/ui/StaleBanner'
+import {useLayers} from '@/hooks/roads/useLayers'
 import {useLinkedOffice} from '@/hooks/roads/useLinkedOffice'
+import {useListings} from '@/hooks/roads/useListings'
 import {useOpenEvent} from '@/hooks/roads/useOpenEvent'
-import {useRoadEvents} from '@/hooks/roads/useRoadEvents'
 
-const lookOf = ({kind}: RoadEvent): Look => EVENT_KINDS[kind]
+const lookOf = ({kind}: Listing): Look => EVENT_KINDS[kind]
 
 export function MapScreen(): ReactElement {
   const {t} = useTranslation()
   const navigation = useNavigation()
-  const roads = useRoadEvents()
-  const {data: events, now} = roads
-  const {event, linked, isGone, open, close} = useOpenEvent(events)
-  const {office, isOpen: isOfficeOpen, setOpen: setOfficeOpen} = useLinkedOffice()
+  const {params: request} = useRoute()
+  const roads = useListings()
+  const {data: listings, now} = roads
+  const {shown, linked, isGone, open, close} = useOpenEvent(listings)
+  const visit = useLinkedOffice()
 
-  const [layers, setLayers] = useState(KIND_ORDER)
-  const toggle = (kind: RoadEventKind): void =>
-    setLayers((on) => (on.includes(kind) ? on.filter((other) => other !== kind) : [...on, kind]))
-  // The chip is marked at once; the markers, which are slower to draw, follow.
+  const {layers, toggle} = useLayers(linked?.kind)
+  // The strip is marked at once; the markers, which are slower to draw, follow.
   const drawnLayers = useDeferredValue(layers)
   const pins = useMemo(
-    () => events?.filter(({kind}) => drawnLayers.includes(kind)) ?? [],
-    [events, drawnLayers]
+    () => listings?.filter(({kind}) => drawnLayers.includes(kind)) ?? [],
+    [listings, drawnLayers]
   )
 
   const [spotIds, setSpotIds] = useState<Set<string>>()
-  const atSpot = (spotIds && events?.filter(({id}) => spotIds.has(id))) ?? []
   const pick = useCallback(
-    (picked: RoadEvent[]) => {
+    (picked: Listing[]) => {
       if (picked.length === 1 && picked[0]) open(picked[0].id)
       else setSpotIds(new Set(picked.map(({id}) => id)))
     },
     [open]
   )
 
-  const chosen = event
-    ? {...event, look: lookOf(event)}
-    : office && {
-        ...office,
-        id: 'office',
-        title: office.name,
-        look: OFFICE_LOOK,
-        onPress: () => setOfficeOpen(true),
-      }
+  function closeSheet(): void {
+    close()
+    setSpotIds(undefined)
+    visit?.setOpen(false)
+  }
+  function showGuide(): void {
+    closeSheet()
+    if (visit) navigation.navigate('Guide', {id: visit.guide.id})
+  }
+
+  function sheetContent(): SheetContent | undefined {
+    if (shown) {
+      const action = spotIds && (
+        <Button label={t('roads.backToSpot')} look="outlined" onPress={close} testID="spot-back" />
+      )
+      return listingSheet({...shown, now, action})
+    }
+    if (visit?.isOpen) return officeSheet({office: visit.office, onShowGuide: showGuide})
+    if (!spotIds) return undefined
+    const here = listings?.filter(({id}) => spotIds.has(id)) ?? []
+    return {
+      title: t('roads.cluster', {count: here.length}),
+      children: <SpotList listings={here} now={now} onOpen={open} />,
+      testID: 'spot-sheet',
+    }
+  }
+
+  const chosen =
+    shown && !shown.hasEnded
+      ? {...shown.listing, look: lookOf(shown.listing)}
+      : visit && {
+          ...visit.office,
+          id: 'office',
+          title: visit.office.name,
+          look: OFFICE_LOOK,
+          onPress: () => visit.setOpen(true),
+        }
+  const sheet = sheetContent()
   return (
     <Screen
       scrolls={false}
@@ -72,16 +101,24 @@ export function MapScreen(): ReactElement {
     >
       <KindStrip role="checkbox" chosen={layers} onPress={toggle} />
       <StaleBanner resource={roads} />
-      {!events && !roads.failure && <Notice icon="refresh" text={t('common.loading')} />}
+      {!listings && !roads.failure && <Notice icon="refresh" text={t('common.loading')} />}
       {isGone && <GoneNotice onClose={close} />}
-      <PinMap pins={pins} lookOf={lookOf} onPick={pick} chosen={chosen} target={linked ?? office} />
-      {event && <EventSheet event={event} now={now} onClose={close} />}
-      {!event && atSpot.length > 0 && (
-        <SpotSheet events={atSpot} now={now} onOpen={open} onClose={() => setSpotIds(undefined)} />
+      {visit && (
+        <Notice
+          icon="file-document-outline"
+          text={visit.guide.title}
+          action={{label: t('documents.guide'), onPress: showGuide, testID: 'map-guide'}}
+        />
       )}
-      {office && isOfficeOpen && (
-        <OfficeSheet office={office} onClose={() => setOfficeOpen(false)} />
-      )}
+      <PinMap
+        pins={pins}
+        lookOf={lookOf}
+        onPick={pick}
+        chosen={chosen}
+        target={linked ?? visit?.office}
+        request={request}
+      />
+      {sheet && <Sheet {...sheet} onClose={closeSheet} />}
     </Screen>
   )
 }

@@ -6,9 +6,9 @@ import {View} from 'react-native'
 import {Badge} from '@/components/ui/Badge'
 import {Button} from '@/components/ui/Button'
 import {Card} from '@/components/ui/Card'
-import {Notice} from '@/components/ui/Notice'
 import {Stack} from '@/components/ui/Stack'
 import {Text} from '@/components/ui/Text'
+import {retryCameras, useCameraRetries} from '@/hooks/cameras/useSnapshot'
 import {useWhileVisible} from '@/hooks/useWhileVisible'
 import {serverUrl} from '@/lib/api/client'
 import {canPlayStreams} from '@/lib/device/Stream'
@@ -18,6 +18,23 @@ import {PICTURE_SHAPE, Snapshot} from './Snapshot'
 
 const TONES = {connecting: 'neutral', live: 'good', offline: 'caution'} as const
 type Status = keyof typeof TONES
+
+/** Why the snapshot stands in for the stream, and the way to ask for both again. */
+function Fallback({camera, reason}: {camera: Camera; reason: string}): ReactElement {
+  const {t} = useTranslation()
+  return (
+    <>
+      <Text ink="soft">{camera.snapshotUrl ? `${reason} ${t('cameras.refreshed')}` : reason}</Text>
+      <Button
+        label={t('common.retry')}
+        icon="refresh"
+        look="outlined"
+        onPress={retryCameras}
+        testID="camera-retry"
+      />
+    </>
+  )
+}
 
 function LivePlayer({camera}: {camera: Camera}): ReactElement {
   const {t} = useTranslation()
@@ -31,6 +48,12 @@ function LivePlayer({camera}: {camera: Camera}): ReactElement {
       return () => setVisible(false)
     }, [opening])
   )
+  const retries = useCameraRetries()
+  const [answered, setAnswered] = useState(retries)
+  if (retries !== answered) {
+    setAnswered(retries)
+    if (status === 'offline') setStatus('connecting')
+  }
   return (
     <>
       <Card style={{padding: 0}}>
@@ -48,17 +71,8 @@ function LivePlayer({camera}: {camera: Camera}): ReactElement {
       </Card>
       <Stack gap="sm" align="flex-start" aria-live="polite">
         <Badge label={t(`cameras.${status}`)} tone={TONES[status]} testID="camera-status" />
-        {status === 'offline' && <Text ink="soft">{t('cameras.offlineText')}</Text>}
       </Stack>
-      {status === 'offline' && (
-        <Button
-          label={t('common.retry')}
-          icon="refresh"
-          look="outlined"
-          onPress={() => setStatus('connecting')}
-          testID="camera-retry"
-        />
-      )}
+      {status === 'offline' && <Fallback camera={camera} reason={t('cameras.offlineText')} />}
     </>
   )
 }
@@ -72,7 +86,7 @@ export function CameraPlayer({camera}: {camera: Camera}): ReactElement {
       <Card style={{padding: 0}}>
         <Snapshot camera={camera} />
       </Card>
-      <Notice text={t('cameras.cannotPlay')} />
+      <Fallback camera={camera} reason={t('cameras.cannotPlay')} />
     </>
   )
 }

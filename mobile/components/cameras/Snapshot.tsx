@@ -1,52 +1,97 @@
-import {MINUTE_MS} from '@roadside/core/calendar'
 import type {Camera} from '@roadside/core/contract/cameras'
-import {useState, type ReactElement} from 'react'
+import type {ReactElement} from 'react'
 import {useTranslation} from 'react-i18next'
-import {StyleSheet} from 'react-native'
+import {StyleSheet, View} from 'react-native'
 
-import {Icon} from '@/components/ui/Icon'
-import {Stack} from '@/components/ui/Stack'
+import {Badge} from '@/components/ui/Badge'
+import {Icon, type IconName} from '@/components/ui/Icon'
 import {Text} from '@/components/ui/Text'
-import {useNow} from '@/hooks/useNow'
-import {serverUrl} from '@/lib/api/client'
+import {useSnapshot} from '@/hooks/cameras/useSnapshot'
+import {useFormat} from '@/hooks/useFormat'
 import {Image} from '@/lib/device/image'
+import {SPACE} from '@/styles/metrics'
 import {themedStyles} from '@/styles/theme'
 
 export const PICTURE_SHAPE = 16 / 9
 
-/** The camera's still picture, fetched anew every minute while it is in view. */
+function Blank({icon, text, testID}: {icon: IconName; text: string; testID: string}): ReactElement {
+  return (
+    <View style={useStyles().blank}>
+      <Icon name={icon} />
+      <Text variant="caption" ink="soft" centered maxFontSizeMultiplier={1.5} testID={testID}>
+        {text}
+      </Text>
+    </View>
+  )
+}
+
+function Picture({name, address}: {name: string; address: string}): ReactElement {
+  const {t} = useTranslation()
+  const format = useFormat()
+  const styles = useStyles()
+  const {uri, fetchedAt, hasFailed, onLoad, onError} = useSnapshot(address)
+  return (
+    <>
+      {/* It stays under the failure, so that a late picture is still shown. */}
+      <Image
+        source={{uri}}
+        accessible={!hasFailed}
+        accessibilityLabel={hasFailed ? '' : t('cameras.snapshotOf', {name})}
+        cachePolicy="memory"
+        contentFit="contain"
+        // A browser would put off those below the fold, and they would pass for hung.
+        loading="eager"
+        onLoad={onLoad}
+        onError={onError}
+        style={StyleSheet.absoluteFill}
+        testID="snapshot"
+      />
+      {hasFailed ? (
+        <Blank icon="camera-off-outline" text={t('cameras.noSnapshot')} testID="snapshot-missing" />
+      ) : fetchedAt === null ? (
+        <Blank icon="cctv" text={t('common.loading')} testID="snapshot-loading" />
+      ) : (
+        <View style={styles.time}>
+          <Badge
+            label={t('cameras.fetched', {time: format.moment(fetchedAt)})}
+            tone="neutral"
+            testID="snapshot-time"
+          />
+        </View>
+      )}
+    </>
+  )
+}
+
+/** The camera's still picture with the time when it came, or the reason why there is none. */
 export function Snapshot({camera: {name, snapshotUrl}}: {camera: Camera}): ReactElement {
   const {t} = useTranslation()
-  const styles = useStyles()
-  // Images are cached by address, so each minute has its own.
-  const minute = Math.floor(useNow(MINUTE_MS) / MINUTE_MS)
-  const uri = `${serverUrl(snapshotUrl)}${snapshotUrl.includes('?') ? '&' : '?'}minute=${minute}`
-  const [failedUri, setFailedUri] = useState<string | null>(null)
   return (
-    <Stack gap="xs" align="center" style={styles.frame}>
-      {uri === failedUri ? (
-        <>
-          <Icon name="camera-off-outline" />
-          <Text variant="caption" ink="soft" testID="snapshot-missing">
-            {t('cameras.noSnapshot')}
-          </Text>
-        </>
+    <View style={useStyles().frame}>
+      {snapshotUrl ? (
+        <Picture key={snapshotUrl} name={name} address={snapshotUrl} />
       ) : (
-        <Image
-          source={{uri}}
-          accessible
-          accessibilityLabel={t('cameras.snapshotOf', {name})}
-          cachePolicy="memory"
-          contentFit="contain"
-          onError={() => setFailedUri(uri)}
-          style={StyleSheet.absoluteFill}
-          testID="snapshot"
-        />
+        <Blank icon="cctv" text={t('cameras.liveOnly')} testID="snapshot-none" />
       )}
-    </Stack>
+    </View>
   )
 }
 
 const useStyles = themedStyles((palette) => ({
-  frame: {aspectRatio: PICTURE_SHAPE, justifyContent: 'center', backgroundColor: palette.well},
+  frame: {aspectRatio: PICTURE_SHAPE, backgroundColor: palette.well},
+  blank: {
+    position: 'absolute',
+    inset: 0,
+    gap: SPACE.xs,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: palette.well,
+  },
+  time: {
+    position: 'absolute',
+    left: SPACE.xs,
+    right: SPACE.xs,
+    bottom: SPACE.xs,
+    alignItems: 'flex-end',
+  },
 }))

@@ -13,7 +13,7 @@ import {Text} from '@/components/ui/Text'
 import {useFormat} from '@/hooks/useFormat'
 import {openTab} from '@/lib/navigation/navigate'
 
-import {OFFICE_LOOK} from './OfficeSheet'
+import {OFFICE_LOOK} from './OfficeDetails'
 
 export function GuideArticle({guide}: {guide: DocumentGuide}): ReactElement {
   const {t} = useTranslation()

@@ -22,6 +22,8 @@ interface Props<Item> {
   chosen?: Pin & {look: Look; onPress?: () => void}
   /** The view goes there whenever it changes. */
   target?: Position
+  /** A new one sends the view to the same target again. */
+  request?: object
 }
 
 const MIDDLE = {x: 0, y: 0}
@@ -51,12 +53,13 @@ function MeasuredMap<Item extends Pin>({
   onPick,
   chosen,
   target,
+  request,
   size,
 }: Props<Item> & {size: Size}): ReactElement {
   const {t} = useTranslation()
   const googleMap = useGoogleMap()
   const {targetZoom, margin} = googleMap ? GOOGLE : OUTLINE
-  const {viewport, move, show} = useViewport(size, target, targetZoom)
+  const {viewport, move, show} = useViewport(size, {target, request}, targetZoom)
   const findMarkers = useMemo(
     () =>
       clusterPins(pins, {

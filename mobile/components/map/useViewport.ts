@@ -11,19 +11,25 @@ interface ViewportState {
   show: (viewport: Viewport | null) => void
 }
 
-/** Starts on the whole country, and goes to each new `target`, at `targetZoom`. */
+interface Visit {
+  target?: Position
+  request?: object
+}
+
+/** Starts on the whole country, and goes to the target, at `targetZoom`, at each new request. */
 export function useViewport(
   size: Size,
-  target: Position | undefined,
+  {target, request}: Visit,
   targetZoom: number
 ): ViewportState {
   // Null until the map is moved, so that the country is fitted again when a banner takes room.
   const [moved, setMoved] = useState<Viewport | null>(null)
   const country = useMemo(() => wholeCountry(size), [size])
 
-  const [visited, setVisited] = useState<Position>()
-  if (target?.lat !== visited?.lat || target?.lon !== visited?.lon) {
-    setVisited(target)
+  const [visited, setVisited] = useState<Visit>({})
+  const isSamePlace = target?.lat === visited.target?.lat && target?.lon === visited.target?.lon
+  if (!isSamePlace || request !== visited.request) {
+    setVisited({target, request})
     // High in the view, because its sheet covers the lower half.
     if (target)
       setMoved(dragged({...project(target), zoom: targetZoom}, {x: 0, y: -size.height / 3}))

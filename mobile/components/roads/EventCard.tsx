@@ -1,15 +1,14 @@
 import type {RoadEvent} from '@roadside/core/contract/roadEvents'
 import {distanceKm, type Position} from '@roadside/core/position'
-import {hasStarted} from '@roadside/core/validity'
+import {isClosure} from '@roadside/core/roadEvents'
 import {memo, type ReactElement} from 'react'
 
-import {Badge} from '@/components/ui/Badge'
 import {Card} from '@/components/ui/Card'
 import {Inline} from '@/components/ui/Stack'
 import {Text} from '@/components/ui/Text'
 import {useRoadWords} from '@/hooks/roads/useRoadWords'
 
-import {BorderWaits} from './BorderWaits'
+import {EventBadges} from './EventBadges'
 import {EVENT_KINDS} from './eventKinds'
 
 interface Props {
@@ -22,7 +21,6 @@ interface Props {
 
 export const EventCard = memo(function EventCard({event, now, from, onOpen}: Props): ReactElement {
   const words = useRoadWords()
-  const validity = words.validity(event, now)
   return (
     <Card
       stripe={EVENT_KINDS[event.kind].tone}
@@ -39,20 +37,12 @@ export const EventCard = memo(function EventCard({event, now, from, onOpen}: Pro
           </Text>
         )}
       </Inline>
-      {event.kind === 'border' ? (
-        <BorderWaits event={event} now={now} />
-      ) : (
-        event.description !== '' && (
-          <Text variant="small" ink="soft" numberOfLines={2}>
-            {event.description}
-          </Text>
-        )
+      {event.description !== '' && (
+        <Text variant="small" ink="soft" numberOfLines={2}>
+          {event.description}
+        </Text>
       )}
-      {validity && (
-        <Inline>
-          <Badge label={validity} tone={hasStarted(event, now) ? 'neutral' : 'note'} />
-        </Inline>
-      )}
+      <EventBadges event={event} now={now} isClosed={isClosure(event)} />
     </Card>
   )
 })

@@ -1,58 +1,98 @@
-import type {RoadEvent, RoadEventKind} from '@roadside/core/contract/roadEvents'
+import type {Camera} from '@roadside/core/contract/cameras'
+import type {RoadEventKind} from '@roadside/core/contract/roadEvents'
 import {orderEvents} from '@roadside/core/roadEvents'
-import {memo, useMemo, type ReactElement} from 'react'
+import {groupOf, groupsOf, type Listing} from '@roadside/core/roads/listings'
+import {memo, useMemo, useState, type ReactElement} from 'react'
 import {useTranslation} from 'react-i18next'
 
+import {Chip} from '@/components/ui/Chip'
 import {List} from '@/components/ui/List'
+import {Notice} from '@/components/ui/Notice'
 import {Outcome} from '@/components/ui/Outcome'
 import {SampleNotice} from '@/components/ui/SampleNotice'
-import {Stack} from '@/components/ui/Stack'
+import {Inline, Stack} from '@/components/ui/Stack'
 import {Text} from '@/components/ui/Text'
-import {useRoughPosition} from '@/hooks/roads/useRoughPosition'
+import {useMovingPosition} from '@/hooks/roads/useMovingPosition'
 import {SPACE} from '@/styles/metrics'
 
-import {EventCard} from './EventCard'
 import {EVENT_KINDS} from './eventKinds'
+import {GroupFilter} from './GroupFilter'
+import {ListingCard} from './ListingCard'
 
 interface Props {
-  events: RoadEvent[]
+  listings: Listing[]
+  cameras: Camera[] | undefined
   kind: RoadEventKind
   now: number
   onOpen: (id: string) => void
 }
 
-/** One kind's events: nearest first when location is allowed, and by name otherwise. */
-export const EventList = memo(function EventList({events, kind, now, onOpen}: Props): ReactElement {
+/** One kind's cards: nearest first when location is allowed, and by name otherwise. */
+export const EventList = memo(function EventList({listings, kind, ...card}: Props): ReactElement {
   const {t} = useTranslation()
-  const from = useRoughPosition()
+  const {position: from, search, ask, openSettings} = useMovingPosition()
+  const ofKind = useMemo(() => listings.filter((each) => each.kind === kind), [listings, kind])
+  const groups = useMemo(() => groupsOf(ofKind), [ofKind])
+  const by = kind === 'border' ? 'country' : 'road'
+  // A chosen road holds across the tabs, so that one journey can be looked through.
+  const [filters, setFilters] = useState({country: null, road: null} as Record<
+    typeof by,
+    string | null
+  >)
+  const group = filters[by]
   const ordered = useMemo(
-    () =>
-      orderEvents(
-        events.filter((event) => event.kind === kind),
-        from
-      ),
-    [events, kind, from]
+    () => orderEvents(group ? ofKind.filter((each) => groupOf(each) === group) : ofKind, from),
+    [ofKind, group, from]
   )
-  if (ordered.length === 0) {
-    return (
-      <Stack style={{padding: SPACE.lg}}>
-        <Outcome {...EVENT_KINDS[kind]} title={t('roads.emptyTitle')} text={t('roads.emptyText')} />
-      </Stack>
-    )
-  }
+  const unplaced = group ? ofKind.filter((each) => groupOf(each) === null).length : 0
+
+  const header = (
+    <Stack gap="sm" style={{paddingBottom: SPACE.md}}>
+      <SampleNotice />
+      <Inline wrap>
+        {(groups.length > 0 || group !== null) && (
+          <GroupFilter
+            by={by}
+            groups={groups}
+            chosen={group}
+            onChoose={(next) => setFilters({...filters, [by]: next})}
+          />
+        )}
+        {!from && ordered.length > 0 && search !== 'running' && (
+          <Chip
+            role="button"
+            label={t('roads.orderByDistance')}
+            onPress={ask}
+            testID="order-by-distance"
+          />
+        )}
+      </Inline>
+      {!from && search === 'failed' && (
+        <Notice
+          text={t('roads.noPosition')}
+          action={openSettings && {label: t('roads.openSettings'), onPress: openSettings}}
+          testID="no-position"
+        />
+      )}
+      {unplaced > 0 && <Notice text={t('roads.unplaced', {total: unplaced})} />}
+      {ordered.length > 0 && (
+        <Text variant="label" ink="soft">
+          {t(from ? 'roads.byDistance' : search === 'running' ? 'roads.locating' : 'roads.byName')}
+        </Text>
+      )}
+    </Stack>
+  )
   return (
     <List
       // A new order starts at the top, with its cards in that order for a screen reader too.
       key={`${kind} ${from !== null}`}
       data={ordered}
-      renderItem={({item}) => <EventCard event={item} now={now} from={from} onOpen={onOpen} />}
-      ListHeaderComponent={
-        <Stack style={{paddingBottom: SPACE.sm}}>
-          <SampleNotice />
-          <Text variant="label" ink="soft">
-            {t(from ? 'roads.byDistance' : 'roads.byName')}
-          </Text>
-        </Stack>
+      renderItem={({item}) => <ListingCard listing={item} from={from} {...card} />}
+      // No more than fill a screen, since each card delays the tab's answer.
+      overrideProps={{initialDrawBatchSize: kind === 'border' ? 3 : 5}}
+      ListHeaderComponent={header}
+      ListEmptyComponent={
+        <Outcome {...EVENT_KINDS[kind]} title={t('roads.emptyTitle')} text={t('roads.emptyText')} />
       }
       testID="event-list"
     />

@@ -1,12 +1,14 @@
 import type {RoadEventKind} from '@roadside/core/contract/roadEvents'
-import {useEffect, useRef, useState, type ReactElement} from 'react'
+import type {ReactElement} from 'react'
 import {useTranslation} from 'react-i18next'
-import {Platform, ScrollView, View} from 'react-native'
+import {View} from 'react-native'
 
-import {Chip} from '@/components/ui/Chip'
-import {Inline} from '@/components/ui/Stack'
+import {Icon} from '@/components/ui/Icon'
+import {Text} from '@/components/ui/Text'
+import {Touchable} from '@/components/ui/Touchable'
 import {SPACE} from '@/styles/metrics'
 import {themedStyles} from '@/styles/theme'
+import {useTextScale} from '@/styles/typography'
 
 import {EVENT_KINDS, KIND_ORDER} from './eventKinds'
 
@@ -17,58 +19,74 @@ interface Props {
   onPress: (kind: RoadEventKind) => void
 }
 
+const LETTER_WIDTH = 7.6
+const LARGEST_TEXT = 1.5
+
+/** All five kinds at once: each is as wide as its longest word, and large text takes two rows. */
 export function KindStrip({role, chosen, onPress}: Props): ReactElement {
   const {t} = useTranslation()
   const styles = useStyles()
-  const strip = useRef<ScrollView>(null)
-  const [starts, setStarts] = useState<Partial<Record<RoadEventKind, number>>>({})
-  const tabStart = role === 'tab' && chosen[0] ? starts[chosen[0]] : undefined
-  useEffect(() => {
-    if (tabStart !== undefined) strip.current?.scrollTo({x: Math.max(0, tabStart - SPACE.xxxl)})
-  }, [tabStart])
-
+  const scale = Math.min(useTextScale(), LARGEST_TEXT)
   return (
-    // A mouse has only the scroll bar to reach the last kinds with.
-    <ScrollView
-      ref={strip}
-      horizontal
-      showsHorizontalScrollIndicator={Platform.OS === 'web'}
+    <View
+      role={role === 'tab' ? 'tablist' : 'group'}
+      aria-label={t('roads.kinds')}
       style={styles.strip}
     >
-      <Inline
-        role={role === 'tab' ? 'tablist' : 'group'}
-        aria-label={t('roads.kinds')}
-        style={styles.chips}
-      >
-        {KIND_ORDER.map((kind) => (
-          <View
+      {KIND_ORDER.map((kind) => {
+        const label = t(`roads.${kind}`)
+        const isChosen = chosen.includes(kind)
+        const {icon, tone} = EVENT_KINDS[kind]
+        const letters = Math.max(...label.split(' ').map(({length}) => length))
+        return (
+          <Touchable
             key={kind}
-            onLayout={({nativeEvent: {layout}}) =>
-              setStarts((known) => ({...known, [kind]: layout.x}))
-            }
+            role={role}
+            aria-label={label}
+            aria-checked={role === 'checkbox' ? isChosen : undefined}
+            aria-selected={role === 'tab' ? isChosen : undefined}
+            onPress={() => onPress(kind)}
+            style={[
+              styles.kind,
+              isChosen && styles.chosen,
+              {flexBasis: letters * LETTER_WIDTH * scale},
+            ]}
+            testID={`kind-${kind}`}
           >
-            <Chip
-              role={role}
-              label={t(`roads.${kind}`)}
-              icon={EVENT_KINDS[kind].icon}
-              chosen={chosen.includes(kind)}
-              onPress={() => onPress(kind)}
-              testID={`kind-${kind}`}
-            />
-          </View>
-        ))}
-      </Inline>
-    </ScrollView>
+            <Icon name={icon} size={22} ink={isChosen ? tone : 'faint'} />
+            <Text
+              variant={isChosen ? 'captionStrong' : 'caption'}
+              ink={isChosen ? 'strong' : 'soft'}
+              maxFontSizeMultiplier={LARGEST_TEXT}
+              centered
+            >
+              {label}
+            </Text>
+          </Touchable>
+        )
+      })}
+    </View>
   )
 }
 
 const useStyles = themedStyles((palette) => ({
   strip: {
-    flexGrow: 0,
-    flexShrink: 0,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: 2,
+    paddingHorizontal: 2,
     borderBottomWidth: 1,
     borderBottomColor: palette.line,
     backgroundColor: palette.card,
   },
-  chips: {paddingHorizontal: SPACE.lg, paddingVertical: SPACE.sm},
+  kind: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'flex-start',
+    paddingTop: SPACE.sm,
+    paddingBottom: SPACE.xs,
+    borderBottomWidth: 3,
+    borderBottomColor: 'transparent',
+  },
+  chosen: {borderBottomColor: palette.brand.text},
 }))

@@ -20,20 +20,26 @@ import {IconButton} from './Button'
 import {Inline} from './Stack'
 import {Text} from './Text'
 
-interface Props {
+export interface SheetContent {
   title: string
   /** Stands before the title, unless large text needs the room. */
   leading?: ReactNode
-  onClose: () => void
   children: ReactNode
   testID?: string
+}
+
+interface Props extends SheetContent {
+  onClose: () => void
 }
 
 const SLIDE = {duration: 200}
 const CLOSING_DRAG = 96
 const CLOSING_SPEED = 800
 
-/** Details over the lower part of the screen; mount it to open. */
+/**
+ * Details over the lower part of the screen; mount it to open. To show something else, change its
+ * content: iOS can refuse a modal that replaces another.
+ */
 export function Sheet(props: Props): ReactElement | null {
   // A modal would stay over whatever a link or a notification opens next.
   if (!useIsFocused()) return null

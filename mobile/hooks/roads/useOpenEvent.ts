@@ -1,35 +1,47 @@
 import {useNavigation, type NavigationProp} from '@react-navigation/native'
-import type {RoadEvent} from '@roadside/core/contract/roadEvents'
+import {listingWith, type Listing} from '@roadside/core/roads/listings'
 import {useState} from 'react'
 
 import {useParams} from '@/lib/navigation/navigate'
 import type {Routes} from '@/lib/navigation/routes'
 
 interface OpenEvent {
-  /** The event whose sheet is open. It follows a refresh, and closes when the event ends. */
-  event: RoadEvent | undefined
-  /** The event that the screen's address names. */
-  linked: RoadEvent | undefined
-  /** The address names an event that has ended or was withdrawn. */
+  /** What the sheet shows. It follows a refresh, and only the driver closes it. */
+  shown: {listing: Listing; hasEnded: boolean} | undefined
+  /** What the screen's address names. */
+  linked: Listing | undefined
+  /** The address names an event that had ended, or was withdrawn, before it could be shown. */
   isGone: boolean
   open: (id: string) => void
   close: () => void
 }
 
-export function useOpenEvent(events: RoadEvent[] | undefined): OpenEvent {
+export function useOpenEvent(listings: Listing[] | undefined): OpenEvent {
   const navigation = useNavigation<NavigationProp<Routes, 'Map' | 'Info'>>()
   const {eventId} = useParams<'Map' | 'Info'>()
   const [tappedId, setTappedId] = useState<string>()
-  const find = (id?: string): RoadEvent | undefined =>
-    id ? events?.find((event) => event.id === id) : undefined
+  const [seen, setSeen] = useState<{id: string; listing: Listing}>()
+  const find = (id?: string): Listing | undefined =>
+    id && listings ? listingWith(listings, id) : undefined
+
   const linked = find(eventId)
+  const id = linked ? eventId : (tappedId ?? eventId)
+  const earlier = seen?.id === id ? seen?.listing : undefined
+  // A crossing outlives any one of its events.
+  const current =
+    linked ??
+    find(id) ??
+    (earlier?.crossing && listings?.find(({crossing}) => crossing?.id === earlier.crossing?.id))
+  if (id && current && !earlier) setSeen({id, listing: current})
+  const listing = current ?? earlier
   return {
-    event: linked ?? find(tappedId),
+    shown: listing && {listing, hasEnded: !current},
     linked,
-    isGone: Boolean(eventId && events && !linked),
+    isGone: Boolean(eventId && listings && !listing),
     open: setTappedId,
     close() {
       setTappedId(undefined)
+      setSeen(undefined)
       if (eventId) navigation.setParams({eventId: undefined})
     },
   }

@@ -1,18 +1,27 @@
-import type {Position} from '@roadside/core/position'
+import {distanceKm, type Position} from '@roadside/core/position'
 import {useCallback} from 'react'
 import {create} from 'zustand'
 
 import {useWhileVisible} from '@/hooks/useWhileVisible'
 import {locator} from '@/lib/device/location'
 
-// Shared, so that a list opened later is in distance order from its first frame.
-const useLastPosition = create<Position | null>(() => null)
+/** Distances are shown to 100 m, so a smaller move would redraw a list for nothing. */
+const SMALLEST_MOVE_KM = 0.1
+
+/** Shared, so that a list opened later is in distance order from its first frame. */
+export const useLastPosition = create<Position | null>(() => null)
+
+export function notePosition(found: Position | null): void {
+  const last = useLastPosition.getState()
+  if (found && last && distanceKm(last, found) < SMALLEST_MOVE_KM) return
+  useLastPosition.setState(found && {lat: found.lat, lon: found.lon}, true)
+}
 
 /** Where the driver roughly is, if location is already allowed. It never prompts. */
 export function useRoughPosition(): Position | null {
   useWhileVisible(
     useCallback(() => {
-      void locator.positionIfAllowed().then((found) => useLastPosition.setState(found, true))
+      void locator.positionIfAllowed().then(notePosition)
       return () => {}
     }, [])
   )

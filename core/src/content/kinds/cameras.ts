@@ -2,7 +2,7 @@ import type * as z from 'zod/mini'
 
 import {CAMERA_GROUPS, cameraSchema, type Camera} from '../../contract/cameras'
 import type {Catalogue} from '../definition'
-import {record, required, withDefault} from '../fields/field'
+import {optional, record, required, withDefault} from '../fields/field'
 import {latitude, longitude} from '../fields/numbers'
 import {line, say} from '../fields/texts'
 import {identifier, mediaAddress, oneOf, yesOrNo} from '../fields/words'
@@ -12,7 +12,7 @@ const stored = record({
   name: required(line),
   group: required(oneOf(CAMERA_GROUPS)),
   streamUrl: required(mediaAddress),
-  snapshotUrl: required(mediaAddress),
+  snapshotUrl: optional(mediaAddress),
   lat: required(latitude),
   lon: required(longitude),
   online: withDefault<boolean, boolean>(yesOrNo, true),
