@@ -6,7 +6,7 @@ import {fileURLToPath} from 'node:url'
 
 import {afterAll, expect, test} from 'vitest'
 
-import {MAX_FILE_BYTES} from '../../src/catalogues/files/limits'
+import {MAX_FILE_BYTES} from '../../src/files/limits'
 import {openEmbedded} from '../../src/db/embedded'
 import {createPostgresDatabase, onPostgres} from '../support/database'
 import {EMPTY_CLUSTER} from '../support/globalSetup'
@@ -56,9 +56,9 @@ test('import, dry run, refusal and export', {timeout: 180_000}, async ({onTestFi
     stderr: expect.stringContaining('Row 1, column linkUrl: This column is missing'),
   })
 
-  expect(run('export', 'ads').stdout).toBe(
-    '\ufeffid;titleSr;titleEn;bodySr;bodyEn;linkUrl;validFrom;validTo\r\n' +
-      "a;'-20% na gume;;;;https://example.com;;2027-03-05 14:00\r\n"
+  expect(run('export', 'ads').stdout.replace(/;m\w{8}\.\S+/, ';MARK')).toBe(
+    '\ufeffid;titleSr;titleEn;bodySr;bodyEn;linkUrl;validFrom;validTo;exportMark\r\n' +
+      "a;'-20% na gume;;;;https://example.com;;2027-03-05 14:00;MARK\r\n"
   )
   const json = join(folder, 'ads.json')
   run('export', 'ads', '--output', json)

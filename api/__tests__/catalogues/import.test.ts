@@ -6,20 +6,21 @@ import {sql} from 'drizzle-orm'
 import fc from 'fast-check'
 import {beforeEach, describe, expect, onTestFinished, test} from 'vitest'
 
-import {sheetOf} from '../../src/catalogues/files/columns'
-import {exportCsv, exportJson} from '../../src/catalogues/files/exportFile'
+import {fitsCsv} from '../../src/files/columns'
+import {exportCsv, exportJson} from '../../src/catalogues/exportFile'
 import {readRows} from '../../src/catalogues/store'
-import {catalogueItems} from '../../src/catalogues/tables'
+import {catalogueItems, contentChanges} from '../../src/catalogues/tables'
 import {seedContent} from '../../src/stand-in/content/seedContent'
 import {startApp} from '../support/app'
 import {appWithStaff, STAFF_TOKEN} from './staff'
 
 const NOW = '2027-03-05T10:00:00.000Z'
-const {app, list, replace, update} = await appWithStaff()
+const {app, list, put, replace, update} = await appWithStaff()
 
 beforeEach(async () => {
   app.clock.set(NOW)
   await app.db.delete(catalogueItems)
+  await app.db.delete(contentChanges)
   await seedContent(app.services)
 })
 
@@ -31,10 +32,9 @@ const storedEvents = () => readRows(app.db, roadEvents)
 describe.each(CATALOGUES)('$name', (catalogue) => {
   test('an export imports back with no change', async () => {
     const {name} = catalogue
-    const sheet = sheetOf(catalogue)
     const before = await readRows(app.db, catalogue)
     const files = [await exportJson(app.db, catalogue)]
-    if (sheet) files.push(await exportCsv(app.db, catalogue, sheet))
+    if (fitsCsv(catalogue.stored)) files.push(await exportCsv(app.db, catalogue))
     app.clock.advance(MINUTE_MS)
     for (const file of files) {
       const {body} = await replace(name, file)
@@ -70,9 +70,9 @@ test('a file replaces the catalogue, in its own order, and the answer says how',
 
 test('a dry run reports and saves nothing, and a misspelt one is refused', async () => {
   const before = await storedEvents()
-  const {body} = await replace('road-events?dryRun=true', events('a,toll,A,44,20'))
+  const {body} = await put('road-events?dryRun=true', events('a,toll,A,44,20'))
   expect(body).toMatchObject({dryRun: true, added: ['a'], removed: before.map(({item}) => item.id)})
-  expect((await replace('road-events?dry-run=true', events('a,toll,A,44,20'))).status).toBe(400)
+  expect((await put('road-events?dry-run=true', events('a,toll,A,44,20'))).status).toBe(400)
   expect(await storedEvents()).toEqual(before)
 })
 
@@ -169,7 +169,7 @@ test('any text survives an export, in which no cell starts a formula', async () 
     .map((title, id) => ({id, title, linkUrl: 'https://example.com'}))
   await replace('ads', items)
 
-  const file = await exportCsv(app.db, ads, sheetOf(ads))
+  const file = await exportCsv(app.db, ads)
   expect(file).not.toMatch(/(^|[,\t\n]|^\d+;)"*[=+\-@]/m)
   expect((await replace('ads', file)).body).toMatchObject({...NO_CHANGES, unchanged: items.length})
 })

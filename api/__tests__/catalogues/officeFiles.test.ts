@@ -1,6 +1,6 @@
 import {describe, expect, test} from 'vitest'
 
-import {MAX_ITEMS} from '../../src/catalogues/files/limits'
+import {MAX_ITEMS} from '../../src/catalogues/store'
 import {appWithStaff} from './staff'
 
 const {list, replace} = await appWithStaff()

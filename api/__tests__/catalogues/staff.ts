@@ -9,10 +9,12 @@ export async function appWithStaff(options = {}) {
   const anyFile = {'content-type': 'application/octet-stream'}
   const list = async (name, language = 'en') =>
     (await app.guest.get(`/${name}`, {'accept-language': language})).body
+  const put = (path, file, headers?) => staff.put(`/staff/${path}`, file, {...anyFile, ...headers})
   return {
     app,
     list,
-    replace: (name, file, headers?) => staff.put(`/staff/${name}`, file, {...anyFile, ...headers}),
+    put,
+    replace: (name, file, headers?) => put(`${name}?remove=true`, file, headers),
     update: (name, file) => staff.patch(`/staff/${name}`, file, anyFile),
   }
 }

@@ -3,7 +3,7 @@ import type {Language} from '@roadside/core/language'
 import type {Validity} from '@roadside/core/validity'
 
 import type {Db} from '../db/database'
-import {inBatches} from './batches'
+import {inBatches} from '../files/batches'
 import {readRowsById, readVersions, type Row} from './store'
 
 /** An item as it is served: its JSON in each language, and when it is listed. */

@@ -24,7 +24,7 @@ export async function readRows<Stored extends Item>(
     .select({item, position, sample, updatedAt})
     .from(catalogueItems)
     .where(and(eq(catalogueItems.catalogue, name), ids && amongIds(ids)))
-    .orderBy(position)
+    .orderBy(position, catalogueItems.arrival)
   return rows as Row<Stored>[]
 }
 
@@ -46,7 +46,7 @@ type Version = {id: string; version: string}
 export async function readVersions(db: Db, {name}: Catalogue): Promise<Version[]> {
   const {rows} = await db.execute<Version>(sql`
     select id, concat(xmin, ' ', extract(epoch from updated_at)) as version
-    from catalogue_items where catalogue = ${name} order by position`)
+    from catalogue_items where catalogue = ${name} order by position, arrival`)
   return rows
 }
 
@@ -54,6 +54,40 @@ export async function readVersions(db: Db, {name}: Catalogue): Promise<Version[]
 export async function readRevisions(db: Db): Promise<Map<string, string>> {
   const rows = await db.select().from(catalogueRevisions)
   return new Map(rows.map(({catalogue, revision}) => [catalogue, revision]))
+}
+
+export const MAX_ITEMS = 100_000
+
+export interface Extent {
+  /** Tells this database's catalogue from another's. */
+  origin: string
+  count: number
+  nextPosition: number
+  lastArrival: number
+}
+
+export async function readExtent(db: Db, {name}: Catalogue): Promise<Extent> {
+  const {rows} = await db.execute<Record<keyof Extent, string>>(sql`
+    select (select left(origin::text, 8) from catalogue_revisions where catalogue = ${name}) as origin,
+      count(*), max(position) + 1 as "nextPosition", max(arrival) as "lastArrival"
+    from catalogue_items where catalogue = ${name}`)
+  const {origin, count, nextPosition, lastArrival} = rows[0] ?? {}
+  return {
+    origin: origin ?? '',
+    count: Number(count),
+    nextPosition: Number(nextPosition),
+    lastArrival: Number(lastArrival),
+  }
+}
+
+/** Every id in order, with the item's place among all arrivals. */
+export function readArrivals(db: Db, {name}: Catalogue): Promise<{id: string; arrival: number}[]> {
+  const {id, arrival, position} = catalogueItems
+  return db
+    .select({id, arrival})
+    .from(catalogueItems)
+    .where(eq(catalogueItems.catalogue, name))
+    .orderBy(position, arrival)
 }
 
 export interface Edit {
@@ -76,16 +110,12 @@ export function withCatalogueLocked<Result>(
   })
 }
 
+/** Writes rows with no history. Only a `Writer` and the demo's samples do. */
 export async function applyEdit(tx: Db, {name}: Catalogue, {save, remove}: Edit): Promise<void> {
-  if (save.length + remove.length === 0) return
   if (remove.length > 0) {
     await tx.delete(catalogueItems).where(and(eq(catalogueItems.catalogue, name), amongIds(remove)))
   }
   if (save.length > 0) await saveRows(tx, name, save)
-  await tx
-    .insert(catalogueRevisions)
-    .values({catalogue: name})
-    .onConflictDoUpdate({target: catalogueRevisions.catalogue, set: {revision: sql`default`}})
 }
 
 /** Applies the one edit that `plan` returns, whole or not at all. */

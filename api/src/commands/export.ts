@@ -4,8 +4,8 @@ import {pipeline} from 'node:stream/promises'
 import {CATALOGUES} from '@roadside/core/content/registry'
 import {Command, Option} from 'commander'
 
-import {sheetOf} from '../catalogues/files/columns'
-import {exportCsv, exportJson} from '../catalogues/files/exportFile'
+import {fitsCsv} from '../files/columns'
+import {exportCsv, exportJson} from '../catalogues/exportFile'
 import type {Db} from '../db/database'
 import {driverError} from '../db/errors'
 import {OperatorError} from '../operatorError'
@@ -61,11 +61,11 @@ export const exportCommand = new Command('export').description('write records as
 
 for (const catalogue of CATALOGUES) {
   const {name, aliases = []} = catalogue
-  const sheet = sheetOf(catalogue)
-  const kind = exportKind(name, sheet ? ['csv', 'json'] : ['json'], (db, _options, format) =>
-    sheet && format === 'csv' ? exportCsv(db, catalogue, sheet) : exportJson(db, catalogue)
+  const isFlat = fitsCsv(catalogue.stored)
+  const kind = exportKind(name, isFlat ? ['csv', 'json'] : ['json'], (db, _options, format) =>
+    format === 'csv' ? exportCsv(db, catalogue) : exportJson(db, catalogue)
   )
   exportCommand.addCommand(
-    kind.aliases(aliases).description(sheet ? 'as CSV, or as JSON to a .json file' : 'as JSON')
+    kind.aliases(aliases).description(isFlat ? 'as CSV, or as JSON to a .json file' : 'as JSON')
   )
 }

@@ -1,59 +1,32 @@
-import {createReadStream} from 'node:fs'
-import {buffer} from 'node:stream/consumers'
-
+import type {Report} from '@roadside/core/content/changes'
 import {CATALOGUES} from '@roadside/core/content/registry'
-import {Command} from 'commander'
+import {Command, Option} from 'commander'
 
-import {sheetOf} from '../catalogues/files/columns'
-import {describeRefusal, printable, RefusedFile} from '../catalogues/files/refusals'
-import {importFile, type Report} from '../catalogues/files/importFile'
-import {MAX_FILE_BYTES, TOO_LARGE} from '../catalogues/files/limits'
-import {OperatorError} from '../operatorError'
+import {importFile} from '../catalogues/importFile'
+import {fitsCsv} from '../files/columns'
+import {printable} from '../files/refusals'
+import {COMMAND_LINE, listIds, withFile} from './fileCommand'
 import {demoFolderOption, withDatabase, type DatabaseChoice} from './withDatabase'
-
-const MAX_LISTED_IDS = 20
 
 interface Options extends DatabaseChoice {
   update?: boolean
+  remove?: boolean
   dryRun?: boolean
 }
 
-/** Reads no further than it takes to know that the file is too large. */
-async function readBounded(path: string): Promise<Buffer> {
-  const bytes = await buffer(createReadStream(path, {end: MAX_FILE_BYTES})).catch(
-    (error: Error) => {
-      throw new OperatorError(`Cannot read ${path}: ${error.message}`)
-    }
-  )
-  if (bytes.length > MAX_FILE_BYTES) throw new RefusedFile([{cause: TOO_LARGE}])
-  return bytes
-}
-
-function showProgress(text: string): void {
-  if (!process.stderr.isTTY) return
-  process.stderr.clearLine(0)
-  process.stderr.write(`${text}\r`)
-}
-
-function describeReport(name: string, report: Report): string {
-  const {dryRun, unchanged, ignoredColumns, ...ids} = report
-  const changes = Object.entries(ids)
+function describeReport(name: string, report: Report, {remove}: Options): string {
+  const {dryRun, added, changed, removed, unchanged, newer, ignoredColumns} = report
+  const changes = Object.entries({added, changed, removed})
   const counts = changes.map(([change, {length}]) => `${length} ${change}`).join(', ')
-  const lists = changes
-    .filter(([, {length}]) => length > 0)
-    .map(([change, list]) => {
-      const more = list.length > MAX_LISTED_IDS ? ` and ${list.length - MAX_LISTED_IDS} more` : ''
-      return `  ${change}: ${list.slice(0, MAX_LISTED_IDS).join(', ')}${more}`
-    })
-  if (ignoredColumns.length > 0)
-    lists.push(`  ignored columns: ${printable(ignoredColumns.join(', '))}`)
-  const ending = dryRun ? ['This was a dry run: nothing was saved.'] : []
-  return [`${name}: ${counts}, ${unchanged} unchanged`, ...lists, ...ending].join('\n')
-}
-
-function asOperatorError({refusals}: RefusedFile, path: string): OperatorError {
-  const lines = refusals.map((refusal) => describeRefusal(refusal, 'en'))
-  return new OperatorError([`Nothing was imported from ${path}:`, ...lines].join('\n  '))
+  const lines = [
+    `${name}: ${counts}, ${unchanged} unchanged`,
+    ...changes.flatMap(([change, ids]) => listIds(change, ids)),
+    ...listIds('kept as others have changed them since the export', newer),
+    ...listIds('ignored columns', ignoredColumns.map(printable)),
+  ]
+  if (dryRun) lines.push('This was a dry run: nothing was saved.')
+  if (removed.length > 0 && !remove) lines.push('Removing rows takes --remove.')
+  return lines.join('\n')
 }
 
 export const importCommand = new Command('import').description(
@@ -64,28 +37,23 @@ for (const catalogue of CATALOGUES) {
   importCommand
     .command(catalogue.name)
     .aliases(catalogue.aliases ?? [])
-    .description(sheetOf(catalogue) ? 'from CSV or JSON' : 'from JSON')
+    .description(fitsCsv(catalogue.stored) ? 'from CSV or JSON' : 'from JSON')
     .argument('<file>', 'saved as UTF-8')
     .option('--update', 'change only the rows and columns in the file, and remove nothing')
+    .addOption(new Option('--remove', 'remove the rows that the file lacks').conflicts('update'))
     .option('--dry-run', 'say what would change, and save nothing')
     .addOption(demoFolderOption())
-    .action(async (path: string, {update = false, dryRun = false, data}: Options) => {
-      try {
-        showProgress(`Reading ${path}`)
-        const bytes = await readBounded(path)
-        const report = await withDatabase({data}, (db) =>
+    .action(async (path: string, options: Options) => {
+      const report = await withFile(path, (bytes, onProgress) =>
+        withDatabase(options, (db) =>
           importFile(db, catalogue, bytes, {
-            update,
-            dryRun,
+            ...options,
+            author: COMMAND_LINE,
             now: new Date(),
-            onProgress: (done, total) => showProgress(`Row ${done} of ${total}`),
+            onProgress,
           })
         )
-        showProgress('')
-        console.log(describeReport(catalogue.name, report))
-      } catch (error) {
-        showProgress('')
-        throw error instanceof RefusedFile ? asOperatorError(error, path) : error
-      }
+      )
+      console.log(describeReport(catalogue.name, report, options))
     })
 }

@@ -17,6 +17,14 @@ export interface Catalogue<Stored extends Item = Item, Served = unknown> {
   /** Decodes a file's record into what is stored, and encodes it back. */
   stored: z.ZodMiniType<Stored> & {shape: z.core.$ZodShape & {id: z.ZodMiniType<string>}}
   served: z.ZodMiniType<Served>
+  /**
+   * Completes an item before it is saved. `named` are the fields that an update or an edit gave a
+   * value, even an unchanged one; a replacing import names none.
+   */
+  settle?(
+    item: Stored,
+    write: {old?: {item: Stored; updatedAt: Date}; named: string[]; now: Date}
+  ): Stored
   serve(item: Stored, language: Language, updatedAt: Date): Served
   /** When the item is served; always, if this is left out. */
   listed?(item: Stored): Validity

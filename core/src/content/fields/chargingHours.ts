@@ -30,11 +30,14 @@ function readStretch(text: string): ChargingPeriod[] {
   const tidy = searchKey(text)
     .replace(/\s+/g, ' ')
     .replace(/ ?[-–—] ?/g, '-')
+    .replace(/^radni(m danima| dani?)/, 'pon-pet')
+    .replace(/^(svakog dana|svaki dan|daily)/, 'pon-ned')
   const [, firstDay, lastDay = firstDay, fromHour, fromMinutes = 0, toHour, toMinutes = 0] =
     STRETCH.exec(tidy) ?? []
   const [first, last] = [weekdayNamed(firstDay), weekdayNamed(lastDay)]
   const fromMinute = Number(fromHour) * 60 + Number(fromMinutes)
-  const toMinute = Number(toHour) * 60 + Number(toMinutes)
+  // A stretch that ends at 00:00 ends at midnight.
+  const toMinute = Number(toHour) * 60 + Number(toMinutes) || MINUTES_IN_A_DAY
   if (first < 0 || last < first || fromMinute >= toMinute || toMinute > MINUTES_IN_A_DAY) return []
   return Array.from({length: last - first + 1}, (_, index) => ({
     weekday: first + index,
@@ -71,7 +74,9 @@ export function describeHours(periods: ChargingPeriod[], language: Language): st
 export const chargingHours: FieldFormat<ChargingPeriod[]> = {
   read(value) {
     if (typeof value !== 'string' || value.length > 500) return NOT_HOURS
-    const stretches = value.split(/[,;]/).map(readStretch)
+    // Hours with no day at all hold every day.
+    const withDays = /^\d[^,;]*$/.test(value) ? `pon-ned ${value}` : value
+    const stretches = withDays.split(/[,;]/).map(readStretch)
     return stretches.every((periods) => periods.length > 0) ? stretches.flat() : NOT_HOURS
   },
   write: (periods) => describeHours(periods, 'sr-Latn'),

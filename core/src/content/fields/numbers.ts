@@ -1,4 +1,6 @@
 import {toDinars, toPara} from '../../money'
+import {readDegrees} from './angles'
+import {readDuration} from './durations'
 import {Refusal, cellRefusal, type FieldFormat} from './field'
 
 const NOT_A_NUMBER = cellRefusal('numbers.notANumber', {
@@ -31,13 +33,14 @@ function readAmount(value: unknown): number | Refusal {
 
 export function minutes(min: number, max: number): FieldFormat<number> {
   const outOfRange = cellRefusal('numbers.outOfRange', {
-    sr: `Упишите цео број минута, од ${min} до ${max}.`,
-    en: `Write a whole number of minutes, from ${min} to ${max}.`,
+    sr: `Упишите цео број минута, од ${min} до ${max}, као 90 или „1 h 30 min“.`,
+    en: `Write a whole number of minutes, from ${min} to ${max}, as 90 or "1 h 30 min".`,
   })
   return {
     input: {kind: 'minutes'},
     read(value) {
-      const count = readAmount(value)
+      const count =
+        (typeof value === 'string' ? readDuration(value) : undefined) ?? readAmount(value)
       if (count === AMBIGUOUS) return count
       const fits = typeof count === 'number' && Number.isInteger(count)
       return fits && count >= min && count <= max ? Math.abs(count) : outOfRange
@@ -51,6 +54,7 @@ export interface Money {
 }
 
 const MAX_DINARS = 10_000_000
+const CURRENCY = /^RSD\s?|\s?(RSD|РСД|din(ar[ai]?|ars)?|дин(ар[аи]?)?)\.?$/i
 
 function dinarsFrom(min: number): FieldFormat<Money> {
   const outOfRange = cellRefusal('numbers.outOfRange', {
@@ -61,7 +65,7 @@ function dinarsFrom(min: number): FieldFormat<Money> {
     input: {kind: 'dinars'},
     read(value) {
       const amount = readAmount(
-        typeof value === 'string' ? value.replace(/^RSD\s*|\s*(RSD|din\.?|дин\.?)$/i, '') : value
+        typeof value === 'string' ? value.replace(CURRENCY, '').trim() : value
       )
       if (amount instanceof Refusal) return amount
       const para = Math.abs(toPara(amount))
@@ -95,7 +99,11 @@ function degrees(kind: 'latitude' | 'longitude', own: Range, other: Range): Fiel
   return {
     input: {kind},
     read(value) {
-      const angle = readDecimal(value)
+      const plain = readDecimal(value)
+      const angle =
+        plain instanceof Refusal && typeof value === 'string'
+          ? (readDegrees(value) ?? plain)
+          : plain
       if (angle instanceof Refusal) return angle
       const isIn = ({min, max}: Range): boolean => angle >= min && angle <= max
       if (isIn(own)) return angle

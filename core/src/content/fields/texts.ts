@@ -28,6 +28,12 @@ const LOST_LETTERS = cellRefusal('texts.lostLetters', {
   sr: 'Слова су замењена упитницима. Сачувајте табелу поново, као „CSV UTF-8“.',
   en: 'Letters were replaced by question marks. Save the sheet again, as "CSV UTF-8".',
 })
+const CONTROL_CHARACTER = cellRefusal('texts.controlCharacter', {
+  sr: 'Текст садржи невидљив управљачки знак. Откуцајте га поново.',
+  en: 'The text holds an invisible control character. Type it again.',
+})
+// Tabs and line breaks are ordinary in a cell. The last ranges turn the direction of writing.
+const CONTROL = /(?![\t\n])[\p{Cc}\u202a-\u202e\u2066-\u2069]/u
 // What is left of a Cyrillic word once a spreadsheet has saved it in a Western code page.
 const LOST_WORD = /\ufffd|(^|\s)\?{3}/
 
@@ -39,6 +45,7 @@ function textOf(maxLength: number, multiline: boolean): FieldFormat<Text> {
     if (typeof value !== 'string') return NOT_TEXT
     if (LOST_WORD.test(value)) return LOST_LETTERS
     const {data, error} = wording.safeParse(value.replace(/\r\n?/g, '\n').normalize('NFC'))
+    if (data && CONTROL.test(data)) return CONTROL_CHARACTER
     return data ?? new Refusal(error?.issues[0]?.message ?? NOT_TEXT.message)
   }
 

@@ -1,5 +1,5 @@
-import {explainRefusal} from '@roadside/core/refusal'
 import {inLanguage, type Language} from '@roadside/core/language'
+import {explainRefusal} from '@roadside/core/refusal'
 
 export interface FileRefusal {
   /** As a spreadsheet numbers it; in JSON, the place in the list, from 1. */
@@ -9,13 +9,17 @@ export interface FileRefusal {
   value?: unknown
   /** Declared with core's `refusal`. */
   cause: string
-  /** The parser's own words. */
+  /** Follows the cause: a list, a stored value or the parser's own words. */
   hint?: string
 }
 
 /** Nothing was imported. */
 export class RefusedFile extends Error {
-  constructor(readonly refusals: FileRefusal[]) {
+  constructor(
+    readonly refusals: FileRefusal[],
+    /** More than are listed, where a file has very many. */
+    readonly count = refusals.length
+  ) {
     super('refused file')
   }
 }

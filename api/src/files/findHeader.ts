@@ -1,17 +1,20 @@
 import {refusal} from '@roadside/core/refusal'
 
+import {headingKey, headingsOf} from './columns'
+import type {Layout} from './layout'
 import {RefusedFile} from './refusals'
 
-const NO_HEADER = refusal('findHeader.noHeader', {
-  sr: 'Нема реда са називима колона, међу којима је id. Очекује се CSV или JSON, сачуван као UTF-8.',
-  en: 'No row names the columns, with id among them. CSV or JSON is expected, saved as UTF-8.',
-})
+const noHeader = (key: string): string =>
+  refusal('findHeader.noHeader', {
+    sr: `Нема реда са називима колона, међу којима је ${key}. Очекује се CSV или JSON, сачуван као UTF-8.`,
+    en: `No row names the columns, with ${key} among them. CSV or JSON is expected, saved as UTF-8.`,
+  })
 const DATA_ABOVE_HEADER = refusal('findHeader.dataAboveHeader', {
   sr: 'Овај ред са подацима стоји изнад назива колона. Вратите називе колона на врх.',
   en: 'This row of data stands above the column names. Move the names back to the top.',
 })
 
-const ID_HEADING = /([;,\t|])[ "]*id[ "]*(?:[;,\t|]|$)|^[ "]*id[ "]*([;,\t|])/i
+const DELIMITERS = [';', ',', '\t', '|']
 
 export interface HeaderPlace {
   /** In bytes. */
@@ -20,14 +23,20 @@ export interface HeaderPlace {
   delimiter: string
 }
 
-/** The first line with an `id` cell. Whatever stands above it is a title. */
-export function findHeader(start: string): HeaderPlace {
+/** The first line with the key's heading. Whatever stands above it is a title. */
+export function findHeader(start: string, layout: Layout): HeaderPlace {
   const text = start.replace(/^\ufeff/, '')
   const lines = text.split(/(?<=\n|\r(?!\n))/)
-  const index = lines.findIndex((line) => ID_HEADING.test(line.trimEnd()))
-  const [, before, after] = ID_HEADING.exec(lines[index]?.trimEnd() ?? '') ?? []
-  const delimiter = before ?? after
-  if (!delimiter) throw new RefusedFile([{cause: NO_HEADER}])
+  const keyHeadings = headingsOf(layout.key, layout)
+  const delimiterOf = (line = ''): string | undefined =>
+    DELIMITERS.find(
+      (mark) =>
+        line.includes(mark) &&
+        line.split(mark).some((cell) => keyHeadings.includes(headingKey(cell)))
+    )
+  const index = lines.findIndex(delimiterOf)
+  const delimiter = delimiterOf(lines[index])
+  if (!delimiter) throw new RefusedFile([{cause: noHeader(layout.key)}])
 
   // Sorting a sheet can move its header down, and the rows above would then be dropped as a title.
   const filledCells = (line = ''): number =>

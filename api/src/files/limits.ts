@@ -1,0 +1,19 @@
+import {refusal} from '@roadside/core/refusal'
+
+import {RefusedFile} from './refusals'
+
+const MAX_MEGABYTES = 64
+export const MAX_FILE_BYTES = MAX_MEGABYTES * 1024 * 1024
+
+export const TOO_LARGE = refusal('limits.tooLarge', {
+  sr: `Датотека је већа од ${MAX_MEGABYTES} MB.`,
+  en: `The file is larger than ${MAX_MEGABYTES} MB.`,
+})
+
+export function tooManyRows(limit: number): RefusedFile {
+  const cause = refusal('limits.tooManyRows', {
+    sr: `Дозвољено је највише ${limit.toLocaleString('sr')} редова.`,
+    en: `There can be at most ${limit.toLocaleString('en')} rows.`,
+  })
+  return new RefusedFile([{cause}])
+}

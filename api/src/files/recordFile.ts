@@ -1,0 +1,117 @@
+import {isUtf8} from 'node:buffer'
+
+import {refusal} from '@roadside/core/refusal'
+import * as z from 'zod/mini'
+
+import {fitsCsv} from './columns'
+import {findHeader} from './findHeader'
+import type {Entry, Layout, Reader} from './layout'
+import {CsvReader} from './readCsv'
+import {jsonReader} from './readJson'
+import {RefusedFile, type FileRefusal} from './refusals'
+
+const NOT_UTF8 = refusal('readFile.notUtf8', {
+  sr: 'Датотека није UTF-8 текст. У програму за табеле сачувајте је као „CSV UTF-8“.',
+  en: 'The file is not UTF-8 text. In a spreadsheet, save it as "CSV UTF-8".',
+})
+const EMPTY = refusal('readFile.empty', {
+  sr: 'Датотека нема ниједан ред са подацима. Празна датотека никада не брише податке.',
+  en: 'The file has no rows of data. An empty file never wipes what is stored.',
+})
+const JSON_ONLY = refusal('readFile.jsonOnly', {
+  sr: 'Овај каталог садржи листе, па се увози само као JSON: [{…}, {…}].',
+  en: 'This catalogue holds lists, so it is imported only as JSON: [{…}, {…}].',
+})
+const repeatedKey = (key: string): string =>
+  refusal('recordFile.repeatedKey', {
+    sr: `Исти ${key} већ стоји у једном од претходних редова.`,
+    en: `An earlier row has the same ${key}.`,
+  })
+
+const STARTS_AS_JSON = /^\s*(\{|\[\s*([{\]]|$))/
+
+/** Enough to tell the format and find the header. As a string, a large CSV would double in size. */
+const START_BYTES = 128 * 1024
+
+const MAX_KEPT_REFUSALS = 10_000
+
+function readerOf(bytes: Uint8Array, layout: Layout): Reader {
+  if (!isUtf8(bytes)) throw new RefusedFile([{cause: NOT_UTF8}])
+  // Unlike TextDecoder, this keeps a BOM, so that the header's offset counts it.
+  const start = Buffer.from(bytes.subarray(0, START_BYTES)).toString()
+  if (!start.trim()) throw new RefusedFile([{cause: EMPTY}])
+  if (STARTS_AS_JSON.test(start)) return jsonReader(bytes, layout)
+  if (!fitsCsv(layout.schema)) throw new RefusedFile([{cause: JSON_ONLY}])
+  return new CsvReader(bytes, findHeader(start, layout), layout)
+}
+
+/**
+ * A CSV or JSON file of records, read a batch at a time so that its rows are never all in memory.
+ * Save each batch inside one transaction: if any row was refused, the loop ends by throwing a
+ * `RefusedFile` that lists them.
+ */
+export class RecordFile<Item> {
+  private readonly reader: Reader
+  private readonly keys = new Set<unknown>()
+  private readonly refusals: FileRefusal[] = []
+  private refusalCount = 0
+
+  constructor(
+    bytes: Uint8Array,
+    private readonly layout: Layout<Item>
+  ) {
+    this.reader = readerOf(bytes, layout)
+  }
+
+  get ignoredColumns(): string[] {
+    return this.reader.ignoredColumns
+  }
+
+  /** Nothing that is saved from now on will be kept. */
+  get isRefused(): boolean {
+    return this.refusalCount > 0
+  }
+
+  async *batches(): AsyncGenerator<Entry[]> {
+    let isEmpty = true
+    for await (const batch of this.reader.batches((refused) => this.keep(refused))) {
+      isEmpty = false
+      yield batch
+    }
+    if (this.isRefused) {
+      const inOrder = this.refusals.sort((a, b) => (a.row ?? 0) - (b.row ?? 0))
+      throw new RefusedFile(inOrder, this.refusalCount)
+    }
+    if (isEmpty) throw new RefusedFile([{cause: EMPTY}])
+  }
+
+  /** The entry as the schema decodes it, or undefined if it is refused. */
+  check({row, fields}: Entry): Item | undefined {
+    const {schema, key} = this.layout
+    const {data, error} = z.safeParse(schema, fields, {reportInput: true})
+    if (!error) return this.isFirstWith(Object(data)[key], row) ? data : undefined
+    for (const issue of error.issues) {
+      const ends = issue.code === 'unrecognized_keys' ? issue.keys.map((name) => [name]) : [[]]
+      for (const end of ends)
+        this.refuse([...issue.path, ...end], {row, cause: issue.message, value: issue.input})
+    }
+    return undefined
+  }
+
+  /** Refuses the field at that path, also for a reason that the schema cannot know. */
+  refuse(path: PropertyKey[], refused: Omit<FileRefusal, 'column'>): void {
+    this.keep({...refused, column: this.reader.columnAt(path)})
+  }
+
+  private isFirstWith(value: unknown, row: number): boolean {
+    const {key} = this.layout
+    const isFirst = !this.keys.has(value)
+    if (isFirst) this.keys.add(value)
+    else this.refuse([key], {row, value, cause: repeatedKey(key)})
+    return isFirst
+  }
+
+  private keep(refused: FileRefusal): void {
+    if (this.refusalCount++ < MAX_KEPT_REFUSALS) this.refusals.push(refused)
+  }
+}
