@@ -74,7 +74,10 @@ describe.runIf(onPostgres)('two production servers on one database', () => {
   test('a content change through one server shows on the other', async () => {
     const file =
       'id;title_sr;title_en;kind;lat;lon\ntoll-1;Наплатна станица;Toll station;toll;44,7;20,6'
-    const imported = await signedIn(() => first.url, STAFF_TOKEN).put('/staff/road-events', file)
+    const imported = await signedIn(() => first.url, STAFF_TOKEN).put(
+      '/staff/road-events?remove=true',
+      file
+    )
     expect(imported.body).toMatchObject({added: ['toll-1']})
     const titles = async () => (await second.guest.get('/road-events')).body.map(({title}) => title)
     await expect.poll(titles, {timeout: 5000}).toEqual(['Toll station'])

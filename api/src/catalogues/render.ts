@@ -30,7 +30,8 @@ function render(catalogue: Catalogue, {item, updatedAt}: Row, version: string): 
 export function renderCatalogue(
   db: Db,
   catalogue: Catalogue,
-  earlier?: Map<string, Rendered>
+  earlier: Map<string, Rendered> | undefined,
+  onUnreadable: (id: string, error: unknown) => void
 ): Promise<Map<string, Rendered>> {
   async function read(tx: Db): Promise<Map<string, Rendered>> {
     const fresh = new Map<string, Rendered>()
@@ -44,13 +45,17 @@ export function renderCatalogue(
       )
       for (const {id, version} of batch) {
         const row = rows.get(id)
-        if (row) fresh.set(id, render(catalogue, row, version))
+        try {
+          if (row) fresh.set(id, render(catalogue, row, version))
+        } catch (error) {
+          onUnreadable(id, error)
+        }
       }
     }
     const inOrder = new Map<string, Rendered>()
-    for (const {id} of versions) {
+    for (const {id, version} of versions) {
       const item = fresh.get(id) ?? earlier?.get(id)
-      if (item) inOrder.set(id, item)
+      if (item?.version === version) inOrder.set(id, item)
     }
     return inOrder
   }

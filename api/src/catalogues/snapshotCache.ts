@@ -54,14 +54,19 @@ export class SnapshotCache {
   }
 
   private async replaceChanged(): Promise<void> {
-    const {db, now} = this.services
+    const {db, log, now} = this.services
     // Read before the rows: a write between the two then shows as one more change.
     const revisions = await readRevisions(db)
     for (const catalogue of CATALOGUES) {
       const revision = revisions.get(catalogue.name)
       const served = this.current.get(catalogue)
       if (served && served.revision === revision) continue
-      const snapshot = new Snapshot(revision, await renderCatalogue(db, catalogue, served?.items))
+      const snapshot = new Snapshot(
+        revision,
+        await renderCatalogue(db, catalogue, served?.items, (id, err) =>
+          log.error({err, catalogue: catalogue.name, id}, 'item cannot be served')
+        )
+      )
       await snapshot.answersAt(now().getTime())
       this.current.set(catalogue, snapshot)
     }
