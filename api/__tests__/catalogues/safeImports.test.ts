@@ -90,7 +90,7 @@ test('a new row is told which fields it lacks', async () => {
 })
 
 test.each([
-  ['latitude;lng', `44°48'36"N;20,46`],
+  ['latitude;lng', `"44°48'36""N";20,46`],
   ['lat, lon', '44.81, 20.46'],
   ['Координате', '44,81 20,46'],
 ])('a place under the heading %s', async (heading, cells) => {
