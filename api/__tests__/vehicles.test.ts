@@ -82,3 +82,14 @@ test('the limit holds under parallel requests', async () => {
   expect(answers.filter(({body}) => body.type === '/problems/too-many-vehicles')).toHaveLength(2)
   expect(await plates(member)).toHaveLength(MAX_VEHICLES)
 })
+
+test('a PATCH changes only what it names, and checks a plate as a POST does', async () => {
+  const member = await app.newUser()
+  const {body} = await member.post('/vehicles', {plate: 'BG123AB', nickname: 'Golf'})
+  const patch = (edit) => member.patch(`/vehicles/${body.id}`, edit)
+  expect((await patch({plate: 'ns 456-cd'})).body).toEqual({...body, plate: 'NS456CD'})
+  expect((await patch({nickname: null})).body).toEqual({...body, plate: 'NS456CD', nickname: null})
+  expect((await patch({plate: 'MAB1'})).body.errors).toMatchObject([{field: 'plate'}])
+  await member.delete(`/vehicles/${body.id}`)
+  expect((await patch({nickname: 'Golf'})).status).toBe(404)
+})

@@ -41,13 +41,23 @@ test.each([
   ['no connection', () => Promise.reject(new TypeError('Network request failed'))],
   ['a captive portal', portalPage],
   ['a proxy’s own 401', () => new Response('Who are you?', {status: 401})],
-  ['a 500', () => problemAnswer(500)],
 ])('%s shows the copy and when it was fetched', async (_name, answer) => {
   await memberWithVehicle()
   network.intercept = answer
   await launch('vehicles')
   expect(await banner()).toHaveTextContent(/Nema veze sa serverom. Poslednje ažuriranje: .*\d:\d\d/)
   expect(screen.getByText('BG123AB')).toBeVisible()
+})
+
+test.each([
+  ['a 500', () => problemAnswer(500), /Naš server trenutno ne radi/],
+  ['an answer of a newer shape', () => Response.json({items: []}), /novija verzija/],
+])('%s is not blamed on the connection, nor read as an empty list', async (_name, answer, text) => {
+  network.intercept = answer
+  await launchSignedIn('vehicles')
+  expect(await banner()).toHaveTextContent(text)
+  expect(screen.getByTestId('load-failed')).toBeVisible()
+  expect(screen.queryByText('Još nema vozila')).toBeNull()
 })
 
 test('half a certificate, as Android’s fetch gives on a dropped connection, is not shared', async () => {

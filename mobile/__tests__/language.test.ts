@@ -4,7 +4,7 @@ import {refreshResource} from '@/lib/api/resource'
 import {DOCUMENTS} from '@/lib/api/resources'
 import {readCopy} from '@/lib/storage/copies'
 
-import {callAs, launchSignedIn} from './support/accounts'
+import {callAs, launchSignedIn, register} from './support/accounts'
 import {launch, tap} from './support/launch'
 import {network} from './support/phone/network'
 
@@ -47,4 +47,12 @@ test('server texts from an earlier run are fetched again in the new language', a
   await launch('account')
   await tap('language-sr-Cyrl')
   await waitFor(() => expect(guides()).toMatch(/[а-ш]/))
+})
+
+test('a new phone takes the account’s language and does not overwrite it', async () => {
+  const session = await register()
+  await callAs(session, 'PATCH', '/me', {language: 'en'})
+  await launchSignedIn('account', session)
+  expect(await screen.findByText('Account settings')).toBeVisible()
+  expect(network.requests).not.toContain('PATCH /api/me')
 })

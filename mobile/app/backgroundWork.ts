@@ -4,7 +4,14 @@ import {QueryObserver} from '@tanstack/react-query'
 import {setCaller} from '@/lib/api/caller'
 import {queryClient} from '@/lib/api/queryClient'
 import {connectPlatform} from '@/lib/device/platform'
-import {expireSession, readToken, resumeSession, signedInId} from '@/stores/account/session'
+import {REVOCATION} from '@/stores/account/revocation'
+import {
+  expireSession,
+  followOtherTab,
+  readToken,
+  resumeSession,
+  signedInId,
+} from '@/stores/account/session'
 import {restoreShelved} from '@/stores/account/shelved'
 import {userDataSteps} from '@/stores/account/userData'
 import {discardCertificates} from '@/stores/buying/certificate'
@@ -14,7 +21,7 @@ import {startSync} from '@/stores/sync/schedule'
 
 /** Starts the work that belongs to no screen, and returns a function that stops it. */
 export function startBackgroundWork(): () => void {
-  connectPlatform()
+  connectPlatform(() => void followOtherTab())
   setCaller({
     userId: signedInId,
     token: readToken,
@@ -28,6 +35,7 @@ export function startBackgroundWork(): () => void {
     followLanguage(),
     discardCertificates(),
     new QueryObserver(queryClient, config).subscribe(() => {}),
+    new QueryObserver(queryClient, REVOCATION).subscribe(() => {}),
     startSync(),
   ]
   return () => stops.forEach((stop) => stop())

@@ -2,6 +2,7 @@
 // name to this file, so using a member that is not listed fails the type check. Each one adds to
 // the bundles; metro.config.js leaves out the rest.
 export type * from 'zod/v4/mini'
+export {$ZodError} from 'zod/v4/core'
 export {
   _default,
   array,

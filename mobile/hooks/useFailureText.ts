@@ -8,6 +8,6 @@ export function useFailureText(): (failure: unknown) => string {
   return (failure) => {
     if (!(failure instanceof ApiFailure)) return t('common.unexpected')
     if (failure.problem) return failure.problem.detail
-    return t(failure.kind === 'timeout' ? 'common.timeout' : 'common.unreachable')
+    return t(failure.kind === 'refused' ? 'common.unexpected' : `common.${failure.kind}`)
   }
 }

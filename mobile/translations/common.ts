@@ -13,6 +13,11 @@ export const common = defineTexts({
   notFound: {sr: 'Ова ставка више не постоји', en: 'This item no longer exists'},
   unreachable: {sr: 'Нема везе са сервером.', en: 'No connection to the server.'},
   timeout: {sr: 'Сервер споро одговара.', en: 'The server is slow to answer.'},
+  outage: {sr: 'Наш сервер тренутно не ради.', en: 'Our server is not working right now.'},
+  unreadable: {
+    sr: 'За ово је потребна новија верзија апликације.',
+    en: 'This needs a newer version of the app.',
+  },
   unexpected: {
     sr: 'Нешто није у реду. Покушајте поново.',
     en: 'Something went wrong. Please try again.',

@@ -13,6 +13,7 @@ import {payment} from './payment'
 import {roads} from './roads'
 import {screens, tabs} from './screens'
 import {sms} from './sms'
+import {sync} from './sync'
 import {vehicles} from './vehicles'
 
 export const TEXTS = {
@@ -32,6 +33,7 @@ export const TEXTS = {
   roads,
   screens,
   sms,
+  sync,
   tabs,
   vehicles,
 }

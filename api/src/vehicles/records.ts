@@ -6,6 +6,9 @@ import {
   DUPLICATE_PLATE,
   MAX_VEHICLES,
   TOO_MANY_VEHICLES,
+  vehicleInputSchema,
+  type VehicleDetails,
+  type VehicleEdit,
   type VehicleInput,
 } from '@roadside/core/contract/vehicles'
 import {and, desc, eq, inArray, isNotNull, isNull} from 'drizzle-orm'
@@ -13,6 +16,7 @@ import {and, desc, eq, inArray, isNotNull, isNull} from 'drizzle-orm'
 import {lockUser} from '../accounts/users'
 import type {Db} from '../db/database'
 import {notFound, problem} from '../http/problem'
+import {InvalidInput} from '../http/validation'
 import {vehicles, type VehicleRow} from './tables'
 
 const MAX_DELETED_IDS = 1000
@@ -60,21 +64,30 @@ export async function addVehicle(
   return {vehicle, isNew: true}
 }
 
+/** A plate saved under older rules is checked again only when the edit touches it. */
+function withEdit(stored: VehicleRow, edit: VehicleEdit): VehicleDetails {
+  const edited = {...stored, ...edit}
+  if (edit.plate === undefined && edit.foreign === undefined) return detailsOf(edited)
+  const {data, error} = vehicleInputSchema.safeParse(edited)
+  if (error) throw new InvalidInput(error.issues)
+  return detailsOf(data)
+}
+
 export async function editVehicle(
   tx: Db,
   userId: string,
   id: string,
-  input: VehicleInput
+  edit: VehicleEdit
 ): Promise<VehicleRow> {
   await lockUser(tx, userId)
   const own = await listVehicles(tx, userId)
   const stored = own.find((vehicle) => vehicle.id === id.toLowerCase())
   if (!stored) throw notFound()
+  const details = withEdit(stored, edit)
   refuseDuplicate(
     own.filter((vehicle) => vehicle !== stored),
-    input.plate
+    details.plate
   )
-  const details = detailsOf(input)
   await tx.update(vehicles).set(details).where(eq(vehicles.id, id))
   return {...stored, ...details}
 }

@@ -1,6 +1,7 @@
 import {idField} from '@roadside/core/contract/fields'
 import {
   detailsOf,
+  vehicleEditSchema,
   vehicleInputSchema,
   vehicleSchema,
   type Vehicle,
@@ -43,9 +44,23 @@ export const vehicleRoutes: Feature = (api, {db, now}) => {
     '/vehicles/:id',
     {
       schema: {
-        summary: 'Edit a vehicle',
+        summary: 'Replace all details of a vehicle',
         params,
         body: vehicleInputSchema,
+        response: {200: vehicleSchema},
+      },
+    },
+    async ({userId, params: {id}, body}) =>
+      present(await db.transaction((tx) => editVehicle(tx, userId, id, detailsOf(body))))
+  )
+
+  api.patch(
+    '/vehicles/:id',
+    {
+      schema: {
+        summary: 'Change only the given details of a vehicle',
+        params,
+        body: vehicleEditSchema,
         response: {200: vehicleSchema},
       },
     },

@@ -15,6 +15,10 @@ export const TOO_MANY_VEHICLES = refusal('vehicles.tooManyVehicles', {
   sr: `Можете да сачувате највише ${MAX_VEHICLES} возила.`,
   en: `You can save at most ${MAX_VEHICLES} vehicles.`,
 })
+export const VEHICLE_GONE = refusal('vehicles.gone', {
+  sr: 'Ово возило више није сачувано. Ако вам и даље треба, додајте га поново.',
+  en: 'This vehicle is no longer saved. If you still need it, add it again.',
+})
 
 /**
  * What the driver says about a vehicle. Saving, sync, merging and erasing all follow this list.
@@ -28,7 +32,8 @@ const detailsSchema = z.object({
 export type VehicleDetails = z.infer<typeof detailsSchema>
 
 export const BLANK_DETAILS: VehicleDetails = detailsSchema.parse({plate: ''})
-const DETAIL_FIELDS = Object.keys(BLANK_DETAILS) as (keyof VehicleDetails)[]
+export type DetailField = keyof VehicleDetails
+export const DETAIL_FIELDS = Object.keys(BLANK_DETAILS) as DetailField[]
 
 /** The details alone, from a form, a request or a record. One left empty takes its blank value. */
 export function detailsOf(vehicle: Partial<VehicleDetails>): VehicleDetails {
@@ -36,15 +41,29 @@ export function detailsOf(vehicle: Partial<VehicleDetails>): VehicleDetails {
   return detailsSchema.parse({...BLANK_DETAILS, ...Object.fromEntries(given)})
 }
 
-export const haveSameDetails = (a: VehicleDetails, b: VehicleDetails): boolean =>
-  DETAIL_FIELDS.every((field) => a[field] === b[field])
+export const changedFields = (before: VehicleDetails, after: VehicleDetails): DetailField[] =>
+  DETAIL_FIELDS.filter((field) => before[field] !== after[field])
+
+export const pickDetails = (
+  vehicle: VehicleDetails,
+  fields: DetailField[]
+): Partial<VehicleDetails> => Object.fromEntries(fields.map((field) => [field, vehicle[field]]))
+
+/** What an edit changed. A plate and whether it is foreign are only valid together. */
+export function editedFields(before: VehicleDetails, after: VehicleDetails): DetailField[] {
+  const changed = changedFields(before, after)
+  const pair: DetailField[] = ['plate', 'foreign']
+  return pair.some((field) => changed.includes(field))
+    ? [...new Set([...pair, ...changed])]
+    : changed
+}
 
 /** The optional details that are filled in: all that adding a plate again can give its vehicle. */
 export function optionalDetailsOf(vehicle: VehicleDetails): Partial<VehicleDetails> {
   const filled = DETAIL_FIELDS.filter(
     (field) => BLANK_DETAILS[field] === null && vehicle[field] !== null
   )
-  return Object.fromEntries(filled.map((field) => [field, vehicle[field]]))
+  return pickDetails(vehicle, filled)
 }
 
 export const vehicleInputSchema = z
@@ -61,6 +80,10 @@ export const vehicleInputSchema = z
     })
   )
 export type VehicleInput = z.infer<typeof vehicleInputSchema>
+
+/** `PATCH /vehicles/{id}`. A field that is absent stays as it is. */
+export const vehicleEditSchema = z.partial(z.omit(z.object(vehicleInputSchema.shape), {id: true}))
+export type VehicleEdit = z.infer<typeof vehicleEditSchema>
 
 export const vehicleSchema = z.object({
   id: idField,

@@ -1,6 +1,6 @@
 import {syncNow} from '@/stores/sync/schedule'
 import {recordHelpRequest} from '@/stores/help/history'
-import {useOutbox} from '@/stores/sync/outbox'
+import {setRefusal, useOutbox} from '@/stores/sync/outbox'
 import {startSession} from '@/stores/account/session'
 import {removeVehicle, saveVehicle} from '@/stores/vehicles/vehicles'
 
@@ -84,7 +84,7 @@ test('an answer fetched before an edit does not undo it, even for a moment', asy
   await bootSignedIn()
   const seen = []
   network.intercept = async (path, init) => {
-    if (init.method === 'PUT') seen.push(...onPhone().vehicles)
+    if (init.method === 'PATCH') seen.push(...onPhone().vehicles)
     if (path !== '/api/vehicles' || vehicleWith('BG111AA').nickname) return undefined
     const older = await network.fetch(path, init)
     await saveVehicle({id, plate: 'BG111AA', nickname: 'Golf'})
@@ -158,4 +158,47 @@ test('an edit takes the place of its vehicle’s refused add, also one that did 
     body?.includes('"nickname":null') ? problemAnswer(403) : undefined
   await expectBoth(['BG111AA Golf'])
   expect(refusals()).toEqual([])
+})
+
+test('a nickname edited offline leaves a plate corrected on another phone', async () => {
+  const {id} = await elsewhere('POST', '/vehicles', {plate: 'BG111AA'})
+  await bootSignedIn()
+  network.online = false
+  await elsewhere('PATCH', `/vehicles/${id}`, {plate: 'BG112AA'})
+  await saveVehicle({id, plate: 'BG111AA', nickname: 'Golf'})
+  await expectBoth(['BG112AA Golf'])
+})
+
+test('a form that opened before another phone’s edit arrived does not undo it', async () => {
+  const opened = await elsewhere('POST', '/vehicles', {plate: 'BG111AA'})
+  await elsewhere('PATCH', `/vehicles/${opened.id}`, {plate: 'BG112AA'})
+  await bootSignedIn()
+  await saveVehicle({...opened, nickname: 'Golf'}, opened)
+  await expectBoth(['BG112AA Golf'])
+})
+
+test('a change that always gets a 500 is set aside, stays in sight and can be retried', async () => {
+  await bootSignedIn()
+  network.online = false
+  await saveVehicle({plate: 'BG111AA'})
+  await saveVehicle({plate: 'BG222AA'})
+  network.online = true
+  network.intercept = (_path, {body}) =>
+    body?.includes('BG111AA') ? problemAnswer(500) : undefined
+  for (let run = 0; run < 3; run++) await syncNow()
+  expect(refusals()).toEqual(['/problems/test'])
+  expect((await onServer(session)).vehicles).toEqual(['BG222AA'])
+  expect(onPhone().vehicles).toEqual(['BG111AA', 'BG222AA'])
+
+  network.intercept = null
+  await setRefusal(useOutbox.getState()[0].id, null)
+  await expectBoth(['BG111AA', 'BG222AA'])
+})
+
+test('an outage sets nothing aside, however long it lasts', async () => {
+  await bootSignedIn()
+  network.intercept = () => problemAnswer(500)
+  await saveVehicle({plate: 'BG111AA'})
+  for (let run = 0; run < 5; run++) await syncNow()
+  expect(refusals()).toEqual([undefined])
 })

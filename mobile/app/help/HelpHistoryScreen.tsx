@@ -3,6 +3,7 @@ import {isStillWaiting} from '@roadside/core/help/request'
 import type {ReactElement} from 'react'
 import {useTranslation} from 'react-i18next'
 
+import {IfTrulyEmpty} from '@/components/account/IfTrulyEmpty'
 import {SyncNotices} from '@/components/account/SyncNotices'
 import {CallNotice} from '@/components/help/CallNotice'
 import {HistoryCard} from '@/components/help/HistoryCard'
@@ -11,7 +12,6 @@ import {Button} from '@/components/ui/Button'
 import {List} from '@/components/ui/List'
 import {Outcome} from '@/components/ui/Outcome'
 import {Screen} from '@/components/ui/Screen'
-import {Skeleton} from '@/components/ui/Skeleton'
 import {Stack} from '@/components/ui/Stack'
 import {useSync} from '@/hooks/account/useSync'
 import {useCallCenter} from '@/hooks/help/useCallCenter'
@@ -31,13 +31,11 @@ export function HelpHistoryScreen(): ReactElement {
     return (
       <Screen>
         <SyncNotices sync={sync} />
-        {sync.firstLoad ? (
-          <Skeleton />
-        ) : (
+        <IfTrulyEmpty sync={sync}>
           <Outcome icon="history" title={t('history.emptyTitle')} text={t('history.emptyText')}>
             <Button label={t('history.askForHelp')} onPress={() => openTab('Help')} />
           </Outcome>
-        )}
+        </IfTrulyEmpty>
       </Screen>
     )
   }

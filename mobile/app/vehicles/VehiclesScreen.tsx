@@ -2,12 +2,12 @@ import {useNavigation} from '@react-navigation/native'
 import type {ReactElement} from 'react'
 import {useTranslation} from 'react-i18next'
 
+import {IfTrulyEmpty} from '@/components/account/IfTrulyEmpty'
 import {SyncNotices} from '@/components/account/SyncNotices'
 import {Button} from '@/components/ui/Button'
 import {Outcome} from '@/components/ui/Outcome'
 import {Row, RowList} from '@/components/ui/Row'
 import {Screen} from '@/components/ui/Screen'
-import {Skeleton} from '@/components/ui/Skeleton'
 import {useSync} from '@/hooks/account/useSync'
 import {useVehicles} from '@/stores/vehicles/vehicles'
 
@@ -30,13 +30,14 @@ export function VehiclesScreen(): ReactElement {
       }
     >
       <SyncNotices sync={sync} />
-      {vehicles.length === 0 && sync.firstLoad && <Skeleton />}
-      {vehicles.length === 0 && !sync.firstLoad && (
-        <Outcome
-          icon="car-outline"
-          title={t('vehicles.emptyTitle')}
-          text={t('vehicles.emptyText')}
-        />
+      {vehicles.length === 0 && (
+        <IfTrulyEmpty sync={sync}>
+          <Outcome
+            icon="car-outline"
+            title={t('vehicles.emptyTitle')}
+            text={t('vehicles.emptyText')}
+          />
+        </IfTrulyEmpty>
       )}
       {vehicles.length > 0 && (
         <RowList>

@@ -23,13 +23,14 @@ export function RefusedChange({id, change: {kind, record}, refusal}: Props): Rea
   const format = useFormat()
   const subject = kind === 'addHelpRequest' ? format.dayAndTime(record.sentAt) : record.plate
   const deletedElsewhere = kind === 'saveVehicle' && refusal.type === '/problems/not-found'
+  const cause = refusal.status >= 500 ? t('sync.serverFailed') : refusal.detail
   return (
     <Card stripe="danger" testID="refused-change">
       <Text role="alert" variant="strong">
         {t(`account.${kind}Refused`, {subject})}
       </Text>
       <Text variant="small" ink="soft">
-        {deletedElsewhere ? t('account.deletedElsewhere') : refusal.detail}
+        {deletedElsewhere ? t('account.deletedElsewhere') : cause}
       </Text>
       <Grid cellWidth={110}>
         {!deletedElsewhere && (

@@ -1,3 +1,4 @@
+import {useNavigation} from '@react-navigation/native'
 import type {ReactElement} from 'react'
 import {useTranslation} from 'react-i18next'
 
@@ -6,6 +7,12 @@ import {StaleBanner} from '@/components/ui/StaleBanner'
 import type {SyncState} from '@/hooks/account/useSync'
 import {useExpiredUserId, useUser} from '@/stores/account/session'
 import {useUnsent} from '@/stores/sync/outbox'
+import {
+  adoptGuestRecords,
+  useGuestIsSomeoneElse,
+  useHasGuestRecords,
+} from '@/stores/sync/ownRecords'
+import {syncNow} from '@/stores/sync/schedule'
 
 import {RefusedChange} from './RefusedChange'
 
@@ -13,12 +20,36 @@ import {RefusedChange} from './RefusedChange'
 export function SyncNotices({sync}: {sync: SyncState}): ReactElement {
   const {t} = useTranslation()
   const unsent = useUnsent()
-  const isGuest = useUser() === null
+  const navigation = useNavigation()
+  const userId = useUser((user) => user?.id)
+  const hasGuestRecords = useHasGuestRecords()
+  const mayAdopt = useGuestIsSomeoneElse() && hasGuestRecords
   const expired = useExpiredUserId() !== null
   const count = unsent.filter(({refusal}) => !refusal).length
   return (
     <>
-      {isGuest && expired && <Notice text={t('account.expired')} testID="session-expired" />}
+      {!userId && expired && (
+        <Notice
+          text={t('account.expired')}
+          action={{
+            label: t('account.signIn'),
+            onPress: () => navigation.navigate('SignIn'),
+            testID: 'session-sign-in',
+          }}
+          testID="session-expired"
+        />
+      )}
+      {userId && mayAdopt && (
+        <Notice
+          text={t('sync.guestRecords')}
+          action={{
+            label: t('sync.adopt'),
+            onPress: () => void adoptGuestRecords(userId).then(syncNow),
+            testID: 'guest-records-adopt',
+          }}
+          testID="guest-records"
+        />
+      )}
       <StaleBanner resource={sync} />
       {sync.failure && count > 0 && (
         <Notice icon="cloud-upload-outline" text={t('account.waiting', {count})} testID="unsent" />

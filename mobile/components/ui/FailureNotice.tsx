@@ -1,3 +1,4 @@
+import {onlineManager} from '@tanstack/react-query'
 import type {ReactElement} from 'react'
 import {useTranslation} from 'react-i18next'
 
@@ -11,7 +12,8 @@ export function FailureNotice({failure}: {failure: Error | null}): ReactElement 
   const {t} = useTranslation()
   const failureText = useFailureText()
   if (!failure) return null
-  const offline = failure instanceof ApiFailure && failure.kind === 'unreachable'
+  const offline =
+    failure instanceof ApiFailure && failure.kind === 'unreachable' && !onlineManager.isOnline()
   return (
     <Notice
       tone="danger"

@@ -8,7 +8,7 @@ import {syncQuery} from '@/stores/sync/schedule'
 
 export interface SyncState extends Omit<ResourceState<never>, 'data'> {
   /** The account's records have yet to arrive, so an empty list says nothing. */
-  firstLoad: boolean
+  unfetched: boolean
 }
 
 /** Sends and fetches the vehicles and help history whenever the screen comes into view. */
@@ -19,7 +19,7 @@ export function useSync(): SyncState {
   return {
     updatedAt,
     failure: error,
-    firstLoad: userId !== undefined && updatedAt === null && !error,
+    unfetched: userId !== undefined && updatedAt === null,
     refresh: async () => userId && refetch({cancelRefetch: false}),
   }
 }

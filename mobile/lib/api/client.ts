@@ -1,6 +1,6 @@
 import {HOUR_MS} from '@roadside/core/calendar'
 import {problemSchema, type Problem} from '@roadside/core/contract/problem'
-import type * as z from 'zod/mini'
+import * as z from 'zod/mini'
 
 import {BUILD} from '@/lib/device/build'
 import {parseJson} from '@/lib/parse'
@@ -8,11 +8,15 @@ import {parseJson} from '@/lib/parse'
 import {caller} from './caller'
 
 export const TIMEOUT_MS = 10_000
+const PORTAL_STATUS = 511
 
-/** Why a call failed. Only `refused` carries the server's own words. */
+/**
+ * Why a call failed. Only `refused` carries the server's own words, and is sure to have done
+ * nothing. An `outage` is a 5xx, and an `unreadable` answer comes from a newer server.
+ */
 export class ApiFailure extends Error {
   constructor(
-    readonly kind: 'unreachable' | 'timeout' | 'refused',
+    readonly kind: 'unreachable' | 'timeout' | 'outage' | 'unreadable' | 'refused',
     readonly problem?: Problem,
     /** The problem in a 5xx answer. Unlike after `problem`, the same call may succeed later. */
     readonly outage?: Problem,
@@ -46,15 +50,17 @@ export interface Call {
   headers?: Record<string, string>
   /** A user's id. The call is dropped unless they are still the one signed in. */
   as?: string
+  /** Sent in place of the signed-in user's. */
+  token?: string
 }
 
 /** Every request goes through here. `read` runs inside the timeout, since a body can stall too. */
 export async function exchange<Result>(
   path: string,
-  {method = 'GET', body, headers, as}: Call,
+  {method = 'GET', body, headers, as, token: given}: Call,
   read: (response: Response) => Promise<Result>
 ): Promise<Result> {
-  const token = await caller().token()
+  const token = given ?? (await caller().token())
   if (as && (!token || as !== caller().userId())) throw new ApiFailure('unreachable')
   const deadline = new AbortController()
   const timer = setTimeout(() => deadline.abort(), TIMEOUT_MS)
@@ -75,12 +81,19 @@ export async function exchange<Result>(
     if (response.status < 400 && !isPage) return await read(response)
     const problem = isPage ? undefined : parseJson(await response.text(), problemSchema)
     if (!problem || response.status >= 500) {
-      throw new ApiFailure('unreachable', undefined, problem, retryTime(response))
+      const isOutage = response.status >= 500 && response.status !== PORTAL_STATUS
+      throw new ApiFailure(
+        isOutage ? 'outage' : 'unreachable',
+        undefined,
+        problem,
+        retryTime(response)
+      )
     }
-    if (response.status === 401 && token) await caller().onUnauthorized(token)
+    if (token && problem.type === '/problems/unauthorized') await caller().onUnauthorized(token)
     throw new ApiFailure('refused', problem, undefined, retryTime(response))
   } catch (error) {
     if (error instanceof ApiFailure) throw error
+    if (error instanceof z.$ZodError) throw new ApiFailure('unreadable')
     throw new ApiFailure(deadline.signal.aborted ? 'timeout' : 'unreachable')
   } finally {
     clearTimeout(timer)

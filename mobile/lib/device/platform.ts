@@ -3,7 +3,7 @@ import {focusManager, onlineManager} from '@tanstack/react-query'
 import {AppState} from 'react-native'
 
 /** Tells the query client when the app returns to the foreground or gets a connection back. */
-export function connectPlatform(): void {
+export function connectPlatform(_onSavedElsewhere: () => void): void {
   // The default probe calls a Google host. Our own failed requests say all that we need.
   NetInfo.configure({reachabilityShouldRun: () => false})
   onlineManager.setEventListener((setOnline) =>

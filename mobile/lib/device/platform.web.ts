@@ -1,12 +1,11 @@
 import {enableScreens} from 'react-native-screens'
 
 import {i18n} from '@/lib/i18n'
-import {openStorage} from '@/lib/storage/records'
 
 import {dropStrayClicks} from './doubleClick.web'
 
 /** What a browser needs. The query client follows its focus and connection by itself. */
-export function connectPlatform(): void {
+export function connectPlatform(onSavedElsewhere: () => void): void {
   // Takes hidden tabs out of the page, and so out of the keyboard's and screen reader's way.
   enableScreens()
   dropStrayClicks()
@@ -19,7 +18,7 @@ export function connectPlatform(): void {
 
   // Without this, a save here would overwrite what another tab has saved since.
   window.addEventListener('storage', ({key}) => {
-    if (key?.startsWith('record/')) void openStorage()
+    if (key?.startsWith('record/')) onSavedElsewhere()
   })
 
   // A plain-http page has no service workers, and simply does not open offline.

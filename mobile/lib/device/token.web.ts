@@ -1,10 +1,10 @@
+import {makingRoom} from '@/lib/storage/copies'
+
 import type {TokenVault} from './types'
 
-const KEY = 'session-token'
-
 // A browser has no secure store; the page's content security policy guards this one.
-export const tokenVault: TokenVault = {
-  read: async () => localStorage.getItem(KEY),
-  write: async (token) => localStorage.setItem(KEY, token),
-  erase: async () => localStorage.removeItem(KEY),
-}
+export const vaultNamed = (key: string): TokenVault => ({
+  read: async () => localStorage.getItem(key),
+  write: (token) => makingRoom(async () => localStorage.setItem(key, token)),
+  erase: async () => localStorage.removeItem(key),
+})

@@ -44,3 +44,7 @@ export function keepCopy(name: string, {body, ...label}: Copy): void {
 
 export const forgetCopies = (namePrefix = ''): Promise<void> =>
   eraseDisk(keysUnder(`copy/${namePrefix}`))
+
+/** Copies give way when the storage is too full for `write`. */
+export const makingRoom = (write: () => Promise<void>): Promise<void> =>
+  write().catch(() => forgetCopies().then(write))

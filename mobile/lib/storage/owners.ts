@@ -20,20 +20,26 @@ export interface Ownership<Value> {
   onEnd?: (value: Value) => unknown
 }
 
-const endings = new Set<() => unknown>()
+/** A browser's tabs share the disk, but each has its own memory. */
+type Place = 'memory' | 'disk'
+
+const endings: Record<Place, Set<() => unknown>> = {memory: new Set(), disk: new Set()}
 
 /** Runs `end` each time the person changes, until the returned function is called. */
-export function onPersonEnd(end: () => unknown): () => void {
-  endings.add(end)
-  return () => void endings.delete(end)
+export function onPersonEnd(end: () => unknown, place: Place = 'memory'): () => void {
+  endings[place].add(end)
+  return () => void endings[place].delete(end)
 }
 
 /** Ends all that the person owned before it returns, and resolves once the disk has followed. */
-export function endPerson(): Promise<unknown> {
-  return Promise.allSettled([...endings].map(async (end) => end()))
+export function endPerson(places: Place[] = ['disk', 'memory']): Promise<unknown> {
+  return Promise.allSettled(
+    places.flatMap((place) => [...endings[place]]).map(async (end) => end())
+  )
 }
 
 export function endWithOwner<Value>(
+  place: Place,
   {owner, goesOnAt, onEnd}: Ownership<Value>,
   store: StoreApi<Value>,
   clear: () => unknown
@@ -43,7 +49,7 @@ export function endWithOwner<Value>(
     if (goesOnAt && navigator.isReady() && navigator.getCurrentRoute()?.name === goesOnAt) return
     const last = store.getState()
     return Promise.all([clear(), onEnd?.(last)])
-  })
+  }, place)
 }
 
 /** A zustand store that is never written to disk. */
@@ -52,6 +58,6 @@ export function memoryStore<Value>({
   ...ownership
 }: Ownership<Value> & {empty: Value}): UseBoundStore<StoreApi<Value>> {
   const store = create<Value>(() => empty)
-  endWithOwner(ownership, store, () => store.setState(empty, true))
+  endWithOwner('memory', ownership, store, () => store.setState(empty, true))
   return store
 }

@@ -1,7 +1,7 @@
 import type * as z from 'zod/mini'
 import {create, type StoreApi, type UseBoundStore} from 'zustand'
 
-import {forgetCopies} from './copies'
+import {makingRoom} from './copies'
 import {disk, eraseDisk, keysUnder, readDisk, writeDisk} from './disk'
 import {
   openEnvelope,
@@ -31,8 +31,7 @@ async function persist(key: string, text: string): Promise<void> {
     }
   }
   try {
-    // Copies of server data give way when the storage is full.
-    await write().catch(() => forgetCopies().then(write))
+    await makingRoom(write)
     useSaveFailed.setState(false)
   } catch {
     useSaveFailed.setState(true)
@@ -42,6 +41,8 @@ async function persist(key: string, text: string): Promise<void> {
 export type StoredRecord<Value> = UseBoundStore<StoreApi<Value>> & {
   /** Changes the value at once and resolves when it is on disk. Never rejects. */
   save: (value: Value) => Promise<void>
+  /** False until the first save. */
+  isStored: () => boolean
 }
 
 export type StoredList<Item> = StoredRecord<Item[]> & {
@@ -81,7 +82,7 @@ function keptOnDisk<Value>(
     }
     return persist(key, JSON.stringify(envelope))
   }
-  endWithOwner(ownership, store, () => {
+  endWithOwner('disk', ownership, store, () => {
     unread = []
     return save(empty)
   })
@@ -89,7 +90,7 @@ function keptOnDisk<Value>(
     unread = [...unread, ...reading.unread]
     return save(reading.value)
   }
-  return [Object.assign(store, {save}), saveReading]
+  return [Object.assign(store, {save, isStored: () => disk.has(key)}), saveReading]
 }
 
 /** A zustand store kept on disk under one key. */
@@ -120,14 +121,14 @@ export function storedList<Item>(
 }
 
 // A screen's code loads when it is first shown, so its stores may not have been declared yet.
-onPersonEnd(() =>
-  eraseDisk(
-    keysUnder('record/').filter((key) => {
-      const {owner = 'phone'} = openEnvelope(disk.get(key) ?? '')
-      return owner !== 'phone' && !reloads.has(key)
-    })
-  )
-)
+function eraseUndeclared(): Promise<void> {
+  const ending = keysUnder('record/').filter((key) => {
+    const {owner = 'phone'} = openEnvelope(disk.get(key) ?? '')
+    return owner !== 'phone' && !reloads.has(key)
+  })
+  return eraseDisk(ending)
+}
+onPersonEnd(eraseUndeclared, 'disk')
 
 export async function openStorage(): Promise<void> {
   await readDisk()

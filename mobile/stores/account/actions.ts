@@ -8,7 +8,7 @@ import {
   type SignIn,
 } from '@roadside/core/contract/account'
 
-import {endSession, readToken, startSession, updateUser} from './session'
+import {endSession, startSession, updateUser} from './session'
 
 import {command, request, type Call} from '@/lib/api/client'
 
@@ -35,14 +35,8 @@ export async function changeName(body: {displayName: string}): Promise<void> {
   await updateUser(await request('/me', userSchema, {method: 'PATCH', body}))
 }
 
-/** The phone forgets the user at once. The server hears of it if it can be reached. */
-export async function signOut(userId: string): Promise<void> {
-  const token = await readToken()
-  await endSession(userId)
-  if (!token) return
-  const headers = {Authorization: `Bearer ${token}`}
-  command('/auth/session', {method: 'DELETE', headers}).catch(() => {})
-}
+/** The phone forgets the user at once. The server hears of it when it can be reached. */
+export const signOut = endSession
 
 export async function deleteAccount(userId: string): Promise<void> {
   await command('/me', {method: 'DELETE'})

@@ -1,10 +1,14 @@
 import {userSchema, type Session, type User} from '@roadside/core/contract/account'
 import * as z from 'zod/mini'
 
-import {tokenVault} from '@/lib/device/token'
+import {vaultNamed} from '@/lib/device/token'
 import {exclusive} from '@/lib/exclusive'
 import {endPerson} from '@/lib/storage/owners'
-import {storedRecord} from '@/lib/storage/records'
+import {openStorage, storedRecord} from '@/lib/storage/records'
+
+import {revokeSoon} from './revocation'
+
+const tokenVault = vaultNamed('session-token')
 
 /** Whose session ended without their signing out, until someone signs in. */
 export const useExpiredUserId = storedRecord('expired-user', {
@@ -26,16 +30,21 @@ export const signedInId = (): string | undefined => useUser.getState()?.id
 export const personId = (): string | undefined =>
   signedInId() ?? useExpiredUserId.getState() ?? undefined
 
-/**
- * What happens to an account's records on the phone when its session starts or expires. Each step
- * must start all its writes before it returns, so that they reach the disk in order.
- */
-export type UserDataSteps = Record<'started' | 'expired', (userId: string) => Promise<unknown>>
+/** What happens to an account's records on the phone in the course of its session. */
+export interface UserDataSteps {
+  /** Before a mailed link opens another account over this one. */
+  beingReplaced: () => Promise<unknown>
+  // Each of these starts all its writes before it returns, so that they reach the disk in order.
+  enteringByLink: () => Promise<unknown>
+  started: (userId: string) => Promise<unknown>
+  expired: (userId: string) => Promise<unknown>
+}
 
 let userData: UserDataSteps | undefined
 
 // A token that stays behind is never used without a user, and the next launch tries again.
 const eraseToken = (): Promise<void> => tokenVault.erase().catch(() => {})
+const storedToken = (): Promise<string | null> => tokenVault.read().catch(() => null)
 const inTurn = (change: () => Promise<unknown>): Promise<unknown> => exclusive('session', change)
 
 /** At launch: finishes a sign-in that a crash cut short, or drops a token that outlived its app. */
@@ -50,15 +59,15 @@ export function resumeSession(steps: UserDataSteps): void {
 async function leave(how: 'ended' | 'expired'): Promise<void> {
   const userId = personId()
   if (!userId) return
+  const token = how === 'ended' && (await storedToken())
   await Promise.all([
+    token && revokeSoon(token),
     how === 'ended' ? endPerson() : userData?.expired(userId),
     useExpiredUserId.save(how === 'expired' ? userId : null),
     useUser.save(null),
   ])
   await eraseToken()
 }
-
-const storedToken = (): Promise<string | null> => tokenVault.read().catch(() => null)
 
 /** Null for a guest. A token that cannot be read makes the driver one. */
 export async function readToken(): Promise<string | null> {
@@ -70,11 +79,19 @@ export async function readToken(): Promise<string | null> {
   return signedInId() === userId ? token : null
 }
 
-export async function startSession({token, user}: Session): Promise<void> {
+/** A mailed link may have been opened on anyone's phone, so its account takes nothing from it. */
+export async function startSession({token, user}: Session, {byLink = false} = {}): Promise<void> {
+  if (byLink && signedInId() && signedInId() !== user.id) await userData?.beingReplaced()
   await inTurn(async () => {
-    if (personId() !== user.id) await leave('ended')
+    const isNewPerson = personId() !== user.id
+    if (isNewPerson) await leave('ended')
     await tokenVault.write(token)
-    await Promise.all([useUser.save(user), useExpiredUserId.save(null), userData?.started(user.id)])
+    await Promise.all([
+      byLink && isNewPerson && userData?.enteringByLink(),
+      useUser.save(user),
+      useExpiredUserId.save(null),
+      userData?.started(user.id),
+    ])
   })
 }
 
@@ -97,4 +114,11 @@ export async function expireSession(refusedToken: string | null): Promise<void> 
 export async function updateUser(user: User): Promise<void> {
   const changed = JSON.stringify(user) !== JSON.stringify(useUser.getState())
   if (changed && signedInId() === user.id) await useUser.save(user)
+}
+
+/** Takes in what another tab of the browser has saved, a change of person included. */
+export async function followOtherTab(): Promise<void> {
+  const before = personId()
+  await openStorage()
+  if (before && before !== personId()) await endPerson(['memory'])
 }

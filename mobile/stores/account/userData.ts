@@ -1,12 +1,20 @@
 import {forgetPersonalResources} from '@/lib/api/resource'
+import {useLanguageIsUnsent} from '@/stores/settings/language'
 import {keepOnlyAwaitedHelp} from '@/stores/sync/accountCopy'
-import {adoptGuestRecords} from '@/stores/sync/ownRecords'
+import {adoptGuestRecords, useGuestIsSomeoneElse} from '@/stores/sync/ownRecords'
+import {syncNow} from '@/stores/sync/schedule'
 
 import type {UserDataSteps} from './session'
 import {restoreShelved} from './shelved'
 
 export const userDataSteps: UserDataSteps = {
-  started: (userId) => Promise.all([adoptGuestRecords(userId), restoreShelved()]),
+  beingReplaced: syncNow,
+
+  enteringByLink: () =>
+    Promise.all([useGuestIsSomeoneElse.save(true), useLanguageIsUnsent.save(false)]),
+
+  started: (userId) =>
+    Promise.all([useGuestIsSomeoneElse.getState() || adoptGuestRecords(userId), restoreShelved()]),
 
   // The driver did not ask for this, so only what the server can send again goes.
   expired: (userId) => Promise.all([keepOnlyAwaitedHelp(userId), forgetPersonalResources()]),

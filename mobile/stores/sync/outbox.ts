@@ -1,5 +1,6 @@
 import type {Problem} from '@roadside/core/contract/problem'
 import {
+  MAX_FAILURES,
   outboxEntrySchema,
   withoutStaleRefusals,
   type Change,
@@ -45,3 +46,8 @@ export const removeEntry = (id: string): Promise<void> => replaceEntry(id, () =>
 /** Sets the entry aside, or with null puts it back in line. */
 export const setRefusal = (id: string, refusal: Problem | null): Promise<void> =>
   replaceEntry(id, (entry) => [{...entry, refusal}])
+
+export const countFailure = (id: string, problem: Problem): Promise<void> =>
+  replaceEntry(id, ({failures = 0, ...entry}) => [
+    {...entry, failures: failures + 1, refusal: failures + 1 >= MAX_FAILURES ? problem : null},
+  ])

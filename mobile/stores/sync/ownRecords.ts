@@ -1,9 +1,10 @@
 import {helpRequestSchema} from '@roadside/core/contract/helpRequests'
 import {vehicleSchema} from '@roadside/core/contract/vehicles'
 import {withChange, withOutbox, type Change, type OwnRecords} from '@roadside/core/outbox'
+import * as z from 'zod/mini'
 
 import {derivedStore} from '@/lib/derivedStore'
-import {storedList} from '@/lib/storage/records'
+import {storedList, storedRecord} from '@/lib/storage/records'
 import {syncNow} from './schedule'
 
 import {copyOf, useAccountCopy} from './accountCopy'
@@ -13,6 +14,17 @@ import {personId, signedInId, useExpiredUserId, useUser} from '@/stores/account/
 // They wait on the phone until an account adopts them.
 const useGuestVehicles = storedList('vehicles', {owner: 'phone', item: vehicleSchema})
 const useGuestHistory = storedList('help-history', {owner: 'phone', item: helpRequestSchema})
+
+/** The signed-in user came by a mailed link, so the guest's records may not be theirs. */
+export const useGuestIsSomeoneElse = storedRecord('guest-is-someone-else', {
+  owner: 'person',
+  schema: z.boolean(),
+  empty: false,
+})
+
+export function useHasGuestRecords(): boolean {
+  return useGuestVehicles().length + useGuestHistory().length > 0
+}
 
 const guestRecords = (): OwnRecords => ({
   vehicles: useGuestVehicles.getState(),
@@ -54,7 +66,7 @@ export async function makeChange(change: Change): Promise<void> {
 export async function adoptGuestRecords(userId: string): Promise<void> {
   const {vehicles, history} = guestRecords()
   const changes = [
-    ...vehicles.map((record): Change => ({kind: 'saveVehicle', record})),
+    ...vehicles.map((record): Change => ({kind: 'saveVehicle', record, fields: []})),
     ...history.map((record): Change => ({kind: 'addHelpRequest', record})),
   ]
   if (changes.length === 0) return

@@ -1,4 +1,5 @@
 import {MINUTE_MS} from '@roadside/core/calendar'
+import {retryDelayMs} from '@roadside/core/outbox'
 import {QueryObserver, type QueryObserverOptions} from '@tanstack/react-query'
 
 import {nextToSend} from './outbox'
@@ -8,10 +9,11 @@ import {ApiFailure} from '@/lib/api/client'
 import {queryClient} from '@/lib/api/queryClient'
 import {PERSONAL} from '@/lib/api/resource'
 import {exclusive} from '@/lib/exclusive'
+import {memoryStore} from '@/lib/storage/owners'
 
 import {synchronise} from './synchronise'
 
-const RETRY_MS = 15_000
+const failedRuns = memoryStore({owner: 'person', empty: 0})
 
 /** Sync is a query, so that it runs on return to the app and on reconnecting as all others do. */
 export function syncQuery(userId = ''): QueryObserverOptions<null> {
@@ -24,7 +26,13 @@ export function syncQuery(userId = ''): QueryObserverOptions<null> {
     queryFn: async ({queryKey, signal}) => {
       const failure = queryClient.getQueryState(queryKey)?.error
       if (failure instanceof ApiFailure && Date.now() < failure.retryAt) throw failure
-      await exclusive(`sync/${userId}`, () => synchronise(userId, signal))
+      try {
+        await exclusive(`sync/${userId}`, () => synchronise(userId, signal))
+      } catch (error) {
+        failedRuns.setState((count) => count + 1)
+        throw error
+      }
+      if (!signal.aborted) failedRuns.setState(0)
       return null
     },
   }
@@ -42,7 +50,8 @@ export function startSync(): () => void {
   const optionsFor = (userId?: string): QueryObserverOptions<null> => ({
     ...syncQuery(userId),
     staleTime: () => (nextToSend(userId) ? 0 : MINUTE_MS),
-    refetchInterval: () => (nextToSend(userId) ? RETRY_MS : false),
+    refetchInterval: () =>
+      nextToSend(userId) ? retryDelayMs(failedRuns.getState(), Math.random()) : false,
   })
   const observer = new QueryObserver(queryClient, optionsFor(signedInId()))
   const stops = [

@@ -1,12 +1,14 @@
 import {helpRequestSchema} from '@roadside/core/contract/helpRequests'
 import {
+  changedFields,
   detailsOf,
-  haveSameDetails,
   optionalDetailsOf,
+  pickDetails,
   vehicleSchema,
+  type DetailField,
   type Vehicle,
 } from '@roadside/core/contract/vehicles'
-import {isSuperseded, type Change, type OutboxEntry} from '@roadside/core/outbox'
+import {fieldsOf, isSuperseded, type Change, type OutboxEntry} from '@roadside/core/outbox'
 
 import {copyOf} from './accountCopy'
 import {useOutbox} from './outbox'
@@ -14,10 +16,15 @@ import {useOutbox} from './outbox'
 import {command, problemOf, request} from '@/lib/api/client'
 import {listOf} from '@/lib/parse'
 
-function writeVehicle(method: 'POST' | 'PUT', as: string, vehicle: Vehicle): Promise<Vehicle> {
-  const {id} = vehicle
-  const path = method === 'PUT' ? `/vehicles/${id}` : '/vehicles'
-  return request(path, vehicleSchema, {method, as, body: {id, ...detailsOf(vehicle)}})
+function addVehicle(as: string, vehicle: Vehicle): Promise<Vehicle> {
+  const body = {id: vehicle.id, ...detailsOf(vehicle)}
+  return request('/vehicles', vehicleSchema, {method: 'POST', as, body})
+}
+
+/** Only these fields are sent, so what another phone changed in the others stays. */
+function editVehicle(as: string, vehicle: Vehicle, fields: DetailField[]): Promise<Vehicle> {
+  const body = pickDetails(vehicle, fields)
+  return request(`/vehicles/${vehicle.id}`, vehicleSchema, {method: 'PATCH', as, body})
 }
 
 /**
@@ -29,26 +36,29 @@ async function mergeInto(twinId: string, entry: OutboxEntry, vehicle: Vehicle): 
   const stored = await request('/vehicles', listOf(vehicleSchema), {as})
   const twin = stored.find(({id}) => id === twinId)
   // Deleted since the server named it, so the plate is free again.
-  if (!twin) return writeVehicle('POST', as, vehicle)
+  if (!twin) return addVehicle(as, vehicle)
   const merged = {...twin, ...optionalDetailsOf(vehicle)}
-  const addsNothing = haveSameDetails(merged, twin) || isSuperseded(useOutbox.getState(), entry)
-  return addsNothing ? twin : writeVehicle('PUT', as, merged)
+  const added = changedFields(twin, merged)
+  const addsNothing = added.length === 0 || isSuperseded(useOutbox.getState(), entry)
+  return addsNothing ? twin : editVehicle(as, merged, added)
 }
 
 async function saveVehicle(entry: OutboxEntry, vehicle: Vehicle): Promise<Vehicle> {
-  const edit = (): Promise<Vehicle> => writeVehicle('PUT', entry.userId, vehicle)
-  if (copyOf(entry.userId).vehicles.some(({id}) => id === vehicle.id)) return edit()
+  const fields = fieldsOf(entry.change)
+  const edit = (): Promise<Vehicle> => editVehicle(entry.userId, vehicle, fields)
+  const isInAccount = copyOf(entry.userId).vehicles.some(({id}) => id === vehicle.id)
+  if (isInAccount && fields.length > 0) return edit()
 
   let added: Vehicle
   try {
-    added = await writeVehicle('POST', entry.userId, vehicle)
+    added = await addVehicle(entry.userId, vehicle)
   } catch (error) {
     const twinId = problemOf(error, 'duplicate-plate')?.vehicleId
     if (typeof twinId !== 'string') throw error
     return mergeInto(twinId, entry, vehicle)
   }
   // A repeated id is answered with the stored vehicle, unchanged.
-  return haveSameDetails(added, vehicle) ? added : edit()
+  return changedFields(added, vehicle).some((field) => fields.includes(field)) ? edit() : added
 }
 
 /** Makes the change on the server, and answers it as the server has it. */
@@ -56,7 +66,7 @@ export async function sendChange(entry: OutboxEntry): Promise<Change> {
   const {change, userId: as} = entry
   switch (change.kind) {
     case 'saveVehicle':
-      return {...change, record: await saveVehicle(entry, change.record)}
+      return {kind: change.kind, record: await saveVehicle(entry, change.record)}
     case 'deleteVehicle':
       await command(`/vehicles/${change.record.id}`, {method: 'DELETE', as}).catch(
         (error: unknown) => {

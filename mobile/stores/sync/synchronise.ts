@@ -4,14 +4,20 @@ import {vehicleSchema} from '@roadside/core/contract/vehicles'
 import {refusesChange, withChange, type OutboxEntry} from '@roadside/core/outbox'
 
 import {copyOf, useAccountCopy} from './accountCopy'
-import {useLanguageStore} from '@/stores/settings/language'
-import {nextToSend, removeEntry, setRefusal} from './outbox'
+import {
+  followAccountLanguage,
+  useLanguageIsUnsent,
+  useLanguageStore,
+} from '@/stores/settings/language'
+import {countFailure, nextToSend, removeEntry, setRefusal} from './outbox'
 import {signedInId, updateUser, useUser} from '@/stores/account/session'
 
-import {problemOf, request} from '@/lib/api/client'
+import {ApiFailure, problemOf, request} from '@/lib/api/client'
 import {listOf} from '@/lib/parse'
 
 import {sendChange} from './sendChange'
+
+const SERVER_FAILED = {type: 'about:blank', title: '', status: 500, detail: ''}
 
 async function deliver(entry: OutboxEntry): Promise<void> {
   try {
@@ -25,8 +31,13 @@ async function deliver(entry: OutboxEntry): Promise<void> {
     ])
   } catch (error) {
     const problem = problemOf(error)
-    if (!problem || !refusesChange(problem)) throw error
-    await setRefusal(entry.id, problem)
+    if (problem && refusesChange(problem)) return setRefusal(entry.id, problem)
+    if (error instanceof ApiFailure && error.kind === 'outage' && error.retryAt <= Date.now()) {
+      // If the server can answer this, the trouble is the change and not an outage.
+      await pullRecords(entry.userId)
+      await countFailure(entry.id, error.outage ?? SERVER_FAILED)
+    }
+    if (nextToSend(entry.userId)?.id === entry.id) throw error
   }
 }
 
@@ -39,14 +50,16 @@ async function pullRecords(as: string): Promise<void> {
   await useAccountCopy.save({userId: as, vehicles, history, pulledAt: Date.now()})
 }
 
-/** The account's language, in which its mail is written, follows the phone in use. */
+/** The account's language, in which its mail is written, changes only by the driver's choice. */
 async function syncProfile(as: string): Promise<void> {
   const before = useUser.getState()
-  let user = await request('/me', userSchema, {as})
   const language = useLanguageStore.getState()
-  if (user.language !== language) {
-    user = await request('/me', userSchema, {method: 'PATCH', as, body: {language}})
-  }
+  const isUnsent = useLanguageIsUnsent.getState()
+  const call = isUnsent ? ({method: 'PATCH', as, body: {language}} as const) : {as}
+  const user = await request('/me', userSchema, call)
+  if (signedInId() !== as) return
+  if (!isUnsent) await followAccountLanguage(user.language)
+  else if (language === useLanguageStore.getState()) await useLanguageIsUnsent.save(false)
   // A name saved meanwhile is newer than this answer.
   if (useUser.getState() === before) await updateUser(user)
 }

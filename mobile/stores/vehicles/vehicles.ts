@@ -1,8 +1,11 @@
 import {
   detailsOf,
   DUPLICATE_PLATE,
+  editedFields,
   MAX_VEHICLES,
+  pickDetails,
   TOO_MANY_VEHICLES,
+  VEHICLE_GONE,
   type Vehicle,
   type VehicleInput,
 } from '@roadside/core/contract/vehicles'
@@ -31,6 +34,7 @@ export function useUsualPlate(): string | null {
 
 /** Why this vehicle cannot join the saved ones, or null. */
 export function vehicleConflict({id, plate}: VehicleInput): string | null {
+  if (id && !vehicleWithId(id)) return VEHICLE_GONE
   const others = useVehicles.getState().filter((vehicle) => vehicle.id !== id)
   if (others.some((vehicle) => vehicle.plate === plate)) return DUPLICATE_PLATE
   return others.length >= MAX_VEHICLES ? TOO_MANY_VEHICLES : null
@@ -39,12 +43,18 @@ export function vehicleConflict({id, plate}: VehicleInput): string | null {
 const vehicleWithId = (id?: string): Vehicle | undefined =>
   useVehicles.getState().find((vehicle) => vehicle.id === id)
 
-export function saveVehicle({id, ...input}: VehicleInput): Promise<void> {
-  const record: Vehicle = {
-    ...(vehicleWithId(id) ?? {id: newId(), userId: null, createdAt: new Date().toISOString()}),
-    ...detailsOf(input),
+/** Adds a vehicle, or with an id changes what differs from the vehicle as its form `opened`. */
+export async function saveVehicle({id, ...input}: VehicleInput, opened?: Vehicle): Promise<void> {
+  const details = detailsOf(input)
+  if (!id) {
+    const record = {id: newId(), userId: null, createdAt: new Date().toISOString(), ...details}
+    return makeChange({kind: 'saveVehicle', record, fields: []})
   }
-  return makeChange({kind: 'saveVehicle', record})
+  const current = vehicleWithId(id)
+  const fields = current ? editedFields(opened ?? current, details) : []
+  if (!current || fields.length === 0) return
+  const record = {...current, ...pickDetails(details, fields)}
+  await makeChange({kind: 'saveVehicle', record, fields})
 }
 
 export async function removeVehicle(id: string): Promise<void> {

@@ -24,7 +24,7 @@ export function useVehicleForm(
     },
   })
   const submit = form.handleSubmit(async (input) => {
-    await saveVehicle(input)
+    await saveVehicle(input, vehicle)
     onSaved(input.plate)
   })
   return {...form, submit: () => void submit()}
