@@ -4,6 +4,7 @@ import {QueryObserver} from '@tanstack/react-query'
 import {setCaller} from '@/lib/api/caller'
 import {queryClient} from '@/lib/api/queryClient'
 import {connectPlatform} from '@/lib/device/platform'
+import {watchForDeletion} from '@/stores/account/deletedElsewhere'
 import {REVOCATION} from '@/stores/account/revocation'
 import {
   expireSession,
@@ -36,6 +37,7 @@ export function startBackgroundWork(): () => void {
     discardCertificates(),
     new QueryObserver(queryClient, config).subscribe(() => {}),
     new QueryObserver(queryClient, REVOCATION).subscribe(() => {}),
+    watchForDeletion(),
     startSync(),
   ]
   return () => stops.forEach((stop) => stop())

@@ -11,6 +11,7 @@ export function validBodies(shop: Shop, id: string = randomUUID()): Record<strin
     'PUT /me/reminders': {byMail: true},
     'POST /vehicles': {id, plate: 'NS456CD', nickname: 'Kombi'},
     'PUT /vehicles/{id}': {plate: 'NI789EF'},
+    'PATCH /vehicles/{id}': {nickname: 'Golf'},
     'POST /help-requests': {
       id,
       type: 'towing',

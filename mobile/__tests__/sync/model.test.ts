@@ -3,7 +3,7 @@ import fc from 'fast-check'
 import {signOut} from '@/stores/account/actions'
 import {syncNow} from '@/stores/sync/schedule'
 import {recordHelpRequest} from '@/stores/help/history'
-import {signedInId, startSession} from '@/stores/account/session'
+import {personId, signedInId, startSession} from '@/stores/account/session'
 import {removeVehicle, saveVehicle, useVehicles} from '@/stores/vehicles/vehicles'
 
 import {callAs, openSession, register} from '../support/accounts'
@@ -25,6 +25,7 @@ async function newWorld() {
   const users = (await Promise.all([register(), register()])).map(newPerson)
   const world = {users, guest: newPerson(), count: 100}
   world.holder = () => users.find(({other}) => other.user.id === signedInId()) ?? world.guest
+  world.person = () => users.find(({other}) => other.user.id === personId()) ?? world.guest
   world.mint = (owner) => {
     const plate = `BG${world.count++}AA`
     owner.everHad.add(plate)
@@ -34,6 +35,11 @@ async function newWorld() {
 }
 
 async function signInAs(world, user) {
+  // What the previous person had not sent ends with them.
+  if (personId() && personId() !== user.other.user.id) {
+    if (!signedInId()) await signInAs(world, world.person())
+    await drain()
+  }
   if (signedInId() !== user.other.user.id) user.session = await openSession(user.other.user.email)
   await startSession(user.session)
   const {guest} = world
@@ -72,7 +78,8 @@ const STEPS = {
     const vehicle = ownVehicle(owner, n)
     if (vehicle && owner.vehicles.delete(vehicle.id)) await removeVehicle(vehicle.id)
   },
-  async askForHelp(world, owner) {
+  async askForHelp(world) {
+    const owner = world.person()
     owner.notes.push(world.mint(owner))
     await recordHelpRequest(helpRequest(owner.notes.at(-1)))
   },
@@ -108,7 +115,10 @@ async function play(steps) {
   for (const [name, n] of steps) {
     await STEPS[name](world, world.holder(), n)
     const {vehicles, notes} = onPhone()
-    const foreign = [...vehicles, ...notes].filter((mark) => !world.holder().everHad.has(mark))
+    const foreign = [
+      ...vehicles.filter((mark) => !world.holder().everHad.has(mark)),
+      ...notes.filter((mark) => !world.person().everHad.has(mark)),
+    ]
     expect(foreign).toEqual([])
     expect(new Set(vehicles).size).toBe(vehicles.length)
   }

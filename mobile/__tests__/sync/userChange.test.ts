@@ -1,6 +1,7 @@
 import {waitFor} from '@testing-library/react-native'
 
 import {deleteAccount, signOut} from '@/stores/account/actions'
+import {queryClient} from '@/lib/api/queryClient'
 import {refreshResource} from '@/lib/api/resource'
 import {MY_POLICIES} from '@/lib/api/resources'
 import {newId} from '@/lib/device/id'
@@ -76,8 +77,10 @@ test('a sign-out without a connection reaches the server later, also after a res
   await boot()
   const next = await register()
   await startSession(next)
+  queryClient.mount()
   await network.setOnline(true)
   await expectRevoked(session)
+  queryClient.unmount()
   expect(signedInId()).toBe(next.user.id)
 })
 
@@ -111,6 +114,13 @@ test('deletion leaves no trace, and changes nothing while the server is out of r
   network.online = true
   await deleteAccount(session.user.id)
   expectNoTrace()
+})
+
+test('an account deleted on another phone leaves no trace here', async () => {
+  await callAs(session, 'DELETE', '/me')
+  network.online = true
+  await syncNow()
+  await waitFor(expectNoTrace)
 })
 
 test('a sign-out that a 401 overtakes still leaves no trace', async () => {
