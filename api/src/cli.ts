@@ -7,6 +7,7 @@ import {demoCommand} from './commands/demo'
 import {exportCommand} from './commands/export'
 import {salesExports} from './commands/exportSales'
 import {importCommand} from './commands/import'
+import {importMembersCommand} from './commands/importMembers'
 import {serveCommand} from './commands/serve'
 import {staffCommand} from './commands/staff'
 import {OperatorError} from './operatorError'
@@ -18,6 +19,7 @@ program.addCommand(importCommand)
 program.addCommand(exportCommand)
 program.addCommand(staffCommand)
 
+importCommand.addCommand(importMembersCommand)
 for (const kind of salesExports) exportCommand.addCommand(kind)
 
 try {

@@ -14,6 +14,10 @@ const guardFormulas = (text: string): string => text.replace(BEFORE_FORMULA, "$1
 /** The text that was exported, without the apostrophes that kept it from running as a formula. */
 export const unguardFormulas = (cell: string): string => cell.replace(FORMULA_GUARD, '$1')
 
+/** A spreadsheet would drop a code's leading zeros, round a long one and multiply out 12E34. */
+export const asCode = (code: string | null): Cell =>
+  code?.replace(/^(0\d+|\d{12,}|\d+E\d+)$/i, "'$1") ?? null
+
 /**
  * As a spreadsheet set to Serbian opens it: UTF-8 with a BOM, semicolons, decimal commas and CRLF.
  * Text stays text.

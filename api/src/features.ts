@@ -2,6 +2,7 @@ import {accounts} from './accounts/routes'
 import {catalogueRoutes} from './catalogues/routes'
 import {helpRequestRoutes} from './helpRequests/routes'
 import type {Feature} from './http/api'
+import {memberCards} from './members/routes'
 import {reminders} from './reminders/routes'
 import {sales} from './sales/sales'
 import {status} from './status'
@@ -14,5 +15,6 @@ export const FEATURES: Feature[] = [
   helpRequestRoutes,
   catalogueRoutes,
   sales,
+  memberCards,
   reminders,
 ]

@@ -5,6 +5,7 @@ import type {DayRange} from '@roadside/core/contract/staff/accounting'
 import {explainRefusal} from '@roadside/core/refusal'
 import {InvalidArgumentError, Option, type Command} from 'commander'
 
+import {membersCsv} from '../members/exportMembers'
 import {OperatorError} from '../operatorError'
 import {paymentsCsv, policiesCsv} from '../sales/exports'
 import {exportKind, type ExportOptions} from './export'
@@ -29,6 +30,7 @@ function byDayRange(name: string, render: typeof policiesCsv): Command {
 }
 
 export const salesExports = [
+  byDayRange('members', membersCsv).description('those who joined or renewed in the app, as CSV'),
   byDayRange('policies', policiesCsv).description('those issued or refunded in a range, as CSV'),
   byDayRange('payments', paymentsCsv).description(
     'those started, paid or refunded in a range, as CSV'

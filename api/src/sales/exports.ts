@@ -6,7 +6,7 @@ import {toLatin} from '@roadside/core/script'
 import {and, eq, isNotNull, or, sql, type Column, type SQL} from 'drizzle-orm'
 
 import {users} from '../accounts/tables'
-import {streamCsv, type Cell} from '../csv'
+import {asCode, streamCsv, type Cell} from '../csv'
 import type {Db} from '../db/database'
 import {payments, policies} from './tables'
 import {isWithin} from './totals'
@@ -38,10 +38,6 @@ const buyer = {email: users.email, memberNumber: users.memberNumber}
 
 const wallTime = (instant: Date | null): Cell =>
   instant && `${belgradeDay(instant)} ${formatTime(instant)}`
-
-/** A spreadsheet would drop a code's leading zeros, round a long one and multiply out 12E34. */
-const asCode = (code: string | null): Cell =>
-  code?.replace(/^(0\d+|\d{12,}|\d+E\d+)$/i, "'$1") ?? null
 
 /** Policies that were issued, or withdrawn by a refund, in the range. */
 export function policiesCsv(db: Db, range: DayRange): AsyncIterable<string> {

@@ -89,11 +89,12 @@ export async function withdrawMembershipYear(
 }
 
 /** For a card just linked: the days paid both here and for the card are added at the end, once. */
-export async function putYearsAfterCard(tx: Db, card: MembershipYear, today: Day): Promise<void> {
-  const rows = await rowsOf(tx, card.userId)
+export async function putYearsAfterCard(tx: Db, userId: string, today: Day): Promise<void> {
+  const rows = await rowsOf(tx, userId)
+  const card = rows.find((row) => !isBought(row))
   const running = rows.filter((row) => isBought(row) && row.validTo >= today)
   const [first] = running
-  if (!first || first.startsAfter) return
+  if (!card || !first || first.startsAfter) return
   // The register keeps no first day. Its period is at least the year before its last, and runs now.
   const cardStart = addYear(card.validTo, -1)
   const paidOnlyHere = daysBetween(

@@ -1,5 +1,6 @@
 import {addDays, belgradeClock, belgradeOffset, DAY_MS, HOUR_MS, type Day} from '../../calendar'
 import {dayField, instantField} from '../../contract/fields'
+import {birthDayField} from '../../contract/memberCards'
 import {searchKey} from '../../script'
 import {Refusal, cellRefusal, type FieldFormat} from './field'
 
@@ -40,7 +41,7 @@ function numberTheMonth(text: string): string {
 }
 
 /** The day that the text starts with, and what follows it. */
-function splitDay(given: unknown): [Day, string] | Refusal {
+function splitDay(given: unknown, valid = dayField): [Day, string] | Refusal {
   if (typeof given !== 'string') return NOT_A_DATE
   const value = numberTheMonth(given)
   let [written, year, month, date] = YEAR_FIRST.exec(value) ?? []
@@ -53,7 +54,7 @@ function splitDay(given: unknown): [Day, string] | Refusal {
     }
   }
   const day = `${year}-${twoDigits(month)}-${twoDigits(date)}`
-  return dayField.safeParse(day).success ? [day, value.slice(written.length)] : NOT_A_DATE
+  return valid.safeParse(day).success ? [day, value.slice(written.length)] : NOT_A_DATE
 }
 
 /** The offsets, in hours, at which Belgrade's clocks show that hour: none, one or two. */
@@ -106,11 +107,16 @@ export const start = instant(' 00:00')
 /** "Until 5 March" includes the 5th. */
 export const end = instant(' 23:59:59')
 
-export const calendarDay: FieldFormat<Day> = {
-  input: {kind: 'day'},
-  read(value) {
-    const parts = splitDay(value)
-    if (parts instanceof Refusal) return parts
-    return parts[1] === '' || TIME.test(parts[1]) ? parts[0] : NOT_A_DATE
-  },
+function dayAmong(valid: typeof dayField): FieldFormat<Day> {
+  return {
+    input: {kind: 'day'},
+    read(value) {
+      const parts = splitDay(value, valid)
+      if (parts instanceof Refusal) return parts
+      return parts[1] === '' || TIME.test(parts[1]) ? parts[0] : NOT_A_DATE
+    },
+  }
 }
+
+export const calendarDay = dayAmong(dayField)
+export const birthDay = dayAmong(birthDayField)
