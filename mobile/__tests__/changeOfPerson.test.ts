@@ -27,7 +27,6 @@ test('a change of person empties every other screen, but not Help while it is in
   const {user} = await launchSignedIn('vehicles/new')
   await type('vehicle-nickname', 'Mirin golf')
   await tap('tab-help')
-  await tap('help-add-note')
   await type('help-note', 'kod pumpe')
   await act(() => endSession(user.id))
   expect(screen.queryByDisplayValue('Mirin golf', anywhere)).toBeNull()
