@@ -1,4 +1,4 @@
-import {configSchema, type Config} from '@roadside/core/contract/config'
+import {configSchema, timeSchema, type Config} from '@roadside/core/contract/config'
 import {sql} from 'drizzle-orm'
 import * as z from 'zod/mini'
 
@@ -13,7 +13,7 @@ export function publicConfig(settings: Settings): Config {
 
 const okSchema = z.object({status: z.literal('ok')})
 
-export const status: Feature = (api, {db, settings}) => {
+export const status: Feature = (api, {db, settings, now}) => {
   const config = {public: true}
 
   api.get(
@@ -29,6 +29,12 @@ export const status: Feature = (api, {db, settings}) => {
       await db.execute(sql`select 1`)
       return {status: 'ok' as const}
     }
+  )
+
+  api.get(
+    '/time',
+    {config, schema: {summary: 'The clock by which dates are judged', response: {200: timeSchema}}},
+    async (_, reply) => reply.header('cache-control', 'no-store').send({now: now().toISOString()})
   )
 
   api.get(

@@ -1,5 +1,5 @@
-import {addYear, daysBetween, type Day} from './calendar'
-import type {Membership} from './contract/membership'
+import {addDays, addYear, daysBetween, type Day} from './calendar'
+import type {Membership, TierPeriod} from './contract/membership'
 import {MEMBERSHIP_TIERS} from './contract/membershipTiers'
 
 export const MEMBERSHIP_EXPIRING_DAYS = 30
@@ -45,4 +45,35 @@ export function tierOn(
   const isExpiring = daysBetween(today, running.validTo) <= MEMBERSHIP_EXPIRING_DAYS
   const isUpgrade = MEMBERSHIP_TIERS.indexOf(next.tier) > MEMBERSHIP_TIERS.indexOf(running.tier)
   return isExpiring && isUpgrade ? next.tier : running.tier
+}
+
+/**
+ * The running tier and those paid ahead, with neighbouring years of one tier joined. In `years`,
+ * oldest first, `validFrom` is the start of the unbroken run.
+ */
+export function tierPeriods(years: TierPeriod[], today: Day): TierPeriod[] {
+  const periods: TierPeriod[] = []
+  years.forEach((year, index) => {
+    if (year.validTo < today) return
+    const before = years[index - 1]?.validTo
+    const validFrom = before && before >= year.validFrom ? addDays(before, 1) : year.validFrom
+    const last = periods.at(-1)
+    if (last && (last.tier === year.tier || validFrom > year.validTo)) last.validTo = year.validTo
+    else periods.push({tier: year.tier, validFrom, validTo: year.validTo})
+  })
+  const [running, next, ...later] = periods
+  const startsEarly = running && next && tierOn(years, today) === next.tier
+  return startsEarly ? [{...next, validFrom: today}, ...later] : periods
+}
+
+/** What the card shows on that day: one tier with its own last day, and what follows it. */
+export function cardPeriods(
+  membership: Pick<Membership, 'tier' | 'validFrom' | 'validTo' | 'periods'>,
+  today: Day
+): [running: TierPeriod, ...later: TierPeriod[]] {
+  const {periods} = membership
+  const [running = periods.at(-1) ?? membership, ...later] = periods.filter(
+    ({validTo}) => validTo >= today
+  )
+  return [running, ...later]
 }

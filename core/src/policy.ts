@@ -41,16 +41,14 @@ const nameKey = (name: string): string =>
     .sort()
     .join('')
 
+/** A car's cover is the same cover in whoever's name it stands. */
 function insureTheSame(one: Subject, other: Subject): boolean {
-  return (
-    one.productId === other.productId &&
-    one.plate === other.plate &&
-    nameKey(one.insuredName) === nameKey(other.insuredName)
-  )
+  if (one.productId !== other.productId || one.plate !== other.plate) return false
+  return one.plate !== null || nameKey(one.insuredName) === nameKey(other.insuredName)
 }
 
 /** A year that starts on the day another ends is its renewal, not a second policy. */
-function duplicates(wanted: Subject, held: Subject): boolean {
+export function duplicates(wanted: Subject, held: Subject): boolean {
   const sharedDaysAllowed = coversTrip(wanted.category) ? 0 : 1
   return (
     insureTheSame(wanted, held) &&
@@ -59,7 +57,7 @@ function duplicates(wanted: Subject, held: Subject): boolean {
   )
 }
 
-/** A paid policy for the same product, person and vehicle that shares days with the wanted one. */
+/** A paid policy for the same product and vehicle, or person, that shares days with the wanted one. */
 export function overlappingPolicy<P extends Subject & Dated>(
   wanted: Subject,
   policies: readonly P[]

@@ -1,5 +1,7 @@
 import {addDays, addYear, daysBetween, type Day} from './calendar'
 import type {InsuranceCategory} from './contract/insuranceProducts'
+import {formatDay} from './format'
+import type {Bilingual} from './language'
 import {refusal} from './refusal'
 
 export const MAX_DAYS_AHEAD = 60
@@ -22,15 +24,20 @@ export interface PeriodRefusal {
   message: string
 }
 
+const written = (day: Day): Bilingual => ({sr: formatDay(day, 'sr-Cyrl'), en: formatDay(day, 'en')})
+
+// Two name their date, since the phone's own may be wrong. A Serbian date ends in a full stop.
 const REFUSALS = {
-  past: refusal('policyPeriod.past', {
-    sr: 'Осигурање може да почне најраније данас.',
-    en: 'The cover can start today at the earliest.',
-  }),
-  farAhead: refusal('policyPeriod.farAhead', {
-    sr: `Осигурање може да почне најкасније за ${MAX_DAYS_AHEAD} дана.`,
-    en: `The cover can start at most ${MAX_DAYS_AHEAD} days from today.`,
-  }),
+  past: (today: Bilingual) =>
+    refusal('policyPeriod.past', {
+      sr: `Осигурање може да почне најраније данас, ${today.sr}`,
+      en: `The cover can start today at the earliest, ${today.en}.`,
+    }),
+  farAhead: (latest: Bilingual) =>
+    refusal('policyPeriod.farAhead', {
+      sr: `Осигурање може да почне најкасније за ${MAX_DAYS_AHEAD} дана, ${latest.sr}`,
+      en: `The cover can start at most ${MAX_DAYS_AHEAD} days from today, on ${latest.en}.`,
+    }),
   noReturn: refusal('policyPeriod.noReturn', {
     sr: 'Изаберите датум повратка.',
     en: 'Choose the return date.',
@@ -54,8 +61,9 @@ export function daysCovered({startDate, endDate}: Period): number {
 }
 
 export function startRefusal(startDate: Day, today: Day): string | null {
-  if (startDate < today) return REFUSALS.past
-  return startDate > latestStart(today) ? REFUSALS.farAhead : null
+  if (startDate < today) return REFUSALS.past(written(today))
+  const latest = latestStart(today)
+  return startDate > latest ? REFUSALS.farAhead(written(latest)) : null
 }
 
 /** Why these dates cannot be insured, or null. `today` is Belgrade's. */
@@ -90,4 +98,12 @@ export function movedPeriod(held: Period & {category: InsuranceCategory}, startD
 export function renewalStart({endDate}: Period, today: Day): Day {
   if (endDate < today) return today
   return endDate > latestStart(today) ? latestStart(today) : endDate
+}
+
+/** The day before the cover starts, or the last of the product's days after payment if later. */
+export function lastWithdrawalDay(period: Period, paidOn: Day | null, withdrawalDays = 0): Day {
+  const eve = addDays(period.startDate, -1)
+  if (!paidOn || withdrawalDays === 0) return eve
+  const allowed = addDays(paidOn, Math.min(withdrawalDays, daysBetween(paidOn, period.endDate)))
+  return allowed > eve ? allowed : eve
 }

@@ -1,7 +1,7 @@
 import {randomUUID} from 'node:crypto'
 import {setTimeout as sleep} from 'node:timers/promises'
 
-import {addDays, belgradeDay} from '@roadside/core/calendar'
+import {addDays, addYear, belgradeDay} from '@roadside/core/calendar'
 import type {Session} from '@roadside/core/contract/account'
 import type {Checkout} from '@roadside/core/contract/payments'
 import {toDinars} from '@roadside/core/money'
@@ -21,7 +21,10 @@ const POLLS = 8
 export class Promises {
   readonly policies = new Map<string, {userId: string; number?: string; cancelled: boolean}>()
   readonly payments = new Map<string, {captured: boolean}>()
-  readonly refundedByStaff = new Set<string>()
+  /** By staff at the gateway, or by the buyer's withdrawal. */
+  readonly refunded = new Set<string>()
+  /** The last day that each membership payment was offered with. */
+  readonly offeredYears = new Map<string, string>()
   readonly deletedUsers = new Set<string>()
 }
 
@@ -39,13 +42,14 @@ export function buyer(stage: Stage, {token, user}: Session, luck: Dice, promises
   }
 
   /** Pays on every page that the taps return, so a second page would be a second charge. */
-  async function tryCard(input: object) {
+  async function tryCard(input: {validTo?: string}) {
     const taps = Array.from({length: luck.pick([1, 2, 3])}, () => call('POST', '/payments', input))
     const pages: Checkout[] = (await Promise.all(taps)).flatMap(({status, body}) =>
       status === 201 ? body : []
     )
     for (const {paymentId} of pages) {
       if (!promises.payments.has(paymentId)) promises.payments.set(paymentId, {captured: false})
+      if (input.validTo) promises.offeredYears.set(paymentId, input.validTo)
     }
     const button = luck.chance(0.2) ? 'refused' : luck.chance(0.05) ? 'slow' : 'approved'
     const [walksAway, cancels, isRefunded] = [0.04, 0.12, 0.03].map(luck.chance)
@@ -58,7 +62,7 @@ export function buyer(stage: Stage, {token, user}: Session, luck: Dice, promises
     ])
     const status = await watch(page.paymentId)
     if (status === 'captured' && isRefunded) {
-      promises.refundedByStaff.add(page.paymentId)
+      promises.refunded.add(page.paymentId)
       await stage.bank.press(page.redirectUrl, 'refund')
       return 'left'
     }
@@ -81,28 +85,50 @@ export function buyer(stage: Stage, {token, user}: Session, luck: Dice, promises
     }
   }
 
+  /** Now and then the same car again under another name, while the first try is still unsettled. */
   async function insure() {
     const product = luck.pick(SAMPLE_PRODUCTS)
     const tier = luck.pick(product.tiers)
-    const [id, startDate] = [randomUUID(), addDays(belgradeDay(Date.now()), 7)]
-    const {status, body} = await call('POST', '/policies', {
-      ...{id, productId: product.id, tierName: tier.name.sr, startDate, endDate: startDate},
-      ...{insuredName: 'Ime Prezime', plate: 'BG123AB', termsAccepted: true},
-      priceRsd: toDinars(tier.priceRsd.para),
+    const startDate = addDays(belgradeDay(Date.now()), 7)
+    const names = luck.chance(0.3) ? ['Ime Prezime', 'Drugo Ime'] : ['Ime Prezime']
+    const tries = names.map(async (insuredName) => {
+      const id = randomUUID()
+      const {status, body} = await call('POST', '/policies', {
+        ...{id, productId: product.id, tierName: tier.name.sr, startDate, endDate: startDate},
+        ...{insuredName, plate: 'BG123AB', termsAccepted: true},
+        priceRsd: toDinars(tier.priceRsd.para),
+      })
+      if (status !== 201) throw new Error(`A good policy was refused: ${body.detail}`)
+      await pay({purpose: 'insurance', policyId: id, secondPolicy: false})
+      await changeMind(id)
     })
-    if (status !== 201) throw new Error(`A good policy was refused: ${body.detail}`)
+    await Promise.all(tries)
+  }
 
-    await pay({purpose: 'insurance', policyId: id})
-    const number = (await call('GET', `/policies/${id}`)).body.policyNumber
-    const cancelled =
-      luck.chance(0.3) && (await call('POST', `/policies/${id}/cancel`)).status === 200
+  async function changeMind(id: string) {
+    const {policyNumber: number, paymentId} = (await call('GET', `/policies/${id}`)).body
+    const path = `/policies/${id}/${number ? 'withdraw' : 'cancel'}`
+    const taps = luck.chance(0.3) ? await Promise.all([call('POST', path), call('POST', path)]) : []
+    const cancelled = taps.some(({status}) => status === 200)
+    if (cancelled && number) {
+      promises.payments.set(paymentId, {captured: true})
+      promises.refunded.add(paymentId)
+    }
     promises.policies.set(id, {userId: user.id, number, cancelled})
+  }
+
+  /** Sends the date that the screen showed at first, however many tries it takes. */
+  async function renew() {
+    const {body: card} = await call('GET', '/me/membership')
+    const validTo = addYear(card?.status === 'active' ? card.validTo : belgradeDay(Date.now()))
+    await pay({...renewal, validTo})
+    if (luck.chance(0.3)) await pay({...renewal, validTo})
   }
 
   const {id: tier, priceRsd} = luck.pick(SAMPLE_MEMBERSHIP_TIERS)
   const renewal = {purpose: 'membership', tier, priceRsd: toDinars(priceRsd.para)}
   return {
-    purchase: () => (luck.chance(0.35) ? pay(renewal) : insure()),
+    purchase: () => (luck.chance(0.35) ? renew() : insure()),
     /** With a card just submitted, the worst moment to. */
     async deleteAccount() {
       const {status, body} = await call('POST', '/payments', renewal)

@@ -1,3 +1,4 @@
+import {duplicates} from '@roadside/core/policy'
 import {and, isNotNull} from 'drizzle-orm'
 
 import {users} from '../../src/accounts/tables'
@@ -42,13 +43,43 @@ export async function brokenPromises(db: Db, promises: Promises): Promise<string
   }
   for (const [id, {captured}] of promises.payments) {
     const status = storedPayments.get(id)?.status
-    const promised = promises.refundedByStaff.has(id) ? 'refunded' : 'captured'
+    const promised = promises.refunded.has(id) ? 'refunded' : 'captured'
     if (!status) discrepancies.push(`payment lost: ${id}`)
     else if (captured && status !== promised)
       discrepancies.push(`${promised} became ${status}: ${id}`)
   }
+  discrepancies.push(
+    ...paidTwice([...storedPolicies.values()], [...storedPayments.values()], promises)
+  )
   for (const id of promises.deletedUsers) {
     if (storedUsers.has(id)) discrepancies.push(`deletion lost: ${id}`)
   }
   return discrepancies
+}
+
+/** No buyer of the drill asks for a second policy, or for two years with one date. */
+function paidTwice(sold, charges, {offeredYears}: Promises): string[] {
+  const paid = sold
+    .filter(({status, userId}) => status === 'paid' && userId)
+    .map((policy) => ({...policy, category: policy.cover.category}))
+  const twice = paid.filter((one) =>
+    paid.some((other) => other.userId === one.userId && other !== one && duplicates(one, other))
+  )
+  // A refund moves the later years back, so that their dates are offered again.
+  const hadRefund = (userId) =>
+    charges.some(
+      (one) => one.userId === userId && one.tier && one.status === 'refunded' && !one.failure
+    )
+  const years = charges
+    .filter(
+      ({id, status, userId}) =>
+        status === 'captured' && userId && offeredYears.has(id) && !hadRefund(userId)
+    )
+    .map(({id, userId}) => `${userId} until ${offeredYears.get(id)}`)
+  return [
+    ...twice.map(({policyNumber}) => `same cover twice: ${policyNumber}`),
+    ...years
+      .filter((year, index) => years.indexOf(year) < index)
+      .map((year) => `same year twice: ${year}`),
+  ]
 }

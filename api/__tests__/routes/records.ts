@@ -34,8 +34,9 @@ export function validBodies(shop: Shop, id: string = randomUUID()): Record<strin
 /** A member with a record of every kind, in its finished and its open state, and their ids. */
 export async function memberWithRecords(shop: Shop) {
   const member = await shop.newUser()
-  const add = async (path) => (await member.post(path, validBodies(shop)[`POST ${path}`])).body.id
-  const policies = [await add('/policies'), await add('/policies')]
+  const add = async (path, change = {}) =>
+    (await member.post(path, {...validBodies(shop)[`POST ${path}`], ...change})).body.id
+  const policies = [await add('/policies'), await add('/policies', {plate: 'NS456CD'})]
   const [paid, open] = [
     await shop.checkOut(member, policies[0]),
     await shop.checkOut(member, policies[1]),

@@ -20,8 +20,9 @@ export async function audit(db: Db, orders: Order[]) {
     if (state === 'approved') discrepancies.push(`money left on hold: ${orderId}`)
   }
 
-  for (const {id, orderId, status, purpose, policyId, userId} of ours) {
+  for (const {id, orderId, status, purpose, policyId, userId, refundAskedAt} of ours) {
     const state = theirs.get(orderId)?.state
+    if (refundAskedAt && state !== 'refunded') discrepancies.push(`refund not made: ${orderId}`)
     for (const ending of ['captured', 'refunded']) {
       if ((status === ending) === (state === ending)) continue
       discrepancies.push(`ledgers differ: ${orderId} is ${status} here and ${state} there`)

@@ -1,7 +1,9 @@
+import {eq} from 'drizzle-orm'
 import {extractText} from 'unpdf'
 import {expect, test} from 'vitest'
 
-import {problem, shopForFile} from './shop'
+import {catalogueItems} from '../../src/catalogues/tables'
+import {CASCO, problem, shopForFile} from './shop'
 
 const shop = await shopForFile()
 
@@ -38,4 +40,38 @@ test('an unpaid policy has none', async () => {
   expect(await buyer.get(`/policies/${id}/certificate`)).toMatchObject(
     problem(409, 'no-certificate')
   )
+})
+
+test('the mail names both companies, and carries the certificate with its terms', async () => {
+  const {buyer, checkout, policy} = await shop.atCardPage()
+  await shop.pay(checkout)
+  const [{text, attachments}] = await shop.mailsTo(buyer)
+  expect(attachments[0].filename).toBe(`${(await policy()).policyNumber}.pdf`)
+  const pdf = new Uint8Array(Buffer.from(attachments[0].content, 'base64'))
+  const printed = (await extractText(pdf, {mergePages: true})).text
+  expect(printed).toContain('Report damage within three days')
+  for (const fact of [
+    'Demo Insurance',
+    'Demo Drivers’ Association',
+    '000000002',
+    '+44 7700 900303',
+  ]) {
+    expect(text).toContain(fact)
+    expect(printed).toContain(fact)
+  }
+})
+
+test('with no insurer named, no policy is sold, and the rest goes on', async () => {
+  const {buyer, id, checkout} = await shop.atCardPage()
+  await shop.pay(checkout)
+  const removed = await shop.db
+    .delete(catalogueItems)
+    .where(eq(catalogueItems.catalogue, 'companies'))
+    .returning()
+  expect(await buyer.post('/policies', {...CASCO, startDate: shop.today()})).toMatchObject(
+    problem(503, 'purchases-unavailable', {detail: expect.stringContaining('insurer')})
+  )
+  expect((await buyer.get(`/policies/${id}/certificate`)).status).toBe(200)
+  await shop.join(buyer)
+  await shop.db.insert(catalogueItems).values(removed)
 })

@@ -1,4 +1,4 @@
-import {addDays, HOUR_MS} from '@roadside/core/calendar'
+import {addDays, addYear, HOUR_MS} from '@roadside/core/calendar'
 import fc from 'fast-check'
 import {expect, test} from 'vitest'
 
@@ -22,12 +22,32 @@ const pick = <Item>(items: Item[], back: number) => items.at(-1 - (back % items.
 
 async function pay({buyer}: World, purchase: Purchase) {
   const {policyId, policyStatus, open} = purchase
-  const input = policyId ? {purpose: 'insurance', policyId} : shop.membershipBody()
+  const input = policyId
+    ? {purpose: 'insurance', policyId, secondPolicy: false}
+    : shop.membershipBody()
   const {status, body} = await buyer.post('/payments', input)
   const isOver = policyId && ['paid', 'cancelled'].includes(policyStatus)
-  expect(status).toBe(isOver ? 409 : 201)
+  const isRefused =
+    isOver || (!open && !purchase.rivals.every((rival) => rival.open?.giveUp() ?? true))
+  expect(status).toBe(isRefused ? 409 : 201)
   if (open) expect(body).toEqual(open.checkout)
-  else if (!isOver) purchase.attempts.push(new Attempt(body))
+  else if (!isRefused) purchase.attempts.push(new Attempt(body))
+}
+
+/** Join on a screen that has not heard of any year bought since. */
+async function joinAgain(world: World) {
+  if (!world.purchases.some(({policyId, timesPaid}) => !policyId && timesPaid > 0)) return
+  const order = {...shop.membershipBody(), validTo: addYear(addDays(shop.today(), -1))}
+  expect((await world.buyer.post('/payments', order)).body.type).toBe('/problems/period-changed')
+}
+
+async function withdraw({buyer}: World, {policyId, attempts}: Purchase) {
+  if (!policyId) return
+  const paid = attempts.find((one) => one.boughtSomething)
+  expect((await buyer.post(`/policies/${policyId}/withdraw`)).status).toBe(paid ? 200 : 409)
+  if (!paid) return
+  paid.status = 'refunded'
+  expect(stateOf(paid)).toBe('refunded')
 }
 
 async function cancelPayment({buyer}: World, purchase: Purchase, back: number) {
@@ -78,7 +98,7 @@ async function timeout(world: World) {
   await shop.runJobs()
 }
 
-const BY_THE_BUYER = {pay, cancelPayment, cancelPolicy, deleteAccount}
+const BY_THE_BUYER = {pay, joinAgain, withdraw, cancelPayment, cancelPolicy, deleteAccount}
 const STEPS = {
   ...BY_THE_BUYER,
   approve: press('approved'),
@@ -90,6 +110,8 @@ const STEPS = {
 }
 const WEIGHTS: Record<keyof typeof STEPS, number> = {
   pay: 14,
+  joinAgain: 2,
+  withdraw: 3,
   approve: 10,
   refuse: 4,
   slow: 3,
@@ -109,12 +131,13 @@ const step = fc.record({
       arbitrary: fc.constant(name as keyof typeof STEPS),
     }))
   ),
-  purchase: fc.nat(1),
+  purchase: fc.constantFrom(0, 0, 1, 2, 2),
   back: mostlyZero,
   age: mostlyZero,
 })
 
 async function expectTheModel(world: World) {
+  for (const purchase of world.purchases) purchase.replaceRivals()
   if (world.deleted) return
   const read = async (path: string) => (await world.buyer.get(path)).body
   const listed: {id: string; status: string}[] = await read('/payments')
@@ -136,8 +159,12 @@ test('in any order of events, the money kept equals what was issued', async () =
   const seen = new Set<string>()
   const story = fc.asyncProperty(fc.array(step, {minLength: 20, maxLength: 40}), async (steps) => {
     const buyer = await shop.newUser()
-    const {id} = await shop.draft(buyer, {startDate: addDays(shop.today(), 30)})
-    const world = {buyer, purchases: [new Purchase(id), new Purchase()], deleted: false}
+    const startDate = addDays(shop.today(), 30)
+    const older = new Purchase((await shop.draft(buyer, {startDate, insuredName: 'Drugo Ime'})).id)
+    const newer = new Purchase((await shop.draft(buyer, {startDate})).id)
+    ;[older.rivals, newer.rivals] = [[newer], [older]]
+    const world = {buyer, purchases: [older, newer, new Purchase()], deleted: false}
+    await pay(world, newer)
 
     for (const {name, purchase, back, age} of steps) {
       if (world.deleted && name in BY_THE_BUYER) continue

@@ -40,7 +40,19 @@ export class Purchase {
   readonly attempts: Attempt[] = []
   cancelled = false
 
+  /** Tries at the same car under another name. */
+  rivals: Purchase[] = []
+
   constructor(readonly policyId?: string) {}
+
+  /** Once this is issued, its rivals end, whatever the bank is doing with their cards. */
+  replaceRivals() {
+    if (!this.attempts.some((one) => one.boughtSomething)) return
+    for (const rival of this.rivals.splice(0)) {
+      rival.cancelled = true
+      if (rival.open) rival.open.status = 'failed'
+    }
+  }
 
   get open() {
     return this.attempts.find(({status}) => status === 'created')

@@ -71,7 +71,7 @@ test('today is Belgrade’s, and the refusal is in the buyer’s language', asyn
   shop.clock.set('2027-03-05T23:30:00Z')
   const input = {...CASCO, startDate: '2027-03-05'}
   const {body} = await buyer.post('/policies', input, {'accept-language': 'sr-Latn'})
-  expect(body.detail).toBe('Osiguranje može da počne najranije danas.')
+  expect(body.detail).toBe('Osiguranje može da počne najranije danas, 6. 3. 2027.')
 })
 
 test('a trip keeps its own dates and no vehicle, and its length when it is moved', async () => {

@@ -1,42 +1,23 @@
 import {bothLanguages} from '@roadside/core/content/fields/texts'
-import {insuranceProducts} from '@roadside/core/content/kinds/insuranceProducts'
+import {companies, serveCompany} from '@roadside/core/content/kinds/companies'
+import {insuranceProducts, type StoredProduct} from '@roadside/core/content/kinds/insuranceProducts'
 import {membershipTiers} from '@roadside/core/content/kinds/membershipTiers'
-import type {InsuranceCategory} from '@roadside/core/contract/insuranceProducts'
+import type {Company} from '@roadside/core/contract/companies'
 import type {MembershipTierId} from '@roadside/core/contract/membershipTiers'
-import type {Bilingual} from '@roadside/core/language'
+import type {Bilingual, Language} from '@roadside/core/language'
 
 import type {Db} from '../db/database'
 import {readRows} from './store'
 
 // A sale reads the database, because a snapshot's price can be a second out of date.
 
-export interface ProductOffer {
-  id: string
-  name: Bilingual
-  category: InsuranceCategory
-  coverage: Bilingual[]
-  exclusions: Bilingual[]
-  terms: Bilingual
-  tiers: {name: Bilingual; description: Bilingual; pricePara: number}[]
+export async function findProduct(db: Db, id: string): Promise<StoredProduct | undefined> {
+  const [row] = await readRows(db, insuranceProducts, [id])
+  return row?.item
 }
 
-export async function findProduct(db: Db, id: string): Promise<ProductOffer | undefined> {
-  const [row] = await readRows(db, insuranceProducts, [id])
-  if (!row) return undefined
-  const product = row.item
-  return {
-    id,
-    name: bothLanguages(product.name),
-    category: product.category,
-    coverage: product.coverage.map(bothLanguages),
-    exclusions: product.exclusions.map(bothLanguages),
-    terms: bothLanguages(product.terms),
-    tiers: product.tiers.map(({name, description, priceRsd}) => ({
-      name: bothLanguages(name),
-      description: bothLanguages(description ?? {sr: ''}),
-      pricePara: priceRsd.para,
-    })),
-  }
+export async function readCompanies(db: Db, language: Language): Promise<Company[]> {
+  return (await readRows(db, companies)).map(({item}) => serveCompany(item, language))
 }
 
 export interface MembershipOffer {

@@ -44,9 +44,12 @@ export class Jobs {
     run: (payload: Payload) => Promise<void>
   ): Enqueue<Payload> {
     this.kinds.set(name, {run})
-    return async (tx, payload) => {
-      await tx.insert(jobs).values({id: randomUUID(), name, payload, runAt: this.now()})
-    }
+    return (tx, payload) => this.enqueue(tx, name, payload)
+  }
+
+  /** For code that cannot be handed what `define` returned. */
+  async enqueue(tx: Db, name: string, payload: object): Promise<void> {
+    await tx.insert(jobs).values({id: randomUUID(), name, payload, runAt: this.now()})
   }
 
   /** Runs at the first start, and from then on `everyMs` after each run ends. */

@@ -1,10 +1,17 @@
 import type {Enqueue, Jobs} from '../jobs/jobs'
 
+export interface Attachment {
+  filename: string
+  content: string
+  encoding: 'base64'
+}
+
 /** Plain text, already in the recipient's language. */
 export interface Message {
   to: string
   subject: string
   text: string
+  attachments?: Attachment[]
 }
 
 export type Deliver = (message: Message) => Promise<void>

@@ -1,6 +1,7 @@
 import type {UserRow} from '../accounts/tables'
 import {lockUserIfAny, stillThere} from '../accounts/users'
 import type {Db} from '../db/database'
+import type {Jobs} from '../jobs/jobs'
 import type {Mail} from '../mail/mail'
 import type {Services} from '../services'
 
@@ -14,16 +15,17 @@ export interface Sale {
   buyer: UserRow | undefined
   now: Date
   mail: Mail
+  jobs: Jobs
 }
 
 export function withBuyerLocked<Result>(
-  {db, now, mail}: Services,
+  {db, now, mail, jobs}: Services,
   userId: string | null,
   work: (sale: Sale) => Promise<Result>
 ): Promise<Result> {
   return db.transaction(async (tx) => {
     const buyer = userId ? await lockUserIfAny(tx, userId) : undefined
-    return work({tx, buyer, now: now(), mail})
+    return work({tx, buyer, now: now(), mail, jobs})
   })
 }
 

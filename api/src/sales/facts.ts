@@ -1,3 +1,5 @@
+import {companyDetails, ROLE_NAMES} from '@roadside/core/companies'
+import type {Company} from '@roadside/core/contract/companies'
 import {formatDay, formatDayAndTime, formatMoney} from '@roadside/core/format'
 import {inLanguage, type Bilingual, type Language} from '@roadside/core/language'
 import type {MembershipPeriod} from '@roadside/core/membership'
@@ -26,6 +28,10 @@ export function policyFacts(policy: PolicyRow, language: Language): Fact[] {
     [{sr: 'Возило', en: 'Vehicle'}, policy.plate],
     [{sr: 'Период осигурања', en: 'Period of cover'}, period.join(' – ')],
   ])
+}
+
+export function companyFacts(company: Company, language: Language): Fact[] {
+  return factsIn(language, [[ROLE_NAMES[company.id], company.name], ...companyDetails(company)])
 }
 
 export type MemberCard = MembershipPeriod & {memberNumber: string}

@@ -1,14 +1,25 @@
+import {companyIn} from '@roadside/core/companies'
+import {bothLanguages} from '@roadside/core/content/fields/texts'
+import {coverOf, showCover, termsVersionOf, type SoldCover} from '@roadside/core/content/soldCover'
 import type {MembershipTierId} from '@roadside/core/contract/membershipTiers'
-import {inLanguage, LANGUAGES, type Bilingual} from '@roadside/core/language'
+import {inLanguage, LANGUAGES, type Bilingual, type Language} from '@roadside/core/language'
 import {toDinars} from '@roadside/core/money'
 
-import {findMembershipTier, findProduct, type MembershipOffer} from '../catalogues/offers'
+import {
+  findMembershipTier,
+  findProduct,
+  readCompanies,
+  type MembershipOffer,
+} from '../catalogues/offers'
 import type {Db} from '../db/database'
-import {notOnSale, priceChanged} from './problems'
-import type {SoldCover} from './tables'
+import {insurerUnnamed, notOnSale, priceChanged, termsChanged} from './problems'
 
 export function goesByName(text: Bilingual, name: string): boolean {
   return LANGUAGES.some((language) => inLanguage(text, language) === name.normalize('NFC'))
+}
+
+export async function isInsurerNamed(db: Db): Promise<boolean> {
+  return companyIn(await readCompanies(db, 'en'), 'insurer') !== undefined
 }
 
 export async function coverOnSale(
@@ -16,16 +27,12 @@ export async function coverOnSale(
   productId: string,
   tierName: string
 ): Promise<{cover: SoldCover; pricePara: number}> {
+  if (!(await isInsurerNamed(db))) throw insurerUnnamed()
   const product = await findProduct(db, productId)
   if (!product) throw notOnSale({field: 'productId'})
-  const {name: productName, category, coverage, exclusions, terms} = product
-  const tier = product.tiers.find(({name}) => goesByName(name, tierName))
+  const tier = product.tiers.find(({name}) => goesByName(bothLanguages(name), tierName))
   if (!tier) throw notOnSale({field: 'tierName'})
-  const ofTier = {tierName: tier.name, tierDescription: tier.description}
-  return {
-    cover: {productName, category, coverage, exclusions, terms, ...ofTier},
-    pricePara: tier.pricePara,
-  }
+  return {cover: coverOf(product, tier), pricePara: tier.priceRsd.para}
 }
 
 export async function membershipOnSale(db: Db, id: MembershipTierId): Promise<MembershipOffer> {
@@ -37,4 +44,9 @@ export async function membershipOnSale(db: Db, id: MembershipTierId): Promise<Me
 export function requireSeenPrice(pricePara: number, seenRsd: number): void {
   const priceRsd = toDinars(pricePara)
   if (priceRsd !== seenRsd) throw priceChanged({field: 'priceRsd', members: {priceRsd}})
+}
+
+export function requireSeenTerms(cover: SoldCover, seenVersion: string, language: Language): void {
+  if (termsVersionOf(cover) === seenVersion) return
+  throw termsChanged({members: {cover: showCover(cover, language)}})
 }

@@ -11,6 +11,26 @@ export const termsChanged = problem(409, 'terms-changed', {
   sr: 'Услови овог осигурања су у међувремену промењени. Ништа није наплаћено. Отворите производ и купите га по новим условима.',
   en: 'The terms of this insurance have changed in the meantime. Nothing was charged. Open the product and buy it on the new terms.',
 })
+export const periodChanged = problem(409, 'period-changed', {
+  sr: 'Ваше чланство је у међувремену промењено. Ништа није наплаћено; проверите нове датуме.',
+  en: 'Your membership has changed in the meantime. Nothing was charged; check the new dates.',
+})
+export const alreadyInsured = problem(409, 'already-insured', {
+  sr: 'Већ имате плаћену полису са истим покрићем у том периоду.',
+  en: 'You already have a paid policy with the same cover in that period.',
+})
+export const tooLateToWithdraw = problem(409, 'too-late-to-withdraw', {
+  sr: 'Рок за одустанак у апликацији је прошао. Обратите се осигуравачу.',
+  en: 'The time to withdraw in the app has passed. Contact the insurer.',
+})
+export const notPaid = problem(409, 'not-paid', {
+  sr: 'Ово није плаћено.',
+  en: 'This is not paid.',
+})
+export const buyerGone = problem(409, 'buyer-gone', {
+  sr: 'Купац је обрисао налог, па потврда нема коме да се пошаље.',
+  en: 'The buyer deleted their account, so there is no one to send the receipt to.',
+})
 export const startDatePassed = problem(409, 'start-date-passed', {
   sr: 'Датум почетка осигурања је прошао. Изаберите нови.',
   en: 'The start date has passed. Choose a new one.',
@@ -50,6 +70,10 @@ export const paidFarAhead = problem(409, 'paid-far-ahead', {
 export const purchasesUnavailable = problem(503, 'purchases-unavailable', {
   sr: 'Куповина у апликацији тренутно није могућа.',
   en: 'Buying in the app is unavailable at present.',
+})
+export const insurerUnnamed = problem(503, 'purchases-unavailable', {
+  sr: 'Полисе тренутно нису у продаји, јер осигуравач још није наведен.',
+  en: 'Policies are not on sale at present, because the insurer is not named yet.',
 })
 export const gatewayUnreachable = problem(503, 'gateway-unreachable', {
   sr: 'Банка се тренутно не одазива. Ништа није наплаћено; покушајте поново.',

@@ -2,34 +2,42 @@ import {and, eq, isNull} from 'drizzle-orm'
 
 import type {Db} from '../db/database'
 import type {Feature} from '../http/api'
-import {loopbackOrigin} from '../http/loopback'
 import type {Services} from '../services'
-import {httpGateway} from './gateway/httpGateway'
+import {configuredGateway} from './gateway/httpGateway'
 import {membershipRoutes} from './membership/routes'
+import {isInsurerNamed} from './onSale'
 import {callbackRoute} from './payments/callback'
 import {fail} from './payments/endings'
 import {IS_OPEN} from './payments/records'
 import {paymentRoutes} from './payments/routes'
 import {SWEEP_EVERY_MS, sweepPayments} from './payments/sweep'
+import {defineCertificateMail} from './policies/certificateMail'
 import {policyRoutes} from './policies/routes'
 import {payments, policies} from './tables'
 
 export const sales: Feature = (api, services) => {
   const {settings, jobs, beforeUserDeletion} = services
-  const gateway = settings.gateway && httpGateway(settings.gateway, () => loopbackOrigin(api))
+  const gateway = configuredGateway(api, settings)
 
-  policyRoutes(api, services)
+  defineCertificateMail(services)
+  policyRoutes(api, services, gateway)
   paymentRoutes(api, services, gateway)
   membershipRoutes(api, services)
   beforeUserDeletion.push((tx, userId) => dropUnfinishedPurchases(services, tx, userId))
   if (!gateway) return
   api.register(async (scope) => callbackRoute(scope, services, gateway))
   jobs.every('sweep-payments', SWEEP_EVERY_MS, () => sweepPayments(services, gateway))
+  api.addHook('onListen', () => warnOfUnnamedInsurer(services))
+}
+
+async function warnOfUnnamedInsurer({db, log}: Services): Promise<void> {
+  if (await isInsurerNamed(db)) return
+  log.warn('policies are not sold until the insurer is named: run "roadside import companies FILE"')
 }
 
 /** Issued policies stay, and so does every payment: money that still arrives must be returned. */
 async function dropUnfinishedPurchases(
-  {now, mail}: Services,
+  {now, mail, jobs}: Services,
   tx: Db,
   userId: string
 ): Promise<void> {
@@ -37,7 +45,7 @@ async function dropUnfinishedPurchases(
     .select()
     .from(payments)
     .where(and(eq(payments.userId, userId), IS_OPEN))
-  const sale = {tx, buyer: undefined, now: now(), mail}
+  const sale = {tx, buyer: undefined, now: now(), mail, jobs}
   for (const payment of open) await fail(sale, payment, 'cancelled')
   await tx.delete(policies).where(and(eq(policies.userId, userId), isNull(policies.policyNumber)))
 }

@@ -1,4 +1,4 @@
-import type {InsuranceCategory} from '@roadside/core/contract/insuranceProducts'
+import type {SoldCover} from '@roadside/core/content/soldCover'
 import {MEMBERSHIP_TIERS} from '@roadside/core/contract/membershipTiers'
 import {
   PAYMENT_FAILURES,
@@ -27,17 +27,6 @@ import {users} from '../accounts/tables'
 import {instant} from '../db/columns'
 import {memberRegister} from '../members/tables'
 
-/** A copy of what the buyer accepted, which no later change of the catalogue touches. */
-export interface SoldCover {
-  productName: Bilingual
-  category: InsuranceCategory
-  tierName: Bilingual
-  tierDescription: Bilingual
-  coverage: Bilingual[]
-  exclusions: Bilingual[]
-  terms: Bilingual
-}
-
 /** The order of creation, which `createdAt` cannot give for rows of the same millisecond. */
 const serial = () => bigint({mode: 'number'}).generatedAlwaysAsIdentity()
 
@@ -59,6 +48,8 @@ export const policies = pgTable(
     policyNumber: text().unique('policies_number_unique'),
     paymentId: uuid().references((): AnyPgColumn => payments.id),
     termsAcceptedAt: instant().notNull(),
+    /** The Belgrade day of its payment. Null until then, and on policies of the first format. */
+    issuedOn: date(),
     createdAt: instant().notNull(),
   },
   ({userId, serial, status, policyNumber, paymentId}) => [
@@ -99,6 +90,11 @@ export const payments = pgTable(
     expiresAt: instant().notNull(),
     capturedAt: instant(),
     failedAt: instant(),
+    /** When the buyer gave up the purchase, or a later one took its place. */
+    givenUpAt: instant(),
+    /** When we decided to return the money. Null for a refund that the gateway made by itself. */
+    refundAskedAt: instant(),
+    refundReason: text(),
     refundedAt: instant(),
     /** When to ask the gateway next. Null once both sides agree on the ending. */
     checkAt: instant(),

@@ -1,6 +1,7 @@
 import type {Catalogue} from './definition'
 import {ads} from './kinds/ads'
 import {cameras} from './kinds/cameras'
+import {companies} from './kinds/companies'
 import {documents} from './kinds/documents'
 import {insuranceProducts} from './kinds/insuranceProducts'
 import {membershipTiers} from './kinds/membershipTiers'
@@ -15,4 +16,5 @@ export const CATALOGUES: Catalogue[] = [
   ads,
   insuranceProducts,
   membershipTiers,
+  companies,
 ]

@@ -10,8 +10,26 @@ export const productTierSchema = z.object({
   description: z.string(),
   /** For a year, or for one trip in the `travel` category. */
   priceRsd: z.number(),
+  /** Names this tier's cover and terms as they are now, in every language. */
+  termsVersion: z.optional(z.string()),
 })
 export type ProductTier = z.infer<typeof productTierSchema>
+
+/** Days after payment in which a policy can be withdrawn although its cover has begun. */
+const withdrawalDays = z._default(z.int(), 0)
+
+/** All that a buyer accepts, in one language. */
+export const shownCoverSchema = z.object({
+  productName: z.string(),
+  tierName: z.string(),
+  tierDescription: z.string(),
+  coverage: z.array(z.string()),
+  exclusions: z.array(z.string()),
+  terms: z.string(),
+  withdrawalDays,
+  termsVersion: z.optional(z.string()),
+})
+export type ShownCover = z.infer<typeof shownCoverSchema>
 
 export const insuranceProductSchema = z.object({
   id: z.string(),
@@ -23,6 +41,7 @@ export const insuranceProductSchema = z.object({
   exclusions: z.array(z.string()),
   /** Plain text; an empty line separates paragraphs. */
   terms: z.string(),
+  withdrawalDays,
   /** In the same order in every language. */
   tiers: z.array(productTierSchema).check(z.minLength(1)),
 })

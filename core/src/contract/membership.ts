@@ -5,6 +5,13 @@ import {MEMBERSHIP_TIERS} from './membershipTiers'
 
 export const MAX_YEARS_AHEAD = 50
 
+export const tierPeriodSchema = z.object({
+  tier: z.enum(MEMBERSHIP_TIERS),
+  validFrom: dayField,
+  validTo: dayField,
+})
+export type TierPeriod = z.infer<typeof tierPeriodSchema>
+
 /**
  * `GET /me/membership`, or null for one who never joined. It is `pending` only while a first
  * payment is open; a renewal shows here once it is captured, and not before.
@@ -20,6 +27,10 @@ export const membershipSchema = z.object({
   validFrom: dayField,
   /** The last valid day. */
   validTo: dayField,
+  /** The running tier and those paid ahead, each with its own dates. */
+  periods: z._default(z.array(tierPeriodSchema), []),
+  /** A card from the association's register is linked to the account. */
+  cardLinked: z._default(z.boolean(), false),
   status: z.enum(['pending', 'active', 'expired']),
   paymentId: z.nullable(idField),
 })

@@ -1,6 +1,7 @@
 import * as z from 'zod/mini'
 
-import {idField, instantField} from './fields'
+import {dayField, idField, instantField} from './fields'
+import {shownCoverSchema} from './insuranceProducts'
 import {MEMBERSHIP_TIERS} from './membershipTiers'
 import {problemSchema} from './problem'
 
@@ -14,13 +15,21 @@ export const MAX_FAILED_PAYMENTS_A_DAY = 100
 /** The price that the buyer saw. The server only compares it with its own. */
 export const seenPriceField = z.number().check(z.gte(0), z.lte(1_000_000_000))
 
+/**
+ * Whether the buyer wants cover that a paid policy of theirs already gives. False refuses it as
+ * `already-insured`. Left out, only a try that is older than the paid policy is refused.
+ */
+export const secondPolicyField = z.optional(z.boolean())
+
 /** `POST /payments` starts a payment or retries a failed one. A repeat returns the open one. */
 export const paymentInputSchema = z.discriminatedUnion('purpose', [
-  z.object({purpose: z.literal('insurance'), policyId: idField}),
+  z.object({purpose: z.literal('insurance'), policyId: idField, secondPolicy: secondPolicyField}),
   z.object({
     purpose: z.literal('membership'),
     tier: z.enum(MEMBERSHIP_TIERS),
     priceRsd: seenPriceField,
+    /** The last day that the buyer was offered. The server sells no other. */
+    validTo: z.optional(dayField),
   }),
 ])
 export type PaymentInput = z.infer<typeof paymentInputSchema>
@@ -31,7 +40,7 @@ export type Checkout = z.infer<typeof checkoutSchema>
 
 /**
  * `GET /payments/:id`, polled while `isOpen`, and `GET /payments`: the latest, newest first.
- * `POST /payments/:id/cancel` gives up one that awaits a card and answers with it.
+ * `POST /payments/:id/cancel` gives up one that awaits a card or has failed, and answers with it.
  */
 export const paymentSchema = z.object({
   id: idField,
@@ -49,6 +58,10 @@ export const paymentSchema = z.object({
   failure: z.nullable(z.enum(PAYMENT_FAILURES)),
   /** False while the card page is only open or abandoned. */
   cardSubmitted: z.boolean(),
+  /** The buyer gave up the purchase, or a later one took its place: nothing asks to pay it. */
+  givenUp: z._default(z.boolean(), false),
+  /** What it bought was taken back, and the gateway has yet to confirm the refund. */
+  refunding: z._default(z.boolean(), false),
   /** The card page, while open. If it is null then, repeat `POST /payments` to get it. */
   redirectUrl: z.nullable(z.string()),
   authorisationCode: z.nullable(z.string()),
@@ -70,12 +83,21 @@ export const saleProblemSchema = z.discriminatedUnion('type', [
   // 409. The bank is deciding on a card, or has paid: show that payment.
   z.extend(problemSchema, {type: z.literal('/problems/payment-in-progress'), paymentId: idField}),
   z.extend(problemSchema, {type: z.literal('/problems/already-paid'), paymentId: idField}),
-  // 409. The cover or terms differ from those accepted; `POST /policies` accepts the new ones.
-  z.extend(problemSchema, {type: z.literal('/problems/terms-changed')}),
+  // 409. The cover or terms differ from those accepted. Show `cover`, then send its version.
+  z.extend(problemSchema, {type: z.literal('/problems/terms-changed'), cover: shownCoverSchema}),
+  // 409. The membership changed since it was shown, so this year would run to `validTo`.
+  z.extend(problemSchema, {type: z.literal('/problems/period-changed'), validTo: dayField}),
+  // 409. That paid policy gives the same cover. Ask, then send `secondPolicy: true`.
+  z.extend(problemSchema, {
+    type: z.literal('/problems/already-insured'),
+    policyNumber: z.string(),
+    startDate: dayField,
+    endDate: dayField,
+  }),
   // 409. The product or tier has left the catalogue, or the policy was cancelled.
   z.extend(problemSchema, {type: z.literal('/problems/not-on-sale')}),
   z.extend(problemSchema, {type: z.literal('/problems/policy-cancelled')}),
-  // 503. No gateway is configured, or it did not answer and the same call may be repeated.
+  // 503. There is no gateway or no insurer, or the gateway did not answer and the same call may be repeated.
   z.extend(problemSchema, {type: z.literal('/problems/purchases-unavailable')}),
   z.extend(problemSchema, {type: z.literal('/problems/gateway-unreachable')}),
 ])

@@ -3,8 +3,8 @@ import * as z from 'zod/mini'
 import {refusal} from '../refusal'
 import {INSURED_NAME_MAX_LENGTH, insuredNameRefusal, normaliseName} from '../insuredName'
 import {dayField, idField, instantField, plateField, typedText} from './fields'
-import {INSURANCE_CATEGORIES} from './insuranceProducts'
-import {seenPriceField} from './payments'
+import {INSURANCE_CATEGORIES, shownCoverSchema} from './insuranceProducts'
+import {secondPolicyField, seenPriceField} from './payments'
 
 export const POLICY_STATUSES = ['pending', 'paid', 'failed', 'cancelled'] as const
 export const MAX_UNPAID_POLICIES = 100
@@ -23,9 +23,12 @@ export const TERMS_NOT_ACCEPTED = refusal('policies.termsNotAccepted', {
   en: 'Accept the terms of insurance to buy.',
 })
 
+/** The tier's `termsVersion` as the buyer saw it. The server sells no other. */
+const seenVersionField = z.optional(typedText(100))
+
 /**
  * `POST /policies` → 201 and the pending policy. The same `id` again never makes a second one: it
- * rewrites the first while that is unpaid, so a form keeps one id however often it is edited.
+ * rewrites the first while that is unpaid.
  */
 export const policyInputSchema = z.object({
   id: z.optional(idField),
@@ -40,37 +43,35 @@ export const policyInputSchema = z.object({
   endDate: z.nullish(dayField),
   priceRsd: seenPriceField,
   termsAccepted: z.literal(true, TERMS_NOT_ACCEPTED),
+  termsVersion: seenVersionField,
+  secondPolicy: secondPolicyField,
 })
 export type PolicyInput = z.infer<typeof policyInputSchema>
 
 /**
- * `PATCH /policies/:id` → the policy, with new dates or the new price accepted. Only while unpaid.
- * A trip given only a new start keeps its length.
+ * `PATCH /policies/:id` → the policy, with new dates, or the new price or terms accepted. Only
+ * while unpaid. A trip given only a new start keeps its length.
  */
 export const policyChangeSchema = z.object({
   startDate: z.optional(dayField),
   endDate: z.nullish(dayField),
   priceRsd: z.optional(seenPriceField),
+  termsVersion: seenVersionField,
 })
 export type PolicyChange = z.infer<typeof policyChangeSchema>
 
 /**
  * `GET /policies` (newest first, without those cancelled unpaid) and `GET /policies/:id`.
  * `POST /policies/:id/cancel` gives up an unpaid one and answers with it.
+ * `POST /policies/:id/withdraw` cancels a paid one, refunds it, and answers with it.
  * `GET /policies/:id/certificate` is a paid one's PDF.
  * The product's texts are those it was sold with, in the request's language.
  */
-export const policySchema = z.object({
+export const policySchema = z.extend(shownCoverSchema, {
   id: idField,
   userId: idField,
   productId: z.string(),
-  productName: z.string(),
   category: z.enum(INSURANCE_CATEGORIES),
-  tierName: z.string(),
-  tierDescription: z.string(),
-  coverage: z.array(z.string()),
-  exclusions: z.array(z.string()),
-  terms: z.string(),
   insuredName: z.string(),
   plate: z.nullable(z.string()),
   startDate: dayField,
@@ -79,6 +80,8 @@ export const policySchema = z.object({
   /** `failed` can be paid again. `cancelled` with a policy number means refunded. */
   status: z.enum(POLICY_STATUSES),
   policyNumber: z.nullable(z.string()),
+  /** The last day on which a paid one can be withdrawn. It may have passed. */
+  withdrawUntil: z._default(z.nullable(dayField), null),
   /** The latest attempt to pay; null before the first. */
   paymentId: z.nullable(idField),
   createdAt: instantField,

@@ -1,5 +1,6 @@
 import {adSchema, type Ad} from '@roadside/core/contract/ads'
 import {cameraSchema, type Camera} from '@roadside/core/contract/cameras'
+import {companySchema, type Company} from '@roadside/core/contract/companies'
 import {documentGuideSchema, type DocumentGuide} from '@roadside/core/contract/documents'
 import {
   insuranceProductSchema,
@@ -23,6 +24,7 @@ function list<Item>(path: string, item: z.ZodMiniType<Item>): Resource<Item[]> {
 
 export const ADS = list<Ad>('/ads', adSchema)
 export const CAMERAS = list<Camera>('/cameras', cameraSchema)
+export const COMPANIES = list<Company>('/companies', companySchema)
 export const DOCUMENTS = list<DocumentGuide>('/documents', documentGuideSchema)
 export const MEMBERSHIP_OFFERS = list<MembershipTier>('/membership-tiers', membershipTierSchema)
 export const PARKING_ZONES = list<ParkingZone>('/parking-zones', parkingZoneSchema)

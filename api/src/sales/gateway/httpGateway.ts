@@ -1,4 +1,6 @@
-import type {GatewaySettings} from '../../settings/settings'
+import type {Api} from '../../http/api'
+import {loopbackOrigin} from '../../http/loopback'
+import type {GatewaySettings, Settings} from '../../settings/settings'
 import {
   GatewayError,
   orderReportSchema,
@@ -47,4 +49,9 @@ export function httpGateway(settings: GatewaySettings, ownOrigin: () => string):
     isAuthentic: (body, signature, now) =>
       isSignedLately(settings.callbackSecret, body, signature, now),
   }
+}
+
+/** Null for a server that sells nothing. */
+export function configuredGateway(api: Api, {gateway}: Settings): Gateway | null {
+  return gateway && httpGateway(gateway, () => loopbackOrigin(api))
 }

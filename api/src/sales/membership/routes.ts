@@ -1,6 +1,6 @@
 import {belgradeDay, type Day} from '@roadside/core/calendar'
 import {membershipSchema, type Membership} from '@roadside/core/contract/membership'
-import {renewedValidity, tierOn} from '@roadside/core/membership'
+import {renewedValidity, tierOn, tierPeriods} from '@roadside/core/membership'
 import * as z from 'zod/mini'
 
 import {getUser} from '../../accounts/users'
@@ -8,9 +8,9 @@ import type {Db} from '../../db/database'
 import type {Api} from '../../http/api'
 import type {Services} from '../../services'
 import {openMembershipPayment} from '../payments/records'
-import {yearsOf} from './years'
+import {linkedCardOf, yearsOf} from './years'
 
-type Term = Omit<Membership, 'userId' | 'holderName' | 'memberNumber'>
+type Term = Omit<Membership, 'userId' | 'holderName' | 'memberNumber' | 'cardLinked'>
 
 async function paidTerm(db: Db, userId: string, today: Day): Promise<Term | undefined> {
   const years = await yearsOf(db, userId)
@@ -18,14 +18,15 @@ async function paidTerm(db: Db, userId: string, today: Day): Promise<Term | unde
   const tier = tierOn(years, today)
   if (!latest || !tier) return undefined
   const {id, validFrom, validTo, paymentId} = latest
-  return {id, tier, validFrom, validTo, paymentId, status: validTo < today ? 'expired' : 'active'}
+  const status = validTo < today ? 'expired' : 'active'
+  return {id, tier, validFrom, validTo, periods: tierPeriods(years, today), paymentId, status}
 }
 
 async function pendingTerm(db: Db, userId: string, today: Day): Promise<Term | undefined> {
   const payment = await openMembershipPayment(db, userId)
   if (!payment?.tier) return undefined
   const {id, tier} = payment
-  return {id, tier, ...renewedValidity(null, today), paymentId: id, status: 'pending'}
+  return {id, tier, ...renewedValidity(null, today), periods: [], paymentId: id, status: 'pending'}
 }
 
 export function membershipRoutes(api: Api, {db, now}: Services): void {
@@ -42,7 +43,8 @@ export function membershipRoutes(api: Api, {db, now}: Services): void {
       const term = (await paidTerm(db, userId, today)) ?? (await pendingTerm(db, userId, today))
       if (!term) return null
       const {displayName: holderName, memberNumber} = await getUser(db, userId)
-      return {...term, holderName, memberNumber, userId}
+      const cardLinked = (await linkedCardOf(db, userId)) !== undefined
+      return {...term, cardLinked, holderName, memberNumber, userId}
     }
   )
 }

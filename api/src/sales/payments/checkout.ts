@@ -20,7 +20,9 @@ export async function checkOut(
   request: FastifyRequest,
   input: PaymentInput
 ): Promise<Checkout> {
-  const payment = await asBuyer(services, request.userId, (sale) => openPayment(sale, input))
+  const payment = await asBuyer(services, request.userId, (sale) =>
+    openPayment(sale, input, languageOf(request))
+  )
   const pageUrl = payment.pageUrl ?? (await placeOrder(services, gateway, request, payment))
   return {paymentId: payment.id, redirectUrl: cardPageAddress(pageUrl, request)}
 }

@@ -1,8 +1,17 @@
+import {companiesBehind} from '@roadside/core/companies'
 import {inLanguage, type Bilingual} from '@roadside/core/language'
 
-import type {UserRow} from '../../accounts/tables'
-import type {Message} from '../../mail/mail'
-import {membershipFacts, paymentFacts, policyFacts, type Fact, type MemberCard} from '../facts'
+import {readCompanies} from '../../catalogues/offers'
+import type {Sale} from '../buyerLock'
+import {
+  companyFacts,
+  membershipFacts,
+  paymentFacts,
+  policyFacts,
+  type Fact,
+  type MemberCard,
+} from '../facts'
+import {queueWithCertificate} from '../policies/certificateMail'
 import type {PaymentRow, PolicyRow} from '../tables'
 
 const FAILED = {sr: 'Плаћање није успело', en: 'Payment failed'}
@@ -53,7 +62,11 @@ export type News =
 const asLines = (facts: Fact[]): string =>
   facts.map(({label, value}) => `${label}: ${value}`).join('\n')
 
-export function confirmation({email, language}: UserRow, payment: PaymentRow, news: News): Message {
+/** Queues the mail that tells the buyer how the payment ended. */
+export async function confirm(sale: Sale, payment: PaymentRow, news: News): Promise<void> {
+  const {tx, buyer, mail} = sale
+  if (!buyer) return
+  const {email, language} = buyer
   const {subject, outcome} = WORDING[news.kind]
   const purchase = inLanguage(payment.description, language)
   const {policy, membership} = news.kind === 'paid' ? news : {}
@@ -62,9 +75,17 @@ export function confirmation({email, language}: UserRow, payment: PaymentRow, ne
     ...(membership ? membershipFacts(membership, language) : []),
     ...paymentFacts(payment, language),
   ]
-  return {
+  const companies = companiesBehind(payment.purpose, await readCompanies(tx, language))
+  const paragraphs = [
+    inLanguage(outcome, language),
+    `${purchase}\n${asLines(facts)}`,
+    ...companies.map((company) => asLines(companyFacts(company, language))),
+  ]
+  const message = {
     to: email,
     subject: `${inLanguage(subject, language)}: ${purchase}`,
-    text: `${inLanguage(outcome, language)}\n\n${purchase}\n${asLines(facts)}\n`,
+    text: `${paragraphs.join('\n\n')}\n`,
   }
+  if (policy) await queueWithCertificate(sale, {message, policyId: policy.id, language})
+  else await mail.queue(tx, message)
 }

@@ -1,16 +1,18 @@
 import {belgradeDay} from '@roadside/core/calendar'
 import type {PaymentFailure} from '@roadside/core/contract/payments'
 import {isOpen} from '@roadside/core/payment'
-import {and, eq} from 'drizzle-orm'
+import {isUnpaid} from '@roadside/core/policy'
+import {and, eq, isNull} from 'drizzle-orm'
 
 import type {Sale} from '../buyerLock'
 import {addMembershipYear, withdrawMembershipYear} from '../membership/years'
 import {tenRandomDigits} from '../numbers'
-import {alreadyPaid, paymentInProgress} from '../problems'
-import {policies, type PaymentRow, type PolicyRow} from '../tables'
-import {confirmation, type News} from './confirmation'
+import {withSameCover} from '../policies/sameCover'
+import {alreadyPaid, notPaid, paymentInProgress} from '../problems'
+import {payments, policies, type PaymentRow, type PolicyRow} from '../tables'
+import {confirm, type News} from './confirmation'
 import {isOverdue} from './nextStep'
-import {updatePayment} from './records'
+import {openPolicyPayment, updatePayment} from './records'
 
 // Each ending updates the payment and its purchase and queues the mail, in the caller's transaction.
 
@@ -38,12 +40,41 @@ export async function refund(sale: Sale, before: PaymentRow): Promise<PaymentRow
   const {tx, now} = sale
   const payment = await updatePayment(tx, before, {status: 'refunded', refundedAt: now})
   if (isOpen(before)) await updatePolicyOf(sale, payment, {status: 'failed'})
-  if (before.status === 'captured') {
-    await updatePolicyOf(sale, payment, {status: 'cancelled'})
-    if (payment.tier && payment.userId) await withdrawMembershipYear(tx, payment.userId, payment.id)
-  }
+  if (before.status === 'captured' && !before.refundAskedAt) await takeBack(sale, payment)
   await confirm(sale, payment, {kind: before.status === 'captured' ? 'withdrawn' : 'returned'})
   return payment
+}
+
+/**
+ * Decides to return a payment. What it bought ends now, and `checkAt` keeps the gateway asked until
+ * it has refunded. Undefined if that was decided or done before.
+ */
+export async function askRefund(
+  sale: Sale,
+  paid: PaymentRow,
+  refundReason: string
+): Promise<PaymentRow | undefined> {
+  const {tx, now} = sale
+  if (paid.status === 'refunded' || paid.refundAskedAt) return undefined
+  if (paid.status !== 'captured') throw notPaid()
+  const payment = await updatePayment(tx, paid, {refundAskedAt: now, refundReason, checkAt: now})
+  await takeBack(sale, payment)
+  return payment
+}
+
+async function takeBack(sale: Sale, payment: PaymentRow): Promise<void> {
+  const {id, tier, userId} = payment
+  await updatePolicyOf(sale, payment, {status: 'cancelled'})
+  if (tier && userId) await withdrawMembershipYear(sale.tx, userId, id)
+}
+
+/** Nothing asks the buyer to pay it any more. */
+export async function markGivenUp({tx, now}: Sale, paymentId: string | null): Promise<void> {
+  if (!paymentId) return
+  await tx
+    .update(payments)
+    .set({givenUpAt: now})
+    .where(and(eq(payments.id, paymentId), isNull(payments.givenUpAt)))
 }
 
 /** The buyer abandons the payment, which is possible only until the card is submitted. */
@@ -63,9 +94,27 @@ async function issue(sale: Sale, payment: PaymentRow): Promise<News> {
     return {kind: 'paid', membership}
   }
   const policyNumber = `P-${paidOn.slice(0, 4)}-${tenRandomDigits()}`
-  const policy = await updatePolicyOf(sale, payment, {status: 'paid', policyNumber})
+  const policy = await updatePolicyOf(sale, payment, {
+    status: 'paid',
+    policyNumber,
+    issuedOn: paidOn,
+  })
   if (!policy) throw new Error(`Order ${payment.orderId} is open with nothing to buy`)
+  await cancelReplacedTries(sale, policy)
   return {kind: 'paid', policy}
+}
+
+/** Even one whose card is with the bank: that money then buys nothing, and goes back. */
+async function cancelReplacedTries(sale: Sale, paid: PolicyRow): Promise<void> {
+  const tries = (await withSameCover(sale, paid)).filter(
+    (other) => isUnpaid(other) && (other.paymentId !== null || other.serial < paid.serial)
+  )
+  for (const {id, paymentId} of tries) {
+    const open = await openPolicyPayment(sale.tx, id)
+    if (open) await fail(sale, open, 'cancelled')
+    await markGivenUp(sale, paymentId)
+    await sale.tx.update(policies).set({status: 'cancelled'}).where(eq(policies.id, id))
+  }
 }
 
 /** Changes nothing unless this is the policy's latest payment. */
@@ -81,9 +130,4 @@ async function updatePolicyOf(
     .where(and(eq(policies.id, policyId), eq(policies.paymentId, id)))
     .returning()
   return policy
-}
-
-async function confirm(sale: Sale, payment: PaymentRow, news: News): Promise<void> {
-  const {tx, buyer, mail} = sale
-  if (buyer) await mail.queue(tx, confirmation(buyer, payment, news))
 }

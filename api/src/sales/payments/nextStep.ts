@@ -4,6 +4,7 @@ import {isOpen} from '@roadside/core/payment'
 
 import {CURRENCY, type OrderCommand, type OrderReport, type OrderState} from '../gateway/protocol'
 import type {PaymentRow} from '../tables'
+import {isRefunding} from './records'
 
 /** How long past the card page's own deadline a bank may take over a submitted card. */
 const SLOW_BANK_GRACE_MS = HOUR_MS
@@ -64,6 +65,7 @@ export function nextGatewayAction(
   now: Date
 ): GatewayAction {
   if (isOpen(payment)) return report?.state === 'approved' ? 'capture' : 'watch'
+  if (isRefunding(payment)) return 'refund'
   if (payment.status !== 'failed') return 'none'
   if (report) return AFTER_FAILURE[report.state]
   // The call that creates the order may still be on its way.

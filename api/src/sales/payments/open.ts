@@ -1,18 +1,20 @@
-import {isDeepStrictEqual} from 'node:util'
-
 import {belgradeDay, DAY_MS, MINUTE_MS} from '@roadside/core/calendar'
+import {termsVersionOf} from '@roadside/core/content/soldCover'
 import {MAX_YEARS_AHEAD} from '@roadside/core/contract/membership'
 import {MAX_FAILED_PAYMENTS_A_DAY, type PaymentInput} from '@roadside/core/contract/payments'
+import type {Language} from '@roadside/core/language'
+import {renewedValidity} from '@roadside/core/membership'
 import {toDinars} from '@roadside/core/money'
 import {and, eq, gt} from 'drizzle-orm'
 
 import type {OwnSale} from '../buyerLock'
 import {yearsOf} from '../membership/years'
 import {newOrderId} from '../numbers'
-import {coverOnSale, membershipOnSale, requireSeenPrice} from '../onSale'
+import {coverOnSale, membershipOnSale, requireSeenPrice, requireSeenTerms} from '../onSale'
 import {ownPolicy, requireUnpaid} from '../policies/records'
-import {paidFarAhead, startDatePassed, termsChanged, tooManyFailures} from '../problems'
-import {payments, policies, type PaymentRow} from '../tables'
+import {refuseIfAnyPaid, withSameCover} from '../policies/sameCover'
+import {paidFarAhead, periodChanged, startDatePassed, tooManyFailures} from '../problems'
+import {payments, policies, type PaymentRow, type PolicyRow} from '../tables'
 import {giveUp} from './endings'
 import {isOverdue} from './nextStep'
 import {openMembershipPayment, openPolicyPayment} from './records'
@@ -21,16 +23,24 @@ import {nextCheck} from './settle'
 const CARD_PAGE_LIFE_MS = 20 * MINUTE_MS
 
 /** The payment that is already open for this purchase, or a new one. */
-export function openPayment(sale: OwnSale, input: PaymentInput): Promise<PaymentRow> {
+export function openPayment(
+  sale: OwnSale,
+  input: PaymentInput,
+  language: Language
+): Promise<PaymentRow> {
   return input.purpose === 'insurance'
-    ? openForPolicy(sale, input.policyId)
+    ? openForPolicy(sale, input, language)
     : openForMembership(sale, input)
 }
 
 const canContinue = (open: PaymentRow, now: Date): boolean =>
   open.cardSubmitted || !isOverdue(open, now)
 
-async function openForPolicy(sale: OwnSale, policyId: string): Promise<PaymentRow> {
+async function openForPolicy(
+  sale: OwnSale,
+  {policyId, secondPolicy}: Extract<PaymentInput, {purpose: 'insurance'}>,
+  language: Language
+): Promise<PaymentRow> {
   const {tx, buyer, now} = sale
   const policy = requireUnpaid(await ownPolicy(tx, buyer.id, policyId))
   const open = await openPolicyPayment(tx, policyId)
@@ -38,9 +48,15 @@ async function openForPolicy(sale: OwnSale, policyId: string): Promise<PaymentRo
 
   const {productName, tierName} = policy.cover
   const {cover, pricePara} = await coverOnSale(tx, policy.productId, tierName.sr)
-  if (!isDeepStrictEqual(cover, policy.cover)) throw termsChanged()
+  requireSeenTerms(cover, termsVersionOf(policy.cover), language)
   if (policy.startDate < belgradeDay(now)) throw startDatePassed({field: 'startDate'})
   requireSeenPrice(pricePara, toDinars(policy.pricePara))
+
+  if (!secondPolicy) {
+    const others = await withSameCover(sale, policy)
+    refuseIfAnyPaid(others.filter(({serial}) => secondPolicy === false || serial > policy.serial))
+    if (secondPolicy === false) await closeCardPages(sale, others)
+  }
 
   if (open) await giveUp(sale, open)
   const payment = await insertPayment(sale, {
@@ -56,18 +72,30 @@ async function openForPolicy(sale: OwnSale, policyId: string): Promise<PaymentRo
   return payment
 }
 
+/** Only one card page is open for one cover, and none while the bank has a card for it. */
+async function closeCardPages(sale: OwnSale, others: PolicyRow[]): Promise<void> {
+  for (const {id} of others) {
+    const open = await openPolicyPayment(sale.tx, id)
+    if (open) await giveUp(sale, open)
+  }
+}
+
 async function openForMembership(
   sale: OwnSale,
-  {tier, priceRsd}: Extract<PaymentInput, {purpose: 'membership'}>
+  {tier, priceRsd, validTo: seenEnd}: Extract<PaymentInput, {purpose: 'membership'}>
 ): Promise<PaymentRow> {
+  const today = belgradeDay(sale.now)
+  const years = await yearsOf(sale.tx, sale.buyer.id)
+  const {validTo} = renewedValidity(years.at(-1), today)
+  if (seenEnd && seenEnd !== validTo) throw periodChanged({field: 'validTo', members: {validTo}})
+
   const open = await openMembershipPayment(sale.tx, sale.buyer.id)
   const isRepeat = open?.tier === tier && toDinars(open.amountPara) === priceRsd
   if (isRepeat && canContinue(open, sale.now)) return open
 
   const {name, pricePara} = await membershipOnSale(sale.tx, tier)
   requireSeenPrice(pricePara, priceRsd)
-  const today = belgradeDay(sale.now)
-  const ahead = (await yearsOf(sale.tx, sale.buyer.id)).filter(({validTo}) => validTo > today)
+  const ahead = years.filter((year) => year.validTo > today)
   if (ahead.length >= MAX_YEARS_AHEAD) throw paidFarAhead()
 
   if (open) await giveUp(sale, open)

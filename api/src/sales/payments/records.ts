@@ -19,6 +19,23 @@ export async function ownPayment(db: Db, userId: string, id: string): Promise<Pa
   return payment
 }
 
+/** Whoever's it is. */
+export async function findPayment(db: Db, id: string): Promise<PaymentRow> {
+  const [payment] = await db.select().from(payments).where(eq(payments.id, id))
+  if (!payment) throw notFound()
+  return payment
+}
+
+/** A deleted account has no row to lock, so the payment's own lock is what orders its changes. */
+export async function lockPayment(tx: Db, id: string): Promise<PaymentRow> {
+  const [payment] = await tx.select().from(payments).where(eq(payments.id, id)).for('update')
+  if (!payment) throw notFound()
+  return payment
+}
+
+export const isRefunding = ({status, refundAskedAt}: PaymentRow): boolean =>
+  status === 'captured' && refundAskedAt !== null
+
 export async function openMembershipPayment(
   db: Db,
   userId: string
@@ -66,6 +83,8 @@ export function presentPayment(payment: PaymentRow, request: FastifyRequest): Pa
     status,
     failure,
     cardSubmitted,
+    givenUp: payment.givenUpAt !== null,
+    refunding: isRefunding(payment),
     redirectUrl: pageUrl && isOpen(payment) ? cardPageAddress(pageUrl, request) : null,
     authorisationCode: payment.authorisationCode,
     createdAt: payment.createdAt.toISOString(),

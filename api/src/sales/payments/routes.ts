@@ -15,7 +15,7 @@ import type {Gateway} from '../gateway/protocol'
 import {purchasesUnavailable} from '../problems'
 import {payments} from '../tables'
 import {checkOut} from './checkout'
-import {giveUp} from './endings'
+import {giveUp, markGivenUp} from './endings'
 import {ownPayment, presentPayment} from './records'
 
 const params = z.object({id: idField})
@@ -67,11 +67,17 @@ export function paymentRoutes(api: Api, services: Services, gateway: Gateway | n
 
   api.post(
     '/payments/:id/cancel',
-    {schema: {summary: 'Give up a payment that awaits a card', params, response}},
+    {schema: {summary: 'Give up a payment that awaits a card, or has failed', params, response}},
     async (request) => {
-      const payment = await asBuyer(services, request.userId, async (sale) =>
-        giveUp(sale, await ownPayment(sale.tx, request.userId, request.params.id))
-      )
+      const payment = await asBuyer(services, request.userId, async (sale) => {
+        const {id, policyId} = await giveUp(
+          sale,
+          await ownPayment(sale.tx, request.userId, request.params.id)
+        )
+        // A policy outlives its payment, and is given up by its own call.
+        if (!policyId) await markGivenUp(sale, id)
+        return ownPayment(sale.tx, request.userId, id)
+      })
       return presentPayment(payment, request)
     }
   )

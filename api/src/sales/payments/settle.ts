@@ -1,13 +1,12 @@
 import {MINUTE_MS} from '@roadside/core/calendar'
-import {eq} from 'drizzle-orm'
 
 import type {Services} from '../../services'
 import {withBuyerLocked, type Sale} from '../buyerLock'
 import type {Gateway, OrderReport} from '../gateway/protocol'
-import {payments, type PaymentRow} from '../tables'
+import type {PaymentRow} from '../tables'
 import {capture, fail, refund} from './endings'
 import {endingOf, nextGatewayAction, type GatewayAction} from './nextStep'
-import {updatePayment} from './records'
+import {lockPayment, updatePayment} from './records'
 
 /**
  * When to ask the gateway again: soon while the buyer is likely to be waiting, and less often
@@ -39,9 +38,7 @@ export async function settle(
 
 async function record(sale: Sale, id: string, report: OrderReport | null): Promise<GatewayAction> {
   const {tx, now} = sale
-  // A deleted account has no row to lock, so the payment's own lock is what orders its reports.
-  const [stored] = await tx.select().from(payments).where(eq(payments.id, id)).for('update')
-  if (!stored) return 'none'
+  const stored = await lockPayment(tx, id)
   let payment = report ? await updatePayment(tx, stored, learnedFrom(report, stored, now)) : stored
 
   const ending = endingOf(payment, report, now)

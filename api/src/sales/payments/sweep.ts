@@ -1,7 +1,7 @@
 import {and, eq, lte} from 'drizzle-orm'
 
 import type {Services} from '../../services'
-import type {Gateway} from '../gateway/protocol'
+import type {Gateway, OrderCommand} from '../gateway/protocol'
 import {payments, type PaymentRow} from '../tables'
 import {nextCheck, settle} from './settle'
 
@@ -20,15 +20,24 @@ export async function sweepPayments(services: Services, gateway: Gateway): Promi
       .where(lte(payments.checkAt, now()))
       .orderBy(payments.checkAt)
       .limit(BATCH)
-    await Promise.all(due.map((payment) => check(services, gateway, payment)))
+    await Promise.all(due.map((payment) => checkPayment(services, gateway, payment)))
     if (due.length < BATCH) return
   }
 }
 
-async function check(services: Services, gateway: Gateway, payment: PaymentRow): Promise<void> {
+/** Asks the gateway, or sends it a command. False if that failed: the sweep then tries again. */
+export async function checkPayment(
+  services: Services,
+  gateway: Gateway,
+  payment: PaymentRow,
+  command?: OrderCommand
+): Promise<boolean> {
   const {db, now, log} = services
   try {
-    await settle(services, gateway, payment, await gateway.status(payment.orderId))
+    const {orderId} = payment
+    const report = await (command ? gateway.send(command, orderId) : gateway.status(orderId))
+    await settle(services, gateway, payment, report, command)
+    return true
   } catch (err) {
     log.warn({err, orderId: payment.orderId}, 'payment left unsettled')
     // Checked later, so that a payment that keeps failing does not hold up the others.
@@ -36,5 +45,6 @@ async function check(services: Services, gateway: Gateway, payment: PaymentRow):
       .update(payments)
       .set({checkAt: nextCheck(payment, now())})
       .where(and(eq(payments.id, payment.id), lte(payments.checkAt, now())))
+    return false
   }
 }

@@ -1,11 +1,18 @@
 import {buffer} from 'node:stream/consumers'
 
+import {claimContacts, companiesBehind} from '@roadside/core/companies'
+import {formatDay} from '@roadside/core/format'
 import {inLanguage, type Bilingual, type Language} from '@roadside/core/language'
 import anyAscii from 'any-ascii'
 
+import {readCompanies} from '../../catalogues/offers'
 import {packagedPath} from '../../paths'
-import {paymentFacts, policyFacts, type Fact} from '../facts'
-import type {PaymentRow, PolicyRow} from '../tables'
+import type {Services} from '../../services'
+import {companyFacts, paymentFacts, policyFacts, type Fact} from '../facts'
+import {findPayment} from '../payments/records'
+import {noCertificate} from '../problems'
+import type {PolicyRow} from '../tables'
+import {withdrawUntil} from './records'
 
 const TEXT = {
   title: {sr: 'Потврда о осигурању', en: 'Certificate of insurance'},
@@ -13,6 +20,10 @@ const TEXT = {
     sr: 'Демо: ова потврда је узорак и не пружа никакво покриће.',
     en: 'Demo: this certificate is a sample and gives no cover.',
   },
+  claims: {sr: 'Пријава штете', en: 'To report a claim'},
+  abroad: {sr: 'из иностранства', en: 'from abroad'},
+  parties: {sr: 'Осигуравач и продавац', en: 'Insurer and seller'},
+  withdrawal: {sr: 'Одустанак до', en: 'Withdrawal until'},
   payment: {sr: 'Плаћање', en: 'Payment'},
   coverage: {sr: 'Шта је покривено', en: 'What is covered'},
   exclusions: {sr: 'Шта није покривено', en: 'What is not covered'},
@@ -38,11 +49,13 @@ const LABEL_WIDTH = 150
 type Pdf = PDFKit.PDFDocument
 
 export async function certificate(
+  {db, settings}: Services,
   policy: PolicyRow,
-  payment: PaymentRow,
-  language: Language,
-  isSample: boolean
+  language: Language
 ): Promise<Buffer> {
+  if (policy.status !== 'paid' || !policy.paymentId) throw noCertificate()
+  const payment = await findPayment(db, policy.paymentId)
+  const companies = companiesBehind('insurance', await readCompanies(db, language))
   // Loaded on first use: it is slow to start and most servers' requests never need it.
   const {default: PdfDocument} = await import('pdfkit')
   const say = (text: Bilingual): string => inLanguage(text, language)
@@ -58,13 +71,25 @@ export async function certificate(
 
   pdf.rect(0, 0, pdf.page.width, 12).fill(COLOR.brand)
   pdf.font(BOLD).fontSize(22).fillColor(COLOR.brand).text(say(TEXT.title))
-  if (isSample) pdf.font(REGULAR).fontSize(10).fillColor(COLOR.note).text(say(TEXT.sample))
+  if (settings.demo) pdf.font(REGULAR).fontSize(10).fillColor(COLOR.note).text(say(TEXT.sample))
 
   heading(pdf, `${say(productName)}, ${say(tierName)}`, 16)
   pdf.fillColor(COLOR.quiet).text(say(tierDescription)).moveDown(0.5)
   table(pdf, policyFacts(policy, language))
+  const {phone, abroadPhone} = claimContacts(companies)
+  const numbers = [phone, abroadPhone && `${say(TEXT.abroad)} ${abroadPhone}`].filter(Boolean)
+  if (numbers.length > 0) table(pdf, [{label: say(TEXT.claims), value: numbers.join(', ')}])
+  if (companies.length > 0) heading(pdf, say(TEXT.parties))
+  for (const company of companies) {
+    table(pdf, companyFacts(company, language))
+    pdf.y += 8
+  }
   heading(pdf, say(TEXT.payment))
   table(pdf, paymentFacts(payment, language))
+  const lastDay = withdrawUntil(policy)
+  if (policy.issuedOn && lastDay >= policy.issuedOn) {
+    table(pdf, [{label: say(TEXT.withdrawal), value: formatDay(lastDay, language)}])
+  }
   bullets(pdf, say(TEXT.coverage), coverage.map(say))
   bullets(pdf, say(TEXT.exclusions), exclusions.map(say))
   heading(pdf, say(TEXT.terms))
@@ -85,6 +110,8 @@ function heading(pdf: Pdf, title: string, size = 12): void {
 
 function table(pdf: Pdf, facts: Fact[]): void {
   for (const {label, value} of facts) {
+    const roomForTwoLines = 36
+    if (pdf.y + roomForTwoLines > pdf.page.maxY()) pdf.addPage()
     const top = pdf.y
     pdf
       .moveTo(MARGIN, top)
@@ -93,14 +120,14 @@ function table(pdf: Pdf, facts: Fact[]): void {
     pdf
       .font(REGULAR)
       .fillColor(COLOR.quiet)
-      .text(label, MARGIN, top + 5)
+      .text(label, MARGIN, top + 3)
     // A name in a script that the font lacks is spelled in Latin, as in a passport.
     const printable = value.replace(BEYOND_THE_FONT, anyAscii)
     pdf
       .font(BOLD)
       .fillColor(COLOR.text)
-      .text(printable, MARGIN + LABEL_WIDTH, top + 5)
-    pdf.y += 5
+      .text(printable, MARGIN + LABEL_WIDTH, top + 3)
+    pdf.y += 3
   }
 }
 

@@ -2,12 +2,15 @@ import {randomUUID} from 'node:crypto'
 import {isDeepStrictEqual} from 'node:util'
 
 import {belgradeDay} from '@roadside/core/calendar'
+import {termsVersionOf} from '@roadside/core/content/soldCover'
 import type {InsuranceCategory} from '@roadside/core/contract/insuranceProducts'
 import {
   MAX_UNPAID_POLICIES,
   type PolicyChange,
   type PolicyInput,
 } from '@roadside/core/contract/policies'
+import {holderRefusal} from '@roadside/core/insuredName'
+import type {Language} from '@roadside/core/language'
 import {toDinars} from '@roadside/core/money'
 import {isUnpaid, needsVehicle, VEHICLE_NEEDED} from '@roadside/core/policy'
 import {
@@ -21,12 +24,13 @@ import {and, eq, inArray} from 'drizzle-orm'
 
 import {notFound, problem} from '../../http/problem'
 import type {OwnSale} from '../buyerLock'
-import {coverOnSale, goesByName, requireSeenPrice} from '../onSale'
-import {giveUp} from '../payments/endings'
+import {coverOnSale, goesByName, requireSeenPrice, requireSeenTerms} from '../onSale'
+import {giveUp, markGivenUp} from '../payments/endings'
 import {openPolicyPayment} from '../payments/records'
-import {tooManyUnpaid} from '../problems'
+import {notOnSale, tooManyUnpaid} from '../problems'
 import {policies, type PolicyRow} from '../tables'
 import {ownPolicy, requireUnpaid} from './records'
+import {refuseIfAnyPaid, withSameCover} from './sameCover'
 
 const invalid = (field: string, refusal: string): Error =>
   problem(400, 'invalid-input', refusal)({field})
@@ -53,7 +57,11 @@ function repeats(input: PolicyInput, policy: PolicyRow): boolean {
   )
 }
 
-export async function draftPolicy(sale: OwnSale, input: PolicyInput): Promise<PolicyRow> {
+export async function draftPolicy(
+  sale: OwnSale,
+  input: PolicyInput,
+  language: Language
+): Promise<PolicyRow> {
   const {tx, buyer, now} = sale
   const {id = randomUUID(), productId, insuredName} = input
   const [earlier] = await tx.select().from(policies).where(eq(policies.id, id))
@@ -63,12 +71,16 @@ export async function draftPolicy(sale: OwnSale, input: PolicyInput): Promise<Po
   if (earlier) requireUnpaid(earlier)
 
   const {cover, pricePara} = await coverOnSale(tx, productId, input.tierName)
-  if (isRepeat && isDeepStrictEqual(cover, earlier.cover)) return earlier
+  if (input.termsVersion) requireSeenTerms(cover, input.termsVersion, language)
+  if (isRepeat && termsVersionOf(cover) === termsVersionOf(earlier.cover)) return earlier
+  const wrongName = holderRefusal(cover.category, insuredName)
+  if (wrongName) throw invalid('insuredName', wrongName)
   const period = insurablePeriod(cover.category, input, now)
   const plate = plateFor(cover.category, input)
   if (needsVehicle(cover.category) && !plate) throw invalid('plate', VEHICLE_NEEDED)
   requireSeenPrice(pricePara, input.priceRsd)
   const draft = {productId, cover, insuredName, plate, ...period, pricePara, termsAcceptedAt: now}
+  if (input.secondPolicy === false) refuseIfAnyPaid(await withSameCover(sale, {...draft, id}))
   if (earlier) return rewrite(sale, earlier, draft)
 
   const unpaid = and(eq(policies.userId, buyer.id), inArray(policies.status, ['pending', 'failed']))
@@ -82,14 +94,15 @@ export async function draftPolicy(sale: OwnSale, input: PolicyInput): Promise<Po
   return policy
 }
 
-/** Checks only what is sent, so that a passed date and a new price can be mended one at a time. */
+/** Checks only what is sent, so that a date, a price and terms can be mended one at a time. */
 export async function changePolicy(
   sale: OwnSale,
   id: string,
-  change: PolicyChange
+  change: PolicyChange,
+  language: Language
 ): Promise<PolicyRow> {
   const policy = requireUnpaid(await ownPolicy(sale.tx, sale.buyer.id, id))
-  const {startDate = policy.startDate, priceRsd} = change
+  const {startDate = policy.startDate, priceRsd, termsVersion} = change
   const endDate =
     change.endDate ?? movedPeriod({...policy, category: policy.cover.category}, startDate).endDate
   const next = {startDate: policy.startDate, endDate: policy.endDate, pricePara: policy.pricePara}
@@ -97,10 +110,18 @@ export async function changePolicy(
   if (change.startDate || change.endDate) {
     Object.assign(next, insurablePeriod(policy.cover.category, {startDate, endDate}, sale.now))
   }
+  const onSale = (): ReturnType<typeof coverOnSale> =>
+    coverOnSale(sale.tx, policy.productId, policy.cover.tierName.sr)
+  if (termsVersion && termsVersion !== termsVersionOf(policy.cover)) {
+    const {cover} = await onSale()
+    requireSeenTerms(cover, termsVersion, language)
+    // Another kind of cover needs other details, and so a new form.
+    if (cover.category !== policy.cover.category) throw notOnSale({field: 'productId'})
+    Object.assign(next, {cover, termsAcceptedAt: sale.now})
+  }
   if (priceRsd !== undefined) {
-    const offer = await coverOnSale(sale.tx, policy.productId, policy.cover.tierName.sr)
-    requireSeenPrice(offer.pricePara, priceRsd)
-    next.pricePara = offer.pricePara
+    next.pricePara = (await onSale()).pricePara
+    requireSeenPrice(next.pricePara, priceRsd)
   }
   return isDeepStrictEqual(next, before) ? policy : rewrite(sale, policy, next)
 }
@@ -108,7 +129,9 @@ export async function changePolicy(
 export async function cancelPolicy(sale: OwnSale, id: string): Promise<PolicyRow> {
   const policy = await ownPolicy(sale.tx, sale.buyer.id, id)
   if (policy.status === 'cancelled') return policy
-  return rewrite(sale, requireUnpaid(policy), {status: 'cancelled'})
+  const cancelled = await rewrite(sale, requireUnpaid(policy), {status: 'cancelled'})
+  await markGivenUp(sale, cancelled.paymentId)
+  return cancelled
 }
 
 /** An open card page would pay for the policy as it was, so it is closed first. */

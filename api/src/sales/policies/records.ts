@@ -1,6 +1,9 @@
+import type {Day} from '@roadside/core/calendar'
+import {showCover} from '@roadside/core/content/soldCover'
 import type {Policy} from '@roadside/core/contract/policies'
-import {inLanguage, type Bilingual, type Language} from '@roadside/core/language'
+import type {Language} from '@roadside/core/language'
 import {toDinars} from '@roadside/core/money'
+import {lastWithdrawalDay} from '@roadside/core/policyPeriod'
 import {and, eq} from 'drizzle-orm'
 
 import type {Db} from '../../db/database'
@@ -23,20 +26,17 @@ export function requireUnpaid(policy: PolicyRow): PolicyRow {
   return policy
 }
 
+export const withdrawUntil = (policy: PolicyRow): Day =>
+  lastWithdrawalDay(policy, policy.issuedOn, policy.cover.withdrawalDays)
+
 export function presentPolicy(policy: PolicyRow, userId: string, language: Language): Policy {
   const {id, productId, cover, insuredName, plate, startDate, endDate, status} = policy
-  const say = (text: Bilingual): string => inLanguage(text, language)
   return {
     id,
     userId,
     productId,
-    productName: say(cover.productName),
     category: cover.category,
-    tierName: say(cover.tierName),
-    tierDescription: say(cover.tierDescription),
-    coverage: cover.coverage.map(say),
-    exclusions: cover.exclusions.map(say),
-    terms: say(cover.terms),
+    ...showCover(cover, language),
     insuredName,
     plate,
     startDate,
@@ -44,6 +44,7 @@ export function presentPolicy(policy: PolicyRow, userId: string, language: Langu
     priceRsd: toDinars(policy.pricePara),
     status,
     policyNumber: policy.policyNumber,
+    withdrawUntil: status === 'paid' ? withdrawUntil(policy) : null,
     paymentId: policy.paymentId,
     createdAt: policy.createdAt.toISOString(),
   }

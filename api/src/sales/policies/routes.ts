@@ -14,12 +14,13 @@ import type {Api} from '../../http/api'
 import {languageOf} from '../../http/language'
 import type {Services} from '../../services'
 import {asBuyer, type OwnSale} from '../buyerLock'
-import {ownPayment} from '../payments/records'
-import {noCertificate, purchasesUnavailable} from '../problems'
+import type {Gateway} from '../gateway/protocol'
+import {purchasesUnavailable} from '../problems'
 import {policies, type PolicyRow} from '../tables'
 import {certificate} from './certificate'
 import {cancelPolicy, changePolicy, draftPolicy} from './drafts'
 import {ownPolicy, presentPolicy} from './records'
+import {withdrawPolicy} from './withdrawal'
 
 const params = z.object({id: idField})
 const response = {200: policySchema}
@@ -28,8 +29,8 @@ const PDF = 'application/pdf'
 const present = (policy: PolicyRow, request: FastifyRequest): Policy =>
   presentPolicy(policy, request.userId, languageOf(request))
 
-export function policyRoutes(api: Api, services: Services): void {
-  const {db, settings} = services
+export function policyRoutes(api: Api, services: Services, gateway: Gateway | null): void {
+  const {db} = services
   const write = async (
     request: FastifyRequest,
     work: (sale: OwnSale) => Promise<PolicyRow>
@@ -45,8 +46,10 @@ export function policyRoutes(api: Api, services: Services): void {
       },
     },
     async (request, reply) => {
-      if (!settings.gateway) throw purchasesUnavailable()
-      return reply.code(201).send(await write(request, (sale) => draftPolicy(sale, request.body)))
+      if (!gateway) throw purchasesUnavailable()
+      return reply
+        .code(201)
+        .send(await write(request, (sale) => draftPolicy(sale, request.body, languageOf(request))))
     }
   )
 
@@ -73,19 +76,32 @@ export function policyRoutes(api: Api, services: Services): void {
     '/policies/:id',
     {
       schema: {
-        summary: 'Give an unpaid policy new dates or the new price',
+        summary: 'Give an unpaid policy new dates, or the new price or terms',
         params,
         body: policyChangeSchema,
         response,
       },
     },
-    (request) => write(request, (sale) => changePolicy(sale, request.params.id, request.body))
+    (request) =>
+      write(request, (sale) =>
+        changePolicy(sale, request.params.id, request.body, languageOf(request))
+      )
   )
 
   api.post(
     '/policies/:id/cancel',
     {schema: {summary: 'Give up an unpaid policy', params, response}},
     (request) => write(request, (sale) => cancelPolicy(sale, request.params.id))
+  )
+
+  api.post(
+    '/policies/:id/withdraw',
+    {schema: {summary: 'Cancel a paid policy in time, and be refunded once', params, response}},
+    async (request) => {
+      if (!gateway) throw purchasesUnavailable()
+      await withdrawPolicy(services, gateway, request.userId, request.params.id)
+      return present(await ownPolicy(db, request.userId, request.params.id), request)
+    }
   )
 
   api.get(
@@ -99,9 +115,7 @@ export function policyRoutes(api: Api, services: Services): void {
     },
     async (request, reply) => {
       const policy = await ownPolicy(db, request.userId, request.params.id)
-      if (policy.status !== 'paid' || !policy.paymentId) throw noCertificate()
-      const payment = await ownPayment(db, request.userId, policy.paymentId)
-      const pdf = await certificate(policy, payment, languageOf(request), settings.demo)
+      const pdf = await certificate(services, policy, languageOf(request))
       return reply
         .type(PDF)
         .header('content-disposition', `inline; filename="${policy.policyNumber}.pdf"`)

@@ -9,10 +9,12 @@ import {refusal} from '../../refusal'
 import {LANGUAGES} from '../../language'
 import {toDinars} from '../../money'
 import type {Catalogue} from '../definition'
+import {dayCount} from '../fields/days'
 import {listOf, optional, record, required} from '../fields/field'
 import {price} from '../fields/numbers'
 import {article, line, paragraph, say} from '../fields/texts'
 import {identifier, oneOf} from '../fields/words'
+import {coverOf, termsVersionOf} from '../soldCover'
 
 const tier = record({name: required(line), description: optional(line), priceRsd: required(price)})
 
@@ -32,6 +34,7 @@ const stored = record({
   coverage: listOf(required(paragraph), 1),
   exclusions: listOf(required(paragraph)),
   terms: required(article),
+  withdrawalDays: optional(dayCount),
   tiers: listOf(tier, 1),
 }).check(
   z.refine(({tiers}) => haveDistinctNames(tiers), {
@@ -58,10 +61,12 @@ export const insuranceProducts: Catalogue<StoredProduct, InsuranceProduct> = {
     coverage: product.coverage.map((covered) => say(covered, language)),
     exclusions: product.exclusions.map((excluded) => say(excluded, language)),
     terms: say(product.terms, language),
-    tiers: product.tiers.map(({name, description, priceRsd}) => ({
-      name: say(name, language),
-      description: say(description, language),
-      priceRsd: toDinars(priceRsd.para),
+    withdrawalDays: product.withdrawalDays ?? 0,
+    tiers: product.tiers.map((offered) => ({
+      name: say(offered.name, language),
+      description: say(offered.description, language),
+      priceRsd: toDinars(offered.priceRsd.para),
+      termsVersion: termsVersionOf(coverOf(product, offered)),
     })),
   }),
 }
