@@ -57,6 +57,82 @@ export const account = defineTexts({
   passwordChanged: {sr: 'Лозинка је промењена', en: 'Your password is changed'},
   done: {sr: 'Готово', en: 'Done'},
 
+  resetFor: {sr: 'Нова лозинка за налог {{email}}', en: 'A new password for {{email}}'},
+  signInHere: {
+    sr: 'Пријави ме на овом уређају као {{email}}',
+    en: 'Sign me in on this device as {{email}}',
+  },
+  replacesUser: {
+    sr: 'Налог {{email}} биће одјављен, а његови подаци уклоњени са овог уређаја.',
+    en: '{{email}} will be signed out, and their data removed from this device.',
+  },
+  signedInAs: {sr: 'Пријављени сте као {{email}}', en: 'You are signed in as {{email}}'},
+  outcomeUnknown: {
+    sr: 'Одговор није стигао, па не знамо да ли је ово већ обављено. Притисните дугме поново да проверимо.',
+    en: 'No answer came, so we do not know whether this has gone through. Press the button again to find out.',
+  },
+  privacy: {sr: 'Обавештење о приватности', en: 'Privacy notice'},
+  openAccount: {sr: 'Отвори налог', en: 'Open Account'},
+
+  unconfirmed: {
+    sr: 'Потврдите адресу е-поште, да би вам стизале потврде о плаћању и линк за нову лозинку.',
+    en: 'Confirm your e-mail address, so that receipts and password links reach you.',
+  },
+  confirmationSent: {
+    sr: 'Отворите линк који шаљемо на {{email}} да потврдите адресу. Важи седам дана.',
+    en: 'Open the link that we are sending to {{email}} to confirm the address. It works for seven days.',
+  },
+  confirmTitle: {sr: 'Да ли је ово ваш налог?', en: 'Is this your account?'},
+  confirmText: {
+    sr: 'Потврдите само ако сте ви у апликацији унели адресу {{email}}',
+    en: 'Confirm only if it was you who entered {{email}} in the app.',
+  },
+  confirm: {sr: 'Потврди адресу', en: 'Confirm the address'},
+  confirmed: {sr: 'Адреса је потврђена', en: 'The address is confirmed'},
+  confirmedText: {
+    sr: 'Адреса вашег налога је {{email}}',
+    en: 'Your account’s address is {{email}}',
+  },
+  newEmail: {sr: 'Нова адреса е-поште', en: 'New e-mail address'},
+  changeEmailText: {
+    sr: 'На нову адресу шаљемо линк. Док га не отворите, важи {{email}}',
+    en: 'We send a link to the new address. Until you open it, {{email}} stays in use.',
+  },
+  change: {sr: 'Промени', en: 'Change'},
+  receiptTo: {sr: 'Потврда о плаћању стиже на {{email}}', en: 'The receipt goes to {{email}}'},
+  receiptToUnconfirmed: {
+    sr: 'Потврда о плаћању стиже на {{email}} (адреса још није потврђена).',
+    en: 'The receipt goes to {{email}} (not confirmed yet).',
+  },
+
+  linkCardText: {
+    sr: 'Повежите чланску карту са налогом. Задржавате свој број и све што сте платили.',
+    en: 'Link your member card to this account. You keep your number and all the time you have paid for.',
+  },
+  cardNumber: {sr: 'Број члана са картице', en: 'Member number on the card'},
+  birthDate: {sr: 'Датум рођења', en: 'Date of birth'},
+  birthDateHint: {sr: 'Дан, месец и година: 05.03.1968', en: 'Day, month and year: 05.03.1968'},
+  linkCard: {sr: 'Повежи картицу', en: 'Link the card'},
+  cardMailText: {
+    sr: 'Уместо датума, можете да користите линк послат на адресу коју сте оставили савезу.',
+    en: 'In place of the date, you can use a link sent to the address that you gave the association.',
+  },
+  cardMail: {sr: 'Пошаљи ми линк', en: 'Send me a link'},
+  cardMailSent: {
+    sr: 'Ако савез има адресу за картицу {{memberNumber}} и она још није повезана, линк је послат тамо. Важи један дан.',
+    en: 'If the association has an address for card {{memberNumber}} and it is not linked yet, the link is on its way there. It works for a day.',
+  },
+  cardQuestion: {sr: 'Повезати картицу?', en: 'Link this card?'},
+  cardQuestionText: {
+    sr: 'Картица {{memberNumber}} биће повезана са налогом {{email}}. Наставите само ако је тај налог ваш.',
+    en: 'Card {{memberNumber}} will be linked to the account {{email}}. Go on only if that account is yours.',
+  },
+  cardLinked: {sr: 'Картица је повезана', en: 'Your card is linked'},
+  cardLinkedText: {
+    sr: 'Налази се у одељку Чланство, где можете и да је обновите.',
+    en: 'You will find it under Membership, where you can also renew it.',
+  },
+
   signInFirst: {sr: 'Нисте пријављени', en: 'You are not signed in'},
   expired: {
     sr: 'Пријава је истекла. Пријавите се поново да бисте видели своја возила и историју и послали измене које чекају.',

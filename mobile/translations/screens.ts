@@ -35,6 +35,10 @@ export const screens = defineTexts({
   ForgotPassword: {sr: 'Заборављена лозинка', en: 'Forgotten password'},
   ResetPassword: {sr: 'Нова лозинка', en: 'New password'},
   ChangeName: {sr: 'Промена имена', en: 'Change name'},
+  ConfirmEmail: {sr: 'Потврда адресе', en: 'Confirm address'},
+  ConfirmCard: {sr: 'Повезивање картице', en: 'Link a card'},
+  LinkCard: {sr: 'Већ имам картицу', en: 'I already have a card'},
+  ChangeEmail: {sr: 'Промена е-поште', en: 'Change e-mail'},
   ChangePassword: {sr: 'Промена лозинке', en: 'Change password'},
   DeleteAccount: {sr: 'Брисање налога', en: 'Delete account'},
 })

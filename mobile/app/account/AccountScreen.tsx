@@ -2,7 +2,9 @@ import {useNavigation} from '@react-navigation/native'
 import type {ReactElement} from 'react'
 import {useTranslation} from 'react-i18next'
 
+import {ConfirmEmailNotice} from '@/components/account/ConfirmEmailNotice'
 import {LanguageChoice} from '@/components/account/LanguageChoice'
+import {PrivacyLink} from '@/components/account/PrivacyLink'
 import {ProfileCard} from '@/components/account/ProfileCard'
 import {SignOutButton} from '@/components/account/SignOutButton'
 import {SyncNotices} from '@/components/account/SyncNotices'
@@ -20,6 +22,7 @@ const LINKS = {
   Policies: {icon: 'shield-check-outline'},
   Membership: {icon: 'card-account-details-outline'},
   ChangeName: {icon: 'account-outline', tone: 'neutral'},
+  ChangeEmail: {icon: 'email-outline', tone: 'neutral'},
   ChangePassword: {icon: 'lock-outline', tone: 'neutral'},
   DeleteAccount: {icon: 'account-remove-outline', tone: 'neutral'},
 } satisfies Record<string, {icon: IconName; tone?: Tone}>
@@ -44,6 +47,7 @@ export function AccountScreen(): ReactElement {
   return (
     <Screen>
       <ProfileCard user={user} />
+      {user?.emailConfirmed === false && <ConfirmEmailNotice email={user.email} />}
       <SyncNotices sync={sync} />
       <RowList>
         <Link to="Vehicles" />
@@ -57,6 +61,7 @@ export function AccountScreen(): ReactElement {
           <Section title={t('account.settings')}>
             <RowList>
               <Link to="ChangeName" />
+              {user.hasPassword && <Link to="ChangeEmail" />}
               {user.hasPassword && <Link to="ChangePassword" />}
               <Link to="DeleteAccount" />
             </RowList>
@@ -64,6 +69,7 @@ export function AccountScreen(): ReactElement {
           <SignOutButton userId={user.id} />
         </>
       )}
+      <PrivacyLink />
     </Screen>
   )
 }

@@ -12,7 +12,7 @@ import {Outcome} from '@/components/ui/Outcome'
 import {Screen} from '@/components/ui/Screen'
 import {Section} from '@/components/ui/Section'
 import {useSingleMutation} from '@/hooks/useSingleMutation'
-import {deleteAccount} from '@/stores/account/actions'
+import {deleteAccount} from '@/stores/account/credentials'
 import {useUser} from '@/stores/account/session'
 
 export function DeleteAccountScreen(): ReactElement {

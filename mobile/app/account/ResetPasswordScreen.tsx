@@ -1,11 +1,23 @@
-import {passwordResetSchema} from '@roadside/core/contract/account'
+import {StackActions, useNavigation} from '@react-navigation/native'
+import {linkAddressSchema} from '@roadside/core/contract/account'
 import type {ReactElement} from 'react'
+import {useTranslation} from 'react-i18next'
 
+import {MailedLink} from '@/components/account/MailedLink'
+import {Button} from '@/components/ui/Button'
 import {ResetPasswordForm} from '@/forms/account/resetPassword/ResetPasswordForm'
-import {useParams} from '@/lib/navigation/navigate'
 
-/** Opened by the mailed link. */
 export function ResetPasswordScreen(): ReactElement {
-  const {token} = useParams<'ResetPassword'>()
-  return <ResetPasswordForm token={passwordResetSchema.shape.token.safeParse(token).data} />
+  const {t} = useTranslation()
+  const navigation = useNavigation()
+  const askAgain = (): void => navigation.dispatch(StackActions.replace('ForgotPassword'))
+  return (
+    <MailedLink
+      kind="password-reset"
+      schema={linkAddressSchema}
+      wayOn={<Button label={t('account.newLink')} onPress={askAgain} />}
+    >
+      {(token, {email}) => <ResetPasswordForm token={token} email={email} />}
+    </MailedLink>
+  )
 }

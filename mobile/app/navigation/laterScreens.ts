@@ -28,6 +28,19 @@ export const LATER_SCREENS: Record<LaterRoute, () => ComponentType> = {
   Compare: () =>
     (require('@/app/buying/CompareScreen') as typeof import('@/app/buying/CompareScreen'))
       .CompareScreen,
+  ChangeEmail: () =>
+    (require('@/app/account/ChangeEmailScreen') as typeof import('@/app/account/ChangeEmailScreen'))
+      .ChangeEmailScreen,
+  ConfirmCard: () =>
+    (require('@/app/account/ConfirmCardScreen') as typeof import('@/app/account/ConfirmCardScreen'))
+      .ConfirmCardScreen,
+  ConfirmEmail: () =>
+    (
+      require('@/app/account/ConfirmEmailScreen') as typeof import('@/app/account/ConfirmEmailScreen')
+    ).ConfirmEmailScreen,
+  LinkCard: () =>
+    (require('@/app/account/LinkCardScreen') as typeof import('@/app/account/LinkCardScreen'))
+      .LinkCardScreen,
   DeleteAccount: () =>
     (
       require('@/app/account/DeleteAccountScreen') as typeof import('@/app/account/DeleteAccountScreen')

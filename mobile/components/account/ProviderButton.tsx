@@ -9,8 +9,8 @@ import {askProvider, prepareProvider, type SignInProvider} from '@/lib/device/pr
 import {signIn} from '@/stores/account/actions'
 
 async function signInThrough(provider: SignInProvider): Promise<void> {
-  const providerToken = await askProvider(provider)
-  if (providerToken) await signIn({providerToken})
+  const proof = await askProvider(provider)
+  if (proof) await signIn(proof)
 }
 
 export function ProviderButton({provider}: {provider: SignInProvider}): ReactElement {

@@ -40,13 +40,15 @@ export function NameField<Values extends FieldValues>(props: Props<Values>): Rea
   )
 }
 
-export function EmailField<Values extends FieldValues>(props: Props<Values>): ReactElement {
+export function EmailField<Values extends FieldValues>(
+  props: Props<Values> & {label?: string}
+): ReactElement {
   const {t} = useTranslation()
   return (
     <FormTextField
       control={props.form.control}
       name={props.name}
-      label={t('account.email')}
+      label={props.label ?? t('account.email')}
       inputMode="email"
       autoComplete="email"
       // iOS pairs a saved password only with a field of this type.

@@ -1,3 +1,4 @@
+import type {ProviderSignIn} from '@roadside/core/contract/account'
 import type {Config} from '@roadside/core/contract/config'
 import {
   AuthRequest,
@@ -6,6 +7,7 @@ import {
   Prompt,
   type DiscoveryDocument,
 } from 'expo-auth-session'
+import {CryptoDigestAlgorithm, digestStringAsync} from 'expo-crypto'
 import {maybeCompleteAuthSession} from 'expo-web-browser'
 import {Platform} from 'react-native'
 
@@ -13,6 +15,7 @@ import {PATHS} from '@/lib/navigation/routes'
 
 import {TIMEOUT_MS} from '../api/client'
 import {queryClient} from '../api/queryClient'
+import {newId} from './id'
 
 export type SignInProvider = NonNullable<Config['signInProvider']>
 
@@ -43,15 +46,17 @@ export function prepareProvider(provider: SignInProvider): void {
 }
 
 /** The provider's ID token, by the code flow with PKCE. Null if the driver backs out. */
-export async function askProvider(provider: SignInProvider): Promise<string | null> {
+export async function askProvider(provider: SignInProvider): Promise<ProviderSignIn | null> {
   const origin = Platform.OS === 'web' ? `${window.location.origin}/` : 'roadside://'
   const client = {clientId: provider.clientId, redirectUri: origin + PATHS.SignIn}
   const endpoints = await discover(provider)
+  const nonce = newId()
   const request = new AuthRequest({
     ...client,
     scopes: ['openid', 'email', 'profile'],
     // The provider's cookie outlives our sign-out, and would let the next person straight in.
     prompt: Prompt.Login,
+    extraParams: {nonce: await digestStringAsync(CryptoDigestAlgorithm.SHA256, nonce)},
   })
   const result = await request.promptAsync(endpoints)
   if (result.type === 'error' && result.params.error !== 'access_denied') throw result.error
@@ -61,5 +66,5 @@ export async function askProvider(provider: SignInProvider): Promise<string | nu
   const extraParams = {code_verifier: request.codeVerifier ?? ''}
   const {idToken} = await inTime(exchangeCodeAsync({...client, code, extraParams}, endpoints))
   if (!idToken) throw new Error('The provider gave no ID token')
-  return idToken
+  return {providerToken: idToken, nonce}
 }

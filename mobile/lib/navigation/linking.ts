@@ -18,7 +18,9 @@ export const linking: LinkingOptions<ReactNavigation.RootParamList> = {
   filter: (url) => !url.startsWith(`roadside://${PATHS.SignIn}?`),
 
   getStateFromPath(path) {
-    const {name = 'Home', params} = getStateFromPath(path, FLAT)?.routes[0] ?? {}
+    // A mailed link's token is in the fragment, which React Navigation would take for the path.
+    const withQuery = path.replace('#token=', '?token=')
+    const {name = 'Home', params} = getStateFromPath(withQuery, FLAT)?.routes[0] ?? {}
     const section = PATHS[name as RouteName].split('/')[0]
     const root = TAB_ROOTS.find((candidate) => PATHS[candidate] === section) ?? 'Home'
     const routes = isTabRoot(name) ? [{name, params}] : [{name: root}, {name, params}]

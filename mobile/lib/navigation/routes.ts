@@ -32,7 +32,11 @@ export type Routes = {
   Register: undefined
   ForgotPassword: undefined
   ResetPassword: {token?: string} | undefined
+  ConfirmEmail: {token?: string} | undefined
+  ConfirmCard: {token?: string} | undefined
+  LinkCard: undefined
   ChangeName: undefined
+  ChangeEmail: undefined
   ChangePassword: undefined
   DeleteAccount: undefined
 }
@@ -70,7 +74,11 @@ export const PATHS: Record<RouteName, string> = {
   Register: 'account/register',
   ForgotPassword: 'account/forgot',
   ResetPassword: 'account/reset',
+  ConfirmEmail: 'account/confirm',
+  ConfirmCard: 'account/card',
+  LinkCard: 'membership/link',
   ChangeName: 'account/name',
+  ChangeEmail: 'account/email',
   ChangePassword: 'account/password',
   DeleteAccount: 'account/delete',
 }

@@ -1,21 +1,29 @@
-import {passwordChangeSchema} from '@roadside/core/contract/account'
+import {passwordChangeSchema, type User} from '@roadside/core/contract/account'
 import type {ReactElement} from 'react'
 import {useTranslation} from 'react-i18next'
 
 import {Finished} from '@/components/account/Finished'
+import {SignInFirst} from '@/components/account/SignInFirst'
 import {Screen} from '@/components/ui/Screen'
 import {Text} from '@/components/ui/Text'
 import {PasswordField} from '@/forms/account/fields'
 import {SubmitButton} from '@/forms/SubmitButton'
 import {useServerForm} from '@/forms/useServerForm'
-import {changePassword} from '@/stores/account/actions'
+import {OutcomeUnknown} from '@/lib/api/lateAnswer'
+import {changePassword} from '@/stores/account/credentials'
 
 const BLANK = {currentPassword: '', newPassword: ''}
 
-export function ChangePasswordForm(): ReactElement {
+interface Props {
+  user: User
+  isSignedIn: boolean
+}
+
+export function ChangePasswordForm({user, isSignedIn}: Props): ReactElement {
   const {t} = useTranslation()
-  const form = useServerForm(passwordChangeSchema, BLANK, changePassword)
+  const form = useServerForm(passwordChangeSchema, BLANK, (body) => changePassword(user, body))
   if (form.accepted) return <Finished title={t('account.passwordChanged')} />
+  if (!isSignedIn && !form.busy && !(form.failure instanceof OutcomeUnknown)) return <SignInFirst />
   return (
     <Screen
       footer={

@@ -2,6 +2,7 @@ import {registrationSchema} from '@roadside/core/contract/account'
 import type {ReactElement} from 'react'
 import {useTranslation} from 'react-i18next'
 
+import {PrivacyLink} from '@/components/account/PrivacyLink'
 import {Screen} from '@/components/ui/Screen'
 import {Text} from '@/components/ui/Text'
 import {EmailField, NameField, PasswordField} from '@/forms/account/fields'
@@ -22,6 +23,7 @@ export function RegisterForm(): ReactElement {
       <NameField form={form} name="displayName" next="email" />
       <EmailField form={form} name="email" next="password" />
       <PasswordField form={form} name="password" label={t('account.password')} isNew />
+      <PrivacyLink />
     </Screen>
   )
 }

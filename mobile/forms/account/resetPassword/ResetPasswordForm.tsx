@@ -1,48 +1,47 @@
-import {StackActions, useNavigation} from '@react-navigation/native'
-import type {ReactElement} from 'react'
+import {useState, type ReactElement} from 'react'
 import {useTranslation} from 'react-i18next'
 
 import {Finished} from '@/components/account/Finished'
-import {Button} from '@/components/ui/Button'
-import {Outcome} from '@/components/ui/Outcome'
+import {Checkbox} from '@/components/ui/Checkbox'
+import {Notice} from '@/components/ui/Notice'
 import {Screen} from '@/components/ui/Screen'
 import {Text} from '@/components/ui/Text'
 import {PasswordField} from '@/forms/account/fields'
 import {SubmitButton} from '@/forms/SubmitButton'
 import {useServerForm} from '@/forms/useServerForm'
-import {problemOf} from '@/lib/api/client'
-import {resetPassword} from '@/stores/account/actions'
+import {resetPassword} from '@/stores/account/credentials'
+import {useUser} from '@/stores/account/session'
 
 import {newPasswordSchema} from './schema'
 
-/** With no token, or one that the server no longer accepts, it offers a new link. */
-export function ResetPasswordForm({token}: {token: string | undefined}): ReactElement {
+export function ResetPasswordForm({token, email}: {token: string; email: string}): ReactElement {
   const {t} = useTranslation()
-  const navigation = useNavigation()
+  const user = useUser()
+  const someoneElse = user && user.email !== email ? user : undefined
+  const [signIn, setSignIn] = useState(!someoneElse)
   const form = useServerForm(newPasswordSchema, {password: ''}, ({password}) =>
-    resetPassword({token: token ?? '', password})
+    resetPassword({token, password}, {email, signIn})
   )
-  const deadLink = problemOf(form.failure, 'invalid-reset-link')
 
-  if (form.accepted) return <Finished title={t('account.passwordChanged')} />
-  if (!token || deadLink) {
-    const askAgain = (): void => navigation.dispatch(StackActions.replace('ForgotPassword'))
-    return (
-      <Screen footer={<Button label={t('account.newLink')} onPress={askAgain} />}>
-        <Outcome
-          icon="alert-outline"
-          tone="caution"
-          title={t('account.brokenLink')}
-          text={deadLink?.detail}
-        />
-      </Screen>
-    )
+  if (form.accepted) {
+    const text = user?.email === email ? t('account.signedInAs', {email}) : undefined
+    return <Finished title={t('account.passwordChanged')} text={text} />
   }
   return (
     <Screen
       footer={<SubmitButton form={form} label={t('account.savePassword')} testID="reset-submit" />}
     >
+      <Text variant="strong">{t('account.resetFor', {email})}</Text>
       <PasswordField form={form} name="password" label={t('account.newPassword')} isNew />
+      <Checkbox
+        label={t('account.signInHere', {email})}
+        checked={signIn}
+        onChange={setSignIn}
+        testID="reset-sign-in"
+      />
+      {signIn && someoneElse && (
+        <Notice tone="caution" text={t('account.replacesUser', {email: someoneElse.email})} />
+      )}
       <Text ink="soft">{t('account.otherDevices')}</Text>
     </Screen>
   )
