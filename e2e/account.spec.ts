@@ -51,7 +51,7 @@ test('a new member registers from sign-in, changes their name and signs out', as
   await expect.poll(() => users.callAs({token}, 'GET', '/me').catch(String)).toMatch(/401/)
 })
 
-test('the mailed link sets a password and signs in, once', async ({page, request, users}) => {
+test('the mailed link sets a password and signs in, once', async ({page, users}) => {
   const {email} = (await users.register()).user
   await page.goto('/account/sign-in')
   await shown(page, 'sign-in-forgot').click()
@@ -59,23 +59,18 @@ test('the mailed link sets a password and signs in, once', async ({page, request
   await shown(page, 'forgot-submit').click()
   await expect(page.getByText('Proverite e-poštu')).toBeVisible()
 
-  const mailedLink = async () => {
-    const mail = await (await request.get('/api/stand-in/mail')).json()
-    return /http\S+/.exec(mail.find(({to}) => to === email)?.text)?.[0]
-  }
-  await expect.poll(mailedLink).toBeDefined()
-  const useLink = async () => {
-    await page.goto(await mailedLink())
-    await shown(page, 'account-new-password').fill(NEW_PASSWORD)
-    await shown(page, 'reset-submit').click()
-  }
-  await useLink()
+  const link = await users.mailedLink(email, 'reset')
+  await page.goto(link)
+  await expect(page.getByText(`Nova lozinka za nalog ${email}`)).toBeVisible()
+  expect(new URL(page.url()).search).toBe('')
+  await shown(page, 'account-new-password').fill(NEW_PASSWORD)
+  await shown(page, 'reset-submit').click()
   await shown(page, 'done').click()
   await shown(page, 'header-account').click()
   await expect(shown(page, 'profile')).toContainText(email)
   await users.openSession(email, NEW_PASSWORD)
 
-  await useLink()
+  await page.goto(link)
   await expect(page.getByText(/već iskorišćen/)).toBeVisible()
   await page.getByRole('button', {name: 'Zatraži novi link'}).click()
   await expect(page).toHaveURL('/account/forgot')

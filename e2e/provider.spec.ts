@@ -51,6 +51,7 @@ test('the provider signs in by code and PKCE, after a forged answer and an unver
   await expect(shown(page, 'profile')).toContainText(claims.email)
   await expect(shown(page, 'account-to-ChangePassword')).toHaveCount(0)
   expect(asked).toMatchObject({response_type: 'code', code_challenge_method: 'S256'})
+  expect(asked.nonce).toMatch(/^[\da-f]{64}$/)
   // The provider refuses a verifier that does not fit the challenge.
   expect(exchanged.code_verifier).toHaveLength(128)
   expect(page.context().pages()).toHaveLength(1)

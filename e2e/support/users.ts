@@ -1,4 +1,5 @@
 import {randomUUID} from 'node:crypto'
+import {setTimeout as sleep} from 'node:timers/promises'
 
 export const PASSWORD = 'a long enough password'
 
@@ -35,5 +36,15 @@ export function usersOf(send) {
   const openSession = (email, password = PASSWORD) =>
     callAs(null, 'POST', '/auth/session', {email, password})
 
-  return {callAs, register, openSession}
+  /** Waits for the newest link to `/account/<page>` that the demo mailed to that address. */
+  async function mailedLink(email, page) {
+    for (;;) {
+      const mails = await callAs(null, 'GET', '/stand-in/mail')
+      const mail = mails.find(({to, text}) => to === email && text.includes(`/account/${page}#`))
+      if (mail) return /http\S+/.exec(mail.text)[0]
+      await sleep(100)
+    }
+  }
+
+  return {callAs, register, openSession, mailedLink}
 }

@@ -8,7 +8,7 @@ type Received = Partial<Record<'to' | 'from' | 'subject' | 'text', string>>
 
 /** A real SMTP server on a free loopback port. While `busy`, it defers every message. */
 export async function startSmtp(host = '127.0.0.1') {
-  const state = {busy: false, received: [] as Received[]}
+  const state = {busy: false, received: [] as Received[], confirmations: [] as Received[]}
   const server = new SMTPServer({
     authOptional: true,
     disabledCommands: ['STARTTLS'],
@@ -18,8 +18,8 @@ export async function startSmtp(host = '127.0.0.1') {
       if (!mail) return
       const {to, from, subject, text} = mail
       if (state.busy) return done(Object.assign(new Error('Try later'), {responseCode: 451}))
-      if (isConfirmation({text})) return done()
-      state.received.push({
+      const box = isConfirmation({text}) ? state.confirmations : state.received
+      box.push({
         to: (to as AddressObject).text,
         from: from?.value[0]?.address,
         subject,

@@ -9,7 +9,7 @@ import {storage} from './phone/storage'
 
 export {newEmail, PASSWORD} from '../../../e2e/support/users'
 
-export const {callAs, register, openSession} = usersOf(network.fetch)
+export const {callAs, register, openSession, mailedLink} = usersOf(network.fetch)
 
 /** As an earlier run of the app would have left it. */
 export function storeSession({token, user}) {

@@ -1,6 +1,7 @@
 import {waitFor} from '@testing-library/react-native'
 
-import {deleteAccount, signOut} from '@/stores/account/actions'
+import {signOut} from '@/stores/account/actions'
+import {deleteAccount} from '@/stores/account/credentials'
 import {queryClient} from '@/lib/api/queryClient'
 import {refreshResource} from '@/lib/api/resource'
 import {MY_POLICIES} from '@/lib/api/resources'

@@ -13,7 +13,7 @@ export function PrivacyLink(): ReactElement {
       icon="open-in-new"
       look="plain"
       compact
-      onPress={() => void openLink(serverUrl(`/privacy?lang=${i18n.language}`))}
+      onPress={() => void openLink(serverUrl(`/privacy?language=${i18n.language}`))}
       testID="privacy-link"
     />
   )

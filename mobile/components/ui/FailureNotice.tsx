@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next'
 
 import {useFailureText} from '@/hooks/useFailureText'
 import {ApiFailure} from '@/lib/api/client'
+import {OutcomeUnknown} from '@/lib/api/lateAnswer'
 
 import {Notice} from './Notice'
 
@@ -16,7 +17,7 @@ export function FailureNotice({failure}: {failure: Error | null}): ReactElement 
     failure instanceof ApiFailure && failure.kind === 'unreachable' && !onlineManager.isOnline()
   return (
     <Notice
-      tone="danger"
+      tone={failure instanceof OutcomeUnknown ? 'caution' : 'danger'}
       icon={offline ? 'cloud-off-outline' : undefined}
       text={offline ? t('account.needsConnection') : failureText(failure)}
       testID="form-failure"

@@ -1,8 +1,6 @@
 import {
   sessionSchema,
   userSchema,
-  type PasswordChange,
-  type PasswordReset,
   type Registration,
   type ResetRequest,
   type SignIn,
@@ -25,20 +23,9 @@ export const register = (body: Registration): Promise<void> =>
 export const askForResetLink = (body: ResetRequest): Promise<void> =>
   command('/auth/password-reset', {method: 'POST', body})
 
-export const resetPassword = (body: PasswordReset): Promise<void> =>
-  openSession('/auth/password-reset/confirm', {method: 'POST', body})
-
-export const changePassword = (body: PasswordChange): Promise<void> =>
-  openSession('/me/password', {method: 'PUT', body})
-
 export async function changeName(body: {displayName: string}): Promise<void> {
   await updateUser(await request('/me', userSchema, {method: 'PATCH', body}))
 }
 
 /** The phone forgets the user at once. The server hears of it when it can be reached. */
 export const signOut = endSession
-
-export async function deleteAccount(userId: string): Promise<void> {
-  await command('/me', {method: 'DELETE'})
-  await endSession(userId)
-}
