@@ -11,6 +11,7 @@ import {isAccountDeleted} from '@/lib/api/accountStatus'
 import {command, problemOf, request, type Call} from '@/lib/api/client'
 import {despiteLateAnswer} from '@/lib/api/lateAnswer'
 
+import {revokeSoon} from './revocation'
 import {endSession, personId, startSession} from './session'
 
 /** If the answer is lost, signing in with the new password shows whether it was set. */
@@ -26,17 +27,11 @@ function setPassword(path: string, call: Call, email: string, password: string):
   )
 }
 
-function discard({token}: Session): void {
-  const headers = {Authorization: `Bearer ${token}`}
-  // Nothing has stored this token, so one that stays alive is of use to no one.
-  command('/auth/session', {method: 'DELETE', headers}).catch(() => {})
-}
-
 export async function changePassword({id, email}: User, body: PasswordChange): Promise<void> {
   const session = await setPassword('/me/password', {method: 'PUT', body}, email, body.newPassword)
   // They may have signed out while the answer was on its way.
   if (personId() === id) await startSession(session)
-  else discard(session)
+  else await revokeSoon(session.token)
 }
 
 export async function resetPassword(
@@ -46,7 +41,7 @@ export async function resetPassword(
   const path = '/auth/password-reset/confirm'
   const session = await setPassword(path, {method: 'POST', body}, email, body.password)
   if (signIn) await startSession(session, {byLink: true})
-  else discard(session)
+  else await revokeSoon(session.token)
 }
 
 export const changeEmail = (body: EmailChange): Promise<void> =>
