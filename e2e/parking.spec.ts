@@ -11,7 +11,7 @@ async function chooseYellowZone(page) {
   await page.goto('/parking')
   await page.getByTestId('parking-town-search').fill('беог')
   await page.getByTestId('parking-town-beograd').click()
-  await page.getByTestId('parking-zone-9112').click()
+  await page.getByTestId('parking-zone-+447700900112').click()
   await addPlate(page, 'ša 045-kl')
 }
 
@@ -19,11 +19,13 @@ test('check 5: a sent SMS starts a 60-minute countdown, which survives a reload'
   page,
 }) => {
   await chooseYellowZone(page)
-  await expect(page.getByTestId('parking-offer')).toHaveText(/ŠA045KL65,00 RSD.*Zona 2.*do 13:00/)
-  await expect(page.getByTestId('parking-real-sms')).toBeInViewport()
+  await expect(page.getByTestId('parking-offer')).toHaveText(
+    /ŠA045KL65,00 RSD.*Zona 2.*do oko 13:00/
+  )
+  await expect(page.getByTestId('parking-demo-number')).toBeInViewport()
   await expectAccessible(page)
   await page.getByTestId('parking-pay').click()
-  expect(await lastSms(page)).toEqual({number: '9112', text: 'ŠA045KL'})
+  expect(await lastSms(page)).toEqual({number: '+447700900112', text: 'ŠA045KL'})
   await shown(page, 'sms-sent').click()
   await expect(shown(page, 'parking-countdown')).toHaveText(/^(60:00|59:\d\d)$/)
   await expectAccessible(page)
@@ -33,7 +35,7 @@ test('check 5: a sent SMS starts a 60-minute countdown, which survives a reload'
   await expect(shown(page, 'parking-countdown')).toHaveText(/^39:\d\d$/)
   await page.getByTestId('parking-extend').click()
   await shown(page, 'sms-sent').click()
-  await expect(shown(page, 'parking-session')).toContainText('do 14:00')
+  await expect(shown(page, 'parking-session')).toContainText('do oko 14:00')
 
   await page.getByTestId('header-back').click()
   await expect(shown(page, 'tile-parking')).toBeVisible()
@@ -46,7 +48,7 @@ test('check 6: an SMS that was not sent saves no session', async ({page}) => {
   await shown(page, 'sms-not-sent').click()
   await expect(page.getByTestId('sms-by-hand')).toBeVisible()
   await page.reload()
-  await expect(page.getByTestId('parking-zone-9112')).toBeVisible()
+  await expect(page.getByTestId('parking-zone-+447700900112')).toBeVisible()
   await expect(shown(page, 'parking-session')).toHaveCount(0)
   await expect(shown(page, 'sms-question')).toHaveCount(0)
 })
@@ -62,7 +64,7 @@ test('"Another town" pays a day ticket when the list never loaded', async ({page
   await expect(page.getByTestId('parking-offer')).toHaveText(/Cena nije poznata.*Dnevna karta/)
   await expectAccessible(page)
   await page.getByTestId('parking-pay').click()
-  expect(await lastSms(page)).toEqual({number: '7001', text: 'BG123AB'})
+  expect(await lastSms(page)).toEqual({number: '+447700900001', text: 'BG123AB'})
   await shown(page, 'sms-sent').click()
   await expect(shown(page, 'parking-session')).toContainText('Dnevna karta')
 })

@@ -2,8 +2,9 @@ import {addDays, DAY_MS} from '@roadside/core/calendar'
 import {eq} from 'drizzle-orm'
 import {expect, test} from 'vitest'
 
+import {memberRegister} from '../src/members/tables'
 import {addMembershipYear} from '../src/sales/membership/years'
-import {policies} from '../src/sales/tables'
+import {membershipYears, policies} from '../src/sales/tables'
 import {shopForFile} from './sales/shop'
 import {appForFile} from './support/app'
 
@@ -90,6 +91,35 @@ test('a yearly policy is reminded of unless a later one follows it or it is unpa
       text: expect.stringMatching(new RegExp(`BG123AB.*/insurance/policies/${id}`, 's')),
     },
   ])
+})
+
+test('the register’s members are mailed without an account, and only once with one', async () => {
+  const [linked, joined] = [await memberSince('2026-07-20'), await memberSince('2027-06-01')]
+  const card = (memberNumber, email) => ({
+    memberNumber,
+    email,
+    name: 'Ime',
+    tier: 'basic' as const,
+    validTo: '2027-07-20',
+  })
+  await shop.db
+    .insert(memberRegister)
+    .values([
+      card('001', 'karta@example.com'),
+      card('002', 'stara@example.com'),
+      card('003', joined.user.email),
+      card('004', null),
+    ])
+  await shop.db
+    .update(membershipYears)
+    .set({cardNumber: '002'})
+    .where(eq(membershipYears.userId, linked.user.id))
+  shop.mails.length = 0
+  await on('2027-06-20')
+  await on('2027-06-21')
+  expect(shop.mails.map(({to}) => to).sort()).toEqual(
+    ['karta@example.com', linked.user.email].sort()
+  )
 })
 
 const outage = {isOver: false, mails: []}

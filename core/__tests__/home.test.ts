@@ -1,13 +1,13 @@
 import {describe, expect, test} from 'vitest'
 
-import {nowCards} from '../src/home/nowCards'
+import {nowCards, unfoldedCards} from '../src/home/nowCards'
 import {roadDigest} from '../src/home/roadDigest'
 
 const NOW = Date.parse('2027-01-06T12:00:00Z')
 const inHours = (hours) => new Date(NOW + hours * 3_600_000).toISOString()
 
 describe('the "now" cards', () => {
-  const NOTHING = {unanswered: [], helpHistory: [], parking: []}
+  const NOTHING = {helpHistory: [], parking: [], plates: [], dismissed: []}
   const kinds = (situation, now = NOW) =>
     nowCards({...NOTHING, ...situation}, now).map(({kind, need}) => need ?? kind)
   const payment = (fields) => ({
@@ -37,9 +37,43 @@ describe('the "now" cards', () => {
       payments: [payment()],
       parking: [{status: 'active', endsAt: inHours(1)}],
       helpHistory: [{sentAt: inHours(-1)}, {sentAt: inHours(-2)}],
-      unanswered: ['an SMS'],
+      offersReminders: true,
     }
-    expect(kinds(everything)).toEqual(['sms', 'help', 'parking', 'refused', 'membership', 'policy'])
+    expect(kinds(everything)).toEqual([
+      'help',
+      'parking',
+      'refused',
+      'membership',
+      'policy',
+      'reminders',
+    ])
+    const unfolded = unfoldedCards(nowCards({...NOTHING, ...everything}, NOW))
+    expect(unfolded.map(({kind}) => kind)).toEqual(['help', 'parking', 'payment'])
+  })
+
+  test('stay dismissed until there is news: a week before the end, and after it', () => {
+    const dismissed = []
+    const daysShown = []
+    for (let day = 0; day < 30; day++) {
+      const cards = nowCards({...NOTHING, membership: expiring, dismissed}, NOW + day * 86_400_000)
+      if (cards.length > 0) daysShown.push(day)
+      dismissed.push(...cards.map(({key}) => key))
+    }
+    expect(daysShown).toEqual([0, 13, 21])
+  })
+
+  test('offer the last zone again as its time runs out, while the car is still the driver’s', () => {
+    const parking = [
+      {plate: 'BG123AB', status: 'active', startedAt: inHours(0), endsAt: inHours(1)},
+    ]
+    const after = (minutes, plates = ['BG123AB']) =>
+      kinds({parking, plates}, NOW + minutes * 60_000)
+    expect([after(49), after(50), after(60), after(60, [])]).toEqual([
+      ['parking'],
+      ['parking', 'parkAgain'],
+      ['parkAgain'],
+      [],
+    ])
   })
 
   test('are absent when nothing is known, or nothing is pressing', () => {
@@ -62,6 +96,7 @@ describe('the "now" cards', () => {
     [{status: 'created', failure: null, cardSubmitted: true}, ['checking']],
     [{failure: 'expired'}, ['unfinished']],
     [{failure: 'cancelled'}, []],
+    [{givenUp: true}, []],
     [{status: 'refunded'}, []],
     [{createdAt: inHours(-73)}, []],
   ])('for a payment that is %j are %j', (fields, expected) => {

@@ -1,7 +1,7 @@
 import {expect, test} from 'vitest'
 
 import {parkingZoneSchema} from '../src/contract/parkingZones'
-import {findTowns, zoneFromSign} from '../src/parkingZones'
+import {findTowns, zoneColours, zoneFromSign} from '../src/parkingZones'
 
 const ZONES = [
   {city: 'Čačak', cityKey: 'cacak', shortNumber: '9321'},
@@ -38,4 +38,13 @@ test('an unlisted number gives a zone that can be stored, with nothing guessed',
 
 test.each(['', '192', '0641234567', '91a1', '+9111'])('"%s" is not a short number', (number) => {
   expect(sign(number)).toBeNull()
+})
+
+test.each([
+  ['Зона 2 (жута)', ['yellow']],
+  ['Zona A (ljubičasta)', ['purple']],
+  ['Day (white and marked blue)', ['blue', 'white']],
+  ['Belgrade, reduced', []],
+])('the zone "%s" has the colours %j', (zoneName, colours) => {
+  expect(zoneColours({zoneName})).toEqual(colours)
 })

@@ -41,6 +41,12 @@ export function belgradeClock(instant: Date | number): WallClock {
   return {day: dayAt(wall.getTime()), hour: wall.getUTCHours(), minute: wall.getUTCMinutes()}
 }
 
+/** The instant at which Belgrade's clocks show that many minutes past the day's midnight. */
+export function belgradeInstant(day: Day, minuteOfDay: number): number {
+  const asIfUtc = Date.parse(day) + minuteOfDay * MINUTE_MS
+  return asIfUtc - belgradeOffset(asIfUtc - 2 * HOUR_MS) * HOUR_MS
+}
+
 export function belgradeDay(instant: Date | number): Day {
   return belgradeClock(instant).day
 }

@@ -1,11 +1,14 @@
 import * as z from 'zod/mini'
 
-import {belgradeClock, DAY_MS, HOUR_MS, MINUTE_MS, weekdayOf} from './calendar'
+import {belgradeDay, belgradeInstant, DAY_MS, HOUR_MS, MINUTE_MS} from './calendar'
 import {instantField} from './contract/fields'
 import {parkingZoneSchema, type ParkingZone} from './contract/parkingZones'
+import {doubtAbout, type Doubt} from './parkingHours'
 
 const USUAL_MINUTES_PER_SMS = 60
 const REMINDER_LEAD_MS = 10 * MINUTE_MS
+/** Months of daily parking, and little enough to read at every launch. */
+export const MAX_PARKING_HISTORY = 100
 
 /** One SMS to a parking operator. `sentAt` is when the composer opened, the earliest it can be. */
 export const parkingSmsSchema = z.object({
@@ -23,98 +26,141 @@ export const parkingSessionSchema = z.object({
   startedAt: instantField,
   /** Null for a day ticket: it lasts until evening in some towns and 24 hours in others. */
   endsAt: z.nullable(instantField),
-  /** `ended` by the driver. Whether an active one has run out is for `isRunning` to say. */
+  /** When the driver copied `endsAt` from the operator's reply. Null while it is our estimate. */
+  endSetAt: z.nullable(instantField),
+  /** `ended` by the driver, which hides the countdown and leaves the paid time as it is. */
   status: z.enum(['active', 'ended']),
   /** As it was when paid, so that the session is shown and extended without the catalogue. */
   zone: parkingZoneSchema,
-  /** The messages whose time is already added, so that a repeated confirmation adds none. */
-  smsIds: z.array(z.string()),
-  reminderId: z.nullable(z.string()),
+  /** The messages whose time is added. The first release kept only the first one's `sentAt`. */
+  messages: z.array(z.object({id: z.string(), sentAt: z.nullable(instantField)})),
 })
 export type ParkingSession = z.infer<typeof parkingSessionSchema>
+
+/** A car in a zone. */
+export interface Spot {
+  plate: string | null
+  zone: ParkingZone
+}
 
 export const minutesPerSms = (zone: ParkingZone): number =>
   zone.minutesPerSms ?? USUAL_MINUTES_PER_SMS
 
-/** When the session leaves the screen. No day ticket outlasts 24 hours. */
-export function shownUntil({startedAt, endsAt}: ParkingSession): number {
-  return endsAt ? Date.parse(endsAt) : Date.parse(startedAt) + DAY_MS
+const startOf = ({startedAt}: ParkingSession): number => Date.parse(startedAt)
+const iso = (instant: number): string => new Date(instant).toISOString()
+
+/** When the session leaves the screen. A day ticket of unknown end is sure only on its own day. */
+export function shownUntil(session: ParkingSession): number {
+  return session.endsAt
+    ? Date.parse(session.endsAt)
+    : belgradeInstant(belgradeDay(startOf(session)), 24 * 60)
 }
+
+export const newestFirst = (sessions: ParkingSession[]): ParkingSession[] =>
+  [...sessions].sort((a, b) => startOf(b) - startOf(a))
+
+export const isPaidUp = (session: ParkingSession, now: number): boolean => now < shownUntil(session)
 
 export const isRunning = (session: ParkingSession, now: number): boolean =>
-  session.status === 'active' && now < shownUntil(session)
+  session.status === 'active' && isPaidUp(session, now)
 
-/** False when the zone's hours are not known. */
-function isOutsideChargingHours({chargingHours}: ParkingZone, now: number): boolean {
-  if (!chargingHours) return false
-  const {day, hour, minute} = belgradeClock(now)
-  const minuteOfDay = hour * 60 + minute
-  return !chargingHours.some(
-    ({weekday, fromMinute, toMinute}) =>
-      weekday === weekdayOf(day) && fromMinute <= minuteOfDay && minuteOfDay < toMinute
-  )
-}
+// By number, because a zone typed from a street sign has an id of its own.
+const addsUp = (one: Spot, other: Spot): boolean =>
+  one.plate === other.plate &&
+  one.zone.shortNumber === other.zone.shortNumber &&
+  [one, other].every(({zone}) => zone.ticket === 'timed')
+
+/** Of a zone typed from a sign, only the number says which town it is in. */
+const isSameTown = (one: ParkingZone, other: ParkingZone): boolean =>
+  one.shortNumber === other.shortNumber || (one.cityKey !== '' && one.cityKey === other.cityKey)
 
 export interface ParkingQuote {
-  /** The running session that the SMS would add to. */
+  /** The paid time that the SMS would add to, whether or not its countdown is shown. */
   extended: ParkingSession | undefined
+  /** A day ticket for this car and town that may still be valid. */
+  dayTicket: ParkingSession | undefined
   endsAt: number | null
+  /** In dinars. Null when it is not known. */
+  price: number | null
   overMaximum: boolean
-  /** The time bought would start when parking is free, so the operator may sell the next morning. */
-  outsideHours: boolean
+  doubt: Doubt | null
 }
 
 /** What an SMS sent at `now` would buy. */
-export function quoteParking(
-  sessions: ParkingSession[],
-  {plate, zone}: {plate: string | null; zone: ParkingZone},
-  now: number
-): ParkingQuote {
-  if (zone.ticket === 'day') {
-    const outsideHours = isOutsideChargingHours(zone, now)
-    return {extended: undefined, endsAt: null, overMaximum: false, outsideHours}
-  }
-  // By number, because a zone typed from a street sign has an id of its own.
-  const extended = sessions.find(
+export function quoteParking(sessions: ParkingSession[], spot: Spot, now: number): ParkingQuote {
+  const {plate, zone} = spot
+  const extended = sessions.find((session) => addsUp(session, spot) && isPaidUp(session, now))
+  const dayTicket = sessions.find(
     (session) =>
       session.plate === plate &&
-      session.zone.shortNumber === zone.shortNumber &&
-      session.endsAt !== null &&
-      isRunning(session, now)
+      session.zone.ticket === 'day' &&
+      isSameTown(session.zone, zone) &&
+      (session.endsAt ? isPaidUp(session, now) : now < startOf(session) + DAY_MS)
   )
   const startsAt = extended ? shownUntil(extended) : now
-  const endsAt = startsAt + minutesPerSms(zone) * MINUTE_MS
-  const overMaximum =
-    extended !== undefined &&
-    zone.maxHours !== null &&
-    endsAt - Date.parse(extended.startedAt) > Math.round(zone.maxHours * HOUR_MS)
-  return {extended, endsAt, overMaximum, outsideHours: isOutsideChargingHours(zone, startsAt)}
+  const endsAt = zone.ticket === 'day' ? null : startsAt + minutesPerSms(zone) * MINUTE_MS
+  const boughtMs = ((extended?.messages.length ?? 0) + 1) * minutesPerSms(zone) * MINUTE_MS
+  return {
+    extended,
+    dayTicket,
+    endsAt,
+    price: (extended && zone.nextPricePerSms) ?? zone.pricePerSms,
+    overMaximum: !!extended && boughtMs > Math.round((zone.maxHours ?? Infinity) * HOUR_MS),
+    doubt: doubtAbout(zone, startsAt, endsAt),
+  }
 }
 
-/** The session as this SMS leaves it: new, extended, or unchanged when it was counted before. */
-export function sessionAfter(sessions: ParkingSession[], sms: ParkingSms): ParkingSession {
-  const counted = sessions.find(({smsIds}) => smsIds.includes(sms.id))
-  if (counted) return counted
-  const {id, plate, zone, sentAt} = sms
-  const quote = quoteParking(sessions, sms, Date.parse(sentAt))
-  const {extended} = quote
-  if (extended && quote.overMaximum) return extended
-  const endsAt = quote.endsAt === null ? null : new Date(quote.endsAt).toISOString()
-  const paid = {zoneId: zone.id, zone, endsAt, smsIds: [...(extended?.smsIds ?? []), id]}
-  return extended
-    ? {...extended, ...paid}
-    : {id, plate, startedAt: sentAt, status: 'active', reminderId: null, ...paid}
+/** Why the session may last longer than it shows. Null once the driver has set its end. */
+export function sessionDoubt(session: ParkingSession): Doubt | null {
+  const {zone, endsAt, endSetAt} = session
+  return endSetAt ? null : doubtAbout(zone, startOf(session), endsAt ? Date.parse(endsAt) : null)
 }
 
-/** Soonest end first. A finished session is kept for a day, for a confirmation that comes late. */
-export function withSession(
-  sessions: ParkingSession[],
-  session: ParkingSession,
-  now: number
-): ParkingSession[] {
-  return [...sessions.filter(({id}) => id !== session.id), session]
-    .filter((kept) => now < shownUntil(kept) + DAY_MS)
-    .sort((a, b) => shownUntil(a) - shownUntil(b))
+function sessionOf({id, plate, zone, sentAt}: ParkingSms): ParkingSession {
+  const {endsAt} = quoteParking([], {plate, zone}, Date.parse(sentAt))
+  return {
+    id,
+    zoneId: zone.id,
+    zone,
+    plate,
+    startedAt: sentAt,
+    endsAt: endsAt === null ? null : iso(endsAt),
+    endSetAt: null,
+    status: 'active',
+    messages: [{id, sentAt}],
+  }
+}
+
+/** `later` began while `earlier` was paid up. A reply already counts what was sent before it. */
+function joined(earlier: ParkingSession, later: ParkingSession): ParkingSession {
+  const replied = [later, earlier].find(
+    ({endSetAt}) => endSetAt && Date.parse(endSetAt) > startOf(later)
+  )
+  return {
+    ...earlier,
+    zoneId: later.zoneId,
+    zone: later.zone,
+    endsAt: replied?.endsAt ?? iso(shownUntil(earlier) + shownUntil(later) - startOf(later)),
+    endSetAt: replied?.endSetAt ?? null,
+    status: [earlier, later].some(({status}) => status === 'active') ? 'active' : 'ended',
+    messages: [...earlier.messages, ...later.messages].sort((a, b) =>
+      a.sentAt && b.sentAt ? Date.parse(a.sentAt) - Date.parse(b.sentAt) : 0
+    ),
+  }
+}
+
+/** The history, newest first, with this SMS counted once, in whatever order the answers came. */
+export function withSms(sessions: ParkingSession[], sms: ParkingSms): ParkingSession[] {
+  if (sessions.some(({messages}) => messages.some(({id}) => id === sms.id))) return sessions
+  const history: ParkingSession[] = []
+  for (const session of [...sessions, sessionOf(sms)].sort((a, b) => startOf(a) - startOf(b))) {
+    const running = history.find(
+      (earlier) => addsUp(earlier, session) && isPaidUp(earlier, startOf(session))
+    )
+    if (running) history[history.indexOf(running)] = joined(running, session)
+    else history.push(session)
+  }
+  return history.reverse().slice(0, MAX_PARKING_HISTORY)
 }
 
 /** Null for a day ticket, whose end is not known. */

@@ -1,4 +1,5 @@
 import {alphabetKey} from './alphabet'
+import {isFictionalNumber} from './contract/config'
 import type {ParkingZone} from './contract/parkingZones'
 import {refusal} from './refusal'
 import {searchKey} from './script'
@@ -14,6 +15,30 @@ export function findTowns(zones: ParkingZone[], typed: string): Town[] {
   return [...new Map(zones.map(({city, cityKey}) => [cityKey, {city, cityKey}])).values()]
     .filter(({city, cityKey}) => [city, cityKey].some((name) => loosely(name).includes(wanted)))
     .sort((a, b) => (alphabetKey(a.city) < alphabetKey(b.city) ? -1 : 1))
+}
+
+const COLOUR_WORDS = {
+  red: /^(red|crven[aeio])$/,
+  yellow: /^(yellow|zut[aeio])$/,
+  green: /^(green|zelen[aeio])$/,
+  blue: /^(blue|plav[aeio])$/,
+  white: /^(white|bel[aeio])$/,
+  purple: /^(purple|ljubicast[aeio])$/,
+  orange: /^(orange|narandzast[aeio])$/,
+}
+export type ZoneColour = keyof typeof COLOUR_WORDS
+
+/** The colours that a zone's name holds, in any of the languages. Its signs are painted in them. */
+export function zoneColours({zoneName}: Pick<ParkingZone, 'zoneName'>): ZoneColour[] {
+  const words = searchKey(zoneName).split(/[^a-z]+/)
+  return (Object.keys(COLOUR_WORDS) as ZoneColour[]).filter((colour) =>
+    words.some((word) => COLOUR_WORDS[colour].test(word))
+  )
+}
+
+/** The demo's stand-in for an operator's number, from the range that is reserved for fiction. */
+export function fictionalNumber(number: string): string {
+  return isFictionalNumber(number) ? number : `+447700900${number.slice(-3)}`
 }
 
 export const SIGN_NUMBER_NEEDED = refusal('parkingZones.signNumberNeeded', {

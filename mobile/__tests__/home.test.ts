@@ -2,8 +2,9 @@ import {act, screen, waitFor} from '@testing-library/react-native'
 import {RefreshControl} from 'react-native'
 
 import {queryClient} from '@/lib/api/queryClient'
+import {navigator} from '@/lib/navigation/navigate'
 
-import {launchSignedIn, register} from './support/accounts'
+import {callAs, launchSignedIn, register} from './support/accounts'
 import {controlTime, launch, pass, tap} from './support/launch'
 import {CENTER} from './support/phone/build'
 import {gps, reading} from './support/phone/gps'
@@ -54,7 +55,7 @@ test('one failed source blanks nothing else', async () => {
   expect(tile('cameras')).toHaveTextContent(/Slika uživo$/)
 })
 
-test('each source is asked for once on launch, focus, reconnect and pull', async () => {
+test('each source is asked for once on launch, focus, a lost connection, reconnect and pull', async () => {
   const expectAsked = async (times) => {
     await waitFor(() =>
       expect(['/road-events', '/cameras', '/ads'].map(timesAsked)).toEqual([times, times, times])
@@ -67,10 +68,11 @@ test('each source is asked for once on launch, focus, reconnect and pull', async
   await tap('tab-home')
   await expectAsked(2)
   await network.setOnline(false)
-  await network.setOnline(true)
   await expectAsked(3)
-  await act(async () => screen.UNSAFE_getByType(RefreshControl).props.onRefresh())
+  await network.setOnline(true)
   await expectAsked(4)
+  await act(async () => screen.UNSAFE_getByType(RefreshControl).props.onRefresh())
+  await expectAsked(5)
 })
 
 test('once idle, Home fills the caches that other screens need offline', async () => {
@@ -122,19 +124,30 @@ test('someone signed in is a guest only once the server has said so', async () =
   await chipReads('Gost · Učlani se')
 })
 
-test('Call dials the center and leaves a card; an unanswered SMS comes before it', async () => {
+test('Call dials the center and leaves a card, which opens the request and can be dismissed', async () => {
   await launch()
   await tap('home-call')
   expect(system.opened).toEqual([`tel:${CENTER.phoneNumber}`])
-  await screen.findByTestId('now-help')
-  await tap('tile-help')
-  await tap('help-send')
-
+  await tap('now-help-open')
+  expect(navigator.getCurrentRoute().name).toBe('HelpEntry')
   await launch()
-  expect(screen.getByTestId('sms-question')).toBeVisible()
+  await tap('now-help-dismiss')
+  await launch()
   expect(screen.queryByTestId('now-help')).toBeNull()
-  await tap('now-more')
-  expect(screen.getByTestId('now-help')).toBeVisible()
+})
+
+test('a pinned crossing shows both directions on Home, beside a pinned camera', async () => {
+  const [camera] = await callAs(null, 'GET', '/cameras')
+  storage.putRecord('pins', [
+    {kind: 'crossing', id: 'horgos'},
+    {kind: 'camera', id: camera.id},
+    {kind: 'camera', id: 'removed'},
+  ])
+  await launchLoaded()
+  expect(screen.getByTestId('home-crossing')).toHaveTextContent(/Horgoš.*Izlaz.*Ulaz/)
+  expect(screen.getByTestId(`camera-${camera.id}`)).toBeVisible()
+  await tap('pin-crossing-horgos')
+  expect(screen.queryByTestId('home-crossing')).toBeNull()
 })
 
 test('an ad is labelled and opens its link; an ended or non-https one leaves no banner', async () => {

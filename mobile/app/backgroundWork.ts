@@ -16,6 +16,7 @@ import {
 import {restoreShelved} from '@/stores/account/shelved'
 import {userDataSteps} from '@/stores/account/userData'
 import {discardCertificates} from '@/stores/buying/certificate'
+import {keepReminders} from '@/stores/reminders/reminders'
 import {refreshConfig} from '@/stores/settings/config'
 import {followLanguage, useLanguageStore} from '@/stores/settings/language'
 import {startSync} from '@/stores/sync/schedule'
@@ -39,6 +40,7 @@ export function startBackgroundWork(): () => void {
     new QueryObserver(queryClient, REVOCATION).subscribe(() => {}),
     watchForDeletion(),
     startSync(),
+    keepReminders(),
   ]
   return () => stops.forEach((stop) => stop())
 }

@@ -38,6 +38,14 @@ export const home = defineTexts({
     },
     en: {one: '{{count}} valid policy', other: '{{count}} valid policies'},
   },
+  upcomingPolicies: {
+    sr: {
+      one: '{{count}} будућа полиса',
+      few: '{{count}} будуће полисе',
+      other: '{{count}} будућих полиса',
+    },
+    en: {one: '{{count}} starts later', other: '{{count}} start later'},
+  },
   join: {sr: 'Учлани се', en: 'Join'},
   renew: {sr: 'Обнови', en: 'Renew'},
   memberCard: {sr: 'Чланска карта', en: 'Your card'},
@@ -51,6 +59,8 @@ export const home = defineTexts({
     en: {one: '{{count}} more', other: '{{count}} more'},
   },
   showLess: {sr: 'Прикажи мање', en: 'Show less'},
+  dismiss: {sr: 'Склони: {{name}}', en: 'Dismiss: {{name}}'},
+  pay: {sr: 'Плати', en: 'Pay'},
   helpAsked: {sr: 'Тражили сте помоћ', en: 'You asked for help'},
   unfinished: {sr: 'Незавршено плаћање', en: 'Unfinished payment'},
   unfinishedAction: {sr: 'Настави', en: 'Resume'},
@@ -63,15 +73,16 @@ export const home = defineTexts({
   policyEnding: {sr: 'Полиса истиче', en: 'A policy is ending'},
   lastDay: {sr: 'Последњи дан: {{day}}', en: 'Last day: {{day}}'},
 
+  pinned: {sr: 'Закачено', en: 'Pinned'},
   pin: {sr: 'Закачи на почетну: {{name}}', en: 'Pin to Home: {{name}}'},
   unpin: {sr: 'Откачи са почетне: {{name}}', en: 'Unpin from Home: {{name}}'},
 
   onTheRoad: {sr: 'На путу', en: 'On the road'},
-  dataAsOf: {sr: 'Стање: {{time}}', en: 'As of {{time}}'},
+  checkedAt: {sr: 'Преузето: {{time}}', en: 'Downloaded {{time}}'},
   carsWait: {sr: 'Чекање за аутомобиле', en: 'Wait for cars'},
   roadsClear: {
-    sr: 'Нема пријављених обустава, радова ни чекања.',
-    en: 'No closures, works or waits are reported.',
+    sr: 'Нема пријављених обустава, радова ни скоријих чекања.',
+    en: 'No closures, works or recent waits are reported.',
   },
   ad: {sr: 'Оглас', en: 'Ad'},
 })

@@ -10,6 +10,7 @@ import {location} from './location'
 import {membership} from './membership'
 import {parking} from './parking'
 import {payment} from './payment'
+import {reminders} from './reminders'
 import {roads} from './roads'
 import {screens, tabs} from './screens'
 import {sms} from './sms'
@@ -30,6 +31,7 @@ export const TEXTS = {
   parking,
   payment,
   policies,
+  reminders,
   roads,
   screens,
   sms,

@@ -17,6 +17,9 @@ export const parking = defineTexts({
   zone: {sr: 'Зона', en: 'Zone'},
   hourlyPrice: {sr: 'Цена по сату', en: 'Price per hour'},
   dayTicket: {sr: 'Дневна карта', en: 'Day ticket'},
+  nextPrice: {sr: 'Сваки следећи SMS', en: 'Each further SMS'},
+  thenPrice: {sr: 'затим {{price}}', en: 'then {{price}}'},
+  atMost: {sr: 'највише {{period}}', en: 'max {{period}}'},
   oneSms: {sr: 'Један SMS важи', en: 'One SMS buys'},
   assumed: {sr: 'Није познато; рачунамо {{period}}', en: 'Not known; we count {{period}}'},
   maximum: {sr: 'Најдуже задржавање', en: 'Maximum stay'},
@@ -33,44 +36,66 @@ export const parking = defineTexts({
   extend: {sr: 'Продужи', en: 'Extend'},
   extension: {sr: 'Продужење', en: 'Extension'},
   until: {sr: 'до {{time}}', en: 'until {{time}}'},
+  untilAbout: {sr: 'до око {{time}}', en: 'until about {{time}}'},
   since: {sr: 'од {{time}}', en: 'from {{time}}'},
   replyIsTicket: {
     sr: 'Повратни SMS паркинг сервиса је ваша паркинг карта. Ако не стигне, паркинг није плаћен.',
     en: 'The operator’s reply is your ticket. If none comes, parking is not paid.',
   },
   dayTicketEnd: {
-    sr: 'Дневна карта негде важи до краја наплате тог дана, а негде 24 сата. Тачан крај пише у повратној поруци, па нема одбројавања ни подсетника.',
-    en: 'A day ticket lasts until charging ends that day in some towns, and 24 hours in others. The reply gives its end, so there is no countdown or reminder.',
+    sr: 'Дневна карта негде важи до краја наплате тог дана, а негде 24 сата. Тачан крај пише у повратној поруци: упишите га за одбројавање и подсетник.',
+    en: 'A day ticket lasts until charging ends that day in some towns, and 24 hours in others. The reply gives its end: set it for a countdown and a reminder.',
   },
   hasDayTicket: {
     sr: 'Дневна карта за ово возило је већ плаћена ({{time}}) и можда још важи.',
     en: 'A day ticket for this vehicle was already paid ({{time}}) and may still be valid.',
   },
-  outsideHours: {
-    sr: 'Сада се паркинг не наплаћује. SMS може да купи први сат следеће наплате.',
-    en: 'Parking is not charged now. An SMS may buy the first hour of the next charging day.',
+  startsLater: {
+    sr: 'Наплата почиње тек у {{time}}, па плаћено време можда тече од тада. Тачан крај пише у повратној поруци.',
+    en: 'Charging starts only at {{time}}, so the paid time may run from then. The reply gives the true end.',
   },
-  extendsOutsideHours: {
-    sr: 'Плаћено време истиче када се паркинг не наплаћује. Нови SMS може да купи први сат следеће наплате.',
-    en: 'Your time ends outside charging hours. Another SMS may buy the first hour of the next charging day.',
+  carriesOver: {
+    sr: 'Наплата престаје у {{time}}, па се преостали минути можда преносе на следећи дан наплате. Тачан крај пише у повратној поруци.',
+    en: 'Charging ends at {{time}}, so the minutes left may carry over to the next charging day. The reply gives the true end.',
   },
   atMaximum: {
-    sr: 'Плаћено је најдуже задржавање у овој зони. Померите возило пре истека.',
-    en: 'You have paid for this zone’s maximum stay. Move the vehicle before it ends.',
+    sr: 'Још један SMS прелази најдуже задржавање у овој зони. Паркинг сервис може да га одбије или да напише казну.',
+    en: 'Another SMS goes past this zone’s maximum stay. The operator may refuse it or fine you.',
   },
-  realSms: {
-    sr: 'Демо: овај SMS је прави и биће наплаћен.',
-    en: 'Demo: this SMS is real and will be charged.',
+  demoNumber: {
+    sr: 'Демо: SMS иде на измишљен број и не плаћа паркинг.',
+    en: 'Demo: the SMS goes to a fictional number and pays for no parking.',
   },
 
+  isEstimate: {
+    sr: 'Крај је наша процена. Важи повратни SMS паркинг сервиса; ако не стигне, паркинг није плаћен.',
+    en: 'The end is our estimate. The operator’s reply is your ticket; if none comes, parking is not paid.',
+  },
+  endFromReply: {sr: 'Крај сте уписали из повратне поруке.', en: 'You set the end from the reply.'},
+  setEnd: {sr: 'Упиши крај из поруке', en: 'Set the end from the reply'},
+  endTime: {sr: 'Важи до (време у Србији)', en: 'Valid until (Serbian time)'},
+  endDay: {sr: 'Дан', en: 'Day'},
+
+  historyHint: {sr: 'За проверу казне или поновно плаћање', en: 'To check a fine, or pay again'},
+  historyNote: {
+    sr: 'Овај списак постоји само на овом телефону. Доказ о плаћању су повратне поруке паркинг сервиса.',
+    en: 'This list exists only on this phone. The operator’s replies are the proof of payment.',
+  },
+  noHistory: {sr: 'Још нема плаћених паркирања.', en: 'No parking has been paid yet.'},
+  smsTo: {sr: 'SMS на {{number}}', en: 'SMS to {{number}}'},
+  paidUntil: {sr: 'Плаћено до', en: 'Paid until'},
+  estimatedEnd: {sr: 'Плаћено до (процена)', en: 'Paid until (estimate)'},
+  payAgain: {sr: 'Плати поново', en: 'Pay again'},
+  resume: {sr: 'Врати одбројавање', en: 'Show the countdown'},
+
+  endText: {
+    sr: 'Одбројавање и подсетник се уклањају. Плаћено време остаје у историји и важи ако се вратите.',
+    en: 'The countdown and the reminder are removed. The paid time stays in the history, and counts if you come back.',
+  },
+  mayBeLate: {sr: 'Може да закасни', en: 'May come late'},
   end: {sr: 'Заврши', en: 'End'},
   endTitle: {sr: 'Завршити паркирање за {{plate}}?', en: 'End parking for {{plate}}?'},
-  endText: {
-    sr: 'Одбројавање и подсетник се уклањају. Новац за преостало време се не враћа.',
-    en: 'The countdown and the reminder are removed. The time left is not refunded.',
-  },
   reminder: {sr: 'Подсетник', en: 'Reminder'},
   noReminder: {sr: 'Није укључен', en: 'Not set'},
-  reminderChannel: {sr: 'Подсетници за паркинг', en: 'Parking reminders'},
   reminderTitle: {sr: 'Паркинг истиче у {{time}}', en: 'Parking ends at {{time}}'},
 })

@@ -27,6 +27,8 @@ export const parkingZoneSchema = z.object({
   minutesPerSms: z.nullable(z.int()),
   /** What one SMS costs, in dinars. */
   pricePerSms: z.nullable(z.number()),
+  /** What each SMS after the first costs. Absent where no other price is known. */
+  nextPricePerSms: z.optional(z.number()),
   /** Null for a day ticket too. */
   pricePerHour: z.nullable(z.number()),
   /** 0.5 where the limit is half an hour. Null when it is not known, or `unlimited`. */

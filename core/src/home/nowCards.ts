@@ -1,40 +1,49 @@
-import {belgradeDay, DAY_MS} from '../calendar'
+import {belgradeDay, DAY_MS, type Day} from '../calendar'
 import type {HelpRequest} from '../contract/helpRequests'
 import type {Membership} from '../contract/membership'
 import type {Payment} from '../contract/payments'
 import type {Policy} from '../contract/policies'
 import {isStillWaiting} from '../help/request'
 import {membershipStanding} from '../membership'
-import {isRunning, type ParkingSession} from '../parking'
+import {isRunning, newestFirst, reminderTime, shownUntil, type ParkingSession} from '../parking'
 import {paymentStage} from '../payment'
 import {endingPolicies, isUnpaid} from '../policy'
+import {currentNotice} from '../renewals'
 
 /** After this long, a buyer who has not retried has changed their mind. */
 const RETRY_OFFERED_MS = 3 * DAY_MS
 
 export type PaymentNeed = 'unfinished' | 'checking' | 'refused'
 
-export type NowCard<Sms> =
-  | {kind: 'sms'; sms: Sms}
+/** The key names what the card says, so a dismissed one returns only when there is news. */
+export type NowCard = {key: string} & (
   | {kind: 'help'; request: HelpRequest}
-  | {kind: 'parking'; session: ParkingSession}
+  | {kind: 'parking' | 'parkAgain'; session: ParkingSession}
   | {kind: 'payment'; need: PaymentNeed; payment: Payment; policy: Policy | undefined}
   | {kind: 'membership'; membership: Membership; expired: boolean}
   | {kind: 'policy'; policy: Policy}
+  | {kind: 'reminders'}
+)
 
 /** What is known about the driver. A source that has not loaded is undefined, and adds no card. */
-export interface Situation<Sms> {
-  /** Messages awaiting "Did you send it?". */
-  unanswered: Sms[]
+export interface Situation {
   /** Newest first, as are the payments. */
   helpHistory: HelpRequest[]
+  /** The whole history. */
   parking: ParkingSession[]
+  /** Those of the driver's vehicles. */
+  plates: string[]
   payments: Payment[] | undefined
   policies: Policy[] | undefined
   membership: Membership | null | undefined
+  /** A renewal is ahead, and the phone has yet to ask whether it may remind of it. */
+  offersReminders: boolean
+  /** The keys of the cards that the driver is done with. */
+  dismissed: string[]
 }
 
 function needOf(payment: Payment, now: number): PaymentNeed | null {
+  if (payment.givenUp) return null
   const stage = paymentStage(payment)
   if (stage === 'checking') return stage
   if (now - Date.parse(payment.createdAt) > RETRY_OFFERED_MS) return null
@@ -43,40 +52,82 @@ function needOf(payment: Payment, now: number): PaymentNeed | null {
   return payment.failure === 'refused' ? 'refused' : 'unfinished'
 }
 
-function paymentCards<Sms>({payments = [], policies}: Situation<Sms>, now: number): NowCard<Sms>[] {
+function paymentCards({payments = [], policies}: Situation, now: number): NowCard[] {
   return payments.flatMap((payment) => {
     // Only the latest try at each purchase counts. Every membership payment is the same purchase.
     const isLatest = payments.find(({policyId}) => policyId === payment.policyId) === payment
     const policy = policies?.find(({id}) => id === payment.policyId)
     const isStillWanted = !payment.policyId || !policies || (policy && isUnpaid(policy))
     const need = isLatest && isStillWanted ? needOf(payment, now) : null
-    return need ? [{kind: 'payment', need, payment, policy}] : []
+    return need
+      ? [{key: `payment ${payment.id} ${need}`, kind: 'payment', need, payment, policy}]
+      : []
   })
 }
 
-function membershipCards<Sms>({membership}: Situation<Sms>, now: number): NowCard<Sms>[] {
-  const {kind} = membershipStanding(membership, belgradeDay(now))
+const noticeKey = (id: string, lastDay: Day, today: Day): string =>
+  `renewal ${id} ${lastDay} ${currentNotice(lastDay, today) ?? 'over'}`
+
+function membershipCards({membership}: Situation, today: Day): NowCard[] {
+  const {kind} = membershipStanding(membership, today)
   if (!membership || (kind !== 'expiring' && kind !== 'expired')) return []
-  return [{kind: 'membership', membership, expired: kind === 'expired'}]
+  const key = noticeKey('membership', membership.validTo, today)
+  return [{key, kind: 'membership', membership, expired: kind === 'expired'}]
+}
+
+function helpCards({helpHistory: [request]}: Situation, now: number): NowCard[] {
+  return request && isStillWaiting(request, now)
+    ? [{key: `help ${request.id}`, kind: 'help', request}]
+    : []
+}
+
+function parkingCards({parking, plates}: Situation, now: number): NowCard[] {
+  const running = parking
+    .filter((session) => isRunning(session, now))
+    .sort((one, other) => shownUntil(one) - shownUntil(other))
+  const cards = running.map((session): NowCard => ({
+    key: `parking ${session.id}`,
+    kind: 'parking',
+    session,
+  }))
+  const [last] = newestFirst(parking)
+  // A plate that was removed or corrected since must not be paid for again.
+  if (!last || !plates.includes(last.plate)) return cards
+  const hasTimeLeft = running.includes(last) && now < (reminderTime(last) ?? Infinity)
+  return hasTimeLeft
+    ? cards
+    : [...cards, {key: `parkAgain ${last.id}`, kind: 'parkAgain', session: last}]
 }
 
 /** What Home tells the driver, the most urgent first. */
-export function nowCards<Sms>(situation: Situation<Sms>, now: number): NowCard<Sms>[] {
-  const {unanswered, helpHistory, parking, policies = []} = situation
-  const [request] = helpHistory
-  const payments = paymentCards(situation, now)
+export function nowCards(situation: Situation, now: number): NowCard[] {
+  const {policies = [], offersReminders, dismissed} = situation
+  const today = belgradeDay(now)
+  const isShown = ({key}: NowCard): boolean => !dismissed.includes(key)
+  const payments = paymentCards(situation, now).filter(isShown)
   const isRenewing = payments.some((card) => card.kind === 'payment' && !card.payment.policyId)
-  return [
-    ...unanswered.map((sms) => ({kind: 'sms' as const, sms})),
-    ...(request && isStillWaiting(request, now) ? [{kind: 'help' as const, request}] : []),
-    ...parking
-      .filter((session) => isRunning(session, now))
-      .map((session) => ({kind: 'parking' as const, session})),
+  const cards: NowCard[] = [
+    ...helpCards(situation, now),
+    ...parkingCards(situation, now),
     ...payments,
-    ...(isRenewing ? [] : membershipCards(situation, now)),
-    ...endingPolicies(policies, belgradeDay(now)).map((policy) => ({
-      kind: 'policy' as const,
+    ...(isRenewing ? [] : membershipCards(situation, today)),
+    ...endingPolicies(policies, today).map((policy): NowCard => ({
+      key: noticeKey(policy.id, policy.endDate, today),
+      kind: 'policy',
       policy,
     })),
+    ...(offersReminders ? [{key: 'reminders', kind: 'reminders'} as const] : []),
   ]
+  return cards.filter(isShown)
+}
+
+const neverFolds = (card: NowCard): boolean =>
+  card.kind === 'payment'
+    ? card.need === 'checking'
+    : ['help', 'parking', 'parkAgain'].includes(card.kind)
+
+/** What is running or one tap away, and the most urgent of the rest. */
+export function unfoldedCards(cards: NowCard[]): NowCard[] {
+  const firstTask = cards.find((card) => !neverFolds(card))
+  return cards.filter((card) => neverFolds(card) || card === firstTask)
 }

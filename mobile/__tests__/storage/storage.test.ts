@@ -43,7 +43,6 @@ describe('storage of format 1', () => {
     await launch()
     expect(screen.getByTestId('membership-chip')).toHaveTextContent('Истиче за 20 дана')
     expect(screen.getByTestId('sms-question')).toBeVisible()
-    await tap('now-more')
     expect(screen.getByTestId('now-parking')).toHaveTextContent(/ŠA045KL/)
     await launch('vehicles')
     expect(screen.getAllByTestId('vehicle-row')).toHaveLength(2)

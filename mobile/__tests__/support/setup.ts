@@ -20,6 +20,12 @@ jest.mock(
   'expo-notifications/build/NotificationChannelManager',
   () => require('./phone/notifications').channels
 )
+jest.mock(
+  'expo-notifications/build/NotificationsHandlerModule',
+  () => require('./phone/notifications').handler
+)
+jest.mock('expo/src/environment/ExpoGo', () => ({isRunningInExpoGo: () => false}))
+jest.mock('react-native-permissions', () => require('./phone/notifications').alarms)
 jest.mock('expo-secure-store/build/ExpoSecureStore', () => require('./phone/keychain').native)
 jest.mock(
   'react-native-webview/lib/RNCWebViewNativeComponent',

@@ -20,6 +20,7 @@ const LINKS = {
   Vehicles: {icon: 'car-outline'},
   HelpHistory: {icon: 'history'},
   Policies: {icon: 'shield-check-outline'},
+  Reminders: {icon: 'bell-outline'},
   Membership: {icon: 'card-account-details-outline'},
   ChangeName: {icon: 'account-outline', tone: 'neutral'},
   ChangeEmail: {icon: 'email-outline', tone: 'neutral'},
@@ -54,6 +55,7 @@ export function AccountScreen(): ReactElement {
         <Link to="HelpHistory" />
         <Link to="Policies" />
         <Link to="Membership" />
+        <Link to="Reminders" />
       </RowList>
       <LanguageChoice />
       {user && (

@@ -6,16 +6,19 @@ import {HelpBlock} from '@/components/home/HelpBlock'
 import {MembershipChip} from '@/components/home/MembershipChip'
 import {NowCards} from '@/components/home/NowCards'
 import {OnTheRoad} from '@/components/home/OnTheRoad'
+import {Pinned} from '@/components/home/Pinned'
 import {Tiles} from '@/components/home/Tiles'
 import {Screen} from '@/components/ui/Screen'
 import {useCallCenter} from '@/hooks/help/useCallCenter'
 import {useHome} from '@/hooks/home/useHome'
 import {useOfflinePreparation} from '@/hooks/home/useOfflinePreparation'
 import {useIsCramped} from '@/hooks/useIsCramped'
+import {usePins} from '@/stores/home/pins'
 import {SPACE} from '@/styles/metrics'
 
 export function HomeScreen(): ReactElement {
   const home = useHome()
+  const pins = usePins()
   const center = useCallCenter()
   // A longer chip could wrap a narrow header, and push Help down as the data arrives.
   const isCramped = useIsCramped()
@@ -28,6 +31,7 @@ export function HomeScreen(): ReactElement {
       {isCramped && <View style={{marginVertical: -SPACE.md}}>{chip}</View>}
       <NowCards cards={home.cards} center={center} />
       <Tiles home={home} />
+      {pins.length > 0 && <Pinned home={home} pins={pins} />}
       <OnTheRoad home={home} />
     </Screen>
   )

@@ -64,6 +64,13 @@ export const LATER_SCREENS: Record<LaterRoute, () => ComponentType> = {
   Parking: () =>
     (require('@/app/parking/ParkingScreen') as typeof import('@/app/parking/ParkingScreen'))
       .ParkingScreen,
+  ParkingEnd: () =>
+    (require('@/app/parking/ParkingEndScreen') as typeof import('@/app/parking/ParkingEndScreen'))
+      .ParkingEndScreen,
+  ParkingHistory: () =>
+    (
+      require('@/app/parking/ParkingHistoryScreen') as typeof import('@/app/parking/ParkingHistoryScreen')
+    ).ParkingHistoryScreen,
   Payment: () =>
     (require('@/app/buying/PaymentScreen') as typeof import('@/app/buying/PaymentScreen'))
       .PaymentScreen,
@@ -82,6 +89,9 @@ export const LATER_SCREENS: Record<LaterRoute, () => ComponentType> = {
   Register: () =>
     (require('@/app/account/RegisterScreen') as typeof import('@/app/account/RegisterScreen'))
       .RegisterScreen,
+  Reminders: () =>
+    (require('@/app/reminders/RemindersScreen') as typeof import('@/app/reminders/RemindersScreen'))
+      .RemindersScreen,
   ResetPassword: () =>
     (
       require('@/app/account/ResetPasswordScreen') as typeof import('@/app/account/ResetPasswordScreen')

@@ -8,12 +8,26 @@ import {SPACE} from '@/styles/metrics'
 import type {Tone} from '@/styles/palette'
 import {useTextScale} from '@/styles/typography'
 
-interface Props {
-  stripe: Tone
+export interface Words {
   title: string
   /** Joined with dots; absent ones are left out. */
   details: (string | null | undefined)[]
-  /** A figure or a button. */
+}
+
+export function HeadlineWords({title, details}: Words): ReactElement {
+  return (
+    <>
+      <Text variant="smallStrong">{title}</Text>
+      <Text variant="caption" ink="soft">
+        {details.filter(Boolean).join(' · ')}
+      </Text>
+    </>
+  )
+}
+
+interface Props extends Words {
+  stripe: Tone
+  /** A figure. */
   children?: ReactNode
   onPress?: () => void
   testID: string
@@ -25,10 +39,7 @@ export function Headline({title, details, children, ...card}: Props): ReactEleme
     <Card {...card} style={styles.card}>
       <Inline wrap spread>
         <Stack gap="none" style={[styles.words, {flexBasis: 130 * useTextScale()}]}>
-          <Text variant="smallStrong">{title}</Text>
-          <Text variant="caption" ink="soft">
-            {details.filter(Boolean).join(' · ')}
-          </Text>
+          <HeadlineWords title={title} details={details} />
         </Stack>
         {children}
       </Inline>

@@ -3,19 +3,17 @@ import type {NowCard, PaymentNeed} from '@roadside/core/home/nowCards'
 import type {ReactElement} from 'react'
 import {useTranslation} from 'react-i18next'
 
-import {HelpQuestion} from '@/components/help/HelpQuestion'
-import {ParkingQuestion} from '@/components/parking/ParkingQuestion'
-import {SessionSummary} from '@/components/parking/SessionSummary'
-import {Button} from '@/components/ui/Button'
-import {Card} from '@/components/ui/Card'
 import type {CallCenter} from '@/hooks/help/useCallCenter'
-import type {UnansweredSms} from '@/hooks/home/useHome'
+import type {ParkingPayment} from '@/hooks/parking/useParkingPayment'
 import {useFormat} from '@/hooks/useFormat'
-import {openTab} from '@/lib/navigation/navigate'
-import {SPACE} from '@/styles/metrics'
+import {dismissCard} from '@/stores/home/dismissed'
+import {allowReminders} from '@/stores/reminders/reminders'
 import type {Tone} from '@/styles/palette'
 
-import {Headline} from './Headline'
+import {HeadlineWords, type Words} from './Headline'
+import {ParkAgain} from './ParkAgain'
+import {RunningParking} from './RunningParking'
+import {TaskCard} from './TaskCard'
 
 const PAYMENT_TONES: Record<PaymentNeed, Tone> = {
   unfinished: 'caution',
@@ -24,83 +22,91 @@ const PAYMENT_TONES: Record<PaymentNeed, Tone> = {
 }
 
 interface Props {
-  card: NowCard<UnansweredSms>
+  card: NowCard
   center: CallCenter
+  parkingPayment: ParkingPayment
 }
 
-export function NowCardView({card, center}: Props): ReactElement {
+interface Task extends Words {
+  stripe: Tone
+  open: () => void
+  action: string
+  /** Where the button does more than open the task. */
+  act?: () => void
+}
+
+export function NowCardView({card, center, parkingPayment}: Props): ReactElement {
   const {t} = useTranslation()
   const format = useFormat()
   const navigation = useNavigation()
-  const testID = `now-${card.kind}`
-  const action = (label: string, onPress: () => void): ReactElement => (
-    <Button label={label} onPress={onPress} look="outlined" compact testID={`${testID}-action`} />
+  const dismiss = (): void => void dismissCard(card.key)
+  const task = ({stripe, open, action, act = open, ...words}: Task): ReactElement => (
+    <TaskCard
+      stripe={stripe}
+      name={words.title}
+      action={{label: action, onPress: act}}
+      onOpen={open}
+      onDismiss={dismiss}
+      testID={`now-${card.kind}`}
+    >
+      <HeadlineWords {...words} />
+    </TaskCard>
   )
 
   switch (card.kind) {
-    case 'sms':
-      return 'help' in card.sms ? (
-        <HelpQuestion
-          attempt={card.sms.help}
-          onAnswered={(wasSent) => (wasSent ? navigation.navigate('HelpHistory') : openTab('Help'))}
-        />
-      ) : (
-        <ParkingQuestion attempt={card.sms.parking} />
-      )
     case 'help': {
-      const {type, channel, sentAt} = card.request
-      const details = [t(`help.${type}`), t(`history.${channel}`), format.moment(sentAt)]
-      return (
-        <Headline stripe="danger" title={t('home.helpAsked')} details={details} testID={testID}>
-          {action(t('help.call'), () => void center.callAbout(card.request))}
-        </Headline>
-      )
+      const {id, type, channel, sentAt} = card.request
+      return task({
+        stripe: 'danger',
+        title: t('home.helpAsked'),
+        details: [t(`help.${type}`), t(`history.${channel}`), format.moment(sentAt)],
+        open: () => navigation.navigate('HelpEntry', {id}),
+        action: t('help.call'),
+        act: () => void center.callAbout(card.request),
+      })
     }
     case 'parking':
-      return (
-        <Card
-          stripe="brand"
-          onPress={() => navigation.navigate('Parking')}
-          style={{paddingVertical: SPACE.sm + 2}}
-          testID={testID}
-        >
-          <SessionSummary session={card.session} />
-        </Card>
-      )
+      return <RunningParking session={card.session} />
+    case 'parkAgain':
+      return <ParkAgain session={card.session} payment={parkingPayment} onDismiss={dismiss} />
     case 'payment': {
       const {need, payment, policy} = card
       const subject = payment.policyId ? 'screens.Insurance' : 'screens.Membership'
-      const details = [policy?.productName ?? t(subject), format.money(payment.amountRsd)]
-      return (
-        <Headline
-          stripe={PAYMENT_TONES[need]}
-          title={t(`home.${need}`)}
-          details={details}
-          testID={testID}
-        >
-          {action(t(`home.${need}Action`), () => navigation.navigate('Payment', {id: payment.id}))}
-        </Headline>
-      )
+      return task({
+        stripe: PAYMENT_TONES[need],
+        title: t(`home.${need}`),
+        details: [policy?.productName ?? t(subject), format.money(payment.amountRsd)],
+        open: () => navigation.navigate('Payment', {id: payment.id}),
+        action: t(`home.${need}Action`),
+      })
     }
-    case 'membership': {
-      const title = t(card.expired ? 'home.membershipExpired' : 'home.membershipExpiring')
-      const details = [t('home.lastDay', {day: format.day(card.membership.validTo)})]
-      return (
-        <Headline stripe="gold" title={title} details={details} testID={testID}>
-          {action(t('home.renew'), () => navigation.navigate('Membership'))}
-        </Headline>
-      )
-    }
+    case 'membership':
+      return task({
+        stripe: 'gold',
+        title: t(card.expired ? 'home.membershipExpired' : 'home.membershipExpiring'),
+        details: [t('home.lastDay', {day: format.day(card.membership.validTo)})],
+        open: () => navigation.navigate('Membership'),
+        action: t('home.renew'),
+      })
     case 'policy': {
-      const {id: policyId, productId, productName, tierName, plate, endDate} = card.policy
-      const details = [productName, plate, t('home.lastDay', {day: format.day(endDate)})]
-      return (
-        <Headline stripe="good" title={t('home.policyEnding')} details={details} testID={testID}>
-          {action(t('home.renew'), () =>
-            navigation.navigate('Purchase', {productId, tierName, policyId})
-          )}
-        </Headline>
-      )
+      const {id, productId, productName, tierName, plate, endDate} = card.policy
+      return task({
+        stripe: 'good',
+        title: t('home.policyEnding'),
+        details: [productName, plate, t('home.lastDay', {day: format.day(endDate)})],
+        open: () => navigation.navigate('Policy', {id}),
+        action: t('home.renew'),
+        act: () => navigation.navigate('Purchase', {productId, tierName, policyId: id}),
+      })
     }
+    case 'reminders':
+      return task({
+        stripe: 'neutral',
+        title: t('reminders.offer'),
+        details: [t('reminders.offerDetail')],
+        open: () => navigation.navigate('Reminders'),
+        action: t('reminders.allow'),
+        act: () => void allowReminders('renewals').then(dismiss),
+      })
   }
 }

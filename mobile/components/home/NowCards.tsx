@@ -1,36 +1,56 @@
+import {useNavigation} from '@react-navigation/native'
+import {unfoldedCards, type NowCard} from '@roadside/core/home/nowCards'
 import {useState, type ReactElement} from 'react'
 import {useTranslation} from 'react-i18next'
 
+import {HelpQuestion} from '@/components/help/HelpQuestion'
+import {ParkingQuestions} from '@/components/parking/ParkingQuestions'
 import {Button} from '@/components/ui/Button'
 import {Stack} from '@/components/ui/Stack'
 import type {CallCenter} from '@/hooks/help/useCallCenter'
-import type {Home} from '@/hooks/home/useHome'
+import {useParkingPayment} from '@/hooks/parking/useParkingPayment'
+import {openTab} from '@/lib/navigation/navigate'
+import {helpSms} from '@/stores/help/draft'
 import {SPACE} from '@/styles/metrics'
 
 import {NowCardView} from './NowCardView'
 
 interface Props {
-  cards: Home['cards']
+  cards: NowCard[]
   center: CallCenter
 }
 
-/** The most urgent card, with the rest folded so that the tiles stay in view. */
+/** Questions and whatever is running, then one task; the rest fold so that the tiles stay near. */
 export function NowCards({cards, center}: Props): ReactElement | null {
   const {t} = useTranslation()
-  const [unfolded, setUnfolded] = useState(false)
-  if (cards.length === 0) return null
+  const navigation = useNavigation()
+  const [showsAll, setShowsAll] = useState(false)
+  const helpAttempts = helpSms.useUnanswered()
+  const parking = useParkingPayment()
+  const asks = helpAttempts.length + parking.unanswered.length > 0 || parking.unsent !== null
+  if (!asks && cards.length === 0) return null
+  const unfolded = unfoldedCards(cards)
+  const folded = cards.length - unfolded.length
   return (
     <Stack gap="sm">
-      {(unfolded ? cards : cards.slice(0, 1)).map((card, index) => (
-        <NowCardView key={`${card.kind}-${index}`} card={card} center={center} />
+      {helpAttempts.map((attempt) => (
+        <HelpQuestion
+          key={attempt.kept.id}
+          attempt={attempt}
+          onAnswered={(wasSent) => (wasSent ? navigation.navigate('HelpHistory') : openTab('Help'))}
+        />
       ))}
-      {cards.length > 1 && (
+      <ParkingQuestions payment={parking} />
+      {(showsAll ? cards : unfolded).map((card) => (
+        <NowCardView key={card.key} card={card} center={center} parkingPayment={parking} />
+      ))}
+      {folded > 0 && (
         <Button
-          label={unfolded ? t('home.showLess') : t('home.showMore', {count: cards.length - 1})}
-          icon={unfolded ? 'chevron-up' : 'chevron-down'}
+          label={showsAll ? t('home.showLess') : t('home.showMore', {count: folded})}
+          icon={showsAll ? 'chevron-up' : 'chevron-down'}
           look="plain"
           compact
-          onPress={() => setUnfolded(!unfolded)}
+          onPress={() => setShowsAll(!showsAll)}
           // Its touch area reaches into the gaps around it.
           style={{marginTop: -SPACE.sm, marginBottom: -SPACE.md}}
           testID="now-more"

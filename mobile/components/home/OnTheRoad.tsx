@@ -55,7 +55,7 @@ export function OnTheRoad({home: {road, position, now}}: {home: Home}): ReactEle
       aside={
         road.updatedAt !== null && (
           <Text variant="caption" ink="faint" testID="home-data-time">
-            {t('home.dataAsOf', {time: format.moment(road.updatedAt)})}
+            {t('home.checkedAt', {time: format.moment(road.updatedAt)})}
           </Text>
         )
       }

@@ -34,12 +34,16 @@ export function Tiles({home}: {home: Home}): ReactElement {
   const isCramped = useIsCramped()
   // With much larger text the grid has one column, and so room again.
   const stacked = useTextScale() < 1.3 && isCramped
-  const {road, cameras, validPolicyCount, standing} = home
+  const {road, cameras, policyCounts, standing} = home
+  const {valid = 0, upcoming = 0} = policyCounts ?? {}
+  const online = cameras?.filter((camera) => camera.online).length ?? 0
   const closures = road.data?.closures
   const live: Partial<Record<(typeof TILES)[number]['screen'], string | 0>> = {
     Map: closures && t('home.closures', {count: closures}),
-    Cameras: cameras?.total && t('home.camerasOnline', cameras),
-    Insurance: validPolicyCount && t('home.validPolicies', {count: validPolicyCount}),
+    Cameras: cameras?.length && t('home.camerasOnline', {online, total: cameras.length}),
+    Insurance: valid
+      ? t('home.validPolicies', {count: valid})
+      : upcoming && t('home.upcomingPolicies', {count: upcoming}),
     Membership: standing && t(`home.${NEXT_STEP[standing.kind]}`),
   }
   return (

@@ -6,10 +6,10 @@ import {Button} from '@/components/ui/Button'
 import {Inline, Stack} from '@/components/ui/Stack'
 import {Text} from '@/components/ui/Text'
 import {useParkingOffer} from '@/hooks/parking/useParkingOffer'
-import {zoneTitle} from '@/stores/parking/sessions'
+import {zoneTitle} from '@/stores/parking/zones'
 import {SPACE} from '@/styles/metrics'
 
-import {RealSmsWarning} from './RealSmsWarning'
+import {DemoNumberNote} from './DemoNumberNote'
 
 interface Props {
   zone: ParkingZone | null
@@ -19,38 +19,30 @@ interface Props {
 
 function Offer({zone, plate, onPay}: Props & {zone: ParkingZone}): ReactElement {
   const {t} = useTranslation()
-  const {price, period, warning, extended, overMaximum} = useParkingOffer(zone, plate)
+  const {price, isPriceKnown, period, warning, extended} = useParkingOffer(zone, plate)
   return (
     <>
-      {warning && (
+      {warning !== '' && (
         <Text role="alert" variant="small" ink="caution" testID="parking-warning">
           {warning}
         </Text>
       )}
-      {!overMaximum && (
-        <>
-          <Stack gap="none" testID="parking-offer">
-            <Inline wrap spread gap="none" style={{columnGap: SPACE.lg}}>
-              <Text variant={plate ? 'figure' : 'smallStrong'} ink={plate ? 'strong' : 'caution'}>
-                {plate ?? t('parking.noPlate')}
-              </Text>
-              <Text variant={zone.pricePerSms === null ? 'smallStrong' : 'figure'}>{price}</Text>
-            </Inline>
-            <Inline wrap spread gap="none" style={{columnGap: SPACE.lg}}>
-              <Text variant="small" ink="soft">
-                {zoneTitle(zone)}
-              </Text>
-              <Text variant="smallStrong">{period}</Text>
-            </Inline>
-          </Stack>
-          <RealSmsWarning />
-        </>
-      )}
-      <PayButton
-        label={t(extended ? 'parking.extend' : 'parking.pay')}
-        disabled={overMaximum}
-        onPress={onPay}
-      />
+      <Stack gap="none" testID="parking-offer">
+        <Inline wrap spread gap="none" style={{columnGap: SPACE.lg}}>
+          <Text variant={plate ? 'figure' : 'smallStrong'} ink={plate ? 'strong' : 'caution'}>
+            {plate ?? t('parking.noPlate')}
+          </Text>
+          <Text variant={isPriceKnown ? 'figure' : 'smallStrong'}>{price}</Text>
+        </Inline>
+        <Inline wrap spread gap="none" style={{columnGap: SPACE.lg}}>
+          <Text variant="small" ink="soft">
+            {zoneTitle(zone)}
+          </Text>
+          <Text variant="smallStrong">{period}</Text>
+        </Inline>
+      </Stack>
+      <DemoNumberNote />
+      <PayButton label={t(extended ? 'parking.extend' : 'parking.pay')} onPress={onPay} />
     </>
   )
 }

@@ -1,60 +1,53 @@
 import type {ParkingZone} from '@roadside/core/contract/parkingZones'
-import {reminderTime, type ParkingSession} from '@roadside/core/parking'
+import {sessionDoubt, type ParkingSession} from '@roadside/core/parking'
 import {useState, type ReactElement} from 'react'
 import {useTranslation} from 'react-i18next'
 
 import {Button} from '@/components/ui/Button'
 import {Card} from '@/components/ui/Card'
-import {Confirm} from '@/components/ui/Confirm'
 import {Fact} from '@/components/ui/Fact'
 import {Grid} from '@/components/ui/Grid'
 import {Notice} from '@/components/ui/Notice'
 import {Text} from '@/components/ui/Text'
+import {useKnownZones} from '@/hooks/parking/useKnownZones'
 import {useParkingOffer} from '@/hooks/parking/useParkingOffer'
 import {useFormat} from '@/hooks/useFormat'
-import {endParking} from '@/stores/parking/sessions'
+import {asListed} from '@/stores/parking/zones'
 
-import {RealSmsWarning} from './RealSmsWarning'
+import {DemoNumberNote} from './DemoNumberNote'
+import {EndQuestion} from './EndQuestion'
+import {SessionReminder} from './SessionReminder'
 import {SessionSummary} from './SessionSummary'
+import {SetEndButton} from './SetEndButton'
 
 interface Props {
   session: ParkingSession
-  /** Today's catalogue, whose price and limit overrule those kept with the session. */
-  zones: ParkingZone[]
   onExtend: (zone: ParkingZone, plate: string) => void
 }
 
-export function SessionCard({session, zones, onExtend}: Props): ReactElement {
+export function SessionCard({session, onExtend}: Props): ReactElement {
   const {t} = useTranslation()
   const format = useFormat()
   const [ending, setEnding] = useState(false)
-  const {id, plate, reminderId} = session
-  const zone = zones.find((listed) => listed.id === session.zoneId) ?? session.zone
-  const {extended, overMaximum, price, period, warning} = useParkingOffer(zone, plate)
-  const canExtend = extended !== undefined && !overMaximum
-  const remindsAt = reminderTime(session)
+  const {id, plate, endsAt, endSetAt} = session
+  const zone = asListed(session.zone, useKnownZones())
+  const {extended, price, period, warning} = useParkingOffer(zone, plate)
+  const doubt = sessionDoubt(session)
+  const estimate = endsAt ? 'parking.isEstimate' : 'parking.dayTicketEnd'
   return (
     <Card stripe="brand" testID="parking-session">
       <SessionSummary session={session} />
       <Text variant="small" ink="soft">
-        {t('parking.replyIsTicket')}
+        {t(endSetAt ? 'parking.endFromReply' : estimate)}
       </Text>
-      {remindsAt === null ? (
-        <Text variant="small" ink="soft">
-          {t('parking.dayTicketEnd')}
-        </Text>
-      ) : (
-        <Fact
-          label={t('parking.reminder')}
-          value={reminderId ? format.moment(remindsAt) : t('parking.noReminder')}
-          testID="parking-reminder"
-        />
-      )}
-      {canExtend && <Fact label={t('parking.extension')} value={`${price} · ${period}`} />}
-      {extended && warning && <Notice tone="caution" text={warning} />}
-      {canExtend && <RealSmsWarning />}
+      {doubt && <Notice text={t(`parking.${doubt.kind}`, {time: format.moment(doubt.at)})} />}
+      <SetEndButton id={id} />
+      <SessionReminder session={session} />
+      {extended && <Fact label={t('parking.extension')} value={`${price} · ${period}`} />}
+      {extended && warning !== '' && <Notice tone="caution" text={warning} />}
+      <DemoNumberNote />
       <Grid cellWidth={100}>
-        {canExtend && (
+        {extended && (
           <Button
             label={t('parking.extend')}
             compact
@@ -70,16 +63,7 @@ export function SessionCard({session, zones, onExtend}: Props): ReactElement {
           testID="parking-end"
         />
       </Grid>
-      {ending && (
-        <Confirm
-          title={t('parking.endTitle', {plate})}
-          text={t('parking.endText')}
-          confirmLabel={t('parking.end')}
-          tone="brand"
-          onConfirm={() => void endParking(id)}
-          onCancel={() => setEnding(false)}
-        />
-      )}
+      {ending && <EndQuestion session={session} onCancel={() => setEnding(false)} />}
     </Card>
   )
 }

@@ -4,8 +4,9 @@ import {useTranslation} from 'react-i18next'
 
 import {Inline, Stack} from '@/components/ui/Stack'
 import {Text} from '@/components/ui/Text'
+import {useKnownZones} from '@/hooks/parking/useKnownZones'
 import {useFormat} from '@/hooks/useFormat'
-import {zoneTitle} from '@/stores/parking/sessions'
+import {asListed, zoneTitle} from '@/stores/parking/zones'
 
 import {Countdown} from './Countdown'
 
@@ -13,15 +14,16 @@ import {Countdown} from './Countdown'
 export function SessionSummary({session}: {session: ParkingSession}): ReactElement {
   const {t} = useTranslation()
   const format = useFormat()
-  const {zone, plate, startedAt, endsAt} = session
+  const {plate, startedAt, endsAt, endSetAt} = session
+  const zone = asListed(session.zone, useKnownZones())
   const period = endsAt
-    ? t('parking.until', {time: format.moment(endsAt)})
+    ? t(endSetAt ? 'parking.until' : 'parking.untilAbout', {time: format.moment(endsAt)})
     : t('parking.since', {time: format.moment(startedAt)})
   return (
-    <Inline wrap spread>
+    <Inline wrap spread gap="xs">
       <Stack gap="none" style={{flexGrow: 1, flexShrink: 1, flexBasis: 150}}>
-        <Text variant="strong">{zoneTitle(zone)}</Text>
-        <Text variant="figureSmall" ink="soft">
+        <Text variant="smallStrong">{zoneTitle(zone)}</Text>
+        <Text variant="small" ink="soft">
           {`${plate} · ${period}`}
         </Text>
       </Stack>

@@ -27,6 +27,11 @@ export function ZoneFacts({zone}: {zone: ParkingZone}): ReactElement {
       {!isDayTicket && (
         <>
           <Fact
+            label={t('parking.nextPrice')}
+            value={zone.nextPricePerSms === undefined ? null : format.money(zone.nextPricePerSms)}
+            figure
+          />
+          <Fact
             label={t('parking.oneSms')}
             value={zone.minutesPerSms ? period : t('parking.assumed', {period})}
           />

@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react'
+import type {ReactElement, ReactNode} from 'react'
 import type {StyleProp, ViewStyle} from 'react-native'
 
 import {CORNER, SPACE} from '@/styles/metrics'
@@ -17,6 +17,8 @@ interface Props {
   role?: 'radio' | 'tab' | 'checkbox' | 'button'
   chosen?: boolean
   icon?: IconName
+  /** Stands before the words, in place of an icon. */
+  leading?: ReactNode
   /** A second line, such as a price. */
   detail?: string
   variant?: TextVariant
@@ -30,6 +32,7 @@ export function Chip({
   role = 'radio',
   chosen = false,
   icon,
+  leading,
   detail,
   variant = 'smallStrong',
   detailVariant = 'caption',
@@ -46,7 +49,7 @@ export function Chip({
       aria-selected={role === 'tab' ? chosen : undefined}
       style={[styles.chip, chosen && styles.chosen, style]}
     >
-      {icon && <Icon name={icon} size={22} ink={ink} />}
+      {icon ? <Icon name={icon} size={22} ink={ink} /> : leading}
       <Stack gap="none" align="center" style={styles.words}>
         <Text variant={variant} ink={ink} centered>
           {label}

@@ -1,36 +1,38 @@
-import {belgradeDay} from '@roadside/core/calendar'
-import type {HelpRequest} from '@roadside/core/contract/helpRequests'
+import {belgradeDay, MINUTE_MS} from '@roadside/core/calendar'
+import type {Camera} from '@roadside/core/contract/cameras'
+import type {RoadEvent} from '@roadside/core/contract/roadEvents'
 import {nowCards, type NowCard} from '@roadside/core/home/nowCards'
 import {roadDigest, type RoadDigest} from '@roadside/core/home/roadDigest'
 import {membershipStanding, type MembershipStanding} from '@roadside/core/membership'
-import type {ParkingSms} from '@roadside/core/parking'
-import {validPolicies} from '@roadside/core/policy'
+import {policyStanding, type PolicyStanding} from '@roadside/core/policy'
 import type {Position} from '@roadside/core/position'
 import {useMemo} from 'react'
 
-import {useRunningParking} from '@/hooks/parking/useRunningParking'
 import {useRoadEvents} from '@/hooks/roads/useRoadEvents'
 import {useRoughPosition} from '@/hooks/roads/useRoughPosition'
 import {useResource, type ResourceState} from '@/hooks/useResource'
 import {refreshResource} from '@/lib/api/resource'
 import {ADS, CAMERAS, MY_MEMBERSHIP, MY_PAYMENTS, MY_POLICIES} from '@/lib/api/resources'
 import {useUser} from '@/stores/account/session'
-import {helpSms} from '@/stores/help/draft'
 import {useHelpHistory} from '@/stores/help/history'
-import {parkingSms} from '@/stores/parking/sessions'
-import type {SmsAttempt} from '@/stores/sms/smsFlow'
+import {useDismissedCards} from '@/stores/home/dismissed'
+import {useParkingSessions} from '@/stores/parking/sessions'
+import {useReminders} from '@/stores/reminders/reminders'
+import {useVehicles} from '@/stores/vehicles/vehicles'
 
-export type UnansweredSms = {help: SmsAttempt<HelpRequest>} | {parking: SmsAttempt<ParkingSms>}
+// A renewal at a counter, or a camera that goes dark, reaches a Home that is left open.
+const WHILE_OPEN = {refreshEveryMs: 5 * MINUTE_MS}
 
 /** Undefined stands for "not known", which no caption may show as zero. */
 export interface Home {
   now: number
   position: Position | null
-  cards: NowCard<UnansweredSms>[]
+  cards: NowCard[]
   road: ResourceState<RoadDigest>
   standing: MembershipStanding | undefined
-  cameras: {online: number; total: number} | undefined
-  validPolicyCount: number | undefined
+  events: RoadEvent[] | undefined
+  cameras: Camera[] | undefined
+  policyCounts: {valid: number; upcoming: number} | undefined
   refresh: () => Promise<unknown>
 }
 
@@ -39,9 +41,9 @@ export function useHome(): Home {
   const isGuest = useUser((user) => user === null)
   const position = useRoughPosition()
   const {now, ...events} = useRoadEvents()
-  const cameras = useResource(CAMERAS)
-  const membership = useResource(MY_MEMBERSHIP)
-  const policies = useResource(MY_POLICIES)
+  const cameras = useResource(CAMERAS, WHILE_OPEN)
+  const membership = useResource(MY_MEMBERSHIP, WHILE_OPEN)
+  const policies = useResource(MY_POLICIES, WHILE_OPEN)
   const payments = useResource(MY_PAYMENTS)
   const today = useMemo(() => belgradeDay(now), [now])
   const digest = useMemo(
@@ -49,16 +51,17 @@ export function useHome(): Home {
     [events.data, position, now]
   )
   const situation = {
-    unanswered: [
-      ...helpSms.useUnanswered().map((help) => ({help})),
-      ...parkingSms.useUnanswered().map((parking) => ({parking})),
-    ],
     helpHistory: useHelpHistory(),
-    parking: useRunningParking(),
+    parking: useParkingSessions(),
+    plates: useVehicles().map(({plate}) => plate),
+    offersReminders: useReminders(({access, hasRenewal}) => hasRenewal && access === 'unasked'),
+    dismissed: useDismissedCards(),
     payments: payments.data,
     policies: policies.data,
     membership: membership.data,
   }
+  const countOf = (standing: PolicyStanding): number =>
+    (policies.data ?? []).filter((policy) => policyStanding(policy, today) === standing).length
   const sources = [events, cameras, membership, policies, payments]
   return {
     now,
@@ -69,11 +72,9 @@ export function useHome(): Home {
       isGuest || membership.data !== undefined
         ? membershipStanding(membership.data, today)
         : undefined,
-    cameras: cameras.data && {
-      online: cameras.data.filter(({online}) => online).length,
-      total: cameras.data.length,
-    },
-    validPolicyCount: policies.data && validPolicies(policies.data, today).length,
+    events: events.data,
+    cameras: cameras.data,
+    policyCounts: policies.data && {valid: countOf('valid'), upcoming: countOf('upcoming')},
     refresh: () => Promise.all([...sources.map(({refresh}) => refresh()), refreshResource(ADS)]),
   }
 }

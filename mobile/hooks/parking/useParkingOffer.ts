@@ -5,39 +5,38 @@ import {useTranslation} from 'react-i18next'
 
 import {useFormat} from '@/hooks/useFormat'
 import {useNow} from '@/hooks/useNow'
+import {useParkingSessions} from '@/stores/parking/sessions'
 
-import {useRunningParking} from './useRunningParking'
-
-export interface ParkingOffer extends ParkingQuote {
+export interface ParkingOffer extends Pick<ParkingQuote, 'extended'> {
   price: string
-  /** "until 14:35", or "Day ticket". */
+  isPriceKnown: boolean
+  /** "until about 14:35", or "Day ticket". */
   period: string
-  /** What to know before sending. */
-  warning: string | null
+  /** What to know before sending. Empty when there is nothing. */
+  warning: string
 }
 
 /** What the next SMS for this car in this zone would cost and buy, in words. */
 export function useParkingOffer(zone: ParkingZone, plate: string | null): ParkingOffer {
   const {t} = useTranslation()
   const format = useFormat()
-  const sessions = useRunningParking()
-  const quote = quoteParking(sessions, {zone, plate}, useNow(MINUTE_MS))
-  const dayTicket = sessions.find(
-    (session) => session.plate === plate && !session.endsAt && session.zone.cityKey === zone.cityKey
+  const {extended, dayTicket, endsAt, price, overMaximum, doubt} = quoteParking(
+    useParkingSessions(),
+    {zone, plate},
+    useNow(MINUTE_MS)
   )
-
-  const warning = (): string | null => {
-    if (quote.overMaximum) return t('parking.atMaximum')
-    if (dayTicket) return t('parking.hasDayTicket', {time: format.moment(dayTicket.startedAt)})
-    if (!quote.outsideHours) return null
-    return t(quote.extended ? 'parking.extendsOutsideHours' : 'parking.outsideHours')
-  }
+  const warnings = [
+    overMaximum && t('parking.atMaximum'),
+    dayTicket && t('parking.hasDayTicket', {time: format.moment(dayTicket.startedAt)}),
+    doubt && t(`parking.${doubt.kind}`, {time: format.moment(doubt.at)}),
+  ]
   return {
-    ...quote,
-    price: zone.pricePerSms === null ? t('parking.unknownPrice') : format.money(zone.pricePerSms),
-    period: quote.endsAt
-      ? t('parking.until', {time: format.moment(quote.endsAt)})
+    extended,
+    price: price === null ? t('parking.unknownPrice') : format.money(price),
+    isPriceKnown: price !== null,
+    period: endsAt
+      ? t('parking.untilAbout', {time: format.moment(endsAt)})
       : t('parking.dayTicket'),
-    warning: warning(),
+    warning: warnings.filter(Boolean).join(' '),
   }
 }

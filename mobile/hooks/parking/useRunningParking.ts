@@ -8,7 +8,9 @@ import {useParkingSessions} from '@/stores/parking/sessions'
 export function useRunningParking(): ParkingSession[] {
   const sessions = useParkingSessions()
   const [now, setNow] = useState(Date.now)
-  const running = sessions.filter((session) => isRunning(session, now))
+  const running = sessions
+    .filter((session) => isRunning(session, now))
+    .sort((one, other) => shownUntil(one) - shownUntil(other))
   const nextEnd = running[0] && shownUntil(running[0])
   useWhileVisible(
     useCallback(() => {

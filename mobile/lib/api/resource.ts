@@ -70,6 +70,14 @@ export function refreshResource<Data>(resource: Resource<Data>): Promise<void> {
   return queryClient.cancelQueries(query).then(() => queryClient.prefetchQuery(query))
 }
 
+/** The newest copy, for work that belongs to no screen. It asks the server for nothing. */
+export function knownCopy<Data>(resource: Resource<Data>): Data | undefined {
+  const options = queryClient.defaultQueryOptions(resourceQuery(resource))
+  return options.enabled
+    ? queryClient.getQueryCache().build(queryClient, options).state.data
+    : undefined
+}
+
 export function hasCopy<Data>(resource: Resource<Data>): boolean {
   return readCopy(resourceQuery(resource).queryKey.join(':')) !== undefined
 }

@@ -1,53 +1,70 @@
 // By file: the package's index also starts its remote-push registration.
 import {cancelScheduledNotificationAsync} from 'expo-notifications/build/cancelScheduledNotificationAsync'
+import {getAllScheduledNotificationsAsync} from 'expo-notifications/build/getAllScheduledNotificationsAsync'
 import {AndroidImportance} from 'expo-notifications/build/NotificationChannelManager.types'
-import {requestPermissionsAsync} from 'expo-notifications/build/NotificationPermissions'
+import {
+  getPermissionsAsync,
+  requestPermissionsAsync,
+} from 'expo-notifications/build/NotificationPermissions'
 import {SchedulableTriggerInputTypes} from 'expo-notifications/build/Notifications.types'
 import {setNotificationHandler} from 'expo-notifications/build/NotificationsHandler'
 import {scheduleNotificationAsync} from 'expo-notifications/build/scheduleNotificationAsync'
 import {setNotificationChannelAsync} from 'expo-notifications/build/setNotificationChannelAsync'
-import {Platform} from 'react-native'
+import {Linking, Platform} from 'react-native'
 
 import {i18n} from '@/lib/i18n'
 
-import type {Notifier} from './types'
+import {exactAlarms} from './exactAlarms'
+import type {Notifier, ReminderTopic} from './types'
 
-const CHANNEL_ID = 'parking'
+const IMPORTANCE = {parking: AndroidImportance.HIGH, renewals: AndroidImportance.DEFAULT}
 
-// Without a handler, a reminder that falls due while the app is open is never shown.
-setNotificationHandler({
-  handleNotification: async () => ({
-    shouldShowBanner: true,
-    shouldShowList: true,
-    shouldPlaySound: true,
-    shouldSetBadge: false,
-  }),
-})
-
-async function isAllowed(): Promise<boolean> {
-  // Android shows its permission dialog only once a channel exists.
-  if (Platform.OS === 'android') {
-    await setNotificationChannelAsync(CHANNEL_ID, {
-      name: i18n.t('parking.reminderChannel'),
-      importance: AndroidImportance.HIGH,
-    })
-  }
-  return (await requestPermissionsAsync({ios: {allowAlert: true, allowSound: true}})).granted
+async function openChannel(topic: ReminderTopic): Promise<void> {
+  if (Platform.OS !== 'android') return
+  const name = i18n.t(`reminders.${topic}Channel`)
+  await setNotificationChannelAsync(topic, {name, importance: IMPORTANCE[topic]})
 }
 
 export const notifier: Notifier = {
-  async schedule(at, title, body) {
-    // Android drops a past date and iOS rejects it, and the dialog can stay open until it is one.
-    const isAhead = (): boolean => at > Date.now()
-    try {
-      if (!isAhead() || !(await isAllowed()) || !isAhead()) return null
-      return await scheduleNotificationAsync({
-        content: {title, body, sound: true},
-        trigger: {type: SchedulableTriggerInputTypes.DATE, date: at, channelId: CHANNEL_ID},
-      })
-    } catch {
-      return null
-    }
+  showInForeground() {
+    setNotificationHandler({
+      handleNotification: async () => ({
+        shouldShowBanner: true,
+        shouldShowList: true,
+        shouldPlaySound: true,
+        shouldSetBadge: false,
+      }),
+    })
+    return () => setNotificationHandler(null)
   },
-  cancel: (id) => cancelScheduledNotificationAsync(id).catch(() => {}),
+
+  async access() {
+    const {granted, status, canAskAgain} = await getPermissionsAsync()
+    // On Android, `granted` stays true when the driver has switched the app's notifications off.
+    if (granted && status !== 'denied')
+      return (await exactAlarms.areAllowed()) ? 'exact' : 'inexact'
+    return !granted && canAskAgain ? 'unasked' : 'refused'
+  },
+
+  async ask(topic) {
+    // Android shows its permission dialog only once a channel exists.
+    await openChannel(topic)
+    await requestPermissionsAsync({ios: {allowAlert: true, allowSound: true}})
+  },
+
+  openSettings: (access) =>
+    access === 'inexact' ? exactAlarms.openSetting() : Linking.openSettings(),
+
+  async schedule(at, title, body, {id, topic}) {
+    await openChannel(topic)
+    await scheduleNotificationAsync({
+      identifier: id,
+      content: {title, body, sound: true},
+      trigger: {type: SchedulableTriggerInputTypes.DATE, date: at, channelId: topic},
+    })
+  },
+
+  cancel: cancelScheduledNotificationAsync,
+  pending: async () =>
+    (await getAllScheduledNotificationsAsync()).map(({identifier}) => identifier),
 }

@@ -1,4 +1,14 @@
 import type {Notifier} from './types'
 
+const nothing = async (): Promise<void> => {}
+
 /** A closed page can be woken only by a push service, and the app takes none. */
-export const notifier: Notifier = {schedule: async () => null, cancel: async () => {}}
+export const notifier: Notifier = {
+  showInForeground: () => () => {},
+  access: async () => 'unsupported',
+  ask: nothing,
+  openSettings: nothing,
+  schedule: nothing,
+  cancel: nothing,
+  pending: async () => [],
+}

@@ -51,10 +51,31 @@ export interface TokenVault {
   erase: () => Promise<void>
 }
 
+/** An `inexact` reminder comes, but Android may hold it back for up to an hour. */
+export type ReminderAccess = 'unsupported' | 'unasked' | 'refused' | 'inexact' | 'exact'
+export type ReminderTopic = 'parking' | 'renewals'
+
 export interface Notifier {
-  /** Asks for permission the first time. Null when no reminder will come; never rejects. */
-  schedule: (at: number, title: string, body: string) => Promise<string | null>
+  /** Until the returned function is called. Otherwise one that falls due in the open app is lost. */
+  showInForeground: () => () => void
+  access: () => Promise<ReminderAccess>
+  /** Shows the system's permission dialog, if it still will. */
+  ask: (topic: ReminderTopic) => Promise<void>
+  openSettings: (access: 'refused' | 'inexact') => Promise<void>
+  /** Replaces a pending reminder with the same id. Android drops a past time and iOS rejects it. */
+  schedule: (
+    at: number,
+    title: string,
+    body: string,
+    options: {id: string; topic: ReminderTopic}
+  ) => Promise<void>
   cancel: (id: string) => Promise<void>
+  pending: () => Promise<string[]>
+}
+
+export interface ExactAlarms {
+  areAllowed: () => Promise<boolean>
+  openSetting: () => Promise<void>
 }
 
 export interface CardPageProps {

@@ -16,6 +16,9 @@ export type Routes = {
   Cameras: undefined
   Camera: {id: string}
   Parking: undefined
+  ParkingHistory: undefined
+  ParkingEnd: {id: string}
+  Reminders: {token?: string} | undefined
   Documents: undefined
   Guide: {id: string}
 
@@ -58,6 +61,9 @@ export const PATHS: Record<RouteName, string> = {
   Cameras: 'cameras',
   Camera: 'cameras/:id',
   Parking: 'parking',
+  ParkingHistory: 'parking/history',
+  ParkingEnd: 'parking/history/:id/end',
+  Reminders: 'account/reminders',
   Documents: 'documents',
   Guide: 'documents/:id',
 

@@ -1,30 +1,28 @@
-import type {ParkingZone} from '@roadside/core/contract/parkingZones'
 import {
   parkingSessionSchema,
   parkingSmsSchema,
-  reminderTime,
-  sessionAfter,
-  shownUntil,
-  withSession,
+  withSms,
   type ParkingSession,
+  type Spot,
 } from '@roadside/core/parking'
 import * as z from 'zod/mini'
 
-import {notifier} from '@/lib/device/notifier'
-import {phoneTime} from '@/lib/phoneTime'
-import type {ComposerResult} from '@/lib/device/types'
-import {i18n} from '@/lib/i18n'
-import {newId} from '@/lib/device/id'
-import {createSmsFlow} from '@/stores/sms/smsFlow'
+import {memoryStore} from '@/lib/storage/owners'
 import {storedList, storedRecord} from '@/lib/storage/records'
-
+import {createSmsFlow} from '@/stores/sms/smsFlow'
 import {useLastPlate} from '@/stores/vehicles/vehicles'
 
-/** Soonest end first, finished ones included: `useRunningParking` has those to show. */
+const withMessages = ({smsIds, ...session}: {smsIds: string[]; startedAt: string}): object => ({
+  ...session,
+  endSetAt: null,
+  messages: smsIds.map((id, index) => ({id, sentAt: index === 0 ? session.startedAt : null})),
+})
+
+/** The history, running sessions included. Reminders follow it by themselves. */
 export const useParkingSessions = storedList('parking', {
   owner: 'person',
   item: parkingSessionSchema,
-  onEnd: (sessions) => Promise.all(sessions.map(({reminderId}) => cancelReminder(reminderId))),
+  migrations: [withMessages],
 })
 
 /** In place of a `cityKey`, which has no capitals: the driver types the number from the sign. */
@@ -35,55 +33,24 @@ export const useParkingTown = storedRecord('parking-town', {
   empty: null,
 })
 
-export function zoneTitle({city, zoneName, shortNumber}: ParkingZone): string {
-  return city ? `${city}, ${zoneName}` : i18n.t('parking.signZone', {number: shortNumber})
-}
-
-const sessionWithId = (id: string): ParkingSession | undefined =>
-  useParkingSessions.getState().find((session) => session.id === id)
-
-const saveSession = (session: ParkingSession): Promise<void> =>
-  useParkingSessions.save(withSession(useParkingSessions.getState(), session, Date.now()))
-
-async function cancelReminder(id: string | null): Promise<void> {
-  if (id) await notifier.cancel(id)
-}
-
-async function moveReminder(session: ParkingSession): Promise<void> {
-  const at = reminderTime(session)
-  if (at === null || session.status === 'ended') return
-  const reminderId = await notifier.schedule(
-    at,
-    i18n.t('parking.reminderTitle', {time: phoneTime(shownUntil(session))}),
-    `${session.plate} · ${zoneTitle(session.zone)}`
-  )
-  // The session may have been ended, extended or forgotten while the system asked for permission.
-  const current = sessionWithId(session.id)
-  if (current?.status !== 'active' || current.endsAt !== session.endsAt) {
-    return cancelReminder(reminderId)
-  }
-  await Promise.all([saveSession({...current, reminderId}), cancelReminder(current.reminderId)])
-}
+/** What Pay again hands to the form. */
+export const useSpotToRepeat = memoryStore<Spot | null>({owner: 'task', empty: null})
 
 export const parkingSms = createSmsFlow('parking', parkingSmsSchema, async (sms) => {
-  const session = sessionAfter(useParkingSessions.getState(), sms)
-  await saveSession(session)
-  // Not awaited: paying must not hang on the permission dialog.
-  void moveReminder(session)
+  void useLastPlate.save(sms.plate)
+  await useParkingSessions.save(withSms(useParkingSessions.getState(), sms))
 })
 
-/** The body is the plate exactly: with its accents folded it would pay for another town's car. */
-export function textOperator(zone: ParkingZone, plate: string): Promise<ComposerResult | 'repeat'> {
-  void useLastPlate.save(plate)
-  const kept = {id: newId(), plate, zone, sentAt: new Date().toISOString()}
-  return parkingSms.send({number: zone.shortNumber, text: plate, kept})
+function change(id: string, fields: Partial<ParkingSession>): Promise<void> {
+  return useParkingSessions.save(
+    useParkingSessions.getState().map((held) => (held.id === id ? {...held, ...fields} : held))
+  )
 }
 
-export async function endParking(id: string): Promise<void> {
-  const session = sessionWithId(id)
-  if (!session) return
-  await Promise.all([
-    saveSession({...session, status: 'ended', reminderId: null}),
-    cancelReminder(session.reminderId),
-  ])
-}
+export const endParking = (id: string): Promise<void> => change(id, {status: 'ended'})
+
+export const resumeParking = (id: string): Promise<void> => change(id, {status: 'active'})
+
+/** Takes the end that the operator's reply names in place of our estimate. */
+export const setParkingEnd = (id: string, endsAt: number): Promise<void> =>
+  change(id, {endsAt: new Date(endsAt).toISOString(), endSetAt: new Date().toISOString()})

@@ -1,19 +1,20 @@
 import type {ParkingZone} from '@roadside/core/contract/parkingZones'
 import type {ParkingSession} from '@roadside/core/parking'
-import {useRef, useState, type ComponentProps, type ReactElement} from 'react'
+import {useEffect, useRef, type ReactElement} from 'react'
 import {Controller} from 'react-hook-form'
 import {Keyboard, useWindowDimensions, type ScrollView} from 'react-native'
 
-import {ParkingQuestion} from '@/components/parking/ParkingQuestion'
+import {HistoryRow} from '@/components/parking/HistoryRow'
+import {ParkingQuestions} from '@/components/parking/ParkingQuestions'
 import {PayBar} from '@/components/parking/PayBar'
 import {SessionCard} from '@/components/parking/SessionCard'
 import {ZoneFacts} from '@/components/parking/ZoneFacts'
-import {SendByHand} from '@/components/sms/SendByHand'
 import {Screen} from '@/components/ui/Screen'
 import {StaleBanner} from '@/components/ui/StaleBanner'
 import {PlatePicker} from '@/forms/vehicles/PlatePicker'
+import {useParkingPayment} from '@/hooks/parking/useParkingPayment'
 import type {ResourceState} from '@/hooks/useResource'
-import {parkingSms, textOperator} from '@/stores/parking/sessions'
+import {useParkingSessions} from '@/stores/parking/sessions'
 import {useTextScale} from '@/styles/typography'
 
 import {TownChoice} from './TownChoice'
@@ -30,22 +31,21 @@ interface Props {
 }
 
 export function ParkingForm({catalogue, sessions}: Props): ReactElement {
-  const zones = catalogue.data ?? []
-  const form = useParkingForm(zones)
-  const unanswered = parkingSms.useUnanswered()
-  const [byHand, setByHand] = useState<ComponentProps<typeof SendByHand> | null>(null)
+  const form = useParkingForm(catalogue.data ?? [])
+  const payment = useParkingPayment(() => form.reset())
+  const hasHistory = useParkingSessions((history) => history.length > 0)
   const page = useRef<ScrollView>(null)
   const pinsPayBar = useWindowDimensions().height / useTextScale() >= HEIGHT_TO_PIN
+
+  // A message to send by hand is for the zone and car that were chosen when it failed.
+  useEffect(payment.closeUnsent, [payment.closeUnsent, form.zone?.id, form.plate])
 
   // The question and the new session appear at the top.
   const send = async (zone: ParkingZone, plate: string): Promise<void> => {
     Keyboard.dismiss()
-    const result = await textOperator(zone, plate)
+    const result = await payment.send(zone, plate)
     if (result === 'repeat' || result === 'cancelled') return
     page.current?.scrollTo({y: 0, animated: false})
-    const message = {number: zone.shortNumber, text: plate}
-    setByHand(result === 'unavailable' ? {reason: 'cannotText', ...message} : null)
-    if (result === 'sent') form.reset()
   }
   const pay = (): void => {
     const {zone, plate} = form
@@ -58,23 +58,11 @@ export function ParkingForm({catalogue, sessions}: Props): ReactElement {
 
   return (
     <Screen scrollRef={page} footer={pinsPayBar && payBar}>
-      {unanswered.map((attempt) => (
-        <ParkingQuestion
-          key={attempt.kept.id}
-          attempt={attempt}
-          onAnswered={(wasSent) => {
-            const {number, text} = attempt
-            setByHand(wasSent ? null : {reason: 'notOpened', number, text})
-            if (wasSent) form.reset()
-          }}
-        />
-      ))}
-      {byHand && <SendByHand {...byHand} />}
+      <ParkingQuestions payment={payment} />
       {sessions.map((session) => (
         <SessionCard
           key={session.id}
           session={session}
-          zones={zones}
           onExtend={(zone, plate) => void send(zone, plate)}
         />
       ))}
@@ -99,6 +87,7 @@ export function ParkingForm({catalogue, sessions}: Props): ReactElement {
         <TownChoice catalogue={catalogue} onChoose={form.chooseTown} />
       )}
       {!pinsPayBar && payBar}
+      {hasHistory && <HistoryRow />}
     </Screen>
   )
 }

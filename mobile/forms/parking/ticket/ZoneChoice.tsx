@@ -2,8 +2,8 @@ import type {ReactElement} from 'react'
 import {useController} from 'react-hook-form'
 import {useTranslation} from 'react-i18next'
 
+import {ZoneChip} from '@/components/parking/ZoneChip'
 import {Checkbox} from '@/components/ui/Checkbox'
-import {Chip} from '@/components/ui/Chip'
 import {Field} from '@/components/ui/Field'
 import {Grid} from '@/components/ui/Grid'
 import {Row, RowList} from '@/components/ui/Row'
@@ -22,16 +22,12 @@ function ListedZones({form}: Props): ReactElement {
   return (
     <Field label={t('parking.zone')}>
       <Grid role="radiogroup" aria-label={t('parking.zone')}>
-        {form.townZones.map(({id, zoneName, shortNumber}) => (
-          <Chip
-            key={id}
-            label={zoneName}
-            detail={shortNumber}
-            detailVariant="figureSmall"
-            chosen={id === zoneId.value}
-            onPress={() => zoneId.onChange(id)}
-            style={{flexGrow: 1}}
-            testID={`parking-zone-${shortNumber}`}
+        {form.townZones.map((zone) => (
+          <ZoneChip
+            key={zone.id}
+            zone={zone}
+            chosen={zone.id === zoneId.value}
+            onPress={() => zoneId.onChange(zone.id)}
           />
         ))}
       </Grid>

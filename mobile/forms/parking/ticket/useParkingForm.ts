@@ -1,10 +1,11 @@
 import {standardSchemaResolver} from '@hookform/resolvers/standard-schema'
 import type {ParkingZone} from '@roadside/core/contract/parkingZones'
 import {zoneFromSign} from '@roadside/core/parkingZones'
+import {useEffect} from 'react'
 import {useForm, useWatch, type UseFormReturn} from 'react-hook-form'
 import {useTranslation} from 'react-i18next'
 
-import {OTHER_TOWN, useParkingTown} from '@/stores/parking/sessions'
+import {OTHER_TOWN, useParkingTown, useSpotToRepeat} from '@/stores/parking/sessions'
 import {useUsualPlate} from '@/stores/vehicles/vehicles'
 
 import {parkingSchema, USUAL_VEHICLE, type ParkingValues, type Ticket} from './schema'
@@ -35,6 +36,16 @@ export function useParkingForm(zones: ParkingZone[]): ParkingFormState {
     defaultValues: EMPTY,
     shouldFocusError: false,
   })
+  const spot = useSpotToRepeat()
+  const {reset} = form
+  useEffect(() => {
+    if (!spot) return
+    const {id, cityKey, shortNumber, ticket} = spot.zone
+    const zone = cityKey ? {zoneId: id} : {number: shortNumber, dayTicket: ticket === 'day'}
+    reset({...EMPTY, ...zone, plate: spot.plate}, {keepDefaultValues: true})
+    void useParkingTown.save(cityKey || OTHER_TOWN)
+    useSpotToRepeat.setState(null, true)
+  }, [spot, reset])
   const values = {...EMPTY, ...useWatch({control: form.control})}
   const ticket = ticketOf(values)
   return {

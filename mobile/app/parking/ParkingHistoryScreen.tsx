@@ -1,0 +1,40 @@
+import {StackActions, useNavigation} from '@react-navigation/native'
+import {MINUTE_MS} from '@roadside/core/calendar'
+import type {ParkingZone} from '@roadside/core/contract/parkingZones'
+import {newestFirst} from '@roadside/core/parking'
+import type {ReactElement} from 'react'
+import {useTranslation} from 'react-i18next'
+
+import {PastSession} from '@/components/parking/PastSession'
+import {List} from '@/components/ui/List'
+import {Screen} from '@/components/ui/Screen'
+import {Text} from '@/components/ui/Text'
+import {useNow} from '@/hooks/useNow'
+import {useParkingSessions, useSpotToRepeat} from '@/stores/parking/sessions'
+
+export function ParkingHistoryScreen(): ReactElement {
+  const {t} = useTranslation()
+  const navigation = useNavigation()
+  const sessions = newestFirst(useParkingSessions())
+  const now = useNow(MINUTE_MS)
+  // Through the form, which shows today's price and warnings before the composer opens.
+  function payAgain(zone: ParkingZone, plate: string): void {
+    useSpotToRepeat.setState({zone, plate}, true)
+    navigation.dispatch(StackActions.popTo('Parking'))
+  }
+  return (
+    <Screen scrolls={false}>
+      <List
+        data={sessions}
+        extraData={now}
+        keyExtractor={({id}) => id}
+        renderItem={({item}) => <PastSession session={item} now={now} onPayAgain={payAgain} />}
+        ListHeaderComponent={
+          <Text variant="small" ink="soft">
+            {t(sessions.length > 0 ? 'parking.historyNote' : 'parking.noHistory')}
+          </Text>
+        }
+      />
+    </Screen>
+  )
+}

@@ -1,0 +1,30 @@
+import {useNavigation} from '@react-navigation/native'
+import type {ParkingSession} from '@roadside/core/parking'
+import {useState, type ReactElement} from 'react'
+import {useTranslation} from 'react-i18next'
+
+import {EndQuestion} from '@/components/parking/EndQuestion'
+import {SessionSummary} from '@/components/parking/SessionSummary'
+
+import {TaskCard} from './TaskCard'
+
+/** Closing it asks first, because the reminder goes with it. */
+export function RunningParking({session}: {session: ParkingSession}): ReactElement {
+  const {t} = useTranslation()
+  const navigation = useNavigation()
+  const [ending, setEnding] = useState(false)
+  return (
+    <>
+      <TaskCard
+        stripe="brand"
+        name={`${t('screens.Parking')} ${session.plate}`}
+        onOpen={() => navigation.navigate('Parking')}
+        onDismiss={() => setEnding(true)}
+        testID="now-parking"
+      >
+        <SessionSummary session={session} />
+      </TaskCard>
+      {ending && <EndQuestion session={session} onCancel={() => setEnding(false)} />}
+    </>
+  )
+}

@@ -1,0 +1,25 @@
+import type {ParkingSession} from '@roadside/core/parking'
+import type {ReactElement} from 'react'
+import {useTranslation} from 'react-i18next'
+
+import {Confirm} from '@/components/ui/Confirm'
+import {endParking} from '@/stores/parking/sessions'
+
+interface Props {
+  session: ParkingSession
+  onCancel: () => void
+}
+
+export function EndQuestion({session: {id, plate}, onCancel}: Props): ReactElement {
+  const {t} = useTranslation()
+  return (
+    <Confirm
+      title={t('parking.endTitle', {plate})}
+      text={t('parking.endText')}
+      confirmLabel={t('parking.end')}
+      tone="brand"
+      onConfirm={() => void endParking(id)}
+      onCancel={onCancel}
+    />
+  )
+}

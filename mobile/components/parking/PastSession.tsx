@@ -1,0 +1,77 @@
+import type {ParkingZone} from '@roadside/core/contract/parkingZones'
+import {isPaidUp, type ParkingSession} from '@roadside/core/parking'
+import type {ReactElement} from 'react'
+import {useTranslation} from 'react-i18next'
+
+import {Button} from '@/components/ui/Button'
+import {Card} from '@/components/ui/Card'
+import {Fact} from '@/components/ui/Fact'
+import {Grid} from '@/components/ui/Grid'
+import {Inline} from '@/components/ui/Stack'
+import {Text} from '@/components/ui/Text'
+import {usePayableZone} from '@/hooks/parking/usePayableZone'
+import {useFormat} from '@/hooks/useFormat'
+import {resumeParking} from '@/stores/parking/sessions'
+import {zoneTitle} from '@/stores/parking/zones'
+
+import {SetEndButton} from './SetEndButton'
+import {ZoneSwatch} from './ZoneSwatch'
+
+interface Props {
+  session: ParkingSession
+  now: number
+  onPayAgain: (zone: ParkingZone, plate: string) => void
+}
+
+/** What a fine is checked against: the plate, the number that was texted, and every time. */
+export function PastSession({session, now, onPayAgain}: Props): ReactElement {
+  const {t} = useTranslation()
+  const format = useFormat()
+  const {id, plate, zone, endsAt, endSetAt, messages} = session
+  const payable = usePayableZone(zone)
+  return (
+    <Card testID="parking-past">
+      <Inline>
+        <ZoneSwatch zone={zone} />
+        <Text variant="strong" fill>
+          {zoneTitle(payable ?? zone)}
+        </Text>
+      </Inline>
+      <Text variant="figure" selectable>
+        {plate}
+      </Text>
+      {messages.map((sms) => (
+        <Fact
+          key={sms.id}
+          label={t('parking.smsTo', {number: zone.shortNumber})}
+          value={sms.sentAt ? format.dayAndTime(sms.sentAt) : t('parking.unknown')}
+        />
+      ))}
+      <Fact
+        label={t(endsAt && !endSetAt ? 'parking.estimatedEnd' : 'parking.paidUntil')}
+        value={endsAt ? format.dayAndTime(endsAt) : t('parking.dayTicket')}
+      />
+      <Grid>
+        {payable && (
+          <Button
+            label={t('parking.payAgain')}
+            look="outlined"
+            compact
+            onPress={() => onPayAgain(payable, plate)}
+            testID="parking-pay-again"
+          />
+        )}
+        {session.status === 'ended' && isPaidUp(session, now) && (
+          <Button
+            label={t('parking.resume')}
+            look="outlined"
+            compact
+            onPress={() => void resumeParking(id)}
+            testID="parking-resume"
+          />
+        )}
+        <SetEndButton id={id} />
+      </Grid>
+    </Card>
+  )
+}

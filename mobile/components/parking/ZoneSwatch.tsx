@@ -1,0 +1,32 @@
+import type {ParkingZone} from '@roadside/core/contract/parkingZones'
+import {zoneColours} from '@roadside/core/parkingZones'
+import type {ReactElement} from 'react'
+import {View} from 'react-native'
+
+import {themedStyles} from '@/styles/theme'
+import {ZONE_PAINTS} from '@/styles/zonePaints'
+
+/** The colour of the zone's signs. Its name says the same, so a screen reader skips this. */
+export function ZoneSwatch({zone}: {zone: ParkingZone}): ReactElement | null {
+  const styles = useStyles()
+  const colours = zoneColours(zone)
+  if (colours.length === 0) return null
+  return (
+    <View aria-hidden style={styles.swatch}>
+      {colours.map((colour) => (
+        <View key={colour} style={{flex: 1, backgroundColor: ZONE_PAINTS[colour]}} />
+      ))}
+    </View>
+  )
+}
+
+const useStyles = themedStyles((palette) => ({
+  swatch: {
+    width: 18,
+    height: 18,
+    borderRadius: 9,
+    borderWidth: 1,
+    borderColor: palette.fieldOutline,
+    overflow: 'hidden',
+  },
+}))

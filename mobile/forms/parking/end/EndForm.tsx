@@ -1,0 +1,73 @@
+import {standardSchemaResolver} from '@hookform/resolvers/standard-schema'
+import type {ParkingSession} from '@roadside/core/parking'
+import {possibleEndDays} from '@roadside/core/parkingHours'
+import type {ReactElement} from 'react'
+import {useForm, useWatch} from 'react-hook-form'
+import {useTranslation} from 'react-i18next'
+
+import {SessionSummary} from '@/components/parking/SessionSummary'
+import {Button} from '@/components/ui/Button'
+import {Card} from '@/components/ui/Card'
+import {Chip} from '@/components/ui/Chip'
+import {Field} from '@/components/ui/Field'
+import {Grid} from '@/components/ui/Grid'
+import {Screen} from '@/components/ui/Screen'
+import {FormTextField} from '@/forms/FormTextField'
+import {useFormat} from '@/hooks/useFormat'
+import {setParkingEnd} from '@/stores/parking/sessions'
+
+import {endDayOf, endOf, endSchema, type EndValues} from './schema'
+
+interface Props {
+  session: ParkingSession
+  onSaved: () => void
+}
+
+export function EndForm({session, onSaved}: Props): ReactElement {
+  const {t} = useTranslation()
+  const format = useFormat()
+  const {id, startedAt} = session
+  const {control, handleSubmit, setValue} = useForm<EndValues>({
+    resolver: standardSchemaResolver(endSchema(startedAt)),
+    defaultValues: {time: '', day: null},
+  })
+  const [time, day] = useWatch({control, name: ['time', 'day']})
+  const chosenDay = endDayOf({time, day}, startedAt)
+  const save = (): void =>
+    void handleSubmit((values) => {
+      void setParkingEnd(id, endOf(values, startedAt))
+      onSaved()
+    })()
+  return (
+    <Screen footer={<Button label={t('common.save')} onPress={save} testID="parking-end-save" />}>
+      <Card stripe="brand">
+        <SessionSummary session={session} />
+      </Card>
+      <FormTextField
+        control={control}
+        name="time"
+        label={t('parking.endTime')}
+        placeholder="08:00"
+        // This keypad has no colon, but has the point or comma that does as well.
+        inputMode="decimal"
+        autoComplete="off"
+        maxLength={10}
+        onSubmitEditing={save}
+        testID="parking-end-time"
+      />
+      <Field label={t('parking.endDay')}>
+        <Grid role="radiogroup" aria-label={t('parking.endDay')}>
+          {possibleEndDays(startedAt).map((possible) => (
+            <Chip
+              key={possible}
+              label={format.day(possible)}
+              chosen={possible === chosenDay}
+              onPress={() => setValue('day', possible)}
+              testID={`parking-end-day-${possible}`}
+            />
+          ))}
+        </Grid>
+      </Field>
+    </Screen>
+  )
+}
