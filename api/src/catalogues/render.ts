@@ -1,63 +1,75 @@
+import {deflateRawSync, inflateRawSync} from 'node:zlib'
+
 import type {Catalogue} from '@roadside/core/content/definition'
 import type {Language} from '@roadside/core/language'
 import type {Validity} from '@roadside/core/validity'
 
 import type {Db} from '../db/database'
-import {inBatches} from '../files/batches'
-import {readRowsById, readVersions, type Row} from './store'
+import {readBlocks, readRows, type Row} from './store'
 
-/** An item as it is served: its JSON in each language, and when it is listed. */
-export type Rendered = Record<Language, Buffer> & Validity & {version: string}
+/** Some neighbouring items as they are served. */
+export interface Block {
+  /** Changes whenever one of them is written. */
+  version: string
+  /** When each item is listed. */
+  listed: Validity[]
+  /** A line of JSON for each item. Deflated, since a large catalogue would take most of the memory. */
+  packed: Record<Language, Buffer>
+}
 
-function render(catalogue: Catalogue, {item, updatedAt}: Row, version: string): Rendered {
-  const json = (language: Language): Buffer =>
-    Buffer.from(JSON.stringify(catalogue.serve(item, language, updatedAt)))
-  const {validFrom = null, validTo = null} = catalogue.listed?.(item) ?? {}
+export const linesOf = ({packed}: Block, language: Language): string[] =>
+  inflateRawSync(packed[language], {chunkSize: 64 * 1024})
+    .toString()
+    .split('\n')
+
+/** For an item that cannot be served, which only SQL can make. */
+type OnBroken = (id: string, error: unknown) => void
+
+const ALWAYS: Validity = {validFrom: null, validTo: null}
+
+function render(catalogue: Catalogue, rows: Row[], version: string, onBroken: OnBroken): Block {
+  const items = rows.flatMap(({item, updatedAt}) => {
+    const json = (language: Language): string =>
+      JSON.stringify(catalogue.serve(item, language, updatedAt))
+    try {
+      const {validFrom, validTo} = catalogue.listed?.(item) ?? ALWAYS
+      const listed = validFrom || validTo ? {validFrom, validTo} : ALWAYS
+      return {listed, 'sr-Latn': json('sr-Latn'), 'sr-Cyrl': json('sr-Cyrl'), en: json('en')}
+    } catch (error) {
+      onBroken(item.id, error)
+      return []
+    }
+  })
+  const pack = (language: Language): Buffer =>
+    // Copied, because zlib answers with a part of a larger buffer.
+    Buffer.from(deflateRawSync(items.map((item) => item[language]).join('\n'), {level: 1}))
   return {
     version,
-    validFrom,
-    validTo,
-    'sr-Latn': json('sr-Latn'),
-    'sr-Cyrl': json('sr-Cyrl'),
-    en: json('en'),
+    listed: items.map(({listed}) => listed),
+    packed: {'sr-Latn': pack('sr-Latn'), 'sr-Cyrl': pack('sr-Cyrl'), en: pack('en')},
   }
 }
 
 /**
- * The catalogue at one moment, by id and in its order. Only rows written since `earlier` are read,
- * so a feed that changes a few waits does not make every event render again.
+ * The catalogue at one moment, in its order. Only blocks written since `earlier` are read, so a
+ * feed that changes a few waits does not make every event render again.
  */
 export function renderCatalogue(
   db: Db,
   catalogue: Catalogue,
-  earlier: Map<string, Rendered> | undefined,
-  onUnreadable: (id: string, error: unknown) => void
-): Promise<Map<string, Rendered>> {
-  async function read(tx: Db): Promise<Map<string, Rendered>> {
-    const fresh = new Map<string, Rendered>()
-    const versions = await readVersions(tx, catalogue)
-    const written = versions.filter(({id, version}) => earlier?.get(id)?.version !== version)
-    for await (const batch of inBatches(written)) {
-      const rows = await readRowsById(
-        tx,
-        catalogue,
-        batch.map(({id}) => id)
+  earlier: Block[],
+  onBroken: OnBroken
+): Promise<Block[]> {
+  const known = new Map(earlier.map((block) => [block.version, block]))
+  async function read(tx: Db): Promise<Block[]> {
+    const blocks: Block[] = []
+    for (const {ids, version} of await readBlocks(tx, catalogue)) {
+      blocks.push(
+        known.get(version) ??
+          render(catalogue, await readRows(tx, catalogue, JSON.parse(ids)), version, onBroken)
       )
-      for (const {id, version} of batch) {
-        const row = rows.get(id)
-        try {
-          if (row) fresh.set(id, render(catalogue, row, version))
-        } catch (error) {
-          onUnreadable(id, error)
-        }
-      }
     }
-    const inOrder = new Map<string, Rendered>()
-    for (const {id, version} of versions) {
-      const item = fresh.get(id) ?? earlier?.get(id)
-      if (item?.version === version) inOrder.set(id, item)
-    }
-    return inOrder
+    return blocks
   }
   return db.transaction(read, {isolationLevel: 'repeatable read'})
 }

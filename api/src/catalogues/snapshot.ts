@@ -2,7 +2,7 @@ import type {Language} from '@roadside/core/language'
 import {endOf, isInForce, startOf} from '@roadside/core/validity'
 
 import {answerWith, type Answer} from './answer'
-import type {Rendered} from './render'
+import {linesOf, type Block} from './render'
 
 export type Answers = Record<Language, Answer>
 
@@ -15,7 +15,7 @@ export class Snapshot {
 
   constructor(
     readonly revision: string | undefined,
-    readonly items: Map<string, Rendered>
+    readonly blocks: Block[]
   ) {}
 
   answersAt(now: number): Promise<Answers> {
@@ -30,15 +30,20 @@ export class Snapshot {
   private async build(now: number): Promise<Answers> {
     this.from = -Infinity
     this.until = Infinity
-    const listed = [...this.items.values()].filter((item) => {
+    const {blocks} = this
+    for (const item of blocks.flatMap(({listed}) => listed)) {
       for (const edge of [startOf(item), endOf(item)]) {
         if (edge <= now) this.from = Math.max(this.from, edge)
         else this.until = Math.min(this.until, edge)
       }
-      return isInForce(item, now)
-    })
+    }
     const answerIn = (language: Language): Promise<Answer> =>
-      answerWith(listed.map((item) => item[language]))
+      answerWith(function* () {
+        for (const block of blocks) {
+          const inForce = block.listed.map((item) => isInForce(item, now))
+          yield linesOf(block, language).filter((_, index) => inForce[index])
+        }
+      })
     return {
       'sr-Latn': await answerIn('sr-Latn'),
       'sr-Cyrl': await answerIn('sr-Cyrl'),

@@ -63,7 +63,7 @@ export class SnapshotCache {
       if (served && served.revision === revision) continue
       const snapshot = new Snapshot(
         revision,
-        await renderCatalogue(db, catalogue, served?.items, (id, err) =>
+        await renderCatalogue(db, catalogue, served?.blocks ?? [], (id, err) =>
           log.error({err, catalogue: catalogue.name, id}, 'item cannot be served')
         )
       )

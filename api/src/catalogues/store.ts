@@ -37,16 +37,24 @@ export async function readRowsById(
   return new Map(rows.map((row) => [row.item.id, row]))
 }
 
-type Version = {id: string; version: string}
+const BLOCK_SIZE = '100'
+
+/** `ids` is a JSON list, so that a large catalogue's ids are not all parsed at once. */
+type BlockVersion = {ids: string; version: string}
 
 /**
- * Every id in order, with a mark that changes whenever its row is written: the writing transaction,
- * and the row's time in case a restored database counts transactions anew.
+ * The catalogue in blocks, in order. A version changes whenever one of the block's rows is written:
+ * it covers the writing transaction, and the row's time in case a restored database counts anew.
  */
-export async function readVersions(db: Db, {name}: Catalogue): Promise<Version[]> {
-  const {rows} = await db.execute<Version>(sql`
-    select id, concat(xmin, ' ', extract(epoch from updated_at)) as version
-    from catalogue_items where catalogue = ${name} order by position, arrival`)
+export async function readBlocks(db: Db, {name}: Catalogue): Promise<BlockVersion[]> {
+  const {rows} = await db.execute<BlockVersion>(sql`
+    select json_agg(id)::text as ids, md5(string_agg(mark, ' ' order by place)) as version
+    from (
+      select id, concat_ws(' ', id, xmin, extract(epoch from updated_at)) as mark,
+        row_number() over (order by position, arrival) as place
+      from catalogue_items where catalogue = ${name}
+    ) as items
+    group by (place - 1) / ${sql.raw(BLOCK_SIZE)} order by min(place)`)
   return rows
 }
 

@@ -8,7 +8,7 @@ import {unguardFormulas} from '../csv'
 import {BOTH_COORDINATES, matchColumns, type Column} from './columns'
 import type {HeaderPlace} from './findHeader'
 import type {Entry, Layout, Reader} from './layout'
-import {tooManyRows} from './limits'
+import {CHUNK_BYTES, tooManyRows} from './limits'
 import {RefusedFile, type FileRefusal} from './refusals'
 
 const STRAY_QUOTE = refusal('readCsv.strayQuote', {
@@ -24,7 +24,6 @@ const CELL_WITHOUT_COLUMN = refusal('readCsv.cellWithoutColumn', {
   en: 'This cell has no column name. Perhaps a comma or semicolon in the row is not quoted.',
 })
 
-const CHUNK_BYTES = 32 * 1024
 const LINE_FEED = 0x0a
 
 function fieldsOf(cells: string[], columns: (Column | undefined)[]): object {

@@ -1,8 +1,10 @@
-import {refusal} from '@roadside/core/refusal'
+import {setImmediate as nextTurn} from 'node:timers/promises'
 
-import {inBatches} from './batches'
-import type {Layout, Reader} from './layout'
-import {tooManyRows} from './limits'
+import {refusal} from '@roadside/core/refusal'
+import {JSONParser} from '@streamparser/json'
+
+import type {Entry, Layout, Reader} from './layout'
+import {CHUNK_BYTES, tooManyRows} from './limits'
 import {RefusedFile} from './refusals'
 
 const NOT_JSON = refusal('readFile.notJson', {
@@ -14,23 +16,42 @@ const NOT_A_LIST = refusal('readFile.notAList', {
   en: 'A JSON list is expected: [{…}, {…}].',
 })
 
-function parseJson(text: string): unknown {
-  try {
-    return JSON.parse(text)
-  } catch (error) {
-    const {message} = error as SyntaxError
-    const position = /at position (\d+)/.exec(message)?.[1]
-    const line = position ? ` (line ${text.slice(0, Number(position)).split('\n').length})` : ''
-    throw new RefusedFile([{cause: NOT_JSON, hint: message.replace(/[\s\p{C}]+/gu, ' ') + line}])
+function malformed(bytes: Uint8Array, offset: number, {message}: Error): RefusedFile {
+  const line = bytes.subarray(0, offset).reduce((count, byte) => count + Number(byte === 0x0a), 1)
+  const hint = `${message.replace(/ (in state|at position).*/s, '').replace(/\p{C}/gu, ' ')} (line ${line})`
+  return new RefusedFile([{cause: NOT_JSON, hint}])
+}
+
+/** The list's entries, a chunk of the file at a time. */
+async function* entriesOf(bytes: Uint8Array, maxRows: number): AsyncGenerator<Entry[]> {
+  const parser = new JSONParser({paths: ['$.*'], keepStack: false})
+  const entries: Entry[] = []
+  let row = 0
+  let lastToken = 0
+  parser.onToken = ({offset}) => void (lastToken = offset)
+  parser.onValue = ({key, value}) => {
+    if (typeof key !== 'number') throw new RefusedFile([{cause: NOT_A_LIST}])
+    if (++row > maxRows) throw tooManyRows(maxRows)
+    entries.push({row, fields: value})
   }
+  parser.onError = (error) => {
+    throw error instanceof RefusedFile ? error : malformed(bytes, lastToken, error)
+  }
+  for (let start = 0; start < bytes.length; start += CHUNK_BYTES) {
+    await nextTurn()
+    parser.write(bytes.subarray(start, start + CHUNK_BYTES))
+    if (entries.length > 0) yield entries.splice(0)
+  }
+  if (!parser.isEnded) parser.end()
 }
 
 export function jsonReader(bytes: Uint8Array, {maxRows}: Layout): Reader {
-  const list = parseJson(new TextDecoder().decode(bytes))
-  if (!Array.isArray(list)) throw new RefusedFile([{cause: NOT_A_LIST}])
-  if (list.length > maxRows) throw tooManyRows(maxRows)
   return {
-    batches: () => inBatches(list.map((fields: unknown, index) => ({row: index + 1, fields}))),
+    async *batches() {
+      // A malformed or overlong file is refused before any time goes into checking and saving it.
+      for await (const _ of entriesOf(bytes, maxRows));
+      yield* entriesOf(bytes, maxRows)
+    },
     ignoredColumns: [],
     columnAt: (path) =>
       path.map((step) => (typeof step === 'number' ? step + 1 : String(step))).join('.') ||
