@@ -147,6 +147,7 @@ test('at 200% text, the history breaks no word in two', async ({page}) => {
   await storeRecord(page, 'language', 'en')
   await doubleTextSize(page)
   await page.goto('/help')
+  await shown(page, 'help-type-breakdown').click()
   await shown(page, 'help-call').click()
   await shown(page, 'help-history').click()
   const title = shown(page, 'help-entry').getByText('Breakdown')

@@ -14,6 +14,7 @@ const sms = (fields = {}) => ({
   lat: 44.8125,
   lon: 20.4612,
   accuracyM: 12.5,
+  fixedAt: '2027-03-05T08:46:00.000Z',
   place: 'kod Bubanj Potoka',
   note: "Гума'); --",
   plate: 'BG123AB',
@@ -34,6 +35,14 @@ test('the history returns what was sent, newest first', async () => {
   const earlier = sms()
   expect(await member.post('/help-requests', earlier)).toMatchObject({status: 201, body: earlier})
   expect((await member.get('/help-requests')).body).toEqual([call.body, earlier])
+})
+
+test('a call may lack a type, and a message may not', async () => {
+  const member = await app.newUser()
+  const call = sms({type: null, channel: 'call', text: null})
+  expect((await member.post('/help-requests', call)).body).toEqual(call)
+  expect((await member.post('/help-requests', sms({type: null}))).body.detail).toBeDefined()
+  expect((await member.get('/help-requests')).body).toEqual([call])
 })
 
 test('a repeated id answers the stored request', async () => {
@@ -78,7 +87,7 @@ test('only the newest are kept', async () => {
   await other.post('/help-requests', sms({sentAt: '1970-01-01T00:00:00Z'}))
   const userId = member.user.id
   const old = Array.from({length: MAX_HELP_REQUESTS + 5}, (_, second) =>
-    sms({userId, sentAt: new Date(second * 1000)})
+    sms({userId, fixedAt: null, sentAt: new Date(second * 1000)})
   )
   await app.db.insert(helpRequests).values(old)
   expect((await member.get('/help-requests')).body).toHaveLength(MAX_HELP_REQUESTS)
@@ -94,7 +103,7 @@ test('requests that arrive together leave a full history at its limit', async ()
   const member = await app.newUser()
   const userId = member.user.id
   const old = Array.from({length: MAX_HELP_REQUESTS}, (_, second) =>
-    sms({userId, sentAt: new Date(second * 1000)})
+    sms({userId, fixedAt: null, sentAt: new Date(second * 1000)})
   )
   await app.db.insert(helpRequests).values(old)
 

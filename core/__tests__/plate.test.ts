@@ -1,8 +1,9 @@
 import fc from 'fast-check'
 import {expect, test} from 'vitest'
 
+import {vehicleInputSchema} from '../src/contract/vehicles'
 import {explainRefusal} from '../src/refusal'
-import {normalisePlate, plateRefusal} from '../src/plate'
+import {normaliseAnyPlate, normalisePlate, plateRefusal} from '../src/plate'
 
 test.each([
   ['bg 123-ab', 'BG123AB'],
@@ -32,6 +33,21 @@ test.each([
 test('the override takes other plates, within a length', () => {
   expect(plateRefusal(normalisePlate('mü-ab 1234'), true)).toBeNull()
   expect(plateRefusal('A'.repeat(13), true)).toMatch(/2 to 12/)
+})
+
+test.each([
+  ['СА 1234 ВХ', true, 'CA1234BX'],
+  ['СА 1234 ВХ', false, 'SA1234VH'],
+  ['ΝΗΡ-1234', true, 'NHP1234'],
+  ['ві 1234 ок', true, 'BI1234OK'],
+  ['БГ 12-345', true, 'BG12345'],
+])('%s with foreign %s is saved as %s', (plate, foreign, saved) => {
+  expect(vehicleInputSchema.parse({plate, foreign}).plate).toBe(saved)
+})
+
+test('a plate that cannot be Serbian is read by shape, or asked for in Latin letters', () => {
+  expect(normaliseAnyPlate('А 123 ВС 77')).toBe('A123BC77')
+  expect(plateRefusal(normalisePlate('ΞΔ 1234', true), true)).toMatch(/Latin letters/)
 })
 
 test('a refusal is explained in the reader’s script', () => {

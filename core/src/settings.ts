@@ -1,6 +1,7 @@
 import * as z from 'zod/mini'
 
 import {isFictionalNumber, phoneNumberField, type Center} from './contract/config'
+import {inInternationalForm} from './help/center'
 
 /** Each schema's messages complete the sentence "NAME …". */
 type Rule<Value> = z.ZodMiniType<Value, string>
@@ -53,10 +54,16 @@ const centerNumber = z.string().check(
   rule((number) => !isFictionalNumber(number), "is a demo's number, which reaches no one")
 )
 
-/** The server and a phone build take the center's numbers from the same two settings. */
+const internationalNumber = centerNumber.check(
+  rule((number) => inInternationalForm(number) === number, 'must be a full number starting with +')
+)
+
+/** The server and a phone build take the center's numbers from the same settings. */
 export function readCenter(read: Reader): Center {
-  return {
-    smsNumber: read.required('CENTER_SMS_NUMBER', centerNumber),
-    phoneNumber: read.required('CENTER_PHONE_NUMBER', centerNumber),
-  }
+  const smsNumber = read.required('CENTER_SMS_NUMBER', centerNumber)
+  const phoneNumber = read.required('CENTER_PHONE_NUMBER', centerNumber)
+  const isShort = phoneNumber && !inInternationalForm(phoneNumber)
+  const need = isShort ? 'required' : 'optional'
+  const internationalPhoneNumber = read[need]('CENTER_INTERNATIONAL_NUMBER', internationalNumber)
+  return {smsNumber, phoneNumber, ...(internationalPhoneNumber && {internationalPhoneNumber})}
 }

@@ -151,7 +151,6 @@ describe('a message that is still unanswered', () => {
   test('leaves the next one’s note alone when it is confirmed', async () => {
     await sendAndReturnAfter(300_000)
     await tap('sms-sent')
-    await tap('tab-help')
     expect(await screen.findByTestId('help-note')).toHaveDisplayValue('Druga')
   })
 })
@@ -178,6 +177,7 @@ test('the screen says when it trims the note', async () => {
   await openHelp()
   await type('help-note', 'x'.repeat(120))
   expect(screen.getByText('160/160')).toBeVisible()
+  expect(screen.getByText('višak 9')).toBeVisible()
   expect(screen.getByText(/Napomena je skraćena/)).toBeVisible()
 })
 
@@ -211,7 +211,7 @@ test('killed behind the composer, the app asks on its next launch and keeps the 
   expect(Date.now() - Date.parse(history()[0].sentAt)).toBeGreaterThanOrEqual(600_000)
 })
 
-test('an SMS that the killed app never sent comes back into the form', async () => {
+test('an SMS that the killed app never sent is still in the form', async () => {
   await openHelp()
   await type('help-note', 'Dim ispod haube')
   await tap('help-send')

@@ -1,3 +1,4 @@
+import {centerNumbers} from '@roadside/core/help/center'
 import {Component, type ReactElement, type ReactNode} from 'react'
 import {useTranslation} from 'react-i18next'
 import {ScrollView} from 'react-native'
@@ -15,7 +16,7 @@ import {SPACE} from '@/styles/metrics'
 
 function Crashed({onRetry}: {onRetry: () => void}): ReactElement {
   const {t} = useTranslation()
-  const {phoneNumber} = useConfig().center
+  const [phoneNumber, abroadNumber] = centerNumbers(useConfig().center, 'unsure')
   return (
     <SafeAreaView role="main" style={{flex: 1}}>
       <ScrollView contentContainerStyle={{padding: SPACE.lg, gap: SPACE.md}}>
@@ -39,8 +40,15 @@ function Crashed({onRetry}: {onRetry: () => void}): ReactElement {
           onPress={() => void dial(phoneNumber)}
           testID="crash-call"
         />
+        {abroadNumber && (
+          <Button
+            label={t('help.fromAbroad', {number: abroadNumber})}
+            look="plain"
+            onPress={() => void dial(abroadNumber)}
+          />
+        )}
         <Button label={t('common.retry')} look="outlined" onPress={onRetry} />
-        <EmergencyNumbers />
+        <EmergencyNumbers territory="unsure" />
       </ScrollView>
     </SafeAreaView>
   )

@@ -14,11 +14,12 @@ export const history = defineTexts({
   coordinates: {sr: 'Координате', en: 'Coordinates'},
   accuracy: {sr: 'Тачност', en: 'Accuracy'},
   place: {sr: 'Место', en: 'Place'},
+  whereabouts: {sr: 'Околина', en: 'Area'},
   noPlace: {sr: 'Без локације', en: 'No location'},
   exactText: {sr: 'Текст поруке', en: 'Text of the message'},
   sendAgain: {sr: 'Пошаљи поново', en: 'Send again'},
   sendAgainHint: {
-    sr: 'Нова порука ће садржати вашу тренутну локацију.',
+    sr: 'Нова порука носи вашу тренутну локацију.',
     en: 'The new message will carry your current position.',
   },
   share: {sr: 'Подели локацију', en: 'Share location'},

@@ -1,3 +1,4 @@
+import {accident} from './accident'
 import {account} from './account'
 import {cameras} from './cameras'
 import {common} from './common'
@@ -18,6 +19,7 @@ import {sync} from './sync'
 import {vehicles} from './vehicles'
 
 export const TEXTS = {
+  accident,
   account,
   cameras,
   common,

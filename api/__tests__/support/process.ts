@@ -13,6 +13,7 @@ export const PRODUCTION_ENV = {
   MAIL_FROM: 'help@example.com',
   CENTER_SMS_NUMBER: '0000',
   CENTER_PHONE_NUMBER: '0001',
+  CENTER_INTERNATIONAL_NUMBER: '+381110000002',
 }
 
 /** Runs the command line from source in a process of its own, with only the given environment. */

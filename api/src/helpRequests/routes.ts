@@ -12,8 +12,8 @@ import {notFound} from '../http/problem'
 import {helpHistory} from './history'
 import type {HelpRequestRow} from './tables'
 
-function present({userId: _, sentAt, ...request}: HelpRequestRow): HelpRequest {
-  return {...request, sentAt: sentAt.toISOString()}
+function present({userId: _, sentAt, fixedAt, ...request}: HelpRequestRow): HelpRequest {
+  return {...request, sentAt: sentAt.toISOString(), fixedAt: fixedAt?.toISOString() ?? null}
 }
 
 export const helpRequestRoutes: Feature = (api, {db}) => {
@@ -36,7 +36,8 @@ export const helpRequestRoutes: Feature = (api, {db}) => {
     },
     async ({userId, body}, reply) => {
       const id = body.id?.toLowerCase() ?? randomUUID()
-      const request = {...body, id, userId, sentAt: new Date(body.sentAt)}
+      const fixedAt = body.fixedAt === null ? null : new Date(body.fixedAt)
+      const request = {...body, id, userId, fixedAt, sentAt: new Date(body.sentAt)}
       if (await history.add(request)) return reply.code(201).send(present(request))
       const stored = await history.find(userId, id)
       if (!stored) throw notFound()

@@ -9,10 +9,11 @@ export const helpRequests = pgTable(
   {
     id: uuid().primaryKey(),
     userId: owner(),
-    type: text({enum: HELP_TYPES}).notNull(),
+    type: text({enum: HELP_TYPES}),
     lat: doublePrecision(),
     lon: doublePrecision(),
     accuracyM: doublePrecision(),
+    fixedAt: instant(),
     place: text().notNull(),
     note: text().notNull(),
     plate: text(),

@@ -11,6 +11,7 @@ export const vehicles = pgTable(
     userId: owner(),
     plate: text().notNull(),
     nickname: text(),
+    description: text(),
     foreign: boolean().notNull(),
     createdAt: instant().notNull(),
     /** A deleted vehicle leaves its id, emptied, so that a late repeat cannot bring it back. */

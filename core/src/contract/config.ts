@@ -3,7 +3,12 @@ import * as z from 'zod/mini'
 /** Digits with an optional plus, so that it is safe in a `tel:` or `sms:` link. */
 export const phoneNumberField = z.string().check(z.regex(/^\+?\d{3,15}$/))
 
-export const centerSchema = z.object({smsNumber: phoneNumberField, phoneNumber: phoneNumberField})
+export const centerSchema = z.object({
+  smsNumber: phoneNumberField,
+  phoneNumber: phoneNumberField,
+  /** What to dial from abroad, where that is not `phoneNumber` with Serbia's code. */
+  internationalPhoneNumber: z.optional(phoneNumberField),
+})
 export type Center = z.infer<typeof centerSchema>
 
 /** Ofcom reserves 07700 900000 to 900999 for fiction; Serbia has no such range. */

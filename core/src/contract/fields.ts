@@ -1,7 +1,7 @@
 import * as z from 'zod/mini'
 
 import {refusal} from '../refusal'
-import {normalisePlate, plateRefusal} from '../plate'
+import {normaliseAnyPlate, plateRefusal} from '../plate'
 
 // PostgreSQL stores neither NUL nor half a surrogate pair.
 const UNSTORABLE = /[\0\ud800-\udfff]/gu
@@ -45,11 +45,12 @@ const inOurEra = z.refine<string>(
 export const dayField = z.iso.date(INVALID_DATE).check(inOurEra)
 export const instantField = z.iso.datetime({offset: true, error: INVALID_DATE}).check(inOurEra)
 
-/** A plate in any spelling, normalised. Its pattern is the caller's to check. */
-export const typedPlate = z.string().check(z.maxLength(40), z.overwrite(normalisePlate))
+/** A plate in any spelling. Reading and checking it are the caller's. */
+export const plateText = z.string().check(z.maxLength(40))
 
 /** The plate of a vehicle that was already accepted, Serbian or not. */
-export const plateField = typedPlate.check(
+export const plateField = plateText.check(
+  z.overwrite(normaliseAnyPlate),
   z.superRefine((plate, context) => {
     const message = plateRefusal(plate, true)
     if (message) context.addIssue({code: 'custom', message})

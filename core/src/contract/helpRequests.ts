@@ -15,11 +15,14 @@ export const MAX_HELP_REQUESTS = 1000
 
 const fields = {
   id: idField,
-  type: z.enum(HELP_TYPES),
+  /** Null for a call for which the driver chose none. */
+  type: z.nullable(z.enum(HELP_TYPES)),
   /** Null with no GPS fix; never 0,0. */
   lat: z.nullable(latField),
   lon: z.nullable(lonField),
   accuracyM: z.nullable(z.number().check(z.gte(0), z.lte(MAX_ACCURACY_M))),
+  /** When the position was measured; null if that is not known. */
+  fixedAt: z._default(z.nullable(instantField), null),
   /** Where the driver said they were, in their own words. */
   place: typedText(PLACE_MAX_LENGTH),
   note: typedText(NOTE_MAX_LENGTH),
@@ -51,6 +54,13 @@ export const helpRequestInputSchema = z
       error: refusal('helpRequests.halfAPosition', {
         sr: 'Наведите обе координате или ниједну.',
         en: 'Give both coordinates or neither.',
+      }),
+    }),
+    z.refine(({type, channel}) => type !== null || channel === 'call', {
+      path: ['type'],
+      error: refusal('helpRequests.messageWithoutType', {
+        sr: 'Порука мора да има врсту помоћи.',
+        en: 'A message needs a kind of help.',
       }),
     })
   )

@@ -1,11 +1,12 @@
 import * as z from 'zod/mini'
 
 import {refusal} from '../refusal'
-import {plateRefusal} from '../plate'
-import {idField, instantField, typedPlate, typedText} from './fields'
+import {normalisePlate, plateRefusal} from '../plate'
+import {idField, instantField, plateText, typedText} from './fields'
 
 export const MAX_VEHICLES = 50
 export const NICKNAME_MAX_LENGTH = 40
+export const DESCRIPTION_MAX_LENGTH = 30
 
 export const DUPLICATE_PLATE = refusal('vehicles.duplicatePlate', {
   sr: 'Возило са овом ознаком је већ сачувано.',
@@ -27,6 +28,8 @@ export const VEHICLE_GONE = refusal('vehicles.gone', {
 const detailsSchema = z.object({
   plate: z.string(),
   nickname: z._default(z.nullable(z.string()), null),
+  /** What a patrol looks for: "grey Golf 7". */
+  description: z._default(z.nullable(z.string()), null),
   foreign: z._default(z.boolean(), false),
 })
 export type VehicleDetails = z.infer<typeof detailsSchema>
@@ -69,11 +72,13 @@ export function optionalDetailsOf(vehicle: VehicleDetails): Partial<VehicleDetai
 export const vehicleInputSchema = z
   .object({
     id: z.optional(idField),
-    plate: typedPlate,
+    plate: plateText,
     nickname: z.nullish(typedText(NICKNAME_MAX_LENGTH)),
+    description: z.nullish(typedText(DESCRIPTION_MAX_LENGTH)),
     foreign: z.optional(z.boolean()),
   } satisfies Record<'id' | keyof VehicleDetails, z.ZodMiniType>)
   .check(
+    z.overwrite((vehicle) => ({...vehicle, plate: normalisePlate(vehicle.plate, vehicle.foreign)})),
     z.superRefine(({plate, foreign = false}, context) => {
       const message = plateRefusal(plate, foreign)
       if (message) context.addIssue({code: 'custom', path: ['plate'], message})

@@ -1,50 +1,95 @@
-import {MINUTE_MS} from '../calendar'
+import {DAY_MS, HOUR_MS, MINUTE_MS} from '../calendar'
 import {MAX_ACCURACY_M} from '../contract/helpRequests'
+import {territoryOf, type Territory} from '../places/territory'
 import type {Position} from '../position'
 
 export interface Fix extends Position {
   accuracyM: number | null
-  takenAt: number
+  /** On the phone's clock. Null when nothing says how old it is. */
+  takenAt: number | null
 }
 
 const STALE_AFTER_MS = 2 * MINUTE_MS
 const WEAK_BEYOND_M = 500
 const GOOD_FIX_HOLDS_MS = 30_000
+/** Two honest clocks differ by this much. */
+const CLOCK_SLACK_MS = 10_000
+/** An older stamp comes from a broken clock: receivers slip by 1,024 weeks, and Safari by 31 years. */
+const OLDEST_CREDIBLE_MS = 30 * DAY_MS
 
 export interface Reading {
   coords: {latitude: number; longitude: number; accuracy: number | null}
+  /** By the receiver's clock, which need not agree with the phone's. */
   timestamp: number
 }
 
 /** Null for a reading that is no place. Phones report unknown accuracy as null, 0 or less. */
-export function fixFrom({coords, timestamp}: Reading): Fix | null {
+export function fixFrom({coords, timestamp}: Reading, now: number): Fix | null {
   const {latitude: lat, longitude: lon, accuracy} = coords
   const onEarth = Math.abs(lat) <= 90 && Math.abs(lon) <= 180
   if (!onEarth || (lat === 0 && lon === 0)) return null
   const isKnown = accuracy !== null && accuracy > 0 && accuracy <= MAX_ACCURACY_M
+  const isCredible = timestamp <= now + CLOCK_SLACK_MS && timestamp >= now - OLDEST_CREDIBLE_MS
   return {
     lat,
     lon,
     accuracyM: isKnown ? Math.max(1, Math.round(accuracy)) : null,
-    takenAt: timestamp,
+    takenAt: isCredible ? Math.min(timestamp, now) : null,
   }
+}
+
+/**
+ * Reads the readings of one running watch. Its first may come from a cache, and is as old as its
+ * stamp says. Each different one after that has just been measured, whatever its stamp.
+ */
+export function watchReader(): (reading: Reading, now: number) => Fix | null {
+  let last: string | null = null
+  return (reading, now) => {
+    const fix = fixFrom(reading, now)
+    const identity = fix && [reading.timestamp, fix.lat, fix.lon, fix.accuracyM].join()
+    if (!fix || identity === last) return null
+    const isLive = last !== null
+    last = identity
+    return isLive ? {...fix, takenAt: now} : fix
+  }
+}
+
+export type Age = {unit: 'minutes' | 'hours' | 'days'; count: number} | {unit: 'unknown'}
+
+/** How old a fix is, or null while it is fresh. */
+export function staleAge({takenAt}: Pick<Fix, 'takenAt'>, now: number): Age | null {
+  // A time in the future means that the phone's clock has been set back since.
+  if (takenAt === null || takenAt > now + CLOCK_SLACK_MS) return {unit: 'unknown'}
+  const age = now - takenAt
+  if (age <= STALE_AFTER_MS) return null
+  if (age < 2 * HOUR_MS) return {unit: 'minutes', count: Math.floor(age / MINUTE_MS)}
+  if (age < 2 * DAY_MS) return {unit: 'hours', count: Math.floor(age / HOUR_MS)}
+  return {unit: 'days', count: Math.floor(age / DAY_MS)}
 }
 
 const isWeak = ({accuracyM}: Fix): boolean => accuracyM === null || accuracyM > WEAK_BEYOND_M
 
-/** The newer fix, unless a cell tower's guess would replace a GPS fix of moments ago. */
-export function betterFix(current: Fix | null, next: Fix): Fix {
+/**
+ * The newer fix, unless a cell tower's guess would replace a GPS fix of moments ago. One of unknown
+ * age ranks below any from the last hours, and above those that are known to be older.
+ */
+export function betterFix(current: Fix | null, next: Fix, now: number): Fix {
   if (!current) return next
-  const [older, newer] = next.takenAt < current.takenAt ? [next, current] : [current, next]
+  const timeOf = (fix: Fix): number =>
+    staleAge(fix, now)?.unit === 'unknown' ? now - 2 * HOUR_MS : (fix.takenAt ?? 0)
+  const [older, newer] = timeOf(next) < timeOf(current) ? [next, current] : [current, next]
   const olderHolds =
-    newer.takenAt - older.takenAt < GOOD_FIX_HOLDS_MS && !isWeak(older) && isWeak(newer)
+    timeOf(newer) - timeOf(older) < GOOD_FIX_HOLDS_MS && !isWeak(older) && isWeak(newer)
   return olderHolds ? older : newer
 }
 
-/** A stale fix's age in whole minutes, and null for a fresh one. */
-export function staleMinutes(fix: Fix, now: number): number | null {
-  const age = now - fix.takenAt
-  return age > STALE_AFTER_MS ? Math.floor(age / MINUTE_MS) : null
+const MOTORWAY_KM_PER_MINUTE = 2
+
+/** Whose phone numbers work where the driver may be by now. */
+export function territoryAt(fix: Fix | null, now: number): Territory {
+  if (!fix || fix.takenAt === null) return 'unsure'
+  const drivenKm = (Math.abs(now - fix.takenAt) / MINUTE_MS) * MOTORWAY_KM_PER_MINUTE
+  return territoryOf(fix, drivenKm + (fix.accuracyM ?? 0) / 1000)
 }
 
 /** What the phone lets the app know. `blocked` is a denial that only Settings can lift. */
@@ -63,7 +108,7 @@ export interface Locating {
 
 export function locationState({access, fix, overdue}: Locating, now: number): LocationState {
   if (access === 'servicesOff' || access === 'denied' || access === 'blocked') return access
-  if (fix && staleMinutes(fix, now) !== null) return 'stale'
+  if (fix && staleAge(fix, now)) return 'stale'
   if (access === 'approximate') return access
   if (!fix) return overdue ? 'noFix' : 'searching'
   return isWeak(fix) ? 'weak' : 'good'

@@ -1,20 +1,23 @@
-import {HOUR_MS} from '../calendar'
+import {HOUR_MS, MINUTE_MS} from '../calendar'
 import {storableText} from '../contract/fields'
 import type {HelpRequest} from '../contract/helpRequests'
-import type {Position} from '../position'
-import type {HelpDetails} from './message'
+import {distanceKm} from '../position'
+import {staleAge, type Fix} from './fix'
+import {DEFAULT_HELP_TYPE, type HelpDetails} from './message'
 
 /** The history entry for an SMS with that text, or for a call when there is none. */
 export function describeHelpRequest(
   {type, fix, place, plate, note}: HelpDetails,
   {id, text, now}: {id: string; text: string | null; now: number}
 ): HelpRequest {
+  const takenAt = fix && staleAge(fix, now)?.unit !== 'unknown' ? fix.takenAt : null
   return {
     id,
-    type,
+    type: text === null ? type : (type ?? DEFAULT_HELP_TYPE),
     lat: fix?.lat ?? null,
     lon: fix?.lon ?? null,
     accuracyM: fix?.accuracyM ?? null,
+    fixedAt: takenAt === null ? null : new Date(takenAt).toISOString(),
     place: storableText(place),
     note: storableText(note),
     plate,
@@ -24,13 +27,29 @@ export function describeHelpRequest(
   }
 }
 
-export function positionOf({lat, lon}: HelpRequest): Position | null {
-  return lat === null || lon === null ? null : {lat, lon}
+export function fixOf({lat, lon, accuracyM, fixedAt}: HelpRequest): Fix | null {
+  if (lat === null || lon === null) return null
+  return {lat, lon, accuracyM, takenAt: fixedAt ? Date.parse(fixedAt) : null}
 }
 
-/** How long after a request the driver is probably still waiting by the road. */
-const WAITING_MS = 4 * HOUR_MS
+/** How long after their last word the driver is probably still by the road. */
+export const WAITING_MS = 4 * HOUR_MS
 
 export function isStillWaiting({sentAt}: HelpRequest, now: number): boolean {
-  return now - Date.parse(sentAt) < WAITING_MS
+  return Math.abs(now - Date.parse(sentAt)) < WAITING_MS
+}
+
+const SAME_SPOT_KM = 0.1
+
+/** A double tap or a redial on a busy line: a call that adds nothing to the one just before. */
+export function isRedial(call: HelpRequest, last: HelpRequest | undefined): boolean {
+  if (last?.channel !== 'call') return false
+  const [here, there] = [fixOf(call), fixOf(last)]
+  return (
+    Math.abs(Date.parse(call.sentAt) - Date.parse(last.sentAt)) < MINUTE_MS &&
+    (!here || (there !== null && distanceKm(here, there) < SAME_SPOT_KM)) &&
+    (['type', 'plate', 'place', 'note'] as const).every(
+      (field) => !call[field] || call[field] === last[field]
+    )
+  )
 }

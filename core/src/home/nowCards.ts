@@ -3,7 +3,7 @@ import type {HelpRequest} from '../contract/helpRequests'
 import type {Membership} from '../contract/membership'
 import type {Payment} from '../contract/payments'
 import type {Policy} from '../contract/policies'
-import {isStillWaiting} from '../help/request'
+import {openIncident, type Incident} from '../help/incident'
 import {membershipStanding} from '../membership'
 import {isRunning, newestFirst, reminderTime, shownUntil, type ParkingSession} from '../parking'
 import {paymentStage} from '../payment'
@@ -17,7 +17,7 @@ export type PaymentNeed = 'unfinished' | 'checking' | 'refused'
 
 /** The key names what the card says, so a dismissed one returns only when there is news. */
 export type NowCard = {key: string} & (
-  | {kind: 'help'; request: HelpRequest}
+  | {kind: 'help'; incident: Incident}
   | {kind: 'parking' | 'parkAgain'; session: ParkingSession}
   | {kind: 'payment'; need: PaymentNeed; payment: Payment; policy: Policy | undefined}
   | {kind: 'membership'; membership: Membership; expired: boolean}
@@ -75,10 +75,9 @@ function membershipCards({membership}: Situation, today: Day): NowCard[] {
   return [{key, kind: 'membership', membership, expired: kind === 'expired'}]
 }
 
-function helpCards({helpHistory: [request]}: Situation, now: number): NowCard[] {
-  return request && isStillWaiting(request, now)
-    ? [{key: `help ${request.id}`, kind: 'help', request}]
-    : []
+function helpCards({helpHistory}: Situation, now: number): NowCard[] {
+  const incident = openIncident(helpHistory, now)
+  return incident ? [{key: `help ${incident.latest.id}`, kind: 'help', incident}] : []
 }
 
 function parkingCards({parking, plates}: Situation, now: number): NowCard[] {

@@ -7,11 +7,11 @@ import {refreshResource} from '@/lib/api/resource'
 import {MY_POLICIES} from '@/lib/api/resources'
 import {newId} from '@/lib/device/id'
 import {syncNow} from '@/stores/sync/schedule'
-import {helpSms, useHelpDraft} from '@/stores/help/draft'
+import {changeDraft, helpSms, useHelpDraft} from '@/stores/help/draft'
 import {recordHelpRequest} from '@/stores/help/history'
 import {parkingSms, useParkingSessions} from '@/stores/parking/sessions'
 import {expireSession, signedInId, startSession} from '@/stores/account/session'
-import {saveVehicle, useLastPlate} from '@/stores/vehicles/vehicles'
+import {rememberVehicle, saveVehicle} from '@/stores/vehicles/vehicles'
 
 import {callAs, openSession, register, storeSession} from '../support/accounts'
 import {boot, helpRequest, onPhone, onServer} from '../support/headless'
@@ -36,7 +36,7 @@ beforeEach(async () => {
   storeSession(session)
   await boot()
   await saveVehicle({plate: PLATE})
-  await useLastPlate.save(PLATE)
+  await rememberVehicle(PLATE)
   await Promise.all([syncNow(), refreshResource(MY_POLICIES)])
 
   const zones = await callAs(null, 'GET', '/parking-zones')
@@ -45,7 +45,7 @@ beforeEach(async () => {
   await parkingSms.answer(payment(), true)
   await parkingSms.useAttempts.save([payment()])
   await helpSms.useAttempts.save([attempt(helpRequest('akumulator'))])
-  useHelpDraft.setState({plate: PLATE, note: 'kod pumpe'})
+  changeDraft({vehicle: {id: null, plate: PLATE}, note: 'kod pumpe'})
 
   network.online = false
   await recordHelpRequest(helpRequest('guma'))
@@ -59,7 +59,7 @@ function expectNoTrace() {
     new RegExp([id, email, PLATE, 'guma', 'akumulator'].join('|'))
   )
   expect([keychain.values.has('session-token'), notifications.scheduled.size]).toEqual([false, 0])
-  expect(useHelpDraft.getState()).toMatchObject({plate: undefined, note: ''})
+  expect(useHelpDraft.getState()).toMatchObject({vehicle: 'usual', note: ''})
 }
 
 test('sign-out works offline and leaves no trace of the user', async () => {

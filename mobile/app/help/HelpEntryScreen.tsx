@@ -1,4 +1,6 @@
-import {positionOf} from '@roadside/core/help/request'
+import {staleAge} from '@roadside/core/help/fix'
+import {incidentsOf} from '@roadside/core/help/incident'
+import {fixOf} from '@roadside/core/help/request'
 import {formatPosition} from '@roadside/core/position'
 import type {ReactElement} from 'react'
 import {useTranslation} from 'react-i18next'
@@ -13,9 +15,10 @@ import {Screen} from '@/components/ui/Screen'
 import {Section} from '@/components/ui/Section'
 import {Text} from '@/components/ui/Text'
 import {useCallCenter} from '@/hooks/help/useCallCenter'
+import {useHelpWords, useWhereabouts} from '@/hooks/help/useHelpWords'
 import {useFormat} from '@/hooks/useFormat'
 import {openTab, useParams} from '@/lib/navigation/navigate'
-import {draftFrom} from '@/stores/help/draft'
+import {draftAgain} from '@/stores/help/draft'
 import {useHelpHistory} from '@/stores/help/history'
 
 export function HelpEntryScreen(): ReactElement {
@@ -23,7 +26,11 @@ export function HelpEntryScreen(): ReactElement {
   const format = useFormat()
   const center = useCallCenter()
   const {id} = useParams<'HelpEntry'>()
-  const request = useHelpHistory((history) => history.find((entry) => entry.id === id))
+  const words = useHelpWords()
+  const history = useHelpHistory()
+  const request = history.find((entry) => entry.id === id)
+  const fix = request ? fixOf(request) : null
+  const whereabouts = useWhereabouts(fix)
   if (!request) {
     return (
       <Screen>
@@ -32,39 +39,44 @@ export function HelpEntryScreen(): ReactElement {
     )
   }
 
-  const {type, sentAt, channel, accuracyM, place, plate, note, text} = request
-  const position = positionOf(request)
+  const {sentAt, channel, place, plate, note, text} = request
+  // A call goes by the kind of help that its incident's messages asked for.
+  const {type} =
+    (channel === 'call' && incidentsOf(history).find(({requests}) => requests.includes(request))) ||
+    request
+  const age = fix && staleAge(fix, Date.parse(sentAt))
   const sendAgain = (): void => {
-    draftFrom(request)
+    draftAgain({...request, type})
     openTab('Help')
   }
   return (
     <Screen
-      title={t(`help.${type}`)}
+      title={words.kind(type)}
       footer={
-        <HelpActions
-          send={{label: t('history.sendAgain'), onPress: sendAgain, testID: 'help-send-again'}}
-          call={{onPress: () => void center.callAbout(request), testID: 'entry-call'}}
-        />
+        <>
+          <Text variant="caption" ink="soft" centered>
+            {t('history.sendAgainHint')}
+          </Text>
+          <HelpActions
+            send={{label: t('history.sendAgain'), onPress: sendAgain, testID: 'help-send-again'}}
+            call={{onPress: () => void center.callAbout({type, plate}), testID: 'entry-call'}}
+          />
+        </>
       }
     >
       <CallNotice center={center} />
       <Card>
         <Fact label={t('history.time')} value={format.dayAndTime(sentAt)} />
         <Fact label={t('history.channel')} value={t(`history.${channel}`)} />
-        <Fact
-          label={t('history.coordinates')}
-          value={position && formatPosition(position)}
-          figure
-        />
-        <Fact
-          label={t('history.accuracy')}
-          value={accuracyM === null ? null : t('location.accuracy', {metres: accuracyM})}
-        />
-        <Fact
-          label={t('history.place')}
-          value={place || (position ? null : t('history.noPlace'))}
-        />
+        <Fact label={t('history.coordinates')} value={fix && formatPosition(fix)} figure />
+        {age && (
+          <Text variant="smallStrong" ink="caution">
+            {words.ageThen(age)}
+          </Text>
+        )}
+        <Fact label={t('history.accuracy')} value={fix && words.accuracy(fix)} />
+        <Fact label={t('history.whereabouts')} value={whereabouts} />
+        <Fact label={t('history.place')} value={place || (fix ? null : t('history.noPlace'))} />
         <Fact label={t('vehicles.one')} value={plate} figure />
         <Fact label={t('help.note')} value={note} />
       </Card>
@@ -77,10 +89,7 @@ export function HelpEntryScreen(): ReactElement {
           </Card>
         </Section>
       ) : null}
-      <ShareLocation position={position} place={place} />
-      <Text variant="small" ink="soft" centered>
-        {t('history.sendAgainHint')}
-      </Text>
+      <ShareLocation request={request} />
     </Screen>
   )
 }

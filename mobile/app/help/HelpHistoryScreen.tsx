@@ -1,12 +1,13 @@
 import {MINUTE_MS} from '@roadside/core/calendar'
+import {incidentsOf} from '@roadside/core/help/incident'
 import {isStillWaiting} from '@roadside/core/help/request'
-import type {ReactElement} from 'react'
+import {useMemo, type ReactElement} from 'react'
 import {useTranslation} from 'react-i18next'
 
 import {IfTrulyEmpty} from '@/components/account/IfTrulyEmpty'
 import {SyncNotices} from '@/components/account/SyncNotices'
 import {CallNotice} from '@/components/help/CallNotice'
-import {HistoryCard} from '@/components/help/HistoryCard'
+import {IncidentCard} from '@/components/help/IncidentCard'
 import {WaitingAdvice} from '@/components/help/WaitingAdvice'
 import {Button} from '@/components/ui/Button'
 import {List} from '@/components/ui/List'
@@ -25,7 +26,8 @@ export function HelpHistoryScreen(): ReactElement {
   const sync = useSync()
   const center = useCallCenter()
   const now = useNow(MINUTE_MS)
-  const [newest] = history
+  const incidents = useMemo(() => incidentsOf(history), [history])
+  const [newest] = incidents
 
   if (!newest) {
     return (
@@ -40,7 +42,7 @@ export function HelpHistoryScreen(): ReactElement {
     )
   }
 
-  const waiting = isStillWaiting(newest, now)
+  const waiting = isStillWaiting(newest.latest, now)
   return (
     <Screen
       scrolls={false}
@@ -59,12 +61,12 @@ export function HelpHistoryScreen(): ReactElement {
       }
     >
       <List
-        data={history}
+        data={incidents}
         extraData={[waiting, sync]}
         renderItem={({item, index}) => (
           <Stack>
-            <HistoryCard request={item} />
-            {index === 0 && waiting && <WaitingAdvice />}
+            <IncidentCard incident={item} />
+            {index === 0 && waiting && <WaitingAdvice incident={item} />}
             {index === 0 && <SyncNotices sync={sync} />}
           </Stack>
         )}

@@ -41,13 +41,16 @@ export function VehiclesScreen(): ReactElement {
       )}
       {vehicles.length > 0 && (
         <RowList>
-          {vehicles.map(({id, plate, nickname, foreign}) => (
+          {vehicles.map(({id, plate, nickname, description, foreign}) => (
             <Row
               key={id}
               icon="car-outline"
               title={plate}
               titleVariant="figure"
-              caption={nickname ?? (foreign ? t('vehicles.foreignShort') : null)}
+              caption={
+                [nickname, description].filter(Boolean).join(' · ') ||
+                (foreign ? t('vehicles.foreignShort') : null)
+              }
               onPress={() => open(id)}
               testID="vehicle-row"
             />

@@ -1,35 +1,48 @@
+import type {Territory} from '@roadside/core/places/territory'
 import {memo, type ReactElement} from 'react'
 import {useTranslation} from 'react-i18next'
 
 import {Chip} from '@/components/ui/Chip'
 import {Field} from '@/components/ui/Field'
 import {Grid} from '@/components/ui/Grid'
+import {Stack} from '@/components/ui/Stack'
 import {dial} from '@/lib/device/dialer'
 
-const SERVICES = [
+const SERBIAN_SERVICES = [
   ['police', '192'],
   ['fire', '193'],
   ['ambulance', '194'],
 ] as const
 
-export const EmergencyNumbers = memo(function EmergencyNumbers(): ReactElement {
+export const EmergencyNumbers = memo(function EmergencyNumbers({
+  territory,
+}: {
+  territory: Territory
+}): ReactElement {
   const {t} = useTranslation()
+  const chip = (number: string, detail: string): ReactElement => (
+    <Chip
+      key={number}
+      role="button"
+      label={number}
+      variant="figure"
+      detail={detail}
+      onPress={() => void dial(number)}
+      style={{paddingHorizontal: 0}}
+      testID={`emergency-${number}`}
+    />
+  )
   return (
     <Field label={t('help.emergency')}>
-      <Grid cellWidth={88}>
-        {SERVICES.map(([service, number]) => (
-          <Chip
-            key={number}
-            role="button"
-            label={number}
-            variant="figure"
-            detail={t(`help.${service}`)}
-            onPress={() => void dial(number)}
-            style={{paddingHorizontal: 0}}
-            testID={`emergency-${number}`}
-          />
-        ))}
-      </Grid>
+      <Stack gap="sm">
+        {territory !== 'serbia' &&
+          chip('112', t(territory === 'abroad' ? 'help.allServices' : 'help.allServicesAbroad'))}
+        {territory !== 'abroad' && (
+          <Grid cellWidth={88}>
+            {SERBIAN_SERVICES.map(([service, number]) => chip(number, t(`help.${service}`)))}
+          </Grid>
+        )}
+      </Stack>
     </Field>
   )
 })

@@ -1,27 +1,26 @@
 import type {HelpRequest} from '@roadside/core/contract/helpRequests'
 import type {ReactElement} from 'react'
-import {useTranslation} from 'react-i18next'
 
 import {SentQuestion} from '@/components/sms/SentQuestion'
+import {useHelpWords} from '@/hooks/help/useHelpWords'
 import {useFormat} from '@/hooks/useFormat'
-import {helpSms, restoreDraft} from '@/stores/help/draft'
+import {helpSms} from '@/stores/help/draft'
 import type {SmsAttempt} from '@/stores/sms/smsFlow'
 
 interface Props {
   attempt: SmsAttempt<HelpRequest>
+  /** Runs before the answer is applied. */
   onAnswered: (wasSent: boolean) => void
 }
 
 export function HelpQuestion({attempt, onAnswered}: Props): ReactElement {
-  const {t} = useTranslation()
+  const words = useHelpWords()
   const format = useFormat()
-  const {type, sentAt} = attempt.kept
+  const {type, sentAt, note} = attempt.kept
   const answer = (wasSent: boolean): void => {
-    if (!wasSent) restoreDraft(attempt.kept)
-    void helpSms.answer(attempt, wasSent)
     onAnswered(wasSent)
+    void helpSms.answer(attempt, wasSent)
   }
-  return (
-    <SentQuestion about={`${t(`help.${type}`)} · ${format.moment(sentAt)}`} onAnswer={answer} />
-  )
+  const about = [words.kind(type), format.moment(sentAt), note].filter(Boolean).join(' · ')
+  return <SentQuestion about={about} onAnswer={answer} />
 }

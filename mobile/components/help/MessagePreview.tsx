@@ -1,6 +1,6 @@
 import {SMS_SEPTETS} from '@roadside/core/contract/helpRequests'
 import type {HelpMessage} from '@roadside/core/help/message'
-import type {ReactElement} from 'react'
+import type {ReactElement, ReactNode} from 'react'
 import {useTranslation} from 'react-i18next'
 
 import {Card} from '@/components/ui/Card'
@@ -12,9 +12,11 @@ import {usePalette} from '@/styles/theme'
 interface Props {
   number: string
   message: HelpMessage
+  children: ReactNode
 }
 
-export function MessagePreview({number, message: {text, septets, trimmed}}: Props): ReactElement {
+export function MessagePreview({number, message, children}: Props): ReactElement {
+  const {text, septets, trimmed, leftOut} = message
   const {t} = useTranslation()
   const {well} = usePalette()
   return (
@@ -28,11 +30,17 @@ export function MessagePreview({number, message: {text, septets, trimmed}}: Prop
       <Text variant="figureSmall" selectable testID="help-sms-text">
         {text}
       </Text>
-      {trimmed && (
+      {trimmed === 'place' && (
         <Text role="alert" variant="small" ink="caution">
-          {t(`help.${trimmed}Trimmed`)}
+          {t('help.placeTrimmed')}
         </Text>
       )}
+      {leftOut.length > 0 && (
+        <Text variant="small" ink="caution" testID="help-left-out">
+          {t('help.leftOut', {names: leftOut.map((name) => t(`help.${name}Addition`)).join(', ')})}
+        </Text>
+      )}
+      {children}
     </Card>
   )
 }

@@ -1,9 +1,12 @@
+import {awaitsPatrol, isAccident, type Incident} from '@roadside/core/help/incident'
 import type {ReactElement} from 'react'
 import {useTranslation} from 'react-i18next'
 
 import {Bullet} from '@/components/ui/Bullet'
 import {Card} from '@/components/ui/Card'
 import {Text} from '@/components/ui/Text'
+
+import {AccidentChecklist} from './AccidentChecklist'
 
 const STEPS = [
   ['hazards', 'hazard-lights'],
@@ -14,16 +17,24 @@ const STEPS = [
   ['impostors', 'tow-truck'],
 ] as const
 
-export function WaitingAdvice(): ReactElement {
+export function WaitingAdvice({incident}: {incident: Incident}): ReactElement | null {
   const {t} = useTranslation()
+  const wasTexted = incident.requests.some(({channel}) => channel === 'sms')
+  const steps = STEPS.filter(([step]) =>
+    step === 'noCallBack' ? wasTexted : awaitsPatrol(incident)
+  )
+  if (steps.length === 0) return null
   return (
-    <Card stripe="caution" testID="waiting-advice">
-      <Text role="heading" variant="strong">
-        {t('history.waiting')}
-      </Text>
-      {STEPS.map(([step, icon]) => (
-        <Bullet key={step} text={t(`history.${step}`)} icon={icon} ink="caution" />
-      ))}
-    </Card>
+    <>
+      <Card stripe="caution" testID="waiting-advice">
+        <Text role="heading" variant="strong">
+          {t('history.waiting')}
+        </Text>
+        {steps.map(([step, icon]) => (
+          <Bullet key={step} text={t(`history.${step}`)} icon={icon} ink="caution" />
+        ))}
+      </Card>
+      {isAccident(incident) && <AccidentChecklist plate={incident.plate} />}
+    </>
   )
 }

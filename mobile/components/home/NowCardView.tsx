@@ -5,6 +5,7 @@ import {useTranslation} from 'react-i18next'
 
 import type {CallCenter} from '@/hooks/help/useCallCenter'
 import type {ParkingPayment} from '@/hooks/parking/useParkingPayment'
+import {useHelpWords} from '@/hooks/help/useHelpWords'
 import {useFormat} from '@/hooks/useFormat'
 import {dismissCard} from '@/stores/home/dismissed'
 import {allowReminders} from '@/stores/reminders/reminders'
@@ -38,6 +39,7 @@ interface Task extends Words {
 export function NowCardView({card, center, parkingPayment}: Props): ReactElement {
   const {t} = useTranslation()
   const format = useFormat()
+  const words = useHelpWords()
   const navigation = useNavigation()
   const dismiss = (): void => void dismissCard(card.key)
   const task = ({stripe, open, action, act = open, ...words}: Task): ReactElement => (
@@ -55,14 +57,14 @@ export function NowCardView({card, center, parkingPayment}: Props): ReactElement
 
   switch (card.kind) {
     case 'help': {
-      const {id, type, channel, sentAt} = card.request
+      const {id, channel, sentAt} = card.incident.latest
       return task({
         stripe: 'danger',
         title: t('home.helpAsked'),
-        details: [t(`help.${type}`), t(`history.${channel}`), format.moment(sentAt)],
+        details: [words.kind(card.incident.type), t(`history.${channel}`), format.moment(sentAt)],
         open: () => navigation.navigate('HelpEntry', {id}),
         action: t('help.call'),
-        act: () => void center.callAbout(card.request),
+        act: () => void center.callAbout(card.incident),
       })
     }
     case 'parking':

@@ -50,7 +50,7 @@ export function Chip({
       style={[styles.chip, chosen && styles.chosen, style]}
     >
       {icon ? <Icon name={icon} size={22} ink={ink} /> : leading}
-      <Stack gap="none" align="center" style={styles.words}>
+      <Stack gap="none" align={icon && detail ? 'flex-start' : 'center'} style={styles.words}>
         <Text variant={variant} ink={ink} centered>
           {label}
         </Text>

@@ -31,7 +31,12 @@ export function TextField({
           maxFontSizeMultiplier={2}
           placeholderTextColor={usePalette().ink.faint}
           {...input}
-          style={[styles.box, !!error && styles.invalid, !!trailing && styles.besideTrailing]}
+          style={[
+            styles.box,
+            input.multiline && styles.tall,
+            !!error && styles.invalid,
+            !!trailing && styles.besideTrailing,
+          ]}
         />
         {trailing && <View style={styles.trailing}>{trailing}</View>}
       </View>
@@ -53,6 +58,7 @@ export const useFieldStyles = themedStyles((palette) => ({
     backgroundColor: palette.card,
     color: palette.ink.strong,
   },
+  tall: {minHeight: 84, textAlignVertical: 'top'},
   invalid: {borderColor: palette.danger.text},
   besideTrailing: {paddingRight: TOUCH_TARGET},
   trailing: {position: 'absolute', top: 0, bottom: 0, right: 0, justifyContent: 'center'},

@@ -1,6 +1,15 @@
 import {useFocusEffect} from '@react-navigation/native'
-import {normalisePlate, plateRefusal} from '@roadside/core/plate'
-import {memo, useCallback, useEffect, useState, type ReactElement} from 'react'
+import {normaliseAnyPlate, normalisePlate, plateRefusal} from '@roadside/core/plate'
+import {
+  memo,
+  useCallback,
+  useEffect,
+  useImperativeHandle,
+  useRef,
+  useState,
+  type ReactElement,
+  type Ref,
+} from 'react'
 import {useWatch} from 'react-hook-form'
 import {useTranslation} from 'react-i18next'
 
@@ -10,14 +19,22 @@ import {Chip} from '@/components/ui/Chip'
 import {Field} from '@/components/ui/Field'
 import {Grid} from '@/components/ui/Grid'
 import {Inline} from '@/components/ui/Stack'
-import {useVehicles} from '@/stores/vehicles/vehicles'
+import {useUser} from '@/stores/account/session'
+import {saveVehicle, useVehicles} from '@/stores/vehicles/vehicles'
 import {CORNER} from '@/styles/metrics'
 import {themedStyles} from '@/styles/theme'
 
 import {PlateFields} from './vehicle/PlateFields'
+import {vehicleFormSchema} from './vehicle/schema'
 import {useVehicleForm} from './vehicle/useVehicleForm'
 
+export interface PlatePickerHandle {
+  /** Call it when the plate is used: one being typed is saved, or else shows why it cannot be. */
+  commit: () => void
+}
+
 interface Props {
+  ref?: Ref<PlatePickerHandle>
   plate: string | null
   /** Null when the driver taps the chosen plate again, or has typed only part of a new one. */
   onChange: (plate: string | null) => void
@@ -31,20 +48,29 @@ interface NewPlateProps extends Props {
 }
 
 /** What is typed counts at once: a driver in a hurry presses the screen's own button, not Save. */
-function NewPlate({plate, onChange, lenient = false, onDone}: NewPlateProps): ReactElement {
+function NewPlate({ref, plate, onChange, lenient = false, onDone}: NewPlateProps): ReactElement {
   const {t} = useTranslation()
   const form = useVehicleForm(onDone)
   const [before] = useState(plate)
   const [text, foreign = false] = useWatch({control: form.control, name: ['plate', 'foreign']})
-  const typed = normalisePlate(text)
+  const typed = lenient && !foreign ? normaliseAnyPlate(text) : normalisePlate(text, foreign)
   const usable = plateRefusal(typed, foreign || lenient) ? null : typed
   const meant = typed === '' ? before : usable
   useEffect(() => {
     if (meant !== plate) onChange(meant)
   }, [meant, plate, onChange])
+  useImperativeHandle(ref, () => ({
+    commit() {
+      const {data: vehicle} = vehicleFormSchema.safeParse(form.getValues())
+      if (vehicle) void saveVehicle(vehicle)
+      const isSaved = useVehicles.getState().some((saved) => saved.plate === typed)
+      if (isSaved || typed === '') onDone(typed || before)
+      else void form.trigger('plate', {shouldFocus: !lenient})
+    },
+  }))
   return (
     <Card>
-      <PlateFields form={form} autoFocus />
+      <PlateFields form={form} autoFocus sentAs={lenient ? usable : null} />
       <Grid cellWidth={100}>
         <Button label={t('common.cancel')} look="outlined" compact onPress={() => onDone(before)} />
         <Button label={t('common.save')} compact onPress={form.submit} testID="vehicle-save" />
@@ -53,8 +79,24 @@ function NewPlate({plate, onChange, lenient = false, onDone}: NewPlateProps): Re
   )
 }
 
+/** Keeps a form on its vehicle when that is corrected or deleted on another screen. */
+function useFollowVehicle({plate, onChange}: Props): void {
+  const vehicles = useVehicles()
+  const userId = useUser((user) => user?.id)
+  const last = useRef<{id: string; plate: string; userId?: string} | undefined>(undefined)
+  useEffect(() => {
+    const was = last.current
+    const chosen = vehicles.find((vehicle) => vehicle.plate === plate)
+    last.current = chosen && {id: chosen.id, plate: chosen.plate, userId}
+    // A session that expires hides the vehicles, and has deleted none.
+    if (chosen || was?.plate !== plate || was.userId !== userId) return
+    onChange(vehicles.find(({id}) => id === was.id)?.plate ?? null)
+  }, [vehicles, userId, plate, onChange])
+}
+
 /** Chooses one of the saved plates, or adds one in place. */
 export const PlatePicker = memo(function PlatePicker({
+  ref,
   plate,
   onChange,
   lenient,
@@ -64,6 +106,7 @@ export const PlatePicker = memo(function PlatePicker({
   const styles = useStyles()
   const [adding, setAdding] = useState(false)
   useFocusEffect(useCallback(() => () => setAdding(false), []))
+  useFollowVehicle({plate, onChange})
   const vehicles = useVehicles()
   // A plate from an old request or policy stays visible even when its vehicle is gone.
   const isSaved = !plate || vehicles.some((vehicle) => vehicle.plate === plate)
@@ -74,7 +117,7 @@ export const PlatePicker = memo(function PlatePicker({
     onChange(chosen)
   }
   return (
-    <Field label={t('vehicles.one')} error={error}>
+    <Field label={t('vehicles.one')} error={adding ? undefined : error}>
       <Inline wrap>
         {choices.map((choice) => (
           <Chip
@@ -95,7 +138,9 @@ export const PlatePicker = memo(function PlatePicker({
             <Chip {...add} role="button" icon="plus" />
           ))}
       </Inline>
-      {adding && <NewPlate plate={plate} onChange={onChange} lenient={lenient} onDone={choose} />}
+      {adding && (
+        <NewPlate ref={ref} plate={plate} onChange={onChange} lenient={lenient} onDone={choose} />
+      )}
     </Field>
   )
 })

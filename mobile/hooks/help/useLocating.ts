@@ -24,7 +24,8 @@ export function useLocating(): Locating & {retry: () => void} {
       const stop = locator.follow({
         ask,
         onAccess: (access) => update({access}),
-        onFix: (fix) => setLocating((current) => ({...current, fix: betterFix(current.fix, fix)})),
+        onFix: (fix) =>
+          setLocating((current) => ({...current, fix: betterFix(current.fix, fix, Date.now())})),
         onFailure: () => update({overdue: true}),
       })
       return () => {

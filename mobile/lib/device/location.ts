@@ -1,4 +1,4 @@
-import {fixFrom, type LocationAccess, type Reading} from '@roadside/core/help/fix'
+import {fixFrom, watchReader, type Fix, type LocationAccess} from '@roadside/core/help/fix'
 import * as Location from 'expo-location'
 import {Linking, Platform} from 'react-native'
 
@@ -30,8 +30,7 @@ async function readAccess(ask: boolean): Promise<LocationAccess> {
 function follow({ask, onAccess, onFix, onFailure}: LocationListener): () => void {
   let stopped = false
   let stopWaiting = (): void => {}
-  const report = (reading: Reading | null): void => {
-    const fix = reading && fixFrom(reading)
+  const report = (fix: Fix | null): void => {
     if (fix && !stopped) onFix(fix)
   }
   const start = async (mayAsk: boolean): Promise<void> => {
@@ -44,8 +43,16 @@ function follow({ask, onAccess, onFix, onFailure}: LocationListener): () => void
     }
     if (access !== 'precise' && access !== 'approximate') return
     // The last known fix is optional: only the watch decides whether the search failed.
-    Location.getLastKnownPositionAsync().then(report, () => {})
-    const watch = await Location.watchPositionAsync(WATCH, report, onFailure)
+    Location.getLastKnownPositionAsync().then(
+      (reading) => report(reading && fixFrom(reading, Date.now())),
+      () => {}
+    )
+    const readWatched = watchReader()
+    const watch = await Location.watchPositionAsync(
+      WATCH,
+      (reading) => report(readWatched(reading, Date.now())),
+      onFailure
+    )
     stopWaiting = watch.remove
     if (stopped) watch.remove()
   }
@@ -64,7 +71,7 @@ export const locator: Locator = {
       const reading =
         (await Location.getLastKnownPositionAsync({maxAge: 15 * 60_000})) ??
         (await Location.getCurrentPositionAsync({...WATCH, accuracy: Location.Accuracy.Low}))
-      return fixFrom(reading)
+      return fixFrom(reading, Date.now())
     } catch {
       return null
     }

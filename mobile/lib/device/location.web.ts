@@ -1,4 +1,4 @@
-import {fixFrom} from '@roadside/core/help/fix'
+import {fixFrom, watchReader, type Fix, type Reading} from '@roadside/core/help/fix'
 
 import type {LocationListener, Locator} from './types'
 
@@ -12,12 +12,15 @@ const permission = async (): Promise<PermissionStatus> =>
 function follow({onAccess, onFix, onFailure}: LocationListener): () => void {
   const {geolocation} = navigator
   let stopped = false
-  const found = (reading: GeolocationPosition): void => {
-    const fix = fixFrom(reading)
-    if (!fix || stopped) return
-    onAccess('precise')
-    onFix(fix)
-  }
+  const reporting =
+    (read: (reading: Reading, now: number) => Fix | null) =>
+    (reading: Reading): void => {
+      const fix = read(reading, Date.now())
+      if (!fix || stopped) return
+      onAccess('precise')
+      onFix(fix)
+    }
+  const found = reporting(watchReader())
   const failed = (error: GeolocationPositionError): void => {
     if (error.code !== error.PERMISSION_DENIED) return onFailure()
     permission().then(
@@ -25,7 +28,7 @@ function follow({onAccess, onFix, onFailure}: LocationListener): () => void {
       () => onAccess('denied')
     )
   }
-  geolocation.getCurrentPosition(found, null, {maximumAge: Infinity, timeout: 0})
+  geolocation.getCurrentPosition(reporting(fixFrom), null, {maximumAge: Infinity, timeout: 0})
   const watch = geolocation.watchPosition(found, failed, LIVE)
   const renewal = setInterval(
     () => geolocation.getCurrentPosition(found, null, {...LIVE, timeout: RENEW_EVERY_MS}),
@@ -48,7 +51,7 @@ export const locator: Locator = {
     if (!allowed) return null
     return new Promise((resolve) =>
       navigator.geolocation.getCurrentPosition(
-        (reading) => resolve(fixFrom(reading)),
+        (reading) => resolve(fixFrom(reading, Date.now())),
         () => resolve(null),
         {maximumAge: 15 * 60_000, timeout: 10_000}
       )

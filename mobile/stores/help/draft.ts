@@ -1,47 +1,44 @@
-import {storableText} from '@roadside/core/contract/fields'
+import {helpRequestSchema, type HelpRequest} from '@roadside/core/contract/helpRequests'
 import {
-  helpRequestSchema,
-  type HelpRequest,
-  type HelpType,
-} from '@roadside/core/contract/helpRequests'
-import {isStillWaiting} from '@roadside/core/help/request'
+  BLANK_DRAFT,
+  draftAt,
+  draftFrom,
+  helpDraftSchema,
+  type HelpDraft,
+} from '@roadside/core/help/draft'
 
-import {memoryStore} from '@/lib/storage/owners'
+import {storedRecord} from '@/lib/storage/records'
 import {createSmsFlow} from '@/stores/sms/smsFlow'
+import {rememberVehicle, useVehicles} from '@/stores/vehicles/vehicles'
 
 import {recordHelpRequest} from './history'
 
-export interface HelpDraft {
-  type: HelpType
-  /** Undefined until the driver chooses, which stands for their usual vehicle. */
-  plate: string | null | undefined
-  place: string
-  note: string
+/** The Help form. It outlives its screen and the app, and ends when it is sent or grows old. */
+export const useHelpDraft = storedRecord('help-draft', {
+  owner: 'task',
+  goesOnAt: 'Help',
+  schema: helpDraftSchema,
+  empty: BLANK_DRAFT,
+})
+
+export const currentDraft = (): HelpDraft => draftAt(useHelpDraft.getState(), Date.now())
+
+export const endDraft = (): Promise<void> => useHelpDraft.save(BLANK_DRAFT)
+
+export function changeDraft(change: Partial<HelpDraft>): void {
+  void useHelpDraft.save({...currentDraft(), sentAs: [], ...change, touchedAt: Date.now()})
 }
 
-const EMPTY: HelpDraft = {type: 'breakdown', plate: undefined, place: '', note: ''}
-
-/** The Help form. It lives outside its screen, since the history and Home also fill and clear it. */
-export const useHelpDraft = memoryStore({owner: 'task', goesOnAt: 'Help', empty: EMPTY})
-
-export const clearHelpDraft = (): void => useHelpDraft.setState(EMPTY)
-
-export function draftFrom(request: HelpRequest): void {
-  const {type, plate, note} = request
-  // Where the car stood last week would send the tow truck to the wrong road.
-  const place = isStillWaiting(request, Date.now()) ? request.place : ''
-  useHelpDraft.setState({type, plate, place, note})
+export function draftAgain(request: HelpRequest): void {
+  const vehicle = useVehicles.getState().find(({plate}) => plate === request.plate)
+  const ref = vehicle ? {id: vehicle.id, plate: vehicle.plate} : null
+  void useHelpDraft.save(draftFrom(request, ref, Date.now()))
 }
 
-/** Brings back the form of an unsent SMS after a restart, unless the driver has begun another. */
-export function restoreDraft(request: HelpRequest): void {
-  const {place, note} = useHelpDraft.getState()
-  if (!place && !note) draftFrom(request)
-}
+/** Whether the form still holds that message. An answer about any other must not touch the form. */
+export const isInForm = ({id}: HelpRequest): boolean => currentDraft().sentAs.includes(id)
 
 export const helpSms = createSmsFlow('help', helpRequestSchema, async (request) => {
-  // The answer may be about an earlier message, and must not wipe the one being written.
-  const {place, note} = useHelpDraft.getState()
-  if (storableText(place) === request.place && storableText(note) === request.note) clearHelpDraft()
-  await recordHelpRequest(request)
+  const ending = isInForm(request) ? [endDraft(), rememberVehicle(request.plate)] : []
+  await Promise.all([recordHelpRequest(request), ...ending])
 })

@@ -10,7 +10,7 @@ import * as z from 'zod/mini'
 import {memoryStore} from '@/lib/storage/owners'
 import {storedList, storedRecord} from '@/lib/storage/records'
 import {createSmsFlow} from '@/stores/sms/smsFlow'
-import {useLastPlate} from '@/stores/vehicles/vehicles'
+import {rememberVehicle} from '@/stores/vehicles/vehicles'
 
 const withMessages = ({smsIds, ...session}: {smsIds: string[]; startedAt: string}): object => ({
   ...session,
@@ -37,7 +37,7 @@ export const useParkingTown = storedRecord('parking-town', {
 export const useSpotToRepeat = memoryStore<Spot | null>({owner: 'task', empty: null})
 
 export const parkingSms = createSmsFlow('parking', parkingSmsSchema, async (sms) => {
-  void useLastPlate.save(sms.plate)
+  void rememberVehicle(sms.plate)
   await useParkingSessions.save(withSms(useParkingSessions.getState(), sms))
 })
 

@@ -9,6 +9,7 @@ import {
   type Vehicle,
   type VehicleInput,
 } from '@roadside/core/contract/vehicles'
+import {findVehicle, refTo, vehicleRefSchema} from '@roadside/core/vehicleRef'
 import * as z from 'zod/mini'
 
 import {derivedStore} from '@/lib/derivedStore'
@@ -18,18 +19,26 @@ import {storedRecord} from '@/lib/storage/records'
 import {makeChange, useOwnRecords} from '@/stores/sync/ownRecords'
 
 export const useVehicles = derivedStore([useOwnRecords], () => useOwnRecords.getState().vehicles)
-export const useLastPlate = storedRecord('last-plate', {
+
+export const useLastVehicle = storedRecord('last-plate', {
   owner: 'person',
-  schema: z.nullable(z.string()),
+  schema: z.nullable(vehicleRefSchema),
   empty: null,
+  migrations: [(plate: string | null) => (plate === null ? null : {id: null, plate})],
 })
+
+/** For a vehicle that was really used: in a sent message, a call or a payment. */
+export async function rememberVehicle(plate: string | null): Promise<void> {
+  const ref = plate && refTo(plate, useVehicles.getState())
+  if (ref && ref.id) await useLastVehicle.save(ref)
+}
 
 /** The plate to preselect: the one used last, or the only one there is. */
 export function useUsualPlate(): string | null {
   const vehicles = useVehicles()
-  const lastPlate = useLastPlate()
-  if (vehicles.some(({plate}) => plate === lastPlate)) return lastPlate
-  return vehicles.length === 1 ? (vehicles[0]?.plate ?? null) : null
+  const last = useLastVehicle()
+  const only = vehicles.length === 1 ? vehicles[0] : undefined
+  return ((last && findVehicle(last, vehicles)) ?? only)?.plate ?? null
 }
 
 /** Why this vehicle cannot join the saved ones, or null. */

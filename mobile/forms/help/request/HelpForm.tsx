@@ -1,27 +1,30 @@
+import {isStillWaiting} from '@roadside/core/help/request'
 import {useCallback, useRef, useState, type ReactElement} from 'react'
 import {useTranslation} from 'react-i18next'
 import {Keyboard, type ScrollView} from 'react-native'
 
+import {AccidentChecklist} from '@/components/help/AccidentChecklist'
 import {CallNotice} from '@/components/help/CallNotice'
 import {EmergencyNumbers} from '@/components/help/EmergencyNumbers'
 import {HelpActions} from '@/components/help/HelpActions'
 import {HelpQuestion} from '@/components/help/HelpQuestion'
 import {LocationCard} from '@/components/help/LocationCard'
 import {MessagePreview} from '@/components/help/MessagePreview'
+import {ReadAloud} from '@/components/help/ReadAloud'
 import {SendByHand, type ByHandReason} from '@/components/sms/SendByHand'
-import {Notice} from '@/components/ui/Notice'
+import {Badge} from '@/components/ui/Badge'
+import {Button} from '@/components/ui/Button'
 import {Screen} from '@/components/ui/Screen'
-import {Stack} from '@/components/ui/Stack'
 import {Text} from '@/components/ui/Text'
-import {PlatePicker} from '@/forms/vehicles/PlatePicker'
-import {useCallCenter} from '@/hooks/help/useCallCenter'
-import {helpSms} from '@/stores/help/draft'
+import {PlatePicker, type PlatePickerHandle} from '@/forms/vehicles/PlatePicker'
+import {helpSms, isInForm} from '@/stores/help/draft'
 import {useConfig} from '@/stores/settings/config'
 
+import {AccidentChip, DirectionChoice, KnownFacts, PeopleChoice} from './additionFields'
 import {NoteField} from './NoteField'
 import {PlaceField} from './PlaceField'
 import {TypeChoice} from './TypeChoice'
-import {useHelpForm} from './useHelpForm'
+import {choosePlate, useHelpForm} from './useHelpForm'
 
 interface Props {
   headerAccessory: ReactElement
@@ -32,30 +35,53 @@ interface Props {
 export function HelpForm({headerAccessory, onSent}: Props): ReactElement {
   const {t} = useTranslation()
   const {demo, center: numbers} = useConfig()
-  const {form, details, message, location, send} = useHelpForm()
-  const center = useCallCenter()
+  const help = useHelpForm()
+  const {form, details, message, known, location, territory, center} = help
+  const {control} = form
   const [unanswered] = helpSms.useUnanswered()
   const [byHand, setByHand] = useState<ByHandReason | null>(null)
   const page = useRef<ScrollView>(null)
-  const choosePlate = useCallback((plate: string | null) => form.setValue('plate', plate), [form])
-  const isObstructed = location.state !== 'searching' && location.state !== 'good'
+  const picker = useRef<PlatePickerHandle>(null)
+  const isAccident = details.additions?.accident
 
-  // Whatever Send and Call have to say appears at the top.
-  const showTop = (): void => {
+  // Whatever Send, Call and Accident have to say appears at the top.
+  const showTop = useCallback((): void => {
     Keyboard.dismiss()
     page.current?.scrollTo({y: 0, animated: false})
+  }, [])
+  const finish = (): void => {
+    setByHand(null)
+    onSent()
   }
   const onSend = async (): Promise<void> => {
+    picker.current?.commit()
     showTop()
-    const result = await send()
-    if (result === 'repeat') return
-    setByHand(result === 'unavailable' ? 'cannotText' : null)
-    if (result === 'sent') onSent()
+    const result = await help.send()
+    if (result === 'sent') finish()
+    else if (result !== 'repeat') setByHand(result === 'unavailable' ? 'cannotText' : null)
   }
-  const onCall = (): void => {
+  const onCall = (number?: string): void => {
+    picker.current?.commit()
     showTop()
-    void center.call(details)
+    void help.call(number)
   }
+
+  const question = unanswered && (
+    <HelpQuestion
+      attempt={unanswered}
+      onAnswered={(wasSent) => {
+        if (!isInForm(unanswered.kept)) return
+        if (wasSent) finish()
+        else setByHand('notOpened')
+      }}
+    />
+  )
+  // A question from another day waits below the form, out of this emergency's way.
+  const isQuestionRecent = unanswered && isStillWaiting(unanswered.kept, help.now)
+  // A search usually ends in a moment, and must not move the types under the thumb.
+  const isObstructed = location.state !== 'searching' && location.state !== 'good'
+  const types = <TypeChoice key="types" control={control} />
+  const place = <PlaceField key="place" control={control} needed={location.state !== 'good'} />
 
   return (
     <Screen
@@ -64,31 +90,59 @@ export function HelpForm({headerAccessory, onSent}: Props): ReactElement {
       footer={
         <HelpActions
           send={{label: t('help.send'), onPress: () => void onSend(), testID: 'help-send'}}
-          call={{onPress: onCall, testID: 'help-call'}}
+          call={{onPress: () => onCall(), testID: 'help-call'}}
         />
       }
     >
-      <CallNotice center={center} position={details.fix} />
-      {unanswered && (
-        <HelpQuestion
-          attempt={unanswered}
-          onAnswered={(wasSent) => (wasSent ? onSent() : setByHand('notOpened'))}
+      <CallNotice center={center} />
+      {center.lastCall && (
+        <ReadAloud
+          details={details}
+          age={location.age}
+          car={known.car}
+          memberNumber={known.memberNumber}
+          onClose={center.close}
         />
       )}
-      {byHand && <SendByHand reason={byHand} number={numbers.smsNumber} text={message.text} />}
-      {demo && <Notice tone="gold" text={t('help.demo')} testID="demo-notice" />}
-      <LocationCard {...location} fix={details.fix} />
-      {/* A search usually ends in a moment, and must not move the types under the thumb. */}
-      <Stack style={{flexDirection: isObstructed ? 'column-reverse' : 'column'}}>
-        <TypeChoice control={form.control} />
-        <PlaceField control={form.control} needed={location.state !== 'good'} />
-      </Stack>
-      <PlatePicker plate={details.plate} onChange={choosePlate} lenient />
-      <NoteField form={form} />
-      <MessagePreview number={numbers.smsNumber} message={message} />
-      <EmergencyNumbers />
+      {isQuestionRecent && question}
+      {byHand && (
+        <SendByHand
+          reason={byHand}
+          number={numbers.smsNumber}
+          text={message.text}
+          onSent={() => void help.keepAsSent().then(finish)}
+          onClose={() => setByHand(null)}
+        />
+      )}
+      {demo && <Badge tone="gold" label={t('help.demo')} testID="demo-notice" />}
+      {isAccident && <EmergencyNumbers territory={territory} />}
+      <LocationCard {...location} />
+      {isObstructed ? [place, types] : [types, place]}
+      <AccidentChip control={control} onOpen={showTop} />
+      {isAccident && <AccidentChecklist plate={details.plate} />}
+      <PlatePicker ref={picker} plate={details.plate} onChange={choosePlate} lenient />
+      <NoteField form={form} room={message.noteRoom} />
+      <DirectionChoice control={control} fix={details.fix} />
+      <PeopleChoice control={control} />
+      <MessagePreview number={numbers.smsNumber} message={message}>
+        <KnownFacts control={control} member={known.member} car={known.car} />
+      </MessagePreview>
+      {!isAccident && <EmergencyNumbers territory={territory} />}
+      {!isQuestionRecent && question}
       <Text variant="small" ink="soft" centered selectable>
-        {t('help.centerPhone', {number: numbers.phoneNumber})}
+        {t('help.centerPhone', {number: center.phoneNumber})}
+      </Text>
+      {center.abroadNumber && (
+        <Button
+          label={t('help.fromAbroad', {number: center.abroadNumber})}
+          look="plain"
+          compact
+          onPress={() => onCall(center.abroadNumber)}
+          testID="help-call-abroad"
+        />
+      )}
+      <Text variant="caption" ink="faint" centered>
+        {t('location.credit')}
       </Text>
     </Screen>
   )

@@ -9,6 +9,7 @@ import {TextField} from '@/components/ui/TextField'
 import {SPACE} from '@/styles/metrics'
 
 import type {HelpValues} from './schema'
+import {Unsendable} from './Unsendable'
 
 const COMMON_CAUSES = ['battery', 'tyre', 'fuel', 'keys'] as const
 
@@ -44,14 +45,20 @@ const CauseChips = memo(function CauseChips({form}: Props): ReactElement {
   )
 })
 
-export const NoteField = memo(function NoteField({form}: Props): ReactElement {
+export const NoteField = memo(function NoteField({
+  form,
+  room,
+}: Props & {room: number}): ReactElement {
   const {t} = useTranslation()
   const {value: note, onChange} = useController({control: form.control, name: 'note'}).field
   return (
     <Stack gap="sm">
       <TextField
         label={t('help.note')}
-        counter={`${note.length}/${NOTE_MAX_LENGTH}`}
+        counter={t(room < 0 ? 'help.tooLong' : 'help.roomLeft', {letters: Math.abs(room)})}
+        error={room < 0 ? t('help.noteTrimmed') : undefined}
+        multiline
+        submitBehavior="blurAndSubmit"
         placeholder={t('help.noteExample')}
         value={note}
         onChangeText={onChange}
@@ -59,6 +66,7 @@ export const NoteField = memo(function NoteField({form}: Props): ReactElement {
         returnKeyType="done"
         testID="help-note"
       />
+      <Unsendable text={note} />
       <CauseChips form={form} />
     </Stack>
   )

@@ -3,9 +3,11 @@ import {memo, useState, type ReactElement} from 'react'
 import {useController} from 'react-hook-form'
 import {useTranslation} from 'react-i18next'
 
+import {Stack} from '@/components/ui/Stack'
 import {TextField} from '@/components/ui/TextField'
 
 import type {HelpFieldProps} from './schema'
+import {Unsendable} from './Unsendable'
 
 export const PlaceField = memo(function PlaceField({
   control,
@@ -19,17 +21,20 @@ export const PlaceField = memo(function PlaceField({
   // A fix that arrives late takes neither the field from under the driver's thumb nor their words.
   if (!needed && !typing && !place) return null
   return (
-    <TextField
-      label={t('help.place')}
-      placeholder={t('help.placeExample')}
-      value={place}
-      onChangeText={onChange}
-      onFocus={() => setTyping(true)}
-      onBlur={() => setTyping(false)}
-      maxLength={PLACE_MAX_LENGTH}
-      autoCorrect={false}
-      returnKeyType="done"
-      testID="help-manual-location"
-    />
+    <Stack gap="xs">
+      <TextField
+        label={t('help.place')}
+        placeholder={t('help.placeExample')}
+        value={place}
+        onChangeText={onChange}
+        onFocus={() => setTyping(true)}
+        onBlur={() => setTyping(false)}
+        maxLength={PLACE_MAX_LENGTH}
+        autoCorrect={false}
+        returnKeyType="done"
+        testID="help-manual-location"
+      />
+      <Unsendable text={place} />
+    </Stack>
   )
 })

@@ -1,4 +1,5 @@
 import {HELP_TYPES} from '@roadside/core/contract/helpRequests'
+import {DEFAULT_HELP_TYPE} from '@roadside/core/help/message'
 import {memo, type ReactElement} from 'react'
 import {useController} from 'react-hook-form'
 import {useTranslation} from 'react-i18next'
@@ -19,9 +20,10 @@ export const TypeChoice = memo(function TypeChoice({control}: HelpFieldProps): R
         <Chip
           key={type}
           label={t(`help.${type}`)}
+          detail={t(`help.${type}Means`)}
           variant="strong"
           icon={HELP_ICONS[type]}
-          chosen={type === chosen}
+          chosen={type === (chosen ?? DEFAULT_HELP_TYPE)}
           onPress={() => onChange(type)}
           style={{minHeight: BUTTON_HEIGHT, justifyContent: 'flex-start', paddingRight: 0}}
           testID={`help-type-${type}`}

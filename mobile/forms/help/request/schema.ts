@@ -1,11 +1,19 @@
+import type {HelpDraft} from '@roadside/core/help/draft'
 import type {Control} from 'react-hook-form'
 
-import type {HelpDraft} from '@/stores/help/draft'
+export const HELP_FIELDS = [
+  'type',
+  'place',
+  'note',
+  'accident',
+  'towards',
+  'people',
+  'withMember',
+  'withCar',
+] as const satisfies (keyof HelpDraft)[]
 
 /** Help has no rules to check: no value may stop a driver's SMS. The fields only limit lengths. */
-export type HelpValues = HelpDraft
-
-export const HELP_FIELDS = ['type', 'plate', 'place', 'note'] satisfies (keyof HelpValues)[]
+export type HelpValues = Pick<HelpDraft, (typeof HELP_FIELDS)[number]>
 
 export interface HelpFieldProps {
   control: Control<HelpValues>

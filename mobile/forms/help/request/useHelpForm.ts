@@ -1,71 +1,121 @@
-import {locationState, staleMinutes, type LocationState} from '@roadside/core/help/fix'
-import {writeHelpMessage, type HelpDetails, type HelpMessage} from '@roadside/core/help/message'
+import {BLANK_DRAFT, draftAt, placeOf, type HelpDraft} from '@roadside/core/help/draft'
+import {locationState, staleAge, territoryAt} from '@roadside/core/help/fix'
+import {
+  writeHelpMessage,
+  type Additions,
+  type HelpDetails,
+  type HelpMessage,
+} from '@roadside/core/help/message'
 import {describeHelpRequest} from '@roadside/core/help/request'
+import type {Territory} from '@roadside/core/places/territory'
+import {plateOf, refTo} from '@roadside/core/vehicleRef'
 import {useEffect} from 'react'
-import {useForm, type UseFormReturn} from 'react-hook-form'
+import type {UseFormReturn} from 'react-hook-form'
 
+import type {LocationProps} from '@/components/help/LocationCard'
+import {useCallFrom, type CallCenter} from '@/hooks/help/useCallCenter'
 import {useLocating} from '@/hooks/help/useLocating'
+import {useValidMember} from '@/hooks/help/useValidMember'
 import {useNow} from '@/hooks/useNow'
 import {newId} from '@/lib/device/id'
 import type {ComposerResult} from '@/lib/device/types'
-import {helpSms, useHelpDraft} from '@/stores/help/draft'
+import {changeDraft, currentDraft, endDraft, helpSms, useHelpDraft} from '@/stores/help/draft'
 import {useConfig} from '@/stores/settings/config'
-import {useLastPlate, useUsualPlate} from '@/stores/vehicles/vehicles'
+import {rememberVehicle, useUsualPlate, useVehicles} from '@/stores/vehicles/vehicles'
 
-import {HELP_FIELDS, type HelpValues} from './schema'
+import type {HelpValues} from './schema'
+import {useDraftForm} from './useDraftForm'
 
 export interface HelpFormState {
   form: UseFormReturn<HelpValues>
+  now: number
   details: HelpDetails
   message: HelpMessage
-  location: {state: LocationState; minutesOld: number; onRetry: () => void}
+  /** What the app adds by itself, whether or not the driver has taken it off. */
+  known: Required<Pick<Additions, 'member' | 'car'>> & {memberNumber: string | null}
+  location: LocationProps
+  territory: Territory
+  center: CallCenter
   send: () => Promise<ComposerResult | 'repeat'>
+  /** For a message that went from another phone. */
+  keepAsSent: () => Promise<void>
+  call: (number?: string) => Promise<void>
 }
 
-/** A form kept equal to the stored draft, which outlives it and which other screens also change. */
-function useDraftForm(): UseFormReturn<HelpValues> {
-  const form = useForm<HelpValues>({defaultValues: useHelpDraft.getState()})
-  const {getValues, setValue, subscribe} = form
-  useEffect(() => {
-    const differs = (field: keyof HelpValues): boolean =>
-      getValues(field) !== useHelpDraft.getState()[field]
-    const showDraft = (draft: HelpValues): void =>
-      HELP_FIELDS.filter(differs).forEach((field) => setValue(field, draft[field]))
-    showDraft(useHelpDraft.getState())
-    const stops = [
-      useHelpDraft.subscribe(showDraft),
-      subscribe({
-        formState: {values: true},
-        callback({name}) {
-          const field = HELP_FIELDS.find((known) => known === name)
-          if (field && differs(field)) useHelpDraft.setState({[field]: getValues(field)})
-        },
-      }),
-    ]
-    return () => stops.forEach((stop) => stop())
-  }, [getValues, setValue, subscribe])
-  return form
+export function choosePlate(plate: string | null): void {
+  changeDraft({vehicle: plate ? refTo(plate, useVehicles.getState()) : 'none'})
+}
+
+function usePlate({vehicle}: HelpDraft): string | null {
+  const vehicles = useVehicles()
+  const usualPlate = useUsualPlate()
+  if (vehicle === 'usual') return usualPlate
+  return vehicle === 'none' ? null : plateOf(vehicle, vehicles)
 }
 
 /** The draft, the position and the time, as the one message that is both shown and sent. */
 export function useHelpForm(): HelpFormState {
   const form = useDraftForm()
   const {smsNumber} = useConfig().center
-  const usualPlate = useUsualPlate()
-  const {plate = usualPlate, ...draft} = useHelpDraft()
-  const locating = useLocating()
+  const {retry, ...locating} = useLocating()
+  const {fix} = locating
   const now = useNow(1000)
-  const details = {...draft, plate, fix: locating.fix}
+  const territory = territoryAt(fix, now)
+  const center = useCallFrom(territory)
+
+  const stored = useHelpDraft()
+  const draft = draftAt(stored, now)
+  const place = placeOf(draft, fix, now)
+  useEffect(() => {
+    if (stored !== BLANK_DRAFT && currentDraft() === BLANK_DRAFT) void endDraft()
+    else if (place !== draft.place) changeDraft({place, placeFrom: null})
+  }, [stored, draft, place])
+
+  const plate = usePlate(draft)
+  const member = useValidMember()
+  const known = {
+    member: member && `${member.number} ${member.tier.toUpperCase()}`,
+    memberNumber: member?.number ?? null,
+    car: useVehicles(
+      (vehicles) => vehicles.find((one) => one.plate === plate)?.description ?? null
+    ),
+  }
+  const {type, note, accident, towards, people, withMember, withCar} = draft
+  const additions = {
+    accident,
+    towards,
+    people,
+    member: withMember ? known.member : null,
+    car: withCar ? known.car : null,
+  }
+  const details = {type, fix, place, plate, note, additions}
   const message = writeHelpMessage(details, now)
 
-  const send = (): Promise<ComposerResult | 'repeat'> => {
+  function attempt(): Parameters<typeof helpSms.send>[0] {
     const {text} = message
-    if (plate) void useLastPlate.save(plate)
     const kept = describeHelpRequest(details, {id: newId(), text, now: Date.now()})
-    return helpSms.send({number: smsNumber, text, kept})
+    changeDraft({sentAs: [...currentDraft().sentAs, kept.id]})
+    return {number: smsNumber, text, kept}
   }
 
-  const minutesOld = (locating.fix && staleMinutes(locating.fix, now)) ?? 0
-  const location = {state: locationState(locating, now), minutesOld, onRetry: locating.retry}
-  return {form, details, message, location, send}
+  return {
+    form,
+    now,
+    details,
+    message,
+    known,
+    location: {
+      state: locationState(locating, now),
+      fix,
+      age: fix && staleAge(fix, now),
+      onRetry: retry,
+    },
+    territory,
+    center,
+    send: () => helpSms.send(attempt()),
+    keepAsSent: () => helpSms.answer(attempt(), true),
+    async call(number) {
+      if (await center.call(details, number)) await rememberVehicle(plate)
+    },
+  }
 }

@@ -11,7 +11,7 @@ import {SessionCard} from '@/components/parking/SessionCard'
 import {ZoneFacts} from '@/components/parking/ZoneFacts'
 import {Screen} from '@/components/ui/Screen'
 import {StaleBanner} from '@/components/ui/StaleBanner'
-import {PlatePicker} from '@/forms/vehicles/PlatePicker'
+import {PlatePicker, type PlatePickerHandle} from '@/forms/vehicles/PlatePicker'
 import {useParkingPayment} from '@/hooks/parking/useParkingPayment'
 import type {ResourceState} from '@/hooks/useResource'
 import {useParkingSessions} from '@/stores/parking/sessions'
@@ -35,6 +35,7 @@ export function ParkingForm({catalogue, sessions}: Props): ReactElement {
   const payment = useParkingPayment(() => form.reset())
   const hasHistory = useParkingSessions((history) => history.length > 0)
   const page = useRef<ScrollView>(null)
+  const picker = useRef<PlatePickerHandle>(null)
   const pinsPayBar = useWindowDimensions().height / useTextScale() >= HEIGHT_TO_PIN
 
   // A message to send by hand is for the zone and car that were chosen when it failed.
@@ -48,6 +49,7 @@ export function ParkingForm({catalogue, sessions}: Props): ReactElement {
     page.current?.scrollTo({y: 0, animated: false})
   }
   const pay = (): void => {
+    picker.current?.commit()
     const {zone, plate} = form
     void form.handleSubmit(() => {
       if (zone && plate) void send(zone, plate)
@@ -75,6 +77,7 @@ export function ParkingForm({catalogue, sessions}: Props): ReactElement {
             name="plate"
             render={({field, fieldState: {error}}) => (
               <PlatePicker
+                ref={picker}
                 plate={form.plate}
                 onChange={field.onChange}
                 error={form.plate ? undefined : error?.message}

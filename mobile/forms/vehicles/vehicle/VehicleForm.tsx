@@ -1,4 +1,8 @@
-import {NICKNAME_MAX_LENGTH, type Vehicle} from '@roadside/core/contract/vehicles'
+import {
+  DESCRIPTION_MAX_LENGTH,
+  NICKNAME_MAX_LENGTH,
+  type Vehicle,
+} from '@roadside/core/contract/vehicles'
 import {useState, type ReactElement} from 'react'
 import {useTranslation} from 'react-i18next'
 
@@ -43,6 +47,16 @@ export function VehicleForm({vehicle, onDone}: Props): ReactElement {
         maxLength={NICKNAME_MAX_LENGTH}
         onSubmitEditing={form.submit}
         testID="vehicle-nickname"
+      />
+      <FormTextField
+        control={form.control}
+        name="description"
+        label={t('vehicles.description')}
+        placeholder={t('vehicles.descriptionExample')}
+        hint={t('vehicles.descriptionHint')}
+        maxLength={DESCRIPTION_MAX_LENGTH}
+        onSubmitEditing={form.submit}
+        testID="vehicle-description"
       />
       {vehicle && (
         <Button

@@ -20,6 +20,7 @@ export function useVehicleForm(
       id: vehicle?.id,
       plate: vehicle?.plate ?? '',
       nickname: vehicle?.nickname ?? '',
+      description: vehicle?.description ?? '',
       foreign: vehicle?.foreign ?? false,
     },
   })

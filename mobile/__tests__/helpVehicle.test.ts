@@ -1,0 +1,69 @@
+import {act, screen} from '@testing-library/react-native'
+
+import {removeVehicle, saveVehicle, useVehicles} from '@/stores/vehicles/vehicles'
+
+import {expectText, HERE, openHelpAt, saveVehicles, sendHelp} from './support/help'
+import {launch, tap, type} from './support/launch'
+import {composer} from './support/phone/composer'
+
+const saved = (plate) => useVehicles.getState().find((vehicle) => vehicle.plate === plate)
+const correct = (from, plate) => act(() => saveVehicle({...saved(from), plate}))
+
+async function typePlate(text) {
+  await tap('plate-add')
+  await type('vehicle-plate', text)
+}
+
+test('the message follows a plate that is corrected, and loses one that is deleted', async () => {
+  saveVehicles({plate: 'NS001AA'})
+  await openHelpAt()
+  await typePlate('BG132AB')
+  await tap('vehicle-save')
+  await correct('BG132AB', 'BG123AB')
+  await openHelpAt()
+  expectText(`HELP BREAKDOWN ${HERE} BG123AB`)
+  await act(() => removeVehicle(saved('BG123AB').id))
+  expectText(`HELP BREAKDOWN ${HERE}`)
+})
+
+test('the usual vehicle follows a call and an edit, and not a cancelled SMS', async () => {
+  saveVehicles({plate: 'NS001AA'}, {plate: 'BG132AB'})
+  await openHelpAt()
+  await tap('plate-BG132AB')
+  await tap('help-call')
+  await tap('plate-NS001AA')
+  await sendHelp('cancelled')
+  await tap('plate-NS001AA')
+  await sendHelp()
+  await correct('BG132AB', 'BG123AB')
+  await openHelpAt()
+  expectText(`HELP BREAKDOWN ${HERE} BG123AB`)
+})
+
+test('a valid plate is saved when it is sent, and becomes the usual one', async () => {
+  saveVehicles({plate: 'NS001AA'})
+  await openHelpAt()
+  await typePlate('bg 123-ab')
+  await sendHelp()
+  await openHelpAt()
+  expect(screen.getByTestId('plate-BG123AB')).toBeChecked()
+})
+
+test('an invalid plate gets its cause, and is sent but not saved', async () => {
+  await openHelpAt()
+  await typePlate('bg 12 a')
+  expect(screen.getByText(/od 3 do 5 cifara/)).toBeVisible()
+  expect(screen.queryByText(/Čuva se kao/)).toBeNull()
+  await tap('help-send')
+  expect(composer.opened[0].text).toBe(`HELP BREAKDOWN ${HERE} BG12A`)
+  expect(useVehicles.getState()).toEqual([])
+})
+
+test('a Cyrillic plate shows both readings, and a foreign one is read by shape', async () => {
+  await launch('help')
+  await typePlate('СА 1234 ВХ')
+  expect(screen.getByTestId('plate-reading')).toHaveTextContent(/kao SA1234VH.*CA1234BX/)
+  await tap('vehicle-foreign')
+  await tap('vehicle-save')
+  expect(useVehicles.getState()).toMatchObject([{plate: 'CA1234BX', foreign: true}])
+})
