@@ -75,6 +75,29 @@ test('the outline calls no one, and names towns in the reader’s script', async
   expect([...origins]).toEqual([new URL(baseURL).origin])
 })
 
+test.describe('on a small phone in Sofia', () => {
+  test.use({viewport: {width: 320, height: 568}, timezoneId: 'Europe/Sofia'})
+
+  test('all five kinds, Belgrade and the roads are in view', async ({page}) => {
+    await storeRecord(page, 'language', 'sr-Cyrl')
+    await page.goto('/map')
+    await expect(markers(page).first()).toBeVisible()
+    for (const kind of await page.getByRole('checkbox').all()) {
+      await expect(kind).toBeInViewport({ratio: 1})
+    }
+    await expect(town(page, 'Београд')).toBeInViewport({ratio: 1})
+    await expect(shown(page, 'roads-motorway')).toBeInViewport()
+  })
+
+  test('times are on the phone’s clock', async ({page}) => {
+    const [sample] = await (await page.request.get('/api/road-events')).json()
+    const json = [{...sample, updatedAt: '2020-01-05T22:30:00Z'}]
+    await page.route('**/api/road-events', (route) => route.fulfill({json}))
+    await page.goto(`/info?eventId=${sample.id}`)
+    await expect(shown(page, 'event-sheet')).toContainText('6. 1. 2020. 00:30')
+  })
+})
+
 test('a drag pans the outline, also from a marker, which it does not open', async ({page}) => {
   await openTwoMarkers(page)
   const from = await middleOf(button(page, 'M0'))

@@ -141,6 +141,21 @@ describe.each([
   })
 })
 
+test('offline, the outline draws the roads that were fetched earlier, with their numbers', async () => {
+  buildWithKey(false)
+  serveEvents([])
+  const hidden = {includeHiddenElements: true}
+  await openMap()
+  await screen.findAllByTestId('road-number', hidden)
+  await network.setOnline(false)
+  await openMap()
+  expect(screen.getByTestId('roads-motorway', hidden).props.d).toMatch(/^M[\d. ]+L/)
+  expect(screen.getAllByText('A1', hidden).length).toBeGreaterThan(0)
+  expect(screen.queryAllByText('E763', hidden)).toEqual([])
+  await tap(marker('Uvećaj'))
+  expect(await screen.findAllByText(/^E\d+$/, hidden)).not.toEqual([])
+})
+
 test('the banner comes when the connection drops on an open map', async () => {
   await openMap()
   await waitFor(() => expect(markerCount()).toBeGreaterThan(5))
@@ -173,6 +188,20 @@ describe('Google’s camera', () => {
     await waitFor(() => expect(google.camera.zoom).toBe(14))
     expect(google.camera.center.longitude).toBeCloseTo(NIS.lon, 3)
     expect(google.camera.center.latitude).toBeCloseTo(NIS.lat, 1)
+  })
+
+  test('shows just the markers that were asked for, also after one came in mid-list', async () => {
+    serveEvents([
+      roadEvent('Sever', {lat: 46}),
+      roadEvent('Sredina', {kind: 'toll', lat: 44.5}),
+      roadEvent('Jug', {lat: 43}),
+    ])
+    await openMap()
+    await marker('Sever')
+    for (const kind of ['toll', 'toll']) await tap(`kind-${kind}`)
+    expect(google.markers().sort()).toEqual(['Jug', 'Sever', 'Sredina'])
+    for (const kind of ['roadwork', 'toll']) await tap(`kind-${kind}`)
+    expect(google.markers()).toEqual([])
   })
 
   test('returns to an office that is opened again', async () => {

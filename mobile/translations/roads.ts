@@ -81,5 +81,6 @@ export const roads = defineTexts({
   zoomIn: {sr: 'Увећај', en: 'Zoom in'},
   zoomOut: {sr: 'Умањи', en: 'Zoom out'},
   wholeCountry: {sr: 'Прикажи целу Србију', en: 'Show all of Serbia'},
+  sampleRoads: {sr: 'Путеви су огледна скица', en: 'Roads are a sample sketch'},
   credit: {sr: '© OpenStreetMap сарадници', en: '© OpenStreetMap contributors'},
 })

@@ -36,6 +36,7 @@ test('the only open routes are the status, signing in and the catalogues', () =>
     'GET /parking-zones',
     'GET /ready',
     'GET /road-events',
+    'GET /roads',
     'GET /time',
     'POST /auth/card/check',
     'POST /auth/card/confirm',

@@ -179,6 +179,8 @@ export async function importFile(
   const file = new RecordFile(bytes, {
     schema: catalogue.stored,
     key: 'id',
+    extras: catalogue.extras,
+    fromDocument: catalogue.fromDocument,
     maxRows: MAX_ITEMS,
     extraColumns: [EXPORT_MARK],
     partial: options.update,

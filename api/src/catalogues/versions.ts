@@ -69,5 +69,11 @@ export function conflictsWith(
   })
 }
 
+/** Field by field, so that an item which a rule between fields would now refuse can still be mended. */
 export const fieldsOf = ({stored}: Catalogue, item: Item): Fields =>
-  z.encode(stored, item) as Fields
+  Object.fromEntries(
+    Object.entries(stored.shape).map(([name, field]) => [
+      name,
+      z.encode(field, Object(item)[name] ?? null),
+    ])
+  )

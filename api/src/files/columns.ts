@@ -97,7 +97,9 @@ export function matchColumns(headings: string[], row: number, layout: Layout): H
     column === BOTH_COORDINATES ? place : column ? [column] : []
   )
   const present = filled.flat()
-  const isComplete = known.every((column) => present.includes(column))
+  const isExtra = ({field}: Column): boolean => layout.extras?.includes(field) ?? false
+  const expected = present.some(isExtra) ? known : known.filter((column) => !isExtra(column))
+  const isComplete = expected.every((column) => present.includes(column))
 
   const ignored: string[] = []
   const refusals: FileRefusal[] = []

@@ -1,3 +1,4 @@
+import type {Catalogue} from '@roadside/core/content/definition'
 import type * as z from 'zod/mini'
 
 import type {FileRefusal} from './refusals'
@@ -6,7 +7,7 @@ import type {FileRefusal} from './refusals'
 export type RecordSchema<Item = unknown> = z.ZodMiniType<Item> & {shape: z.core.$ZodShape}
 
 /** What a file of records is expected to hold. */
-export interface Layout<Item = unknown> {
+export interface Layout<Item = unknown> extends Pick<Catalogue, 'extras' | 'fromDocument'> {
   schema: RecordSchema<Item>
   /** The field that tells rows apart. Its heading marks the header row. */
   key: string

@@ -1,8 +1,10 @@
 import {setImmediate as nextTurn} from 'node:timers/promises'
 
+import {Refusal} from '@roadside/core/content/fields/field'
 import {refusal} from '@roadside/core/refusal'
 import {JSONParser} from '@streamparser/json'
 
+import {inBatches} from './batches'
 import type {Entry, Layout, Reader} from './layout'
 import {CHUNK_BYTES, tooManyRows} from './limits'
 import {RefusedFile} from './refusals'
@@ -43,6 +45,27 @@ async function* entriesOf(bytes: Uint8Array, maxRows: number): AsyncGenerator<En
     if (entries.length > 0) yield entries.splice(0)
   }
   if (!parser.isEnded) parser.end()
+}
+
+/** Unlike a list, a document is held whole: its records are made from all of it. */
+export function documentReader(
+  bytes: Uint8Array,
+  read: NonNullable<Layout['fromDocument']>
+): Reader {
+  let document: unknown
+  try {
+    document = JSON.parse(new TextDecoder().decode(bytes))
+  } catch {
+    throw new RefusedFile([{cause: NOT_JSON}])
+  }
+  const records = read(document)
+  if (records instanceof Refusal)
+    throw new RefusedFile([{cause: records.message, column: records.key}])
+  return {
+    batches: () => inBatches(records.map((fields, index) => ({row: index + 1, fields}))),
+    ignoredColumns: [],
+    columnAt: (path) => path.join('.'),
+  }
 }
 
 export function jsonReader(bytes: Uint8Array, {maxRows}: Layout): Reader {

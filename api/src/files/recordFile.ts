@@ -7,7 +7,7 @@ import {fitsCsv} from './columns'
 import {findHeader} from './findHeader'
 import type {Entry, Layout, Reader} from './layout'
 import {CsvReader} from './readCsv'
-import {jsonReader} from './readJson'
+import {documentReader, jsonReader} from './readJson'
 import {RefusedFile, type FileRefusal} from './refusals'
 
 const NOT_UTF8 = refusal('readFile.notUtf8', {
@@ -40,6 +40,7 @@ function readerOf(bytes: Uint8Array, layout: Layout): Reader {
   // Unlike TextDecoder, this keeps a BOM, so that the header's offset counts it.
   const start = Buffer.from(bytes.subarray(0, START_BYTES)).toString()
   if (!start.trim()) throw new RefusedFile([{cause: EMPTY}])
+  if (layout.fromDocument && /^\s*\{/.test(start)) return documentReader(bytes, layout.fromDocument)
   if (STARTS_AS_JSON.test(start)) return jsonReader(bytes, layout)
   if (!fitsCsv(layout.schema)) throw new RefusedFile([{cause: JSON_ONLY}])
   return new CsvReader(bytes, findHeader(start, layout), layout)

@@ -2,6 +2,7 @@ import type * as z from 'zod/mini'
 
 import type {Language} from '../language'
 import type {Validity} from '../validity'
+import type {Refusal} from './fields/field'
 
 export interface Item {
   id: string
@@ -16,6 +17,10 @@ export interface Catalogue<Stored extends Item = Item, Served = unknown> {
   summary: string
   /** Decodes a file's record into what is stored, and encodes it back. */
   stored: z.ZodMiniType<Stored> & {shape: z.core.$ZodShape & {id: z.ZodMiniType<string>}}
+  /** Optional fields that a file may leave out, all together, and still count as complete. */
+  extras?: string[]
+  /** Makes records of a JSON file that is one document, such as GeoJSON, and not a list. */
+  fromDocument?(document: unknown): unknown[] | Refusal
   served: z.ZodMiniType<Served>
   /**
    * Completes an item before it is saved. `named` are the fields that an update or an edit gave a

@@ -7,9 +7,11 @@ import {insuranceProducts} from './kinds/insuranceProducts'
 import {membershipTiers} from './kinds/membershipTiers'
 import {parkingZones} from './kinds/parkingZones'
 import {roadEvents} from './kinds/roadEvents'
+import {roads} from './kinds/roads'
 
 export const CATALOGUES: Catalogue[] = [
   roadEvents,
+  roads,
   cameras,
   parkingZones,
   documents,

@@ -35,7 +35,11 @@ export function readBorderTitle(title: string): TitleParts {
   const [hasDirection, name = title, exit] = DIRECTION_IN_TITLE.exec(title) ?? []
   return {
     name,
-    crossing: searchKey(name).replace(/\s+/g, '-'),
+    crossing:
+      searchKey(name)
+        .match(/[a-z\d]+/g)
+        ?.join('-')
+        .slice(0, 64) ?? 'crossing',
     direction: hasDirection ? (exit ? 'exit' : 'entry') : null,
   }
 }

@@ -2,15 +2,18 @@ import type {ReactElement} from 'react'
 import {useTranslation} from 'react-i18next'
 
 import {Text} from '@/components/ui/Text'
+import {useConfig} from '@/stores/settings/config'
 import {CORNER, SPACE} from '@/styles/metrics'
 import {themedStyles} from '@/styles/theme'
 
 /** At the right, because Google signs its own map at the left. */
 export function MapCredit({isOutline}: {isOutline: boolean}): ReactElement {
   const {t} = useTranslation()
+  const {demo} = useConfig()
   return (
     <Text ink="soft" variant="caption" maxFontSizeMultiplier={1} style={useStyles().credit}>
-      {isOutline && 'Natural Earth · '}
+      {isOutline && demo && `${t('roads.sampleRoads')} · `}
+      {isOutline && 'Natural Earth · GeoNames (CC BY 4.0) · '}
       {t('roads.credit')}
     </Text>
   )
@@ -19,6 +22,7 @@ export function MapCredit({isOutline}: {isOutline: boolean}): ReactElement {
 const useStyles = themedStyles((palette) => ({
   credit: {
     position: 'absolute',
+    textAlign: 'right',
     right: 0,
     bottom: 0,
     paddingHorizontal: SPACE.sm,

@@ -3,17 +3,28 @@ import {StyleSheet, View} from 'react-native'
 import {Gesture, GestureDetector, GestureHandlerRootView} from 'react-native-gesture-handler'
 
 import {Touchable} from '@/components/ui/Touchable'
+import {useResource} from '@/hooks/useResource'
+import {ROADS} from '@/lib/api/resources'
 import {TOUCH_TARGET} from '@/styles/metrics'
 
 import {dragged, onScreen, project, zoomed} from './viewport'
 import {Land} from './Land'
+import {MapLabels} from './MapLabels'
 import {MarkerFace} from './MarkerFace'
-import {TownNames} from './TownNames'
+import {roadShapes} from './roadShapes'
 import type {Marker, SurfaceProps, Zoom} from './types'
+import {usePatch} from './usePatch'
 import {usePointer} from './usePointer'
 
-/** The bundled map. It needs no key and no connection, and calls no one. */
+/** The bundled map. It needs no key and no connection, and calls only our server, for its roads. */
 export function OutlineMap({viewport, size, markers, onMove}: SurfaceProps): ReactElement {
+  const roads = useResource(ROADS).data
+  const patch = usePatch(viewport, size)
+  const {paths, signs} = useMemo(
+    () => roadShapes(roads ?? [], patch.viewport, patch.size),
+    [roads, patch]
+  )
+
   const surface = useRef<View>(null)
   const zoom = useCallback<Zoom>(
     (levels, {x, y}) =>
@@ -40,8 +51,8 @@ export function OutlineMap({viewport, size, markers, onMove}: SurfaceProps): Rea
     <GestureHandlerRootView>
       <GestureDetector gesture={gesture}>
         <View ref={surface} collapsable={false} style={styles.surface} testID="outline-map">
-          <Land viewport={viewport} size={size} />
-          <TownNames viewport={viewport} size={size} markers={markers} />
+          <Land viewport={viewport} size={size} patch={patch} roads={paths} />
+          <MapLabels viewport={viewport} size={size} markers={markers} signs={signs} />
           {markers.map((marker) => {
             const {x, y} = onScreen(project(marker), viewport, size)
             return (

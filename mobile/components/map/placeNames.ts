@@ -6,30 +6,70 @@ export type Box = Point & Size
 const overlap = (a: Box, b: Box): boolean =>
   Math.abs(a.x - b.x) * 2 < a.width + b.width && Math.abs(a.y - b.y) * 2 < a.height + b.height
 
+const isInside = ({x, y, width, height}: Box, view: Size): boolean =>
+  x >= width / 2 && x <= view.width - width / 2 && y >= height / 2 && y <= view.height - height / 2
+
 const BESIDE_DOT = [5, 10]
 const CLEAR_OF_MARKER = [5, 13, 21, 29]
+// prettier-ignore
+const SIDES = [[0, 1], [1, 0], [-1, 0], [0, -1], [1, 1], [-1, 1], [1, -1], [-1, -1]] as const
+const MOST_NAMES = 24
 
-/** Finds each name a place that covers no marker and no earlier name, or leaves it out. */
+/**
+ * Finds each name a place that covers no marker and no earlier name, or leaves it out. The first
+ * is the one that a driver takes their bearings from, so it is never left out.
+ */
 export function placeNames<Name extends Box>(
   names: Name[],
-  markers: Box[]
-): {name: Name; at: Point}[] {
+  markers: Box[],
+  view: Size
+): {name: Name; at: Box}[] {
   const taken = [...markers]
-  return names.flatMap((name, rank) => {
+  const placed: {name: Name; at: Box}[] = []
+  for (const [rank, name] of names.entries()) {
+    if (placed.length === MOST_NAMES) break
     const {x, y, width, height} = name
-    const isCovered = markers.some((marker) => overlap(marker, {x, y, width: 0, height: 0}))
-    // The most important town in view may have its name placed further from its dot.
-    const gaps = isCovered || rank === 0 ? CLEAR_OF_MARKER : BESIDE_DOT
-    const at = gaps
-      .flatMap((gap) => [
-        {x, y: y + gap + height / 2, width, height},
-        {x: x + gap + width / 2, y, width, height},
-        {x: x - gap - width / 2, y, width, height},
-        {x, y: y - gap - height / 2, width, height},
-      ])
-      .find((place) => !taken.some((box) => overlap(place, box)))
-    if (!at) return []
-    taken.push(at, {x, y, width: 6, height: 6})
-    return [{name, at}]
-  })
+    const dot = {x, y, width: 6, height: 6}
+    // Such as a district of a city that is already named.
+    if (placed.some((earlier) => overlap(earlier.name, dot) || overlap(earlier.at, dot))) continue
+    const isCovered = markers.some((marker) => overlap(marker, dot))
+    const places = (isCovered || rank === 0 ? CLEAR_OF_MARKER : BESIDE_DOT)
+      .flatMap((gap) =>
+        SIDES.slice(0, rank === 0 ? 8 : 4).map(([across, down]) => ({
+          x: x + across * (gap + width / 2),
+          y: y + down * (gap + height / 2),
+          width,
+          height,
+        }))
+      )
+      .filter((place) => isInside(place, view))
+    const free = places.find((place) => !taken.some((box) => overlap(place, box)))
+    const at = free ?? (rank === 0 ? places[0] : undefined)
+    if (!at) continue
+    taken.push(at, dot)
+    placed.push({name, at})
+  }
+  return placed
+}
+
+const MOST_SIGNS = 14
+const SAME_SIGN_APART = 150
+
+/** The signs that cover nothing, and do not repeat a number close by. */
+export function placeSigns<Sign extends Box & {text: string}>(
+  signs: Sign[],
+  taken: Box[],
+  view: Size
+): Sign[] {
+  const placed: Sign[] = []
+  for (const sign of signs) {
+    if (placed.length === MOST_SIGNS) break
+    const crowds = (other: Sign): boolean =>
+      other.text === sign.text
+        ? Math.hypot(other.x - sign.x, other.y - sign.y) < SAME_SIGN_APART
+        : overlap(other, sign)
+    if (isInside(sign, view) && !placed.some(crowds) && !taken.some((box) => overlap(box, sign)))
+      placed.push(sign)
+  }
+  return placed
 }

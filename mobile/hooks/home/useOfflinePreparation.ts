@@ -4,11 +4,17 @@ import {useCallback} from 'react'
 import {useWhileVisible} from '@/hooks/useWhileVisible'
 import {queryClient} from '@/lib/api/queryClient'
 import {resourceQuery, type Resource} from '@/lib/api/resource'
-import {DOCUMENTS, MEMBERSHIP_OFFERS, PARKING_ZONES, PRODUCTS} from '@/lib/api/resources'
+import {DOCUMENTS, MEMBERSHIP_OFFERS, PARKING_ZONES, PRODUCTS, ROADS} from '@/lib/api/resources'
 
 // Waits, so that these downloads do not slow a driver who goes straight to Help.
 const IDLE_AFTER_MS = 700
-const SELDOM_CHANGED: Resource<unknown>[] = [PARKING_ZONES, PRODUCTS, MEMBERSHIP_OFFERS, DOCUMENTS]
+const SELDOM_CHANGED: Resource<unknown>[] = [
+  PARKING_ZONES,
+  PRODUCTS,
+  MEMBERSHIP_OFFERS,
+  DOCUMENTS,
+  ROADS,
+]
 
 function prepare(): void {
   for (const resource of SELDOM_CHANGED) {

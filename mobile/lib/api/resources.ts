@@ -12,6 +12,7 @@ import {parkingZoneSchema, type ParkingZone} from '@roadside/core/contract/parki
 import {paymentSchema, type Payment} from '@roadside/core/contract/payments'
 import {policySchema, type Policy} from '@roadside/core/contract/policies'
 import {roadEventSchema, type RoadEvent} from '@roadside/core/contract/roadEvents'
+import {roadSchema, type Road} from '@roadside/core/contract/roads'
 import * as z from 'zod/mini'
 
 import {listOf} from '@/lib/parse'
@@ -30,6 +31,7 @@ export const MEMBERSHIP_OFFERS = list<MembershipTier>('/membership-tiers', membe
 export const PARKING_ZONES = list<ParkingZone>('/parking-zones', parkingZoneSchema)
 export const PRODUCTS = list<InsuranceProduct>('/insurance-products', insuranceProductSchema)
 export const ROAD_EVENTS = list<RoadEvent>('/road-events', roadEventSchema)
+export const ROADS = list<Road>('/roads', roadSchema)
 
 export const MY_PAYMENTS = {...list<Payment>('/payments', paymentSchema), personal: true}
 export const MY_POLICIES = {...list<Policy>('/policies', policySchema), personal: true}

@@ -1,8 +1,9 @@
 import {act} from '@testing-library/react-native'
-import {useEffect, useImperativeHandle, useState} from 'react'
+import {Children, useEffect, useImperativeHandle, useState} from 'react'
 import {Platform, View} from 'react-native'
 
 import {expoConfig} from './build'
+import {NativeMarkers} from './googleMarkers'
 
 export const MAP_SIZE = {width: 390, height: 600}
 
@@ -11,6 +12,8 @@ export const google = {
   camera: null,
   /** Moves the map as a finger would. */
   drag: null,
+  /** The labels of the markers that the native map shows, whatever React believes. */
+  markers: null,
 }
 
 function MapView({ref, provider, initialCamera, onMapReady, onRegionChangeComplete, ...props}) {
@@ -27,6 +30,11 @@ function MapView({ref, provider, initialCamera, onMapReady, onRegionChangeComple
       onRegionChangeComplete({...camera.center, longitudeDelta: span, latitudeDelta: span})
     // eslint-disable-next-line react-hooks/exhaustive-deps -- it reports moves, not renders
   }, [camera, isReady])
+  const [markers] = useState(() => new NativeMarkers())
+  useEffect(() => {
+    markers.update(Children.toArray(props.children))
+    Object.assign(google, {markers: () => markers.visible()})
+  })
   const onLayout = () => {
     setReady(true)
     onMapReady()
