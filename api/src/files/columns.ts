@@ -49,8 +49,8 @@ const REPEATED = refusal('columns.repeated', {
   en: 'This column appears twice.',
 })
 const ABSENT = refusal('columns.absent', {
-  sr: 'Ова колона недостаје. Може да се изостави само када се мењају поједини редови (--update, PATCH).',
-  en: 'This column is missing. It can be left out only when updating some rows (--update, PATCH).',
+  sr: 'Ова колона недостаје. Може да се изостави само при измени појединих редова каталога (--update, PATCH).',
+  en: 'This column is missing. Only a catalogue’s update (--update, PATCH) can leave it out.',
 })
 
 function unknownColumn(columns: Column[]): string {
