@@ -46,6 +46,11 @@ const STAFF_ONLY = {
 }
 const NOT_THE_API = {group: ['@roadside/api*', '**/api/src/**'], message: 'Share it through core.'}
 
+const NOT_THE_CONSOLE = {
+  group: ['@roadside/staff*', '**/staff/src/**'],
+  message: 'Share it through core.',
+}
+
 const forbidImports = (...patterns) => ({'no-restricted-imports': ['error', {patterns}]})
 const layersAbove = (layer) => ({
   regex: `^(@|(.*/)?\\.\\.)/(${LAYERS.slice(0, LAYERS.indexOf(layer)).join('|')})(/|$)`,
@@ -53,7 +58,14 @@ const layersAbove = (layer) => ({
 })
 /** Also covers `require()` and `import()`, which no-restricted-imports does not see. */
 const forbidInApp = (...patterns) => ({
-  ...forbidImports(...patterns, BELGRADE_TIMES, HEAVY_IMPORTS, NOT_THE_API, STAFF_ONLY),
+  ...forbidImports(
+    ...patterns,
+    BELGRADE_TIMES,
+    HEAVY_IMPORTS,
+    NOT_THE_API,
+    NOT_THE_CONSOLE,
+    STAFF_ONLY
+  ),
   'no-restricted-syntax': [
     'error',
     ...patterns.map(({regex, message}) => ({
@@ -133,7 +145,8 @@ export default defineConfig([
       ],
     },
   },
-  {files: ['api/src/**'], rules: forbidImports(NOT_THE_APP)},
+  {files: ['api/src/**'], rules: forbidImports(NOT_THE_APP, NOT_THE_CONSOLE)},
+  {files: ['staff/src/**'], rules: forbidImports(NOT_THE_APP, NOT_THE_API)},
   {files: ['api/src/{http,db,settings}/**'], rules: forbidImports(NOT_THE_APP, API_FEATURES)},
   {
     files: ['mobile/**/*.{ts,tsx}'],

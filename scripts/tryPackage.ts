@@ -44,6 +44,11 @@ async function visitDemo(origin: string): Promise<void> {
   }
   await get('/sw.js')
 
+  const staffPage = await (await get('/staff')).text()
+  const staffFiles = [...staffPage.matchAll(/"(\/staff\/assets\/[^"]+)"/g)]
+  assert(staffFiles.length > 0, 'The console loads no script')
+  for (const [, path = ''] of staffFiles) await get(path)
+
   const cameras = (await (await get('/api/cameras')).json()) as {snapshotUrl: string}[]
   assert(cameras[0], 'The sample content is missing')
   await get(cameras[0].snapshotUrl)

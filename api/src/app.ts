@@ -67,6 +67,7 @@ export function createApp(parts: AppParts): App {
     log: server.log,
     publicUrl: () => settings.publicUrl ?? server.listeningOrigin,
     beforeUserDeletion: [],
+    afterContentChange: [],
   }
 
   server.setValidatorCompiler(validateWithZod)

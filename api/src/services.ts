@@ -17,4 +17,6 @@ export interface Services {
   publicUrl(): string
   /** Steps that run in the transaction that deletes a user, with that row locked and still there. */
   beforeUserDeletion: ((tx: Db, userId: string) => Promise<void>)[]
+  /** Steps that bring what this server serves up to date, once it has changed content itself. */
+  afterContentChange: (() => Promise<void>)[]
 }

@@ -15,7 +15,11 @@ const numRuns = Number(process.env.DRILL_RUNS ?? 60)
 
 const staffToken = 's'.repeat(32)
 const shop = await shopForFile({staffToken})
-const operations = await operationsOf(shop.guest)
+// The console can empty a catalogue, so it is aimed at one that no sale needs.
+const operations = (await operationsOf(shop.guest)).map((operation) => ({
+  ...operation,
+  path: operation.path.replace('{catalogue}', 'road-events'),
+}))
 
 function bodies({name, method, body}: Operation, ids: string[]): fc.Arbitrary<unknown> {
   if (method === 'GET') return fc.constant(undefined)

@@ -22,10 +22,14 @@ test('each part of the console is behind its role', () => {
   expect([...new Set(parts)].sort()).toEqual([
     'activity: admin',
     'buyers: support',
+    'content: content',
     'exports: admin',
+    'history: content',
+    'payments: support',
     'people: admin',
     'session: ',
     'totals: admin',
+    'waits: content',
   ])
 })
 

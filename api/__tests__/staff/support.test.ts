@@ -2,6 +2,7 @@ import {randomUUID} from 'node:crypto'
 
 import {expect, test} from 'vitest'
 
+import {memberRegister} from '../../src/members/tables'
 import {shopForFile} from '../sales/shop'
 import {newStaff} from './staff'
 
@@ -80,5 +81,45 @@ test('a purchase is found after its account is deleted', async () => {
   expect((await staff.get(`/staff/buyers/${id}`)).body).toMatchObject({
     policies: [{plate: 'KG100AA'}],
     payments: [{id: sale.checkout.paymentId}],
+  })
+})
+
+test('a payment whose callback was lost is settled, its receipt resent, and refunded once', async () => {
+  const {buyer, checkout, policy} = await shop.atCardPage()
+  await shop.bank.press(checkout.redirectUrl, 'approved')
+  const act = async (action: string, body?: object) =>
+    staff.post(`/staff/payments/${checkout.paymentId}/${action}`, body)
+
+  expect((await act('recheck')).body.status).toBe('captured')
+  await act('receipt')
+  const mails = await shop.mailsTo(buyer)
+  expect(mails.filter(({subject}) => subject.startsWith('Payment successful'))).toHaveLength(2)
+
+  expect((await act('refund', {reason: ' '})).status).toBe(400)
+  await Promise.all([act('refund', {reason: 'Twice'}), act('refund', {reason: 'Twice'})])
+  expect((await policy()).status).toBe('cancelled')
+  expect((await staff.get(`/staff/buyers/${buyer.user.id}`)).body.activity).toMatchObject([
+    {action: 'refund', detail: `${shop.orderOf(checkout).orderId}: Twice`},
+    {action: 'resendReceipt'},
+    {action: 'recheck'},
+  ])
+})
+
+test('a card is shown, linked to one account only, and unlinked', async () => {
+  const card = {memberNumber: '0054321'}
+  await shop.db
+    .insert(memberRegister)
+    .values({...card, name: 'Ана Илић', tier: 'plus', validTo: '2027-12-31'})
+  const [holder, other] = [await shop.newUser(), await shop.newUser()]
+  const page = ({user}) => `/staff/buyers/${user.id}`
+
+  expect((await staff.post(`${page(holder)}/card/search`, card)).body.name).toBe('Ана Илић')
+  await staff.put(`${page(holder)}/card`, card)
+  expect((await holder.get('/me/membership')).body).toMatchObject(card)
+  expect((await staff.put(`${page(other)}/card`, card)).body.type).toBe('/problems/card-taken')
+  await staff.delete(`${page(holder)}/card`)
+  expect((await staff.get(page(holder))).body).toMatchObject({
+    membership: null,
+    activity: [{action: 'unlinkCard', detail: '0054321'}, {action: 'linkCard'}],
   })
 })

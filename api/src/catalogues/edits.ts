@@ -28,7 +28,7 @@ export interface ItemEdit extends Seen {
   fields: Fields
 }
 
-function editable(catalogue: Catalogue, {item, updatedAt}: Row): EditableRow {
+export function editable(catalogue: Catalogue, {item, updatedAt}: Row): EditableRow {
   return {
     id: item.id,
     fields: fieldsOf(catalogue, item),

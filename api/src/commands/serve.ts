@@ -3,7 +3,7 @@ import {Command} from 'commander'
 import {createApp} from '../app'
 import {openPostgres} from '../db/postgres'
 import {smtpDelivery} from '../mail/smtp'
-import {WEB_ROOT} from '../paths'
+import {CONSOLE_ROOT, WEB_ROOT} from '../paths'
 import {readProduction} from '../settings/environment'
 import type {Address} from '../settings/settings'
 import {parsePort, run} from './run'
@@ -16,6 +16,12 @@ export const serveCommand = new Command('serve')
     const {address, databaseUrl, smtp, settings} = readProduction(process.env)
     const database = await openPostgres(databaseUrl)
     const deliverMail = smtpDelivery(smtp)
-    const app = createApp({db: database.db, settings, deliverMail, webRoot: WEB_ROOT})
+    const app = createApp({
+      db: database.db,
+      settings,
+      deliverMail,
+      webRoot: WEB_ROOT,
+      consoleRoot: CONSOLE_ROOT,
+    })
     await run(app, database, {...address, ...options})
   })

@@ -8,11 +8,12 @@ import {
 import * as z from 'zod/mini'
 
 import type {Feature} from '../http/api'
+import {membersCsv} from '../members/exportMembers'
 import {paymentsCsv, policiesCsv} from '../sales/exports'
 import {dayTotals} from '../sales/totals'
 import {recordActivity} from './activity'
 
-const SHEETS = {payments: paymentsCsv, policies: policiesCsv}
+const SHEETS = {payments: paymentsCsv, policies: policiesCsv, members: membersCsv}
 
 export const accountingRoutes: Feature = (api, services) => {
   api.get(

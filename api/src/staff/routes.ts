@@ -4,15 +4,21 @@ import type {StaffRole} from '@roadside/core/contract/staff/people'
 import type {Feature} from '../http/api'
 import {accountingRoutes} from './accounting'
 import {activityRoutes} from './activity'
+import {contentRoutes} from './content/routes'
 import {refuseForeignPages, requireStaff} from './guard'
 import {peopleRoutes} from './people/routes'
 import {ownSessionRoutes, signInRoutes} from './people/signIn'
+import {cardRoutes} from './support/cardRoutes'
+import {paymentRoutes} from './support/paymentRoutes'
 import {supportRoutes} from './support/routes'
 
 /** A part without a role is for every member of staff. */
 const GUARDED: [Feature, StaffRole?][] = [
   [ownSessionRoutes],
+  [contentRoutes, 'content'],
   [supportRoutes, 'support'],
+  [paymentRoutes, 'support'],
+  [cardRoutes, 'support'],
   [accountingRoutes, 'admin'],
   [peopleRoutes, 'admin'],
   [activityRoutes, 'admin'],

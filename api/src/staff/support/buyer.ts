@@ -8,7 +8,8 @@ import {and, desc, eq, isNull, ne} from 'drizzle-orm'
 import {users, type UserRow} from '../../accounts/tables'
 import type {Db} from '../../db/database'
 import {notFound} from '../../http/problem'
-import {yearsOf} from '../../sales/membership/years'
+import {linkedCardOf, yearsOf} from '../../sales/membership/years'
+import {isRefunding} from '../../sales/payments/records'
 import {payments, policies, type PaymentRow, type PolicyRow} from '../../sales/tables'
 import {vehicles} from '../../vehicles/tables'
 import {presentActivity, type Store} from '../activity'
@@ -21,13 +22,13 @@ export function presentAccount(user: UserRow): Buyer['account'] {
   return {name, email, memberNumber, createdAt: user.createdAt.toISOString()}
 }
 
-function presentPayment(payment: PaymentRow, language: Language): BuyerPayment {
+export function presentPayment(payment: PaymentRow, language: Language): BuyerPayment {
   const {id, orderId, status, failure, authorisationCode} = payment
   return {
     ...{id, orderId, status, failure, authorisationCode},
     description: inLanguage(payment.description, language),
     amountRsd: toDinars(payment.amountPara),
-    isUnsettled: payment.checkAt !== null,
+    isRefunding: isRefunding(payment),
     createdAt: payment.createdAt.toISOString(),
   }
 }
@@ -78,7 +79,7 @@ export async function readBuyer({db, now}: Store, id: string, language: Language
     id,
     account: user ? presentAccount(user) : null,
     membership: await membershipOf(db, id, belgradeDay(now())),
-    linkedCard: null,
+    linkedCard: (await linkedCardOf(db, id))?.cardNumber ?? null,
     plates: owned.map(({plate}) => plate),
     policies: held.map((policy) => presentPolicy(policy, language)),
     payments: paid.map((payment) => presentPayment(payment, language)),

@@ -4,7 +4,7 @@ import {refusal} from '../../refusal'
 import {dayField} from '../fields'
 import {PAYMENT_PURPOSES} from '../payments'
 
-export const SALES_EXPORTS = ['payments', 'policies'] as const
+export const SALES_EXPORTS = ['payments', 'policies', 'members'] as const
 
 /** Days in Belgrade, both included. */
 export const dayRangeSchema = z.object({from: dayField, to: dayField}).check(

@@ -2,6 +2,7 @@ import * as z from 'zod/mini'
 
 import {refusal} from '../../refusal'
 import {dayField, idField, instantField, typedText} from '../fields'
+import {memberNumberField} from '../memberCards'
 import {MEMBERSHIP_TIERS} from '../membershipTiers'
 import {PAYMENT_FAILURES, PAYMENT_STATUSES} from '../payments'
 import {POLICY_STATUSES} from '../policies'
@@ -52,15 +53,15 @@ export type FoundBuyer = z.infer<typeof foundBuyerSchema>
 export const foundBuyersSchema = z.object({buyers: z.array(foundBuyerSchema), hasMore: z.boolean()})
 export type FoundBuyers = z.infer<typeof foundBuyersSchema>
 
-const buyerPaymentSchema = z.object({
+export const buyerPaymentSchema = z.object({
   id: idField,
   orderId: z.string(),
   description: z.string(),
   amountRsd: z.number(),
   status: z.enum(PAYMENT_STATUSES),
   failure: z.nullable(z.enum(PAYMENT_FAILURES)),
-  /** The gateway is still being asked about it. */
-  isUnsettled: z.boolean(),
+  /** A refund is decided, and the gateway has not yet confirmed it. */
+  isRefunding: z.boolean(),
   authorisationCode: z.nullable(z.string()),
   createdAt: instantField,
 })
@@ -99,3 +100,14 @@ export const refundSchema = z.object({
     z.minLength(1, refusal('support.noReason', {sr: 'Наведите разлог.', en: 'Give the reason.'}))
   ),
 })
+
+export const cardSchema = z.object({memberNumber: memberNumberField})
+
+export const registerCardSchema = z.object({
+  memberNumber: z.string(),
+  name: z.string(),
+  tier: z.enum(MEMBERSHIP_TIERS),
+  validTo: dayField,
+  birthDate: z.nullable(z.string()),
+})
+export type RegisterCard = z.infer<typeof registerCardSchema>
