@@ -155,6 +155,8 @@ for (const [language, colorScheme, largeText] of [
       ['/insurance/buy/travel-plus', 'total-price'],
       ['/insurance/policies', 'policy-retry'],
       [`/insurance/policies/${paid.policyId}`, 'policy-certificate'],
+      [`/insurance/policies/${paid.policyId}/claim`, 'claim-mail'],
+      ['/account/about', 'company-insurer'],
       [`/payment/${refused.paymentId}`, 'payment-retry'],
       ['/membership', 'member-qr'],
     ]) {

@@ -1,8 +1,8 @@
 import {expect, test} from 'vitest'
 
 import {
+  duplicates,
   endingPolicies,
-  overlappingPolicy,
   policyStanding,
   unpaidAttempt,
   validPolicies,
@@ -32,28 +32,32 @@ test.each([
 test.each(['pending', 'failed', 'cancelled'] as const)('a %s policy covers nothing', (status) => {
   expect(policyStanding({...held, status}, '2026-06-01')).toBe(status)
   expect(validPolicies([{...held, status}], '2026-06-01')).toEqual([])
-  expect(overlappingPolicy(wanted, [{...held, status}])).toBeUndefined()
 })
 
 test.each(['Име Презимић', 'ime prezimic', 'Prezimić, Ime'])('%s is the same person', (name) => {
-  expect(overlappingPolicy({...wanted, insuredName: name}, [held])).toBe(held)
+  const person = {...held, category: 'personal', plate: null}
+  expect(duplicates({...person, insuredName: name}, person)).toBe(true)
+  expect(duplicates({...person, insuredName: `${name} Drugi`}, person)).toBe(false)
+})
+
+test('a car’s cover is the same in anyone’s name', () => {
+  expect(duplicates({...wanted, insuredName: 'Drugo Ime'}, held)).toBe(true)
 })
 
 test.each([
   {productId: 'glass'},
   {plate: 'SA045KL'},
-  {insuredName: 'Drugo Ime'},
   {startDate: '2027-02-01', endDate: '2028-02-01'},
 ])('%o is no second policy', (change) => {
-  expect(overlappingPolicy({...wanted, ...change}, [held])).toBeUndefined()
+  expect(duplicates({...wanted, ...change}, held)).toBe(false)
 })
 
 test('trips overlap on a single shared day', () => {
   const trip = {...held, category: 'travel', startDate: '2027-01-20'} as const
   const on = (day: string) => ({...trip, startDate: day, endDate: day})
-  expect(overlappingPolicy(on('2027-02-01'), [trip])).toBe(trip)
-  expect(overlappingPolicy(on('2027-02-02'), [trip])).toBeUndefined()
-  expect(overlappingPolicy(on('2027-01-19'), [trip])).toBeUndefined()
+  expect(duplicates(on('2027-02-01'), trip)).toBe(true)
+  expect(duplicates(on('2027-02-02'), trip)).toBe(false)
+  expect(duplicates(on('2027-01-19'), trip)).toBe(false)
 })
 
 test('a policy is ending for its last 30 days, the soonest first', () => {

@@ -31,19 +31,22 @@ export function renewedValidity(
     : {validFrom: today, validTo: addYear(today)}
 }
 
+const rankOf = ({tier}: Pick<Membership, 'tier'>): number =>
+  MEMBERSHIP_TIERS.findIndex((known) => known === tier)
+
 /**
  * Each year has the tier that it was paid at. A better one for the next year starts early, once
  * the running year is expiring, so that a timely renewal shows on the card at once.
  * `years` are oldest first; once they have all ended, the card keeps the last one's tier.
  */
-export function tierOn(
-  years: Pick<Membership, 'tier' | 'validTo'>[],
+export function tierOn<Tier extends string>(
+  years: {tier: Tier; validTo: Day}[],
   today: Day
-): Membership['tier'] | undefined {
+): Tier | undefined {
   const [running = years.at(-1), next] = years.filter(({validTo}) => validTo >= today)
   if (!running || !next) return running?.tier
   const isExpiring = daysBetween(today, running.validTo) <= MEMBERSHIP_EXPIRING_DAYS
-  const isUpgrade = MEMBERSHIP_TIERS.indexOf(next.tier) > MEMBERSHIP_TIERS.indexOf(running.tier)
+  const isUpgrade = rankOf(next) > rankOf(running)
   return isExpiring && isUpgrade ? next.tier : running.tier
 }
 

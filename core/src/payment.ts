@@ -5,19 +5,30 @@ export function isOpen({status}: Pick<Payment, 'status'>): boolean {
   return status === 'created' || status === 'approved'
 }
 
-export type PaymentStage = 'awaitingCard' | 'checking' | 'paid' | 'failed' | 'refunded'
+/** The server may still change it by itself. */
+export const isUnsettled = (payment: Pick<Payment, 'status' | 'refunding'>): boolean =>
+  isOpen(payment) || payment.refunding
+
+export type PaymentStage =
+  'awaitingCard' | 'checking' | 'paid' | 'failed' | 'refunding' | 'refunded' | 'unknown'
 
 /** What to tell the buyer. Only `awaitingCard` can be resumed or cancelled. */
-export function paymentStage(payment: Pick<Payment, 'status' | 'cardSubmitted'>): PaymentStage {
+export function paymentStage(
+  payment: Pick<Payment, 'status' | 'cardSubmitted'> & {refunding?: boolean}
+): PaymentStage {
   switch (payment.status) {
     case 'created':
       return payment.cardSubmitted ? 'checking' : 'awaitingCard'
     case 'approved':
       return 'checking'
     case 'captured':
-      return 'paid'
+      return payment.refunding ? 'refunding' : 'paid'
+    case 'failed':
+      return 'failed'
+    case 'refunded':
+      return 'refunded'
     default:
-      return payment.status
+      return 'unknown'
   }
 }
 

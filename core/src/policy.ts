@@ -1,6 +1,7 @@
 import {daysBetween, type Day} from './calendar'
+import {isKnown} from './contract/fields'
 import type {InsuranceCategory} from './contract/insuranceProducts'
-import type {Policy} from './contract/policies'
+import {POLICY_STATUSES, type Policy} from './contract/policies'
 import {refusal} from './refusal'
 import {coversTrip, type Period} from './policyPeriod'
 import {searchKey} from './script'
@@ -17,9 +18,11 @@ type Dated = Period & Pick<Policy, 'status'>
 export type Subject = Period & Pick<Policy, 'productId' | 'category' | 'insuredName' | 'plate'>
 
 /** The status, with `paid` split by whether the policy's period is ahead, running or over. */
-export type PolicyStanding = Exclude<Policy['status'], 'paid'> | 'upcoming' | 'valid' | 'ended'
+export type PolicyStanding =
+  Exclude<(typeof POLICY_STATUSES)[number], 'paid'> | 'upcoming' | 'valid' | 'ended' | 'unknown'
 
 export function policyStanding({status, startDate, endDate}: Dated, today: Day): PolicyStanding {
+  if (!isKnown(POLICY_STATUSES, status)) return 'unknown'
   if (status !== 'paid') return status
   if (today < startDate) return 'upcoming'
   return today > endDate ? 'ended' : 'valid'
@@ -55,14 +58,6 @@ export function duplicates(wanted: Subject, held: Subject): boolean {
     daysBetween(wanted.startDate, held.endDate) >= sharedDaysAllowed &&
     daysBetween(held.startDate, wanted.endDate) >= sharedDaysAllowed
   )
-}
-
-/** A paid policy for the same product and vehicle, or person, that shares days with the wanted one. */
-export function overlappingPolicy<P extends Subject & Dated>(
-  wanted: Subject,
-  policies: readonly P[]
-): P | undefined {
-  return policies.find((held) => held.status === 'paid' && duplicates(wanted, held))
 }
 
 /** An earlier try at the same purchase. Continuing it, not adding another, rules out paying both. */

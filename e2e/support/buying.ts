@@ -6,6 +6,8 @@ import {salesOf} from './sales'
 import {CLI, expect, shown} from './test'
 import {usersOf} from './users'
 
+const STAFF_TOKEN = 's'.repeat(32)
+
 export const test = base.extend({
   /** `{buy, visitBank}` on this worker's server. */
   sales: ({users}, use) => use(salesOf(users.callAs, fetch)),
@@ -15,10 +17,14 @@ export const test = base.extend({
     mkdirSync(testInfo.outputDir, {recursive: true})
     const NEXT_DAY_FILE = testInfo.outputPath('next-day')
     const clock = new URL('nextDay.mjs', import.meta.url).href
-    const {url, stop} = await startDemo(['--import', clock, CLI], {env: {NEXT_DAY_FILE}})
+    const {url, stop} = await startDemo(['--import', clock, CLI], {
+      env: {NEXT_DAY_FILE, STAFF_TOKEN},
+    })
     const users = usersOf((path, init) => fetch(url + path, init))
     const skipDay = () => writeFileSync(NEXT_DAY_FILE, '')
-    await use({url, skipDay, ...users, ...salesOf(users.callAs, fetch)})
+    const updateContent = (catalogue, items) =>
+      users.callAs({token: STAFF_TOKEN}, 'PATCH', `/staff/${catalogue}`, items)
+    await use({url, skipDay, updateContent, ...users, ...salesOf(users.callAs, fetch)})
     await stop()
   },
 })

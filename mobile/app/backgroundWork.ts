@@ -15,7 +15,8 @@ import {
 } from '@/stores/account/session'
 import {restoreShelved} from '@/stores/account/shelved'
 import {userDataSteps} from '@/stores/account/userData'
-import {discardCertificates} from '@/stores/buying/certificate'
+import {keepCertificates} from '@/stores/buying/certificate'
+import {startPaymentWatcher} from '@/stores/buying/paymentWatcher'
 import {keepReminders} from '@/stores/reminders/reminders'
 import {refreshConfig} from '@/stores/settings/config'
 import {followLanguage, useLanguageStore} from '@/stores/settings/language'
@@ -35,7 +36,8 @@ export function startBackgroundWork(): () => void {
   const config = {queryKey: ['config'], queryFn: refreshConfig, staleTime: 5 * MINUTE_MS}
   const stops = [
     followLanguage(),
-    discardCertificates(),
+    keepCertificates(),
+    startPaymentWatcher(),
     new QueryObserver(queryClient, config).subscribe(() => {}),
     new QueryObserver(queryClient, REVOCATION).subscribe(() => {}),
     watchForDeletion(),

@@ -6,7 +6,7 @@ import {documents} from './documents'
 import {help} from './help'
 import {history} from './history'
 import {home} from './home'
-import {insurance, policies} from './insurance'
+import {claim, insurance, policies} from './insurance'
 import {location} from './location'
 import {membership} from './membership'
 import {parking} from './parking'
@@ -22,6 +22,7 @@ export const TEXTS = {
   accident,
   account,
   cameras,
+  claim,
   common,
   documents,
   help,

@@ -9,6 +9,8 @@ export const insurance = defineTexts({
   travel: {sr: 'Путовање', en: 'Travel'},
   personal: {sr: 'Лично', en: 'Personal'},
   family: {sr: 'Породица', en: 'Family'},
+  other: {sr: 'Осигурање', en: 'Insurance'},
+  forOther: {sr: 'према условима', en: 'as in its terms'},
   forYear: {sr: 'годину дана', en: 'one year'},
   forTrip: {sr: `до ${MAX_TRIP_DAYS} дана`, en: `up to ${MAX_TRIP_DAYS} days`},
   from: {sr: 'од', en: 'from'},
@@ -17,6 +19,29 @@ export const insurance = defineTexts({
   coverage: {sr: 'Шта је покривено', en: 'What is covered'},
   exclusions: {sr: 'Шта није покривено', en: 'What is not covered'},
   terms: {sr: 'Услови осигурања', en: 'Policy terms'},
+  withdrawalDays: {sr: 'Број дана за одустанак', en: 'Days to withdraw'},
+  withdrawBeforeStart: {
+    sr: 'Од полисе можете да одустанете уз повраћај новца док осигурање не почне.',
+    en: 'You can withdraw for a full refund until the cover starts.',
+  },
+  withdrawWithin: {
+    sr: {
+      one: 'Од полисе можете да одустанете уз повраћај новца док осигурање не почне, или {{count}} дан од плаћања.',
+      few: 'Од полисе можете да одустанете уз повраћај новца док осигурање не почне, или {{count}} дана од плаћања.',
+      other:
+        'Од полисе можете да одустанете уз повраћај новца док осигурање не почне, или {{count}} дана од плаћања.',
+    },
+    en: {
+      one: 'You can withdraw for a full refund until the cover starts, or within {{count}} day of paying.',
+      other:
+        'You can withdraw for a full refund until the cover starts, or within {{count}} days of paying.',
+    },
+  },
+  noCompanies: {sr: 'Подаци још нису објављени', en: 'No details are published yet'},
+  updateToBuy: {
+    sr: 'Ажурирајте апликацију да бисте купили ову врсту осигурања.',
+    en: 'Update the app to buy this kind of insurance.',
+  },
   buy: {sr: 'Купи', en: 'Buy'},
   buyFor: {sr: 'Купи за {{price}}', en: 'Buy for {{price}}'},
   buyNamed: {sr: 'Купи: {{name}}', en: 'Buy {{name}}'},
@@ -42,6 +67,11 @@ export const insurance = defineTexts({
 
   insured: {sr: 'Осигураник', en: 'Insured person'},
   fullName: {sr: 'Име и презиме', en: 'Full name'},
+  nameOrCompany: {sr: 'Име и презиме или назив фирме', en: 'Full name or company'},
+  onePerson: {
+    sr: 'Полиса покрива једну особу. Остале осигурајте одмах после плаћања.',
+    en: 'A policy covers one person. Insure the others right after paying.',
+  },
   start: {sr: 'Почетак осигурања', en: 'Start of cover'},
   departure: {sr: 'Полазак', en: 'Departure'},
   return: {sr: 'Повратак', en: 'Return'},
@@ -63,6 +93,14 @@ export const policies = defineTexts({
   upcoming: {sr: 'Плаћена', en: 'Paid'},
   valid: {sr: 'Важи', en: 'Valid'},
   ended: {sr: 'Истекла', en: 'Expired'},
+  unknown: {sr: 'Статус непознат', en: 'Status unknown'},
+  unpaidShelf: {sr: 'Неплаћене', en: 'Unpaid'},
+  currentShelf: {sr: 'Тренутне', en: 'Current'},
+  futureShelf: {sr: 'Будуће', en: 'Future'},
+  pastShelf: {sr: 'Прошле', en: 'Past'},
+  trip: {sr: 'Путовање {{period}}', en: 'Trip {{period}}'},
+  anotherTraveller: {sr: 'Осигурај још једног путника', en: 'Insure another traveller'},
+  anotherPerson: {sr: 'Осигурај још једну особу', en: 'Insure another person'},
   number: {sr: 'Број полисе', en: 'Policy number'},
   validCount: {
     sr: {one: '{{count}} важећа', few: '{{count}} важеће', other: '{{count}} важећих'},
@@ -80,7 +118,23 @@ export const policies = defineTexts({
   browse: {sr: 'Погледај понуду', en: 'See what is on offer'},
   view: {sr: 'Прикажи полису', en: 'View the policy'},
   renew: {sr: 'Обнови полису', en: 'Renew the policy'},
-  certificate: {sr: 'Преузми полису (PDF)', en: 'Certificate (PDF)'},
+  certificate: {sr: 'Отвори полису (PDF)', en: 'Certificate (PDF)'},
+  shareCertificate: {sr: 'Подели полису', en: 'Share the certificate'},
+  withdraw: {sr: 'Одустани од полисе', en: 'Withdraw from the policy'},
+  withdrawUntil: {
+    sr: 'Уз повраћај целог износа, најкасније {{day}}',
+    en: 'With a full refund, until {{day}}',
+  },
+  withdrawTitle: {sr: 'Одустати од полисе?', en: 'Withdraw from this policy?'},
+  withdrawText: {
+    sr: 'Полиса одмах престаје да важи, а {{price}} враћамо на вашу картицу. Ово не може да се поништи.',
+    en: 'The policy ends at once, and {{price}} goes back to your card. This cannot be undone.',
+  },
+  tooLate: {
+    sr: 'Рок за одустанак у апликацији је прошао. За раскид полисе: {{contact}}.',
+    en: 'The time to withdraw in the app has passed. To end the policy, contact {{contact}}.',
+  },
+  yourInsurer: {sr: 'ваш осигуравач', en: 'your insurer'},
   receipt: {sr: 'Потврда о плаћању', en: 'Payment receipt'},
   giveUp: {sr: 'Одустани од куповине', en: 'Cancel the purchase'},
   giveUpTitle: {sr: 'Одустати од куповине?', en: 'Cancel this purchase?'},
@@ -88,4 +142,41 @@ export const policies = defineTexts({
     sr: 'Ништа неће бити наплаћено. Нову куповину можете да започнете кад год желите.',
     en: 'Nothing will be charged. You can start a new purchase at any time.',
   },
+})
+
+export const claim = defineTexts({
+  steps: {sr: 'Шта да урадите', en: 'What to do'},
+  danger: {
+    sr: 'Ако је неко у опасности, прво позовите 194 у Србији или 112 у иностранству.',
+    en: 'If anyone is in danger, first call 194 in Serbia or 112 abroad.',
+  },
+  photograph: {
+    sr: 'Фотографишите штету и место, и запишите податке других учесника. Крађу и пожар пријавите полицији.',
+    en: 'Photograph the damage and the scene, and note who else was involved. Report theft or fire to the police.',
+  },
+  beforeDoctor: {
+    sr: 'Ако није хитно, позовите пре одласка лекару.',
+    en: 'Unless it is urgent, call before you see a doctor.',
+  },
+  report: {
+    sr: 'Пријавите штету што пре, уз број полисе. Рок пише у условима.',
+    en: 'Report the claim as soon as you can, with the policy number. The terms give the deadline.',
+  },
+  noRepair: {
+    sr: 'Не поправљајте возило пре процене.',
+    en: 'Do not repair the vehicle before it is assessed.',
+  },
+  papers: {sr: 'Сачувајте све рачуне и налазе.', en: 'Keep every bill and report.'},
+  call: {sr: 'Позови', en: 'Call'},
+  callCenter: {sr: 'Позови оперативни центар', en: 'Call the operations center'},
+  callFromAbroad: {sr: 'Позови из иностранства', en: 'Call from abroad'},
+  write: {sr: 'Пријави е-поштом', en: 'Report by e-mail'},
+  notOpened: {
+    sr: 'Овај уређај то не може да отвори. Употребите број или адресу изнад.',
+    en: 'This device cannot open that. Use the number or address above.',
+  },
+  subject: {sr: 'Пријава штете, полиса {{number}}', en: 'Claim on policy {{number}}'},
+  when: {sr: 'Када и где се десило', en: 'When and where it happened'},
+  what: {sr: 'Шта се десило', en: 'What happened'},
+  phone: {sr: 'Мој телефон', en: 'My phone number'},
 })

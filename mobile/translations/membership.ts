@@ -12,6 +12,7 @@ export const membership = defineTexts({
   expired: {sr: 'Истекло', en: 'Expired'},
   chooseToJoin: {sr: 'Изаберите пакет', en: 'Choose a tier'},
   chooseToRenew: {sr: 'Пакет за следећу годину', en: 'Tier for the next year'},
+  paidAhead: {sr: 'Плаћено унапред', en: 'Paid ahead'},
   willLast: {sr: 'Важиће до {{day}}', en: 'Will be valid until {{day}}'},
   join: {sr: 'Учлани се', en: 'Join'},
   renew: {sr: 'Обнови чланство', en: 'Renew membership'},

@@ -11,6 +11,8 @@ export const payment = defineTexts({
     sr: 'Банка је одбила картицу. Новац није наплаћен, а ваши подаци су сачувани.',
     en: 'The bank declined the card. You were not charged, and your details are saved.',
   },
+  failedTitle: {sr: 'Плаћање није успело', en: 'The payment failed'},
+  failedText: {sr: 'Новац није наплаћен.', en: 'You were not charged.'},
   expiredTitle: {sr: 'Време за плаћање је истекло', en: 'The payment timed out'},
   expiredText: {
     sr: 'Новац није наплаћен, а ваши подаци су сачувани.',
@@ -32,6 +34,16 @@ export const payment = defineTexts({
   refundedText: {
     sr: 'Цео износ је враћен на картицу, па ова уплата више ништа не покрива.',
     en: 'The full amount went back to your card, so this payment no longer buys anything.',
+  },
+  refundingTitle: {sr: 'Повраћај је у току', en: 'The refund is on its way'},
+  refundingText: {
+    sr: 'Куповина је отказана. Јавићемо вам е-поштом када банка врати новац.',
+    en: 'The purchase is cancelled. We will e-mail you once the bank has returned the money.',
+  },
+  unknownTitle: {sr: 'Статус плаћања није познат', en: 'The payment’s status is unknown'},
+  unknownText: {
+    sr: 'Ова верзија апликације не уме да га прикаже. Ажурирајте је пре него што поново платите.',
+    en: 'This version of the app cannot show it. Update the app before you pay again.',
   },
   stillTrying: {sr: 'Покушавамо и даље.', en: 'We keep trying.'},
 
@@ -61,6 +73,30 @@ export const payment = defineTexts({
     sr: 'Куповина у апликацији тренутно није могућа.',
     en: 'Buying in the app is unavailable at present.',
   },
+  noInsurer: {
+    sr: 'Полисе тренутно нису у продаји у апликацији.',
+    en: 'Policies are not on sale in the app at present.',
+  },
+  newTermsTitle: {sr: 'Услови су промењени', en: 'The terms have changed'},
+  newTermsText: {
+    sr: 'Ништа није наплаћено. Ево шта се разликује од онога што сте прихватили.',
+    en: 'Nothing was charged. This is what differs from the terms you accepted.',
+  },
+  before: {sr: 'Било: {{line}}', en: 'Before: {{line}}'},
+  now: {sr: 'Сада: {{line}}', en: 'Now: {{line}}'},
+  removed: {sr: 'Уклоњено: {{line}}', en: 'Removed: {{line}}'},
+  added: {sr: 'Додато: {{line}}', en: 'Added: {{line}}'},
+  onlyTranslation: {
+    sr: 'Промењен је само редослед или текст на другом језику.',
+    en: 'Only the order, or the wording in another language, has changed.',
+  },
+  acceptNewTerms: {sr: 'Прихватам нове услове', en: 'I accept the new terms'},
+  newPeriodTitle: {sr: 'Чланство је у међувремену промењено', en: 'Your membership has changed'},
+  newPeriodText: {
+    sr: 'Можда је већ плаћено. Сада ништа није наплаћено, а с још једном уплатом важило би до {{day}}',
+    en: 'It may be paid already. Nothing was charged now, and one more payment would run until {{day}}.',
+  },
+  payUntil: {sr: 'Плати до {{day}}', en: 'Pay until {{day}}'},
   newPriceTitle: {sr: 'Цена је промењена', en: 'The price has changed'},
   newPriceText: {
     sr: 'Нова цена је {{price}}, уместо {{seen}}. Ништа није наплаћено.',
@@ -74,8 +110,8 @@ export const payment = defineTexts({
   },
   duplicateTitle: {sr: 'Већ имате ову полису', en: 'You already have this policy'},
   duplicateText: {
-    sr: 'Полиса {{number}} ({{period}}) већ покрива истог осигураника у том периоду.',
-    en: 'Policy {{number}} ({{period}}) already covers the same person in that period.',
+    sr: 'Полиса {{number}} ({{period}}) већ даје исто покриће у том периоду.',
+    en: 'Policy {{number}} ({{period}}) already gives the same cover in that period.',
   },
   buyAnyway: {sr: 'Ипак купи још једну', en: 'Buy another anyway'},
 })

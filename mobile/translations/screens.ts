@@ -30,6 +30,8 @@ export const screens = defineTexts({
   Purchase: {sr: 'Куповина полисе', en: 'Buy a policy'},
   Policies: {sr: 'Моје полисе', en: 'My policies'},
   Policy: {sr: 'Полиса', en: 'Policy'},
+  Claim: {sr: 'Пријава штете', en: 'Report a claim'},
+  About: {sr: 'О нама', en: 'About'},
   Payment: {sr: 'Плаћање', en: 'Payment'},
   Membership: {sr: 'Чланство', en: 'Membership'},
   Account: {sr: 'Налог', en: 'Account'},

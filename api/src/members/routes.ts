@@ -107,7 +107,7 @@ export const memberCards: Feature = (api, services) => {
     },
     async ({body}, reply) => {
       await links.use(body.token, (tx, {user: buyer, subject}) =>
-        linkOrRefuse({tx, buyer, now: now(), mail}, subject)
+        linkOrRefuse({tx, buyer, now: now(), mail, jobs: services.jobs}, subject)
       )
       return reply.code(204).send()
     }

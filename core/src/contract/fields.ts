@@ -28,6 +28,23 @@ export function typedText(maxLength: number): z.ZodMiniString<string> {
   )
 }
 
+/** One of the known words, or one that a later server has added. */
+export type Open<Known extends string> = Known | (string & {})
+
+/** For an answer that a phone must still read years from now. */
+export function openEnum<const Known extends string>(
+  known: readonly Known[]
+): z.ZodMiniType<Open<Known>> {
+  return z.union([z.enum(known), z.string()])
+}
+
+export function isKnown<Known extends string>(
+  known: readonly Known[],
+  word: string
+): word is Known {
+  return known.some((each) => each === word)
+}
+
 export const idField = z.uuid()
 export const latField = z.number().check(z.gte(-90), z.lte(90))
 export const lonField = z.number().check(z.gte(-180), z.lte(180))

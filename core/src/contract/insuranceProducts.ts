@@ -1,7 +1,9 @@
 import * as z from 'zod/mini'
 
+import {openEnum, type Open} from './fields'
+
 export const INSURANCE_CATEGORIES = ['vehicle', 'travel', 'personal', 'family'] as const
-export type InsuranceCategory = (typeof INSURANCE_CATEGORIES)[number]
+export type InsuranceCategory = Open<(typeof INSURANCE_CATEGORIES)[number]>
 
 export const productTierSchema = z.object({
   /** Unique within its product, in every language. */
@@ -34,7 +36,7 @@ export type ShownCover = z.infer<typeof shownCoverSchema>
 export const insuranceProductSchema = z.object({
   id: z.string(),
   name: z.string(),
-  category: z.enum(INSURANCE_CATEGORIES),
+  category: openEnum(INSURANCE_CATEGORIES),
   summary: z.string(),
   /** Products that cover the same thing word it identically, so lines compare by their text. */
   coverage: z.array(z.string()),

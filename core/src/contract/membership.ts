@@ -1,12 +1,13 @@
 import * as z from 'zod/mini'
 
-import {dayField, idField} from './fields'
+import {dayField, idField, openEnum} from './fields'
 import {MEMBERSHIP_TIERS} from './membershipTiers'
 
 export const MAX_YEARS_AHEAD = 50
+export const MEMBERSHIP_STATUSES = ['pending', 'active', 'expired'] as const
 
 export const tierPeriodSchema = z.object({
-  tier: z.enum(MEMBERSHIP_TIERS),
+  tier: openEnum(MEMBERSHIP_TIERS),
   validFrom: dayField,
   validTo: dayField,
 })
@@ -22,7 +23,7 @@ export const membershipSchema = z.object({
   holderName: z.string(),
   /** What the card's QR holds. Given with the first capture and kept for good. */
   memberNumber: z.nullable(z.string()),
-  tier: z.enum(MEMBERSHIP_TIERS),
+  tier: openEnum(MEMBERSHIP_TIERS),
   /** The start of the unbroken run of paid years. */
   validFrom: dayField,
   /** The last valid day. */
@@ -31,7 +32,7 @@ export const membershipSchema = z.object({
   periods: z._default(z.array(tierPeriodSchema), []),
   /** A card from the association's register is linked to the account. */
   cardLinked: z._default(z.boolean(), false),
-  status: z.enum(['pending', 'active', 'expired']),
+  status: openEnum(MEMBERSHIP_STATUSES),
   paymentId: z.nullable(idField),
 })
 export type Membership = z.infer<typeof membershipSchema>

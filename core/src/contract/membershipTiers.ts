@@ -1,11 +1,13 @@
 import * as z from 'zod/mini'
 
+import {openEnum} from './fields'
+
 export const MEMBERSHIP_TIERS = ['basic', 'plus', 'premium'] as const
 export type MembershipTierId = (typeof MEMBERSHIP_TIERS)[number]
 
 export const membershipTierSchema = z.object({
   /** What a membership and a payment call `tier`. */
-  id: z.enum(MEMBERSHIP_TIERS),
+  id: openEnum(MEMBERSHIP_TIERS),
   name: z.string(),
   summary: z.string(),
   /** For a year. */

@@ -1,6 +1,6 @@
 import * as z from 'zod/mini'
 
-import {dayField, idField, instantField} from './fields'
+import {dayField, idField, instantField, openEnum} from './fields'
 import {shownCoverSchema} from './insuranceProducts'
 import {MEMBERSHIP_TIERS} from './membershipTiers'
 import {problemSchema} from './problem'
@@ -47,15 +47,15 @@ export const paymentSchema = z.object({
   userId: idField,
   /** What the receipt, the bank and the buyer's e-mail call this payment. */
   orderId: z.string(),
-  purpose: z.enum(PAYMENT_PURPOSES),
+  purpose: openEnum(PAYMENT_PURPOSES),
   policyId: z.nullable(idField),
-  tier: z.nullable(z.enum(MEMBERSHIP_TIERS)),
+  tier: z.nullable(openEnum(MEMBERSHIP_TIERS)),
   amountRsd: z.number(),
   /** The gateway's own name for it; empty until the gateway has answered. */
   providerRef: z.string(),
-  status: z.enum(PAYMENT_STATUSES),
+  status: openEnum(PAYMENT_STATUSES),
   /** Why it failed. It stays on a payment whose money came too late and was refunded. */
-  failure: z.nullable(z.enum(PAYMENT_FAILURES)),
+  failure: z.nullable(openEnum(PAYMENT_FAILURES)),
   /** False while the card page is only open or abandoned. */
   cardSubmitted: z.boolean(),
   /** The buyer gave up the purchase, or a later one took its place: nothing asks to pay it. */

@@ -2,7 +2,7 @@ import * as z from 'zod/mini'
 
 import {refusal} from '../refusal'
 import {INSURED_NAME_MAX_LENGTH, insuredNameRefusal, normaliseName} from '../insuredName'
-import {dayField, idField, instantField, plateField, typedText} from './fields'
+import {dayField, idField, instantField, openEnum, plateField, typedText} from './fields'
 import {INSURANCE_CATEGORIES, shownCoverSchema} from './insuranceProducts'
 import {secondPolicyField, seenPriceField} from './payments'
 
@@ -71,14 +71,14 @@ export const policySchema = z.extend(shownCoverSchema, {
   id: idField,
   userId: idField,
   productId: z.string(),
-  category: z.enum(INSURANCE_CATEGORIES),
+  category: openEnum(INSURANCE_CATEGORIES),
   insuredName: z.string(),
   plate: z.nullable(z.string()),
   startDate: dayField,
   endDate: dayField,
   priceRsd: z.number(),
   /** `failed` can be paid again. `cancelled` with a policy number means refunded. */
-  status: z.enum(POLICY_STATUSES),
+  status: openEnum(POLICY_STATUSES),
   policyNumber: z.nullable(z.string()),
   /** The last day on which a paid one can be withdrawn. It may have passed. */
   withdrawUntil: z._default(z.nullable(dayField), null),

@@ -49,6 +49,7 @@ jest.mock(
   () => ({})
 )
 jest.mock('expo-file-system', () => require('./phone/files').fileSystem)
+jest.mock('expo-intent-launcher', () => require('./phone/files').intentLauncher)
 jest.mock('expo-sharing', () => require('./phone/files').sharing)
 jest.mock('expo-crypto', () => ({
   ...jest.requireActual('expo-crypto'),

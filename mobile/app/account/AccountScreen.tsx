@@ -22,6 +22,7 @@ const LINKS = {
   Policies: {icon: 'shield-check-outline'},
   Reminders: {icon: 'bell-outline'},
   Membership: {icon: 'card-account-details-outline'},
+  About: {icon: 'information-outline', tone: 'neutral'},
   ChangeName: {icon: 'account-outline', tone: 'neutral'},
   ChangeEmail: {icon: 'email-outline', tone: 'neutral'},
   ChangePassword: {icon: 'lock-outline', tone: 'neutral'},
@@ -55,6 +56,7 @@ export function AccountScreen(): ReactElement {
         <Link to="HelpHistory" />
         <Link to="Policies" />
         <Link to="Membership" />
+        <Link to="About" />
         <Link to="Reminders" />
       </RowList>
       <LanguageChoice />

@@ -5,7 +5,7 @@ import {useTranslation} from 'react-i18next'
 
 import {Comparison} from '@/components/buying/insurance/Comparison'
 import {useColumnsFit} from '@/components/buying/insurance/ComparisonRow'
-import {IfOnSale} from '@/components/buying/payment/IfOnSale'
+import {IfPoliciesOnSale} from '@/components/buying/payment/IfOnSale'
 import {Button} from '@/components/ui/Button'
 import {Loaded} from '@/components/ui/Loaded'
 import {Outcome} from '@/components/ui/Outcome'
@@ -56,14 +56,14 @@ export function CompareScreen(): ReactElement {
       scrolls={false}
       footer={
         columnsFit && (
-          <IfOnSale>
+          <IfPoliciesOnSale>
             <Inline>{buyButtons}</Inline>
-          </IfOnSale>
+          </IfPoliciesOnSale>
         )
       }
     >
       <Comparison products={compared} banner={<StaleBanner resource={products} />}>
-        {!columnsFit && <IfOnSale>{buyButtons}</IfOnSale>}
+        {!columnsFit && <IfPoliciesOnSale>{buyButtons}</IfPoliciesOnSale>}
         <SampleNotice />
       </Comparison>
     </Screen>

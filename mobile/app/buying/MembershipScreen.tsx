@@ -1,25 +1,31 @@
 import {useNavigation} from '@react-navigation/native'
-import type {MembershipTierId} from '@roadside/core/contract/membershipTiers'
-import {membershipStanding, renewedValidity} from '@roadside/core/membership'
+import {cardPeriods, membershipStanding} from '@roadside/core/membership'
 import {useState, type ReactElement} from 'react'
 import {useTranslation} from 'react-i18next'
 
+import {ReceiptAddress} from '@/components/account/ReceiptAddress'
+import {Companies} from '@/components/buying/Companies'
 import {TierChoice} from '@/components/buying/insurance/TierChoice'
 import {MemberCard} from '@/components/buying/membership/MemberCard'
+import {TierPeriods} from '@/components/buying/membership/TierPeriods'
 import {OpenPaymentNotice} from '@/components/buying/payment/OpenPaymentNotice'
 import {PayButton} from '@/components/buying/payment/PayButton'
+import {PaymentStatusButton} from '@/components/buying/payment/PaymentStatusButton'
 import {Total} from '@/components/buying/payment/Total'
 import {Bullet} from '@/components/ui/Bullet'
 import {Button} from '@/components/ui/Button'
 import {Card} from '@/components/ui/Card'
 import {Loaded} from '@/components/ui/Loaded'
 import {Outcome} from '@/components/ui/Outcome'
+import {Row, RowList} from '@/components/ui/Row'
 import {SampleNotice} from '@/components/ui/SampleNotice'
 import {Screen} from '@/components/ui/Screen'
 import {Text} from '@/components/ui/Text'
+import {useNextYear} from '@/hooks/buying/useNextYear'
+import {useOpenPayment} from '@/hooks/buying/useOpenPayment'
+import {useServerToday} from '@/hooks/buying/useServerToday'
 import {useFormat} from '@/hooks/useFormat'
 import {useResource} from '@/hooks/useResource'
-import {useToday} from '@/hooks/useToday'
 import {MEMBERSHIP_OFFERS, MY_MEMBERSHIP} from '@/lib/api/resources'
 import {useUser} from '@/stores/account/session'
 import {membershipOrder} from '@/stores/buying/orders'
@@ -29,25 +35,29 @@ export function MembershipScreen(): ReactElement {
   const format = useFormat()
   const navigation = useNavigation()
   const user = useUser()
-  const today = useToday()
+  const today = useServerToday()
   const offers = useResource(MEMBERSHIP_OFFERS)
   const membership = useResource(MY_MEMBERSHIP)
-  const [chosen, setChosen] = useState<MembershipTierId>()
+  const [chosen, setChosen] = useState<string>()
   const {kind} = membershipStanding(membership.data, today)
   const held = kind === 'guest' ? null : membership.data
+  const [running, ...later] = held ? cardPeriods(held, today) : []
+  const validTo = useNextYear(user ? membership.data : null)
+  const openId = useOpenPayment('membership')?.id
   const tiers = offers.data ?? []
-  const tier = tiers.find(({id}) => id === (chosen ?? membership.data?.tier)) ?? tiers[0]
+  const tier =
+    tiers.find(({id}) => id === (chosen ?? later.at(-1)?.tier ?? membership.data?.tier)) ?? tiers[0]
 
   // Until it is known whether the driver is a member, neither the button nor the date can be right.
-  const footer = tier && (!user || membership.data !== undefined) && (
+  const offer = tier && validTo && (
     <>
       <Total
         priceRsd={tier.priceRsd}
-        period={t('membership.willLast', {day: format.day(renewedValidity(held, today).validTo)})}
+        period={t('membership.willLast', {day: format.day(validTo)})}
       />
       {user ? (
         <PayButton
-          order={membershipOrder(tier.id, tier.priceRsd)}
+          order={membershipOrder(tier.id, tier.priceRsd, validTo)}
           label={t(held ? 'membership.renew' : 'membership.join')}
           icon="lock-outline"
           testID="membership-buy"
@@ -61,6 +71,12 @@ export function MembershipScreen(): ReactElement {
         />
       )}
     </>
+  )
+
+  const footer = openId ? (
+    <PaymentStatusButton paymentId={openId} testID="membership-payment" />
+  ) : (
+    offer
   )
 
   const choice = tier ? (
@@ -77,6 +93,8 @@ export function MembershipScreen(): ReactElement {
           <Bullet key={text} text={text} />
         ))}
       </Card>
+      <ReceiptAddress />
+      <Companies purpose="membership" />
       <SampleNotice />
     </>
   ) : (
@@ -90,15 +108,31 @@ export function MembershipScreen(): ReactElement {
         <Loaded resource={membership}>
           {() =>
             held &&
+            running &&
             kind !== 'guest' && (
-              <MemberCard
-                membership={held}
-                standing={kind}
-                tierName={tiers.find(({id}) => id === held.tier)?.name}
-              />
+              <>
+                <MemberCard membership={held} standing={kind} running={running} />
+                {later.length > 0 && (
+                  <Card testID="member-later">
+                    <Text variant="smallStrong">{t('membership.paidAhead')}</Text>
+                    <TierPeriods periods={later} />
+                  </Card>
+                )}
+              </>
             )
           }
         </Loaded>
+      )}
+      {!membership.data?.cardLinked && (
+        <RowList>
+          <Row
+            icon="card-account-details-outline"
+            tone="gold"
+            title={t('screens.LinkCard')}
+            onPress={() => navigation.navigate('LinkCard')}
+            testID="membership-link-card"
+          />
+        </RowList>
       )}
       {/* One banner about the connection is enough. */}
       {membership.failure ? tier && choice : <Loaded resource={offers}>{() => choice}</Loaded>}

@@ -3,6 +3,7 @@ import {useEffect, type ReactElement} from 'react'
 import {useTranslation} from 'react-i18next'
 
 import {SignInFirst} from '@/components/account/SignInFirst'
+import {Companies} from '@/components/buying/Companies'
 import {PolicySummary} from '@/components/buying/insurance/PolicySummary'
 import {FeeSummary} from '@/components/buying/membership/FeeSummary'
 import {CardPage} from '@/components/buying/payment/CardPage'
@@ -14,6 +15,7 @@ import {Notice} from '@/components/ui/Notice'
 import {Screen} from '@/components/ui/Screen'
 import {StaleBanner} from '@/components/ui/StaleBanner'
 import {usePayment} from '@/hooks/buying/usePayment'
+import {useServerToday} from '@/hooks/buying/useServerToday'
 import {useFailureText} from '@/hooks/useFailureText'
 import {useResource} from '@/hooks/useResource'
 import {MY_POLICIES} from '@/lib/api/resources'
@@ -26,6 +28,7 @@ function OwnPayment({id}: {id: string}): ReactElement {
   const navigation = useNavigation()
   const failureText = useFailureText()
   const {payment, stage, failure, isMissing, recheck} = usePayment(id)
+  const today = useServerToday()
   const policies = useResource(MY_POLICIES)
   const policy = policies.data?.find((held) => held.id === payment?.policyId)
   const checkout = useCardPage((asked) => (asked?.paymentId === id ? asked : null))
@@ -62,9 +65,10 @@ function OwnPayment({id}: {id: string}): ReactElement {
       )}
       {stage !== 'checking' && payment?.policyId && <StaleBanner resource={policies} />}
       <PaymentOutcome stage={stage} payment={payment} />
-      {policy && <PolicySummary policy={policy} />}
-      {payment?.tier && <FeeSummary tier={payment.tier} paymentId={id} />}
+      {policy && <PolicySummary policy={policy} today={today} />}
+      {payment?.tier && <FeeSummary tier={payment.tier} paymentId={id} stage={stage} />}
       {payment && <Receipt payment={payment} />}
+      {payment && <Companies purpose={payment.purpose} />}
     </Screen>
   )
 }

@@ -1,15 +1,21 @@
 import {useNavigation} from '@react-navigation/native'
+import type {Policy} from '@roadside/core/contract/policies'
 import {isUnpaid} from '@roadside/core/policy'
+import {policiesOnShelf, SHELVES, type Shelf} from '@roadside/core/policyShelves'
 import type {ReactElement} from 'react'
 import {useTranslation} from 'react-i18next'
 
 import {SignInFirst} from '@/components/account/SignInFirst'
 import {PayPolicyButton} from '@/components/buying/insurance/PayPolicyButton'
 import {PolicySummary} from '@/components/buying/insurance/PolicySummary'
+import {TripGroup} from '@/components/buying/insurance/TripGroup'
 import {Button} from '@/components/ui/Button'
 import {Loaded} from '@/components/ui/Loaded'
 import {Outcome} from '@/components/ui/Outcome'
 import {Screen} from '@/components/ui/Screen'
+import {Section} from '@/components/ui/Section'
+import {Stack} from '@/components/ui/Stack'
+import {useServerToday} from '@/hooks/buying/useServerToday'
 import {useResource} from '@/hooks/useResource'
 import {MY_POLICIES} from '@/lib/api/resources'
 import {openTab} from '@/lib/navigation/navigate'
@@ -19,7 +25,40 @@ export function PoliciesScreen(): ReactElement {
   const {t} = useTranslation()
   const navigation = useNavigation()
   const policies = useResource(MY_POLICIES)
+  const today = useServerToday()
   if (!useUser()) return <SignInFirst />
+
+  const summary = (policy: Policy): ReactElement => (
+    <PolicySummary
+      key={policy.id}
+      policy={policy}
+      today={today}
+      onOpen={() => navigation.navigate('Policy', {id: policy.id})}
+    >
+      {isUnpaid(policy) && <PayPolicyButton policy={policy} compact />}
+    </PolicySummary>
+  )
+
+  function section(shelf: Shelf, held: Policy[]): ReactElement | null {
+    const groups = policiesOnShelf(shelf, held, today)
+    if (groups.length === 0) return null
+    return (
+      <Section key={shelf} title={t(`policies.${shelf}Shelf`)}>
+        <Stack testID={`policies-${shelf}`}>
+          {groups.map((group) =>
+            group.length === 1 ? (
+              summary(group[0])
+            ) : (
+              <TripGroup key={group[0].id} trip={group[0]}>
+                {group.map(summary)}
+              </TripGroup>
+            )
+          )}
+        </Stack>
+      </Section>
+    )
+  }
+
   return (
     <Screen onPull={policies.refresh}>
       <Loaded resource={policies}>
@@ -33,15 +72,7 @@ export function PoliciesScreen(): ReactElement {
               <Button label={t('policies.browse')} onPress={() => openTab('Insurance')} />
             </Outcome>
           ) : (
-            held.map((policy) => (
-              <PolicySummary
-                key={policy.id}
-                policy={policy}
-                onOpen={() => navigation.navigate('Policy', {id: policy.id})}
-              >
-                {isUnpaid(policy) && <PayPolicyButton policy={policy} compact />}
-              </PolicySummary>
-            ))
+            SHELVES.map((shelf) => section(shelf, held))
           )
         }
       </Loaded>

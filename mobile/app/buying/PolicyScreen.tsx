@@ -4,17 +4,19 @@ import type {ReactElement} from 'react'
 import {useTranslation} from 'react-i18next'
 
 import {SignInFirst} from '@/components/account/SignInFirst'
+import {Companies} from '@/components/buying/Companies'
 import {CertificateButton} from '@/components/buying/insurance/CertificateButton'
 import {Cover} from '@/components/buying/insurance/Cover'
 import {Missing} from '@/components/buying/insurance/Missing'
 import {PayPolicyButton} from '@/components/buying/insurance/PayPolicyButton'
 import {PolicySummary} from '@/components/buying/insurance/PolicySummary'
+import {Withdrawal} from '@/components/buying/insurance/Withdrawal'
 import {GiveUpButton} from '@/components/buying/payment/GiveUpButton'
 import {Row, RowList} from '@/components/ui/Row'
 import {Screen} from '@/components/ui/Screen'
 import {StaleBanner} from '@/components/ui/StaleBanner'
+import {useServerToday} from '@/hooks/buying/useServerToday'
 import {useResource} from '@/hooks/useResource'
-import {useToday} from '@/hooks/useToday'
 import {MY_POLICIES} from '@/lib/api/resources'
 import {useParams} from '@/lib/navigation/navigate'
 import {useUser} from '@/stores/account/session'
@@ -22,7 +24,7 @@ import {useUser} from '@/stores/account/session'
 export function PolicyScreen(): ReactElement {
   const {t} = useTranslation()
   const navigation = useNavigation()
-  const today = useToday()
+  const today = useServerToday()
   const {id} = useParams<'Policy'>()
   const policies = useResource(MY_POLICIES)
   const policy = policies.data?.find((held) => held.id === id)
@@ -31,20 +33,30 @@ export function PolicyScreen(): ReactElement {
 
   const {productId, paymentId} = policy
   const isEnding = endingPolicies(policies.data ?? [], today).includes(policy)
+  const isHeld = policy.policyNumber !== null && policy.status !== 'cancelled'
   const footer = isUnpaid(policy) ? (
     <>
       <PayPolicyButton policy={policy} />
       <GiveUpButton path={`/policies/${policy.id}`} onDone={navigation.goBack} />
     </>
   ) : (
-    policy.status === 'paid' && <CertificateButton policy={policy} />
+    isHeld && <CertificateButton policy={policy} />
   )
   return (
     <Screen footer={footer} onPull={policies.refresh}>
       <StaleBanner resource={policies} />
-      <PolicySummary policy={policy} detailed />
+      <PolicySummary policy={policy} today={today} detailed />
       {policy.policyNumber && paymentId && (
         <RowList>
+          {isHeld && (
+            <Row
+              icon="lifebuoy"
+              tone="caution"
+              title={t('screens.Claim')}
+              onPress={() => navigation.navigate('Claim', {id: policy.id})}
+              testID="policy-claim"
+            />
+          )}
           {isEnding && (
             <Row
               icon="refresh"
@@ -63,6 +75,10 @@ export function PolicyScreen(): ReactElement {
         </RowList>
       )}
       <Cover of={policy} />
+      <Companies purpose="insurance" />
+      {policy.status === 'paid' && policy.endDate >= today && (
+        <Withdrawal policy={policy} today={today} />
+      )}
     </Screen>
   )
 }

@@ -3,11 +3,12 @@ import {closestProducts} from '@roadside/core/comparison'
 import {useState, type ReactElement} from 'react'
 import {useTranslation} from 'react-i18next'
 
+import {Companies} from '@/components/buying/Companies'
 import {Cover} from '@/components/buying/insurance/Cover'
 import {Missing} from '@/components/buying/insurance/Missing'
 import {ProductHeading} from '@/components/buying/insurance/ProductHeading'
 import {TierChoice} from '@/components/buying/insurance/TierChoice'
-import {IfOnSale} from '@/components/buying/payment/IfOnSale'
+import {IfPoliciesOnSale} from '@/components/buying/payment/IfOnSale'
 import {Button} from '@/components/ui/Button'
 import {Card} from '@/components/ui/Card'
 import {SampleNotice} from '@/components/ui/SampleNotice'
@@ -34,7 +35,7 @@ export function ProductScreen(): ReactElement {
   return (
     <Screen
       footer={
-        <IfOnSale>
+        <IfPoliciesOnSale>
           <Button
             label={t('insurance.buyFor', {price: format.money(tier.priceRsd)})}
             onPress={() =>
@@ -42,7 +43,7 @@ export function ProductScreen(): ReactElement {
             }
             testID="product-buy"
           />
-        </IfOnSale>
+        </IfPoliciesOnSale>
       }
     >
       <StaleBanner resource={products} />
@@ -66,6 +67,7 @@ export function ProductScreen(): ReactElement {
           testID="product-compare"
         />
       )}
+      <Companies purpose="insurance" />
       <SampleNotice />
     </Screen>
   )

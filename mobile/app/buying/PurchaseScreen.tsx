@@ -1,24 +1,44 @@
 import type {ReactElement} from 'react'
+import {useTranslation} from 'react-i18next'
 
+import {kindOf} from '@/components/buying/insurance/categories'
 import {Missing} from '@/components/buying/insurance/Missing'
+import {Outcome} from '@/components/ui/Outcome'
+import {Screen} from '@/components/ui/Screen'
 import {PurchaseForm} from '@/forms/buying/purchase/PurchaseForm'
 import {useResource} from '@/hooks/useResource'
 import {MY_POLICIES, PRODUCTS} from '@/lib/api/resources'
 import {useParams} from '@/lib/navigation/navigate'
 
-/** With a `policyId`, the form renews that policy. */
+/** With a `policyId`, the form renews that policy. With a `likeId`, it buys the same for another person. */
 export function PurchaseScreen(): ReactElement {
-  const {productId, tierName, policyId} = useParams<'Purchase'>()
+  const {t} = useTranslation()
+  const {productId, tierName, policyId, likeId} = useParams<'Purchase'>()
   const products = useResource(PRODUCTS)
-  const renewed = useResource(MY_POLICIES).data?.find(({id}) => id === policyId)
+  const policies = useResource(MY_POLICIES).data
+  const renewed = policies?.find(({id}) => id === policyId)
+  const like = policies?.find(({id}) => id === likeId)
   const product = products.data?.find(({id}) => id === productId)
   if (!product) return <Missing from={products} />
+  if (kindOf(product.category) === 'other') {
+    return (
+      <Screen>
+        <Outcome
+          icon="refresh"
+          title={product.name}
+          text={t('insurance.updateToBuy')}
+          testID="purchase-needs-update"
+        />
+      </Screen>
+    )
+  }
   return (
     <PurchaseForm
-      key={renewed?.id ?? product.id}
+      key={renewed?.id ?? like?.id ?? product.id}
       product={product}
       tierName={tierName}
       renewed={renewed}
+      like={like}
     />
   )
 }

@@ -25,6 +25,10 @@ export const LATER_SCREENS: Record<LaterRoute, () => ComponentType> = {
     (
       require('@/app/account/ChangePasswordScreen') as typeof import('@/app/account/ChangePasswordScreen')
     ).ChangePasswordScreen,
+  About: () =>
+    (require('@/app/buying/AboutScreen') as typeof import('@/app/buying/AboutScreen')).AboutScreen,
+  Claim: () =>
+    (require('@/app/buying/ClaimScreen') as typeof import('@/app/buying/ClaimScreen')).ClaimScreen,
   Compare: () =>
     (require('@/app/buying/CompareScreen') as typeof import('@/app/buying/CompareScreen'))
       .CompareScreen,

@@ -1,10 +1,13 @@
 import {useNavigation} from '@react-navigation/native'
+import {useEffect} from 'react'
 
 import {useSingleMutation} from '@/hooks/useSingleMutation'
 import {refreshResource} from '@/lib/api/resource'
 import {MEMBERSHIP_OFFERS, PRODUCTS} from '@/lib/api/resources'
+import {useUser} from '@/stores/account/session'
 import {openCardPage} from '@/stores/buying/cardPage'
 import type {Consent, Order} from '@/stores/buying/orders'
+import {watchPayment} from '@/stores/buying/paymentWatcher'
 import {paymentInTheWay, saleProblemOf} from '@/stores/buying/problems'
 import {refreshPurchases} from '@/stores/buying/refresh'
 
@@ -18,8 +21,8 @@ interface Attempt {
 /** What stopped the order, and the buyer's two answers to it. */
 export interface Obstacle {
   failure: Error
-  /** The price that the buyer last agreed to. */
-  seenRsd: number
+  /** What the buyer last agreed to. */
+  seen: Consent
   onAgree: (consent: Consent) => void
   onDismiss: () => void
 }
@@ -44,6 +47,7 @@ export function useCheckout(): CheckoutState {
   async function place({order, consent}: Attempt): Promise<void> {
     try {
       const checkout = await order.place(consent)
+      watchPayment(checkout.paymentId)
       // A driver who has gone to Help meanwhile is not pulled away to a bank.
       if (!navigation.isFocused()) return
       openCardPage(checkout)
@@ -63,12 +67,15 @@ export function useCheckout(): CheckoutState {
   }
 
   const {mutate, isPending, error, variables, reset} = useSingleMutation({mutationFn: place})
+  // What stopped a guest, or a session that had ended, does not stop whoever signs in.
+  const userId = useUser((user) => user?.id)
+  useEffect(() => void (userId && reset()), [userId, reset])
   return {
     start: (order) => mutate({order, consent: {}}),
     busy: isPending,
     obstacle: error && {
       failure: error,
-      seenRsd: variables.consent.priceRsd ?? variables.order.priceRsd,
+      seen: {...variables.order.seen, ...variables.consent},
       onAgree: (more) => mutate({...variables, consent: {...variables.consent, ...more}}),
       onDismiss: reset,
     },

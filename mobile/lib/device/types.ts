@@ -84,8 +84,17 @@ export interface CardPageProps {
   onLeave: () => void
 }
 
-export interface PdfViewer {
-  show: (fileName: string, bytes: Uint8Array<ArrayBuffer>) => Promise<void>
-  /** Removes every PDF that was shown. */
-  discardAll: () => void
+export type PdfBytes = Uint8Array<ArrayBuffer>
+export type ShowPdf = (fileName: string, bytes: PdfBytes) => Promise<void>
+
+/** The app's own PDFs, which outlast a restart. */
+export interface PdfFiles {
+  names: () => Promise<string[]>
+  keep: (fileName: string, bytes: PdfBytes) => Promise<void>
+  read: (fileName: string) => Promise<PdfBytes | undefined>
+  discard: (fileName: string) => Promise<void>
+  discardAll: () => Promise<void>
+  open: ShowPdf
+  /** Null where `open` already offers it. */
+  share: ShowPdf | null
 }

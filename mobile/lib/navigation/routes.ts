@@ -24,13 +24,15 @@ export type Routes = {
 
   Product: {id: string}
   Compare: {ids: string}
-  Purchase: {productId: string; tierName?: string; policyId?: string}
+  Purchase: {productId: string; tierName?: string; policyId?: string; likeId?: string}
   Policies: undefined
   Policy: {id: string}
+  Claim: {id: string}
   Payment: {id: string}
   Membership: undefined
 
   Account: undefined
+  About: undefined
   SignIn: undefined
   Register: undefined
   ForgotPassword: undefined
@@ -72,10 +74,12 @@ export const PATHS: Record<RouteName, string> = {
   Purchase: 'insurance/buy/:productId',
   Policies: 'insurance/policies',
   Policy: 'insurance/policies/:id',
+  Claim: 'insurance/policies/:id/claim',
   Payment: 'payment/:id',
   Membership: 'membership',
 
   Account: 'account',
+  About: 'account/about',
   SignIn: 'account/sign-in',
   Register: 'account/register',
   ForgotPassword: 'account/forgot',

@@ -1,82 +1,86 @@
 import type {Day} from '@roadside/core/calendar'
-import type {InsuranceCategory} from '@roadside/core/contract/insuranceProducts'
-import type {MembershipTierId} from '@roadside/core/contract/membershipTiers'
-import {checkoutSchema, type Checkout, type PaymentInput} from '@roadside/core/contract/payments'
+import type {InsuranceCategory, ShownCover} from '@roadside/core/contract/insuranceProducts'
+import {checkoutSchema, type Checkout} from '@roadside/core/contract/payments'
 import type {Policy, PolicyInput} from '@roadside/core/contract/policies'
-import {overlappingPolicy, unpaidAttempt, type Subject} from '@roadside/core/policy'
-import {movedPeriod, policyPeriod} from '@roadside/core/policyPeriod'
+import {unpaidAttempt} from '@roadside/core/policy'
+import {policyPeriod} from '@roadside/core/policyPeriod'
 
 import {command, request} from '@/lib/api/client'
 import {MY_POLICIES} from '@/lib/api/resources'
+import {newId} from '@/lib/device/id'
 
-/** What the buyer has agreed to since the first try. */
+/** What the buyer was shown, or has agreed to since. The server sells nothing else. */
 export interface Consent {
   priceRsd?: number
+  cover?: ShownCover
   startDate?: Day
+  /** A membership's last day. */
+  validTo?: Day
   secondPolicy?: boolean
 }
 
 /** Something to pay for. Placing it again never makes a second policy or a second open payment. */
 export interface Order {
-  /** The price that the buyer saw. */
-  priceRsd: number
-  place: (consent: Consent) => Promise<Checkout>
+  seen: Consent
+  /** `since` is what the buyer has agreed to since the first try. */
+  place: (since: Consent) => Promise<Checkout>
 }
 
-export class AlreadyInsured extends Error {
-  constructor(readonly policy: Policy) {
-    super('already-insured')
-  }
-}
-
-const openPayment = (body: PaymentInput): Promise<Checkout> =>
+const openPayment = (body: object): Promise<Checkout> =>
   request('/payments', checkoutSchema, {method: 'POST', body})
 
-export function membershipOrder(tier: MembershipTierId, seenRsd: number): Order {
-  return {
-    priceRsd: seenRsd,
-    place: ({priceRsd = seenRsd}) => openPayment({purpose: 'membership', tier, priceRsd}),
-  }
-}
+const payPolicy = (policyId: string, {secondPolicy = false}: Consent): Promise<Checkout> =>
+  openPayment({purpose: 'insurance', policyId, secondPolicy})
 
-// Asked afresh, because the first policy may have been bought on another phone.
-const heldPolicies = (): Promise<Policy[]> => request(MY_POLICIES.path, MY_POLICIES.schema)
-
-function refuseSecond(wanted: Subject & {id: string}, held: Policy[]): void {
-  const others = held.filter(({id}) => id !== wanted.id)
-  const paid = overlappingPolicy(wanted, others)
-  if (paid) throw new AlreadyInsured(paid)
+export function membershipOrder(tier: string, priceRsd: number, validTo: Day): Order {
+  const seen = {priceRsd, validTo}
+  return {seen, place: (since) => openPayment({purpose: 'membership', tier, ...seen, ...since})}
 }
 
 export function unpaidPolicyOrder(policy: Policy): Order {
-  const {id} = policy
   return {
-    priceRsd: policy.priceRsd,
-    async place({priceRsd, startDate, secondPolicy}) {
-      if (startDate && !secondPolicy) {
-        refuseSecond({...policy, ...movedPeriod(policy, startDate)}, await heldPolicies())
+    seen: {priceRsd: policy.priceRsd, cover: policy},
+    async place(since) {
+      const {priceRsd, startDate, cover} = since
+      const body = {priceRsd, startDate, termsVersion: cover?.termsVersion}
+      if (Object.values(body).some(Boolean)) {
+        await command(`/policies/${policy.id}`, {method: 'PATCH', body})
       }
-      if (priceRsd !== undefined || startDate) {
-        await command(`/policies/${id}`, {method: 'PATCH', body: {priceRsd, startDate}})
-      }
-      return openPayment({purpose: 'insurance', policyId: id})
+      return payPolicy(policy.id, since)
     },
   }
 }
 
+/** A policy that a form drew up and that never reached a card page. The form's next try rewrites it. */
+export interface Draft {
+  id?: string
+}
+
+type Wanted = Omit<PolicyInput, 'tierName'> & {plate: string | null; category: InsuranceCategory}
+
 export function newPolicyOrder(
-  input: PolicyInput & {id: string; plate: string | null},
-  category: InsuranceCategory
+  {category, ...input}: Wanted,
+  cover: ShownCover,
+  draft: Draft
 ): Order {
   return {
-    priceRsd: input.priceRsd,
-    async place({priceRsd = input.priceRsd, startDate = input.startDate, secondPolicy}) {
-      const held = await heldPolicies()
+    seen: {priceRsd: input.priceRsd, cover},
+    async place(since) {
+      const {priceRsd = input.priceRsd, startDate = input.startDate, secondPolicy = false} = since
+      const {tierName, termsVersion} = since.cover ?? cover
+      // Asked afresh, because another phone may have paid, cancelled or tried the same.
+      const held = await request(MY_POLICIES.path, MY_POLICIES.schema)
       const wanted = {...input, category, ...policyPeriod(category, {...input, startDate})}
-      if (!secondPolicy) refuseSecond(wanted, held)
-      const id = unpaidAttempt(wanted, held)?.id ?? input.id
-      await command('/policies', {method: 'POST', body: {...input, id, startDate, priceRsd}})
-      return openPayment({purpose: 'insurance', policyId: id})
+      const earlier =
+        unpaidAttempt(wanted, held) ??
+        held.find(
+          ({id, status, paymentId}) => id === draft.id && status === 'pending' && !paymentId
+        )
+      const id = earlier?.id ?? newId()
+      draft.id = id
+      const body = {...input, id, tierName, termsVersion, startDate, priceRsd, secondPolicy}
+      await command('/policies', {method: 'POST', body})
+      return payPolicy(id, since)
     },
   }
 }

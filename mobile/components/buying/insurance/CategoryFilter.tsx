@@ -1,7 +1,4 @@
-import {
-  INSURANCE_CATEGORIES,
-  type InsuranceCategory,
-} from '@roadside/core/contract/insuranceProducts'
+import {INSURANCE_CATEGORIES} from '@roadside/core/contract/insuranceProducts'
 import type {ReactElement} from 'react'
 import {useTranslation} from 'react-i18next'
 import {ScrollView, StyleSheet} from 'react-native'
@@ -9,7 +6,7 @@ import {ScrollView, StyleSheet} from 'react-native'
 import {Chip} from '@/components/ui/Chip'
 import {SPACE} from '@/styles/metrics'
 
-export type Filter = InsuranceCategory | 'all'
+export type Filter = (typeof INSURANCE_CATEGORIES)[number] | 'all'
 const FILTERS: Filter[] = ['all', ...INSURANCE_CATEGORIES]
 
 interface Props {

@@ -13,7 +13,7 @@ import {CORNER, SPACE} from '@/styles/metrics'
 import {themedStyles} from '@/styles/theme'
 import type {TextVariant} from '@/styles/typography'
 
-import {CATEGORY_LOOKS, durationKey} from './categories'
+import {categoryLook, durationKey} from './categories'
 import {ComparisonRow, useColumnsFit} from './ComparisonRow'
 
 function Mark({covered, text}: {covered: boolean; text: string}): ReactElement {
@@ -71,7 +71,7 @@ export function Comparison({products, banner, children}: Props): ReactElement {
         <Inline align="flex-start" style={styles.names}>
           {products.map(({id, name, category}) => (
             <Stack key={id} gap="xs" align="center" fill testID="comparison-name">
-              <IconSquare {...CATEGORY_LOOKS[category]} size={32} />
+              <IconSquare {...categoryLook(category)} size={32} />
               <Text variant="label" centered>
                 {name}
               </Text>

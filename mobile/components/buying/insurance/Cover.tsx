@@ -10,10 +10,10 @@ import {Terms} from './Terms'
 
 interface Props {
   /** A product, or the policy that was sold from one. */
-  of: Pick<InsuranceProduct, 'coverage' | 'exclusions' | 'terms'>
+  of: Pick<InsuranceProduct, 'coverage' | 'exclusions' | 'terms' | 'withdrawalDays'>
 }
 
-export function Cover({of: {coverage, exclusions, terms}}: Props): ReactElement {
+export function Cover({of: {coverage, exclusions, terms, withdrawalDays}}: Props): ReactElement {
   const {t} = useTranslation()
   return (
     <>
@@ -33,7 +33,7 @@ export function Cover({of: {coverage, exclusions, terms}}: Props): ReactElement 
           </Card>
         </Section>
       )}
-      <Terms terms={terms} />
+      <Terms terms={terms} withdrawalDays={withdrawalDays} />
     </>
   )
 }

@@ -3,8 +3,7 @@ import type {ReactElement} from 'react'
 import {useTranslation} from 'react-i18next'
 
 import {PayButton} from '@/components/buying/payment/PayButton'
-import {Button} from '@/components/ui/Button'
-import {useShowPayment} from '@/hooks/buying/useShowPayment'
+import {PaymentStatusButton} from '@/components/buying/payment/PaymentStatusButton'
 import {unpaidPolicyOrder} from '@/stores/buying/orders'
 
 interface Props {
@@ -12,21 +11,12 @@ interface Props {
   compact?: boolean
 }
 
-/** The next step for an unpaid policy. An open payment is looked at first: the bank may have it. */
+/** The next step for an unpaid policy. */
 export function PayPolicyButton({policy, compact}: Props): ReactElement {
   const {t} = useTranslation()
-  const showPayment = useShowPayment()
   const {status, paymentId} = policy
   if (status === 'pending' && paymentId) {
-    return (
-      <Button
-        label={t('payment.status')}
-        icon="credit-card-clock-outline"
-        compact={compact}
-        onPress={() => showPayment(paymentId)}
-        testID="policy-payment"
-      />
-    )
+    return <PaymentStatusButton paymentId={paymentId} compact={compact} testID="policy-payment" />
   }
   return (
     <PayButton

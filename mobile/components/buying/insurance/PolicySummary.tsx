@@ -1,4 +1,5 @@
 import type {Policy} from '@roadside/core/contract/policies'
+import type {Day} from '@roadside/core/calendar'
 import {policyStanding, type PolicyStanding} from '@roadside/core/policy'
 import type {ReactElement, ReactNode} from 'react'
 import {useTranslation} from 'react-i18next'
@@ -11,7 +12,6 @@ import {Inline} from '@/components/ui/Stack'
 import {Text} from '@/components/ui/Text'
 import {Touchable} from '@/components/ui/Touchable'
 import {useFormat} from '@/hooks/useFormat'
-import {useToday} from '@/hooks/useToday'
 import {SPACE} from '@/styles/metrics'
 import type {Tone} from '@/styles/palette'
 import {useTextScale} from '@/styles/typography'
@@ -23,10 +23,12 @@ const TONES: Record<PolicyStanding, Tone> = {
   upcoming: 'note',
   valid: 'good',
   ended: 'neutral',
+  unknown: 'neutral',
 }
 
 interface Props {
   policy: Policy
+  today: Day
   /** Adds the limit and the price. */
   detailed?: boolean
   onOpen?: () => void
@@ -34,10 +36,10 @@ interface Props {
   children?: ReactNode
 }
 
-export function PolicySummary({policy, detailed, onOpen, children}: Props): ReactElement {
+export function PolicySummary({policy, today, detailed, onOpen, children}: Props): ReactElement {
   const {t} = useTranslation()
   const format = useFormat()
-  const standing = policyStanding(policy, useToday())
+  const standing = policyStanding(policy, today)
   const Facts = onOpen ? Touchable : View
   return (
     <Card stripe={onOpen && TONES[standing]}>

@@ -6,18 +6,18 @@ import {IconSquare} from '@/components/ui/Icon'
 import {Inline, Stack} from '@/components/ui/Stack'
 import {Text} from '@/components/ui/Text'
 
-import {CATEGORY_LOOKS, durationKey} from './categories'
+import {categoryLook, durationKey, kindOf} from './categories'
 
 export function ProductHeading({product}: {product: InsuranceProduct}): ReactElement {
   const {t} = useTranslation()
   const {name, category} = product
   return (
     <Inline gap="md">
-      <IconSquare {...CATEGORY_LOOKS[category]} />
+      <IconSquare {...categoryLook(category)} />
       <Stack gap="none" fill>
         <Text variant="strong">{name}</Text>
         <Text variant="small" ink="soft">
-          {t(`insurance.${category}`)} · {t(durationKey(category))}
+          {t(`insurance.${kindOf(category)}`)} · {t(durationKey(category))}
         </Text>
       </Stack>
     </Inline>

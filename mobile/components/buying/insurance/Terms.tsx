@@ -8,8 +8,13 @@ import {Text} from '@/components/ui/Text'
 import {Touchable} from '@/components/ui/Touchable'
 import {SPACE} from '@/styles/metrics'
 
+interface Props {
+  terms: string
+  withdrawalDays: number
+}
+
 /** The terms, folded until asked for. */
-export function Terms({terms}: {terms: string}): ReactElement {
+export function Terms({terms, withdrawalDays}: Props): ReactElement {
   const {t} = useTranslation()
   const [open, setOpen] = useState(false)
   return (
@@ -26,6 +31,10 @@ export function Terms({terms}: {terms: string}): ReactElement {
       {open && (
         <Text variant="small" selectable style={{paddingBottom: SPACE.lg}} testID="terms-text">
           {terms}
+          {'\n\n'}
+          {withdrawalDays > 0
+            ? t('insurance.withdrawWithin', {count: withdrawalDays})
+            : t('insurance.withdrawBeforeStart')}
         </Text>
       )}
     </Card>

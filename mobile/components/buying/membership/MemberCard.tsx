@@ -1,4 +1,10 @@
-import type {Membership} from '@roadside/core/contract/membership'
+import {companyIn} from '@roadside/core/companies'
+import {isKnown} from '@roadside/core/contract/fields'
+import {
+  MEMBERSHIP_STATUSES,
+  type Membership,
+  type TierPeriod,
+} from '@roadside/core/contract/membership'
 import type {MembershipStanding} from '@roadside/core/membership'
 import type {ReactElement} from 'react'
 import {useTranslation} from 'react-i18next'
@@ -8,7 +14,10 @@ import QRCode from 'react-native-qrcode-svg'
 import {Badge} from '@/components/ui/Badge'
 import {Inline, Stack} from '@/components/ui/Stack'
 import {Text} from '@/components/ui/Text'
+import {useTierName} from '@/hooks/buying/useTierName'
 import {useFormat} from '@/hooks/useFormat'
+import {useResource} from '@/hooks/useResource'
+import {COMPANIES} from '@/lib/api/resources'
 import {CORNER, SPACE} from '@/styles/metrics'
 import {PALETTES} from '@/styles/palette'
 import {themedStyles} from '@/styles/theme'
@@ -19,14 +28,17 @@ import {STANDING_TONES} from './standingTones'
 interface Props {
   membership: Membership
   standing: Exclude<MembershipStanding['kind'], 'guest'>
-  tierName: string | undefined
+  /** The tier that holds today, with its own last day. */
+  running: TierPeriod
 }
 
-export function MemberCard({membership, standing, tierName}: Props): ReactElement {
+export function MemberCard({membership, standing, running}: Props): ReactElement {
   const {t} = useTranslation()
   const styles = useStyles()
   const format = useFormat()
-  const {holderName, memberNumber, validTo} = membership
+  const {holderName, memberNumber, status} = membership
+  const tierName = useTierName()
+  const association = companyIn(useResource(COMPANIES).data, 'association')
   const line = (
     label: string,
     value: string,
@@ -48,20 +60,22 @@ export function MemberCard({membership, standing, tierName}: Props): ReactElemen
         <Text variant="label" style={styles.gold}>
           {t('membership.card')}
         </Text>
-        <Badge
-          label={t(`membership.${standing}`)}
-          tone={STANDING_TONES[standing]}
-          testID="member-standing"
-        />
+        {isKnown(MEMBERSHIP_STATUSES, status) && (
+          <Badge
+            label={t(`membership.${standing}`)}
+            tone={STANDING_TONES[standing]}
+            testID="member-standing"
+          />
+        )}
       </Inline>
       <Text variant="heading" style={styles.ink}>
         {holderName}
       </Text>
       <Inline spread wrap align="flex-end" gap="md">
         <Stack gap="sm" style={{flexBasis: 100 * useTextScale(), flexGrow: 1}}>
-          {tierName && line(t('insurance.tier'), tierName, 'strong', 'member-tier')}
+          {line(t('insurance.tier'), tierName(running.tier), 'strong', 'member-tier')}
           {line(t('membership.number'), memberNumber ?? '', 'figure', 'member-number')}
-          {line(t('membership.validTo'), format.day(validTo), 'strong', 'member-valid-to')}
+          {line(t('membership.validTo'), format.day(running.validTo), 'strong', 'member-valid-to')}
         </Stack>
         {memberNumber && (
           <View
@@ -75,6 +89,11 @@ export function MemberCard({membership, standing, tierName}: Props): ReactElemen
           </View>
         )}
       </Inline>
+      {association && (
+        <Text variant="caption" style={styles.ink} testID="member-issuer">
+          {[association.name, association.supportPhone].filter(Boolean).join(' · ')}
+        </Text>
+      )}
     </Stack>
   )
 }

@@ -6,19 +6,20 @@ import {useTranslation} from 'react-i18next'
 import {DateField} from '@/components/date/DateField'
 import {Confirm} from '@/components/ui/Confirm'
 import type {Obstacle} from '@/hooks/buying/useCheckout'
+import {useServerToday} from '@/hooks/buying/useServerToday'
 import {useFormat} from '@/hooks/useFormat'
-import {useToday} from '@/hooks/useToday'
-import {AlreadyInsured} from '@/stores/buying/orders'
 import {saleProblemOf} from '@/stores/buying/problems'
 
+import {ChangedTerms} from './ChangedTerms'
 import {SaleFailure} from './SaleFailure'
 
 type Answers = Pick<Obstacle, 'onAgree' | 'onDismiss'>
 
 function NewDateQuestion({onAgree, onDismiss}: Answers): ReactElement {
   const {t} = useTranslation()
-  const today = useToday()
-  const [startDate, setStartDate] = useState(today)
+  const today = useServerToday()
+  const [chosen, setStartDate] = useState<string>()
+  const startDate = chosen ?? today
   const error =
     dayField.safeParse(startDate).error?.issues[0]?.message ?? startRefusal(startDate, today)
   return (
@@ -44,19 +45,18 @@ function NewDateQuestion({onAgree, onDismiss}: Answers): ReactElement {
 }
 
 /** A question where the buyer's answer lets the order go on, and otherwise the reason it cannot. */
-export function CheckoutObstacle({failure, seenRsd, onAgree, onDismiss}: Obstacle): ReactElement {
+export function CheckoutObstacle({failure, seen, onAgree, onDismiss}: Obstacle): ReactElement {
   const {t} = useTranslation()
   const format = useFormat()
   const problem = saleProblemOf(failure)
 
-  if (failure instanceof AlreadyInsured) {
-    const {policy} = failure
+  if (problem?.type === '/problems/already-insured') {
     return (
       <Confirm
         title={t('payment.duplicateTitle')}
         text={t('payment.duplicateText', {
-          number: policy.policyNumber ?? '',
-          period: format.period(policy),
+          number: problem.policyNumber,
+          period: format.period(problem),
         })}
         confirmLabel={t('payment.buyAnyway')}
         tone="caution"
@@ -65,15 +65,42 @@ export function CheckoutObstacle({failure, seenRsd, onAgree, onDismiss}: Obstacl
       />
     )
   }
-  if (problem?.type === '/problems/price-changed') {
+  if (problem?.type === '/problems/price-changed' && seen.priceRsd) {
     const price = format.money(problem.priceRsd)
     return (
       <Confirm
         title={t('payment.newPriceTitle')}
-        text={t('payment.newPriceText', {price, seen: format.money(seenRsd)})}
+        text={t('payment.newPriceText', {price, seen: format.money(seen.priceRsd)})}
         confirmLabel={t('payment.payPrice', {price})}
         tone="brand"
         onConfirm={() => onAgree({priceRsd: problem.priceRsd})}
+        onCancel={onDismiss}
+      />
+    )
+  }
+  if (problem?.type === '/problems/terms-changed' && seen.cover) {
+    return (
+      <Confirm
+        title={t('payment.newTermsTitle')}
+        text={t('payment.newTermsText')}
+        confirmLabel={t('payment.acceptNewTerms')}
+        tone="brand"
+        onConfirm={() => onAgree({cover: problem.cover})}
+        onCancel={onDismiss}
+      >
+        <ChangedTerms seen={seen.cover} offered={problem.cover} />
+      </Confirm>
+    )
+  }
+  if (problem?.type === '/problems/period-changed') {
+    const day = format.day(problem.validTo)
+    return (
+      <Confirm
+        title={t('payment.newPeriodTitle')}
+        text={t('payment.newPeriodText', {day})}
+        confirmLabel={t('payment.payUntil', {day})}
+        tone="caution"
+        onConfirm={() => onAgree({validTo: problem.validTo})}
         onCancel={onDismiss}
       />
     )

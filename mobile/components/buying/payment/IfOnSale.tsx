@@ -1,7 +1,10 @@
+import {companyIn} from '@roadside/core/companies'
 import type {ReactNode} from 'react'
 import {useTranslation} from 'react-i18next'
 
 import {Notice} from '@/components/ui/Notice'
+import {useResource} from '@/hooks/useResource'
+import {COMPANIES} from '@/lib/api/resources'
 import {useConfig} from '@/stores/settings/config'
 
 /** Around a control that buys. A server with no card gateway gets a sentence in its place. */
@@ -9,4 +12,12 @@ export function IfOnSale({children}: {children: ReactNode}): ReactNode {
   const {t} = useTranslation()
   if (useConfig().purchasesAvailable) return children
   return <Notice text={t('payment.unavailable')} testID="purchases-unavailable" />
+}
+
+/** A policy also needs an insurer. Until that is known either way, the server has the say. */
+export function IfPoliciesOnSale({children}: {children: ReactNode}): ReactNode {
+  const {t} = useTranslation()
+  const companies = useResource(COMPANIES).data
+  if (!companies || companyIn(companies, 'insurer')) return <IfOnSale>{children}</IfOnSale>
+  return <Notice text={t('payment.noInsurer')} testID="purchases-unavailable" />
 }

@@ -1,4 +1,5 @@
-import type {Payment, PaymentFailure} from '@roadside/core/contract/payments'
+import {isKnown} from '@roadside/core/contract/fields'
+import {PAYMENT_FAILURES, type Payment, type PaymentFailure} from '@roadside/core/contract/payments'
 import type {PaymentStage} from '@roadside/core/payment'
 import type {ReactElement} from 'react'
 import {useTranslation} from 'react-i18next'
@@ -10,16 +11,26 @@ import {useFormat} from '@/hooks/useFormat'
 import type {Tone} from '@/styles/palette'
 import {usePalette} from '@/styles/theme'
 
-type Ending = Exclude<PaymentStage, 'failed'> | PaymentFailure
+type Ending = PaymentStage | PaymentFailure
 
 const LOOKS: Record<Ending, {icon: IconName; tone: Tone}> = {
   paid: {icon: 'check-circle-outline', tone: 'good'},
   refused: {icon: 'credit-card-remove-outline', tone: 'danger'},
+  failed: {icon: 'credit-card-remove-outline', tone: 'danger'},
   expired: {icon: 'timer-outline', tone: 'caution'},
   cancelled: {icon: 'cancel', tone: 'neutral'},
   awaitingCard: {icon: 'credit-card-outline', tone: 'caution'},
   checking: {icon: 'credit-card-clock-outline', tone: 'brand'},
   refunded: {icon: 'cash-refund', tone: 'note'},
+  refunding: {icon: 'cash-refund', tone: 'note'},
+  unknown: {icon: 'information-outline', tone: 'neutral'},
+}
+
+function endingOf({stage, payment}: Props): Ending {
+  if (stage !== 'failed') return stage
+  if (payment?.givenUp) return 'cancelled'
+  const failure = payment?.failure ?? ''
+  return isKnown(PAYMENT_FAILURES, failure) ? failure : 'failed'
 }
 
 interface Props {
@@ -32,7 +43,7 @@ export function PaymentOutcome({stage, payment}: Props): ReactElement {
   const {t} = useTranslation()
   const format = useFormat()
   const spinner = usePalette().brand.text
-  const ending = stage === 'failed' ? (payment?.failure ?? 'refused') : stage
+  const ending = endingOf({stage, payment})
   return (
     <View aria-live="polite">
       <Outcome

@@ -1,5 +1,10 @@
 import {addDays, daysBetween, type Day} from '@roadside/core/calendar'
-import {daysCovered, latestStart, latestTripEnd} from '@roadside/core/policyPeriod'
+import {
+  daysCovered,
+  latestStart,
+  latestTripEnd,
+  type PeriodRefusal,
+} from '@roadside/core/policyPeriod'
 import type {ReactElement} from 'react'
 import {useController, type Control} from 'react-hook-form'
 import {useTranslation} from 'react-i18next'
@@ -12,15 +17,20 @@ import {isDay, type PurchaseValues} from './schema'
 interface Props {
   control: Control<PurchaseValues>
   today: Day
+  /** Shown as soon as the dates are chosen, not only after Continue. */
+  refusal: PeriodRefusal | null
 }
 
-export function PeriodFields({control, today}: Props): ReactElement {
+export function PeriodFields({control, today, refusal}: Props): ReactElement {
   const {t} = useTranslation()
   const start = useController({control, name: 'startDate', rules: {deps: 'endDate'}})
   const end = useController({control, name: 'endDate'})
   const [startDate, endDate] = [start.field.value, end.field.value]
   const departure = isDay(startDate) ? startDate : today
   const count = isDay(endDate) ? daysCovered({startDate: departure, endDate}) : 0
+
+  const refusalOf = (field: PeriodRefusal['field']): string | undefined =>
+    refusal?.field === field ? refusal.message : undefined
 
   function changeStart(day: Day): void {
     // A departure moved past the return takes the trip along, at the same length.
@@ -38,7 +48,7 @@ export function PeriodFields({control, today}: Props): ReactElement {
         min={today}
         max={latestStart(today)}
         onChange={changeStart}
-        error={start.fieldState.error?.message}
+        error={refusalOf('startDate') ?? start.fieldState.error?.message}
         testID="purchase-start"
       />
       {endDate !== null && (
@@ -49,7 +59,7 @@ export function PeriodFields({control, today}: Props): ReactElement {
           min={departure}
           max={latestTripEnd(departure)}
           onChange={end.field.onChange}
-          error={end.fieldState.error?.message}
+          error={refusalOf('endDate') ?? end.fieldState.error?.message}
           testID="purchase-end"
         />
       )}

@@ -1,16 +1,19 @@
 import {useNavigation} from '@react-navigation/native'
-import {INSURED_NAME_MAX_LENGTH} from '@roadside/core/insuredName'
+import {coverOfTier} from '@roadside/core/coverChanges'
+import {coversOnePerson, INSURED_NAME_MAX_LENGTH} from '@roadside/core/insuredName'
 import {needsVehicle} from '@roadside/core/policy'
-import {policyPeriod} from '@roadside/core/policyPeriod'
+import {periodRefusal, policyPeriod} from '@roadside/core/policyPeriod'
 import {useRef, useState, type ReactElement} from 'react'
 import {Controller, useWatch} from 'react-hook-form'
 import {useTranslation} from 'react-i18next'
 import {Keyboard, type ScrollView} from 'react-native'
 
+import {ReceiptAddress} from '@/components/account/ReceiptAddress'
+import {Companies} from '@/components/buying/Companies'
 import {ProductHeading} from '@/components/buying/insurance/ProductHeading'
 import {TierChoice} from '@/components/buying/insurance/TierChoice'
 import {CheckoutObstacle} from '@/components/buying/payment/CheckoutObstacle'
-import {IfOnSale} from '@/components/buying/payment/IfOnSale'
+import {IfPoliciesOnSale} from '@/components/buying/payment/IfOnSale'
 import {Total} from '@/components/buying/payment/Total'
 import {Button} from '@/components/ui/Button'
 import {Card} from '@/components/ui/Card'
@@ -18,61 +21,68 @@ import {Screen} from '@/components/ui/Screen'
 import {Stack} from '@/components/ui/Stack'
 import {DiscardGuard} from '@/forms/DiscardGuard'
 import {FormTextField} from '@/forms/FormTextField'
-import {PlatePicker} from '@/forms/vehicles/PlatePicker'
+import {PlatePicker, type PlatePickerHandle} from '@/forms/vehicles/PlatePicker'
 import {useCheckout} from '@/hooks/buying/useCheckout'
+import {useServerToday} from '@/hooks/buying/useServerToday'
 import {useFormat} from '@/hooks/useFormat'
-import {useToday} from '@/hooks/useToday'
-import {newId} from '@/lib/device/id'
 import {useUser} from '@/stores/account/session'
-import {newPolicyOrder} from '@/stores/buying/orders'
+import {newPolicyOrder, type Draft} from '@/stores/buying/orders'
 
 import {PeriodFields} from './PeriodFields'
 import {isDay, type PurchaseValues} from './schema'
 import {TermsField} from './TermsField'
 import {usePurchaseForm, type Prefill} from './usePurchaseForm'
+import {useShownProduct} from './useShownProduct'
 
 export function PurchaseForm(prefill: Prefill): ReactElement {
-  const {product} = prefill
-  const {category, tiers} = product
   const {t} = useTranslation()
   const format = useFormat()
   const navigation = useNavigation()
   const user = useUser()
-  const today = useToday()
+  const today = useServerToday()
   const checkout = useCheckout()
   const scroll = useRef<ScrollView>(null)
-  // One id for the form's whole life, so that sending it twice makes one policy.
-  const [id] = useState(newId)
+  const picker = useRef<PlatePickerHandle>(null)
+  const detailsTop = useRef(0)
+  const [draft] = useState<Draft>({})
   const {control, handleSubmit, setValue, formState} = usePurchaseForm(prefill, today)
-  const [chosen, startDate, endDate] = useWatch({control, name: ['tier', 'startDate', 'endDate']})
+  const [chosen, startDate, endDate, isAccepted] = useWatch({
+    control,
+    name: ['tier', 'startDate', 'endDate', 'termsAccepted'],
+  })
+  const product = useShownProduct(prefill.product, isAccepted)
+  const {category, tiers} = product
   const tier = tiers[chosen]
-  const hasPeriod =
-    isDay(startDate) && (endDate === null || (isDay(endDate) && endDate >= startDate))
+  const hasDates = isDay(startDate) && (endDate === null || isDay(endDate))
+  const refusal = hasDates ? periodRefusal(category, {startDate, endDate}, today) : null
 
   function buy({insuredName, plate}: PurchaseValues): void {
     if (!tier) return
     Keyboard.dismiss()
-    const offer = {productId: product.id, tierName: tier.name, priceRsd: tier.priceRsd}
+    const offer = {productId: product.id, category, priceRsd: tier.priceRsd}
     checkout.start(
       newPolicyOrder(
-        {id, ...offer, insuredName, plate, startDate, endDate, termsAccepted: true},
-        category
+        {...offer, insuredName, plate, startDate, endDate, termsAccepted: true},
+        coverOfTier(product, tier),
+        draft
       )
     )
   }
-  // The name takes the focus by itself; every other field that can fail stands at the end.
-  const submit = (): void =>
+  // The name takes the focus by itself; every other field that can fail stands below it.
+  function submit(): void {
+    picker.current?.commit()
     void handleSubmit(buy, (errors) => {
-      if (!errors.insuredName) setTimeout(() => scroll.current?.scrollToEnd())
+      if (!errors.insuredName) scroll.current?.scrollTo({y: detailsTop.current})
     })()
+  }
 
   const footer = (
-    <IfOnSale>
+    <IfPoliciesOnSale>
       {checkout.obstacle && <CheckoutObstacle {...checkout.obstacle} />}
-      {tier && (
+      {tier && hasDates && !refusal && (
         <Total
           priceRsd={tier.priceRsd}
-          period={hasPeriod ? format.period(policyPeriod(category, {startDate, endDate})) : '–'}
+          period={format.period(policyPeriod(category, {startDate, endDate}))}
         />
       )}
       <Button
@@ -83,16 +93,17 @@ export function PurchaseForm(prefill: Prefill): ReactElement {
         onPress={user ? submit : () => navigation.navigate('SignIn')}
         testID="purchase-submit"
       />
-    </IfOnSale>
+    </IfPoliciesOnSale>
   )
 
+  // A change made while the order travels would be shown here, and not be bought.
+  const locked = {pointerEvents: checkout.busy ? 'none' : 'auto'} as const
   return (
     <Screen footer={footer} scrollRef={scroll}>
       <Card>
         <ProductHeading product={product} />
       </Card>
-      {/* A change made while the order travels would be shown here, and not be bought. */}
-      <Stack collapsable={false} style={{pointerEvents: checkout.busy ? 'none' : 'auto'}}>
+      <Stack collapsable={false} style={locked}>
         <TierChoice
           tiers={tiers}
           chosen={chosen}
@@ -103,25 +114,40 @@ export function PurchaseForm(prefill: Prefill): ReactElement {
           control={control}
           name="insuredName"
           label={t('insurance.insured')}
-          placeholder={t('insurance.fullName')}
+          placeholder={t(needsVehicle(category) ? 'insurance.nameOrCompany' : 'insurance.fullName')}
+          hint={coversOnePerson(category) ? t('insurance.onePerson') : undefined}
+          autoFocus={Boolean(prefill.like)}
           autoCapitalize="words"
           autoComplete="name"
           autoCorrect={false}
           maxLength={INSURED_NAME_MAX_LENGTH}
           testID="purchase-name"
         />
+      </Stack>
+      <Stack
+        collapsable={false}
+        style={locked}
+        onLayout={({nativeEvent}) => (detailsTop.current = nativeEvent.layout.y)}
+      >
         {needsVehicle(category) && (
           <Controller
             control={control}
             name="plate"
             render={({field, fieldState: {error}}) => (
-              <PlatePicker plate={field.value} onChange={field.onChange} error={error?.message} />
+              <PlatePicker
+                ref={picker}
+                plate={field.value}
+                onChange={field.onChange}
+                error={error?.message}
+              />
             )}
           />
         )}
-        <PeriodFields control={control} today={today} />
-        <TermsField control={control} terms={product.terms} />
+        <PeriodFields control={control} today={today} refusal={refusal} />
+        <TermsField control={control} product={product} />
       </Stack>
+      <ReceiptAddress />
+      <Companies purpose="insurance" />
       <DiscardGuard hasChanges={formState.isDirty} />
     </Screen>
   )

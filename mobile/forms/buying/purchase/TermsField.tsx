@@ -1,3 +1,4 @@
+import type {InsuranceProduct} from '@roadside/core/contract/insuranceProducts'
 import type {ReactElement} from 'react'
 import {useController, type Control} from 'react-hook-form'
 import {useTranslation} from 'react-i18next'
@@ -12,17 +13,17 @@ import type {PurchaseValues} from './schema'
 
 interface Props {
   control: Control<PurchaseValues>
-  terms: string
+  product: InsuranceProduct
 }
 
-export function TermsField({control, terms}: Props): ReactElement {
+export function TermsField({control, product}: Props): ReactElement {
   const {t} = useTranslation()
   const refusalText = useRefusalText()
   const {field, fieldState} = useController({control, name: 'termsAccepted'})
   const error = fieldState.error?.message
   return (
     <Stack gap="none">
-      <Terms terms={terms} />
+      <Terms terms={product.terms} withdrawalDays={product.withdrawalDays} />
       <Checkbox
         label={t('insurance.acceptTerms')}
         checked={field.value}

@@ -2,6 +2,7 @@ import type {Day} from '@roadside/core/calendar'
 import {dayField} from '@roadside/core/contract/fields'
 import type {InsuranceCategory} from '@roadside/core/contract/insuranceProducts'
 import {insuredNameField, TERMS_NOT_ACCEPTED} from '@roadside/core/contract/policies'
+import {holderRefusal} from '@roadside/core/insuredName'
 import {needsVehicle, VEHICLE_NEEDED} from '@roadside/core/policy'
 import {periodRefusal} from '@roadside/core/policyPeriod'
 import * as z from 'zod/mini'
@@ -25,10 +26,14 @@ export function purchaseSchema(
     (plate) => !!plate || !needsVehicle(category),
     VEHICLE_NEEDED
   )
+  const fitsCategory = z.superRefine<string>((name, context) => {
+    const message = context.issues.length === 0 && holderRefusal(category, name)
+    if (message) context.addIssue({code: 'custom', message})
+  })
   return z
     .object({
       tier: z.int(),
-      insuredName: insuredNameField,
+      insuredName: insuredNameField.check(fitsCategory),
       plate: z.nullable(z.string()).check(hasVehicle),
       startDate: dayField,
       endDate: z.nullable(dayField),

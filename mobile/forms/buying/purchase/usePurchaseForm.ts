@@ -18,38 +18,64 @@ export interface Prefill {
   product: InsuranceProduct
   tierName: string | undefined
   renewed: Policy | undefined
+  /** A policy to repeat for another person. */
+  like: Policy | undefined
 }
 
-export function usePurchaseForm(
-  {product: {category, tiers}, tierName, renewed}: Prefill,
+function usualDates(
+  {product, renewed, like}: Prefill,
   today: Day
-): UseFormReturn<PurchaseValues> {
+): Pick<PurchaseValues, 'startDate' | 'endDate'> {
+  const isTrip = coversTrip(product.category)
+  if (like && like.endDate >= today) {
+    return {
+      startDate: like.startDate < today ? today : like.startDate,
+      endDate: isTrip ? like.endDate : null,
+    }
+  }
+  const startDate = renewed ? renewalStart(renewed, today) : today
+  return {startDate, endDate: isTrip ? addDays(startDate, USUAL_TRIP_DAYS - 1) : null}
+}
+
+export function usePurchaseForm(prefill: Prefill, today: Day): UseFormReturn<PurchaseValues> {
+  const {product, tierName, renewed, like} = prefill
+  const {category, tiers} = product
   const displayName = useUser((user) => user?.displayName)
   const usualPlate = useUsualPlate()
-  const insuredName = renewed?.insuredName ?? displayName ?? ''
+  const insuredName = like ? '' : (renewed?.insuredName ?? displayName ?? '')
   const plate = needsVehicle(category) ? (renewed?.plate ?? usualPlate) : null
-  const startDate = renewed ? renewalStart(renewed, today) : today
+  const {startDate, endDate} = usualDates(prefill, today)
   const form = useForm<PurchaseValues>({
     resolver: standardSchemaResolver(purchaseSchema(category, today)),
     defaultValues: {
       tier: Math.max(
         0,
-        tiers.findIndex(({name}) => name === (renewed?.tierName ?? tierName))
+        tiers.findIndex(({name}) => name === ((renewed ?? like)?.tierName ?? tierName))
       ),
       insuredName,
       plate,
       startDate,
-      endDate: coversTrip(category) ? addDays(startDate, USUAL_TRIP_DAYS - 1) : null,
-      termsAccepted: false,
+      endDate,
+      // The buyer has just accepted these very terms.
+      termsAccepted: tiers.some(
+        ({termsVersion}) => termsVersion && termsVersion === like?.termsVersion
+      ),
     },
   })
 
   // Signing in midway brings a name and vehicles. They fill only what is still empty.
-  const {getValues, resetField} = form
+  const {getValues, getFieldState, resetField} = form
   useEffect(() => {
     if (insuredName && !getValues('insuredName'))
       resetField('insuredName', {defaultValue: insuredName})
     if (plate && !getValues('plate')) resetField('plate', {defaultValue: plate})
   }, [insuredName, plate, getValues, resetField])
+
+  // The server's date may arrive after the form has opened, and midnight may pass.
+  useEffect(() => {
+    if (getFieldState('startDate').isDirty) return
+    resetField('startDate', {defaultValue: startDate})
+    if (!getFieldState('endDate').isDirty) resetField('endDate', {defaultValue: endDate})
+  }, [startDate, endDate, getFieldState, resetField])
   return form
 }

@@ -1,0 +1,31 @@
+import type {Period} from '@roadside/core/policyPeriod'
+import type {ReactElement, ReactNode} from 'react'
+import {useTranslation} from 'react-i18next'
+
+import {Icon} from '@/components/ui/Icon'
+import {Inline, Stack} from '@/components/ui/Stack'
+import {Text} from '@/components/ui/Text'
+import {useFormat} from '@/hooks/useFormat'
+import {CORNER, SPACE} from '@/styles/metrics'
+import {usePalette} from '@/styles/theme'
+
+/** Around the policies of people who travel on the same days. */
+export function TripGroup({trip, children}: {trip: Period; children: ReactNode}): ReactElement {
+  const {t} = useTranslation()
+  const backgroundColor = usePalette().note.tint
+  return (
+    <Stack
+      gap="sm"
+      style={{padding: SPACE.sm, borderRadius: CORNER.card, backgroundColor}}
+      testID="trip-group"
+    >
+      <Inline>
+        <Icon name="airplane" size={20} ink="note" />
+        <Text variant="smallStrong" ink="note" fill>
+          {t('policies.trip', {period: useFormat().period(trip)})}
+        </Text>
+      </Inline>
+      {children}
+    </Stack>
+  )
+}
