@@ -4,6 +4,7 @@ import {
   doubleTextSize,
   expect,
   expectAccessible,
+  keepPicture,
   LOCATION_ALLOWED,
   shown,
   storeRecord,
@@ -13,11 +14,6 @@ const TILES = ['help', 'map', 'cameras', 'parking', 'insurance', 'membership', '
 const firstEvent = (page) => shown(page, 'home-event').first()
 const tileBoxes = (page) =>
   Promise.all(TILES.map((name) => shown(page, `tile-${name}`).boundingBox()))
-
-async function keepPicture(page, name) {
-  await page.evaluate(() => document.fonts.ready)
-  await page.screenshot({path: test.info().outputPath(`${name}.png`)})
-}
 
 async function expectAllTilesInView(page) {
   for (const name of TILES) await expect(shown(page, `tile-${name}`)).toBeInViewport({ratio: 1})

@@ -1,4 +1,13 @@
-import {expect, expectAccessible, lastSms, shown, test} from './support/test'
+import {
+  doubleTextSize,
+  expect,
+  expectAccessible,
+  keepPicture,
+  lastSms,
+  shown,
+  storeRecord,
+  test,
+} from './support/test'
 
 async function addPlate(page, plate) {
   await shown(page, 'plate-add').click()
@@ -68,3 +77,54 @@ test('"Another town" pays a day ticket when the list never loaded', async ({page
   await shown(page, 'sms-sent').click()
   await expect(shown(page, 'parking-session')).toContainText('Dnevna karta')
 })
+
+const LOOKS = [
+  {language: 'sr-Cyrl', width: 320, colorScheme: 'dark'},
+  {language: 'en', width: 390, largeText: true},
+  {language: 'sr-Latn', width: 390},
+]
+for (const {language, width, colorScheme, largeText} of LOOKS) {
+  test.describe(`${language}, ${width}`, () => {
+    test.use({viewport: {width, height: 844}, colorScheme})
+
+    test('an early hour is corrected from the reply, kept, and paid again from Home', async ({
+      page,
+    }) => {
+      await storeRecord(page, 'language', language)
+      await storeRecord(page, 'parking-town', 'nis')
+      await storeRecord(page, 'pins', [
+        {kind: 'crossing', id: 'horgos'},
+        {kind: 'camera', id: 'horgos-exit'},
+      ])
+      if (largeText) await doubleTextSize(page)
+      await page.clock.install({time: new Date('2027-03-05T06:40:00+01:00')})
+      await page.goto('/parking')
+      await page.getByTestId('parking-zone-+447700900181').click()
+      await keepPicture(page, 'zones')
+      await addPlate(page, 'NI123AB')
+      await expect(page.getByTestId('parking-warning')).toContainText('07:00')
+      await page.getByTestId('parking-pay').click()
+      await shown(page, 'sms-sent').click()
+      await keepPicture(page, 'session')
+
+      await shown(page, 'parking-set-end').click()
+      await shown(page, 'parking-end-time').fill('0800')
+      await keepPicture(page, 'end')
+      await shown(page, 'parking-end-save').click()
+      await shown(page, 'parking-history').click()
+      await expect(shown(page, 'parking-past')).toContainText(/06:40.*08:00/)
+      await expectAccessible(page)
+      await keepPicture(page, 'history')
+
+      await page.clock.fastForward('01:12:00')
+      await page.goto('/')
+      await expect(shown(page, 'now-parkAgain')).toContainText('210')
+      await expectAccessible(page)
+      await keepPicture(page, 'home')
+      await shown(page, 'home-crossing').scrollIntoViewIfNeeded()
+      await keepPicture(page, 'pins')
+      await shown(page, 'now-parkAgain-action').click()
+      expect(await lastSms(page)).toEqual({number: '+447700900181', text: 'NI123AB'})
+    })
+  })
+}

@@ -78,3 +78,8 @@ export async function expectAccessible(page) {
   const {violations} = await new AxeBuilder({page}).analyze()
   expect(violations.map(({id, nodes}) => [id, nodes.map(({html}) => html)])).toEqual([])
 }
+
+export async function keepPicture(page, name) {
+  await page.evaluate(() => document.fonts.ready)
+  await page.screenshot({path: test.info().outputPath(`${name}.png`)})
+}
