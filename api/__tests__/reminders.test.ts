@@ -7,6 +7,7 @@ import {addMembershipYear} from '../src/sales/membership/years'
 import {membershipYears, policies} from '../src/sales/tables'
 import {shopForFile} from './sales/shop'
 import {appForFile} from './support/app'
+import {PASSWORD} from './support/client'
 
 const shop = await shopForFile()
 
@@ -68,6 +69,17 @@ test('the mail is switched off in the account, or by its link without signing in
   await quiet.put('/me/reminders', {byMail: true})
   await on('2027-06-13')
   expect([subjects(quiet).length, subjects(annoyed).length]).toEqual([1, 1])
+})
+
+test('the mail stays off at a new address', async () => {
+  const member = await shop.newUser()
+  await member.put('/me/reminders', {byMail: false})
+  await member.put('/me/email', {email: 'nova@example.com', currentPassword: PASSWORD})
+  await shop.runJobs()
+  const {text} = [...shop.confirmations, ...shop.mails].find(({to}) => to === 'nova@example.com')
+  await shop.guest.post('/auth/email/confirm', {token: text.match(/#token=(\S+)/)[1]})
+  expect((await member.get('/me')).body.email).toBe('nova@example.com')
+  expect((await member.get('/me/reminders')).body).toEqual({byMail: false})
 })
 
 test('a yearly policy is reminded of unless a later one follows it or it is unpaid', async () => {

@@ -63,11 +63,12 @@ describe('the "now" cards', () => {
   })
 
   test('offer the last zone again as its time runs out, while the car is still the driver’s', () => {
-    const parking = [
-      {plate: 'BG123AB', status: 'active', startedAt: inHours(0), endsAt: inHours(1)},
-    ]
+    const lastParking = {plate: 'BG123AB', startedAt: inHours(0), endsAt: inHours(1)}
     const after = (minutes, plates = ['BG123AB']) =>
-      kinds({parking, plates}, NOW + minutes * 60_000)
+      kinds(
+        {parking: minutes < 60 ? [lastParking] : [], lastParking, plates},
+        NOW + minutes * 60_000
+      )
     expect([after(49), after(50), after(60), after(60, [])]).toEqual([
       ['parking'],
       ['parking', 'parkAgain'],
@@ -80,10 +81,6 @@ describe('the "now" cards', () => {
     expect(kinds({})).toEqual([])
     const calm = {
       helpHistory: [{sentAt: inHours(-5)}],
-      parking: [
-        {status: 'active', endsAt: inHours(-1)},
-        {status: 'ended', endsAt: inHours(1)},
-      ],
       membership: {status: 'active', validTo: '2027-02-06'},
       policies: [policy({status: 'paid', endDate: '2027-02-06'})],
     }

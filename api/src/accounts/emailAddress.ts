@@ -5,6 +5,7 @@ import {and, eq, ne} from 'drizzle-orm'
 import {violatedConstraint} from '../db/errors'
 import {NO_CONTENT, type Api} from '../http/api'
 import type {Services} from '../services'
+import {carryOptOut} from '../reminders/optOuts'
 import {addressChangedMail, confirmationMail} from './emailMails'
 import {countConfirmationMail} from './hourlyLimits'
 import {defineMailedLinks, type MailedLinks} from './mailedLinks'
@@ -90,6 +91,7 @@ export function emailAddressRoutes(api: Api, services: Services, links: MailedLi
         })
         if (email === user.email) return
         await tx.delete(passwordResets).where(eq(passwordResets.userId, user.id))
+        await carryOptOut(tx, user.email, email)
         await mail.queue(tx, addressChangedMail(user, email))
       })
       return reply.code(204).send()

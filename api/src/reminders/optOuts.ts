@@ -16,3 +16,8 @@ export async function chooseMail(db: Db, addressHash: string, isWanted: boolean)
   if (isWanted) await db.delete(reminderOptOuts).where(eq(reminderOptOuts.addressHash, addressHash))
   else await db.insert(reminderOptOuts).values({addressHash}).onConflictDoNothing()
 }
+
+/** Whoever switched the mail off does not get it again by changing their address. */
+export async function carryOptOut(db: Db, from: string, to: string): Promise<void> {
+  if (!(await wantsMail(db, fingerprint(from)))) await chooseMail(db, fingerprint(to), false)
+}

@@ -5,7 +5,7 @@ import type {Payment} from '../contract/payments'
 import type {Policy} from '../contract/policies'
 import {openIncident, type Incident} from '../help/incident'
 import {membershipStanding} from '../membership'
-import {isRunning, newestFirst, reminderTime, shownUntil, type ParkingSession} from '../parking'
+import {reminderTime, type ParkingSession} from '../parking'
 import {paymentStage} from '../payment'
 import {endingPolicies, isUnpaid} from '../policy'
 import {currentNotice} from '../renewals'
@@ -29,8 +29,9 @@ export type NowCard = {key: string} & (
 export interface Situation {
   /** Newest first, as are the payments. */
   helpHistory: HelpRequest[]
-  /** The whole history. */
+  /** Those running, soonest end first. */
   parking: ParkingSession[]
+  lastParking: ParkingSession | undefined
   /** Those of the driver's vehicles. */
   plates: string[]
   payments: Payment[] | undefined
@@ -80,19 +81,15 @@ function helpCards({helpHistory}: Situation, now: number): NowCard[] {
   return incident ? [{key: `help ${incident.latest.id}`, kind: 'help', incident}] : []
 }
 
-function parkingCards({parking, plates}: Situation, now: number): NowCard[] {
-  const running = parking
-    .filter((session) => isRunning(session, now))
-    .sort((one, other) => shownUntil(one) - shownUntil(other))
-  const cards = running.map((session): NowCard => ({
+function parkingCards({parking, lastParking: last, plates}: Situation, now: number): NowCard[] {
+  const cards = parking.map((session): NowCard => ({
     key: `parking ${session.id}`,
     kind: 'parking',
     session,
   }))
-  const [last] = newestFirst(parking)
   // A plate that was removed or corrected since must not be paid for again.
   if (!last || !plates.includes(last.plate)) return cards
-  const hasTimeLeft = running.includes(last) && now < (reminderTime(last) ?? Infinity)
+  const hasTimeLeft = parking.includes(last) && now < (reminderTime(last) ?? Infinity)
   return hasTimeLeft
     ? cards
     : [...cards, {key: `parkAgain ${last.id}`, kind: 'parkAgain', session: last}]

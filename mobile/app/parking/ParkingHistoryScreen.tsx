@@ -11,6 +11,7 @@ import {Screen} from '@/components/ui/Screen'
 import {Text} from '@/components/ui/Text'
 import {useNow} from '@/hooks/useNow'
 import {useParkingSessions, useSpotToRepeat} from '@/stores/parking/sessions'
+import {SPACE} from '@/styles/metrics'
 
 export function ParkingHistoryScreen(): ReactElement {
   const {t} = useTranslation()
@@ -27,7 +28,7 @@ export function ParkingHistoryScreen(): ReactElement {
       <List
         data={sessions}
         extraData={now}
-        keyExtractor={({id}) => id}
+        ListHeaderComponentStyle={{marginBottom: SPACE.md}}
         renderItem={({item}) => <PastSession session={item} now={now} onPayAgain={payAgain} />}
         ListHeaderComponent={
           <Text variant="small" ink="soft">

@@ -37,7 +37,10 @@ export function ParkAgain({session, payment, onDismiss}: Props): ReactElement | 
       onDismiss={onDismiss}
       testID="now-parkAgain"
     >
-      <HeadlineWords title={zoneTitle(zone)} details={[plate, price, period]} />
+      <HeadlineWords
+        title={extended ? t('parking.extension') : zoneTitle(zone)}
+        details={[extended && zoneTitle(zone), plate, price, period]}
+      />
       {warning !== '' && (
         <Text variant="caption" ink="caution">
           {warning}

@@ -1,10 +1,12 @@
 import {useNavigation} from '@react-navigation/native'
-import type {ParkingSession} from '@roadside/core/parking'
+import {sessionDoubt, type ParkingSession} from '@roadside/core/parking'
 import {useState, type ReactElement} from 'react'
 import {useTranslation} from 'react-i18next'
 
 import {EndQuestion} from '@/components/parking/EndQuestion'
 import {SessionSummary} from '@/components/parking/SessionSummary'
+import {Text} from '@/components/ui/Text'
+import {useFormat} from '@/hooks/useFormat'
 
 import {TaskCard} from './TaskCard'
 
@@ -13,6 +15,8 @@ export function RunningParking({session}: {session: ParkingSession}): ReactEleme
   const {t} = useTranslation()
   const navigation = useNavigation()
   const [ending, setEnding] = useState(false)
+  const format = useFormat()
+  const doubt = sessionDoubt(session)
   return (
     <>
       <TaskCard
@@ -23,6 +27,11 @@ export function RunningParking({session}: {session: ParkingSession}): ReactEleme
         testID="now-parking"
       >
         <SessionSummary session={session} />
+        {doubt && (
+          <Text variant="caption" ink="note">
+            {t(`parking.${doubt.kind}`, {time: format.moment(doubt.at)})}
+          </Text>
+        )}
       </TaskCard>
       {ending && <EndQuestion session={session} onCancel={() => setEnding(false)} />}
     </>

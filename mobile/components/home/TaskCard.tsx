@@ -37,7 +37,7 @@ export function TaskCard({
   return (
     <Card stripe={stripe} style={styles.card} testID={testID}>
       <Inline gap="none">
-        <Inline fill wrap gap="xs">
+        <Inline fill wrap>
           <Touchable onPress={onOpen} style={[styles.words, {flexBasis}]} testID={`${testID}-open`}>
             {children}
           </Touchable>

@@ -7,12 +7,12 @@ import {Button} from '@/components/ui/Button'
 import {Card} from '@/components/ui/Card'
 import {Fact} from '@/components/ui/Fact'
 import {Grid} from '@/components/ui/Grid'
-import {Inline} from '@/components/ui/Stack'
 import {Text} from '@/components/ui/Text'
 import {usePayableZone} from '@/hooks/parking/usePayableZone'
 import {useFormat} from '@/hooks/useFormat'
 import {resumeParking} from '@/stores/parking/sessions'
 import {zoneTitle} from '@/stores/parking/zones'
+import {SPACE} from '@/styles/metrics'
 
 import {SetEndButton} from './SetEndButton'
 import {ZoneSwatch} from './ZoneSwatch'
@@ -30,13 +30,9 @@ export function PastSession({session, now, onPayAgain}: Props): ReactElement {
   const {id, plate, zone, endsAt, endSetAt, messages} = session
   const payable = usePayableZone(zone)
   return (
-    <Card testID="parking-past">
-      <Inline>
-        <ZoneSwatch zone={zone} />
-        <Text variant="strong" fill>
-          {zoneTitle(payable ?? zone)}
-        </Text>
-      </Inline>
+    <Card style={{paddingLeft: SPACE.xl}} testID="parking-past">
+      <ZoneSwatch zone={zone} />
+      <Text variant="strong">{zoneTitle(payable ?? zone)}</Text>
       <Text variant="figure" selectable>
         {plate}
       </Text>

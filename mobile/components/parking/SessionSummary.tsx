@@ -7,6 +7,7 @@ import {Text} from '@/components/ui/Text'
 import {useKnownZones} from '@/hooks/parking/useKnownZones'
 import {useFormat} from '@/hooks/useFormat'
 import {asListed, zoneTitle} from '@/stores/parking/zones'
+import {useTextScale} from '@/styles/typography'
 
 import {Countdown} from './Countdown'
 
@@ -21,7 +22,7 @@ export function SessionSummary({session}: {session: ParkingSession}): ReactEleme
     : t('parking.since', {time: format.moment(startedAt)})
   return (
     <Inline wrap spread gap="xs">
-      <Stack gap="none" style={{flexGrow: 1, flexShrink: 1, flexBasis: 150}}>
+      <Stack gap="none" style={{flexGrow: 1, flexShrink: 1, flexBasis: 150 * useTextScale()}}>
         <Text variant="smallStrong">{zoneTitle(zone)}</Text>
         <Text variant="small" ink="soft">
           {`${plate} · ${period}`}

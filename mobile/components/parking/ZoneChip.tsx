@@ -36,7 +36,7 @@ export function ZoneChip({zone, ...chip}: Props): ReactElement {
       leading={<ZoneSwatch zone={zone} />}
       label={zone.zoneName}
       detail={lines.filter(Boolean).join('\n')}
-      style={{flexGrow: 1}}
+      style={{flexGrow: 1, overflow: 'hidden'}}
       testID={`parking-zone-${shortNumber}`}
     />
   )

@@ -6,7 +6,7 @@ import {View} from 'react-native'
 import {themedStyles} from '@/styles/theme'
 import {ZONE_PAINTS} from '@/styles/zonePaints'
 
-/** The colour of the zone's signs. Its name says the same, so a screen reader skips this. */
+/** A band down the left edge, in the colour of the zone's signs. Its name says the same, so a screen reader skips this. */
 export function ZoneSwatch({zone}: {zone: ParkingZone}): ReactElement | null {
   const styles = useStyles()
   const colours = zoneColours(zone)
@@ -21,12 +21,14 @@ export function ZoneSwatch({zone}: {zone: ParkingZone}): ReactElement | null {
 }
 
 const useStyles = themedStyles((palette) => ({
+  // The line keeps a white zone visible on a white card.
   swatch: {
-    width: 18,
-    height: 18,
-    borderRadius: 9,
-    borderWidth: 1,
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    left: 0,
+    width: 9,
+    borderRightWidth: 1,
     borderColor: palette.fieldOutline,
-    overflow: 'hidden',
   },
 }))

@@ -4,10 +4,12 @@ import type {RoadEvent} from '@roadside/core/contract/roadEvents'
 import {nowCards, type NowCard} from '@roadside/core/home/nowCards'
 import {roadDigest, type RoadDigest} from '@roadside/core/home/roadDigest'
 import {membershipStanding, type MembershipStanding} from '@roadside/core/membership'
+import {newestFirst} from '@roadside/core/parking'
 import {policyStanding, type PolicyStanding} from '@roadside/core/policy'
 import type {Position} from '@roadside/core/position'
 import {useMemo} from 'react'
 
+import {useRunningParking} from '@/hooks/parking/useRunningParking'
 import {useRoadEvents} from '@/hooks/roads/useRoadEvents'
 import {useRoughPosition} from '@/hooks/roads/useRoughPosition'
 import {useResource, type ResourceState} from '@/hooks/useResource'
@@ -52,7 +54,8 @@ export function useHome(): Home {
   )
   const situation = {
     helpHistory: useHelpHistory(),
-    parking: useParkingSessions(),
+    parking: useRunningParking(),
+    lastParking: newestFirst(useParkingSessions())[0],
     plates: useVehicles().map(({plate}) => plate),
     offersReminders: useReminders(({access, hasRenewal}) => hasRenewal && access === 'unasked'),
     dismissed: useDismissedCards(),
