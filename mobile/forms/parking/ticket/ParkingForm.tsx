@@ -33,13 +33,14 @@ interface Props {
 export function ParkingForm({catalogue, sessions}: Props): ReactElement {
   const form = useParkingForm(catalogue.data ?? [])
   const payment = useParkingPayment(() => form.reset())
+  const {closeUnsent} = payment
   const hasHistory = useParkingSessions((history) => history.length > 0)
   const page = useRef<ScrollView>(null)
   const picker = useRef<PlatePickerHandle>(null)
   const pinsPayBar = useWindowDimensions().height / useTextScale() >= HEIGHT_TO_PIN
 
   // A message to send by hand is for the zone and car that were chosen when it failed.
-  useEffect(payment.closeUnsent, [payment.closeUnsent, form.zone?.id, form.plate])
+  useEffect(() => closeUnsent(), [closeUnsent, form.zone?.id, form.plate])
 
   // The question and the new session appear at the top.
   const send = async (zone: ParkingZone, plate: string): Promise<void> => {
