@@ -100,7 +100,7 @@ test('a sale reads an offer in both languages, with its price in para', async ()
   expect((await findProduct(app.db, 'glass'))?.tiers[0]).toEqual({
     name: {sr: 'Основни', en: 'Basic'},
     description: {sr: 'Покриће до 40.000 RSD', en: 'Cover up to 40,000 RSD'},
-    pricePara: 320_000,
+    priceRsd: {para: 320_000},
   })
   expect(await findProduct(app.db, 'plus')).toBeUndefined()
   expect(await findMembershipTier(app.db, 'plus')).toMatchObject({pricePara: 690_000})

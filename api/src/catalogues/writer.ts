@@ -32,6 +32,12 @@ interface Draft {
 
 export type Outcome = 'added' | 'changed' | 'unchanged'
 
+/** A row stored before an optional field existed lacks its key, which is the same as a blank. */
+const sayTheSame = (a: Item, b: Item): boolean =>
+  Object.keys({...a, ...b}).every((field) =>
+    isDeepStrictEqual(Object(a)[field] ?? null, Object(b)[field] ?? null)
+  )
+
 /** The one way in which content changes: it gathers rows, and saves them with their history. */
 export class Writer {
   private readonly counts = {added: 0, changed: 0, removed: 0}
@@ -54,7 +60,7 @@ export class Writer {
     const {now} = this.occasion
     const item = this.catalogue.settle?.(given, {old, named, now}) ?? given
     // Repeating a wait confirms it: that moves its time, and is no change to report or undo.
-    const isSame = old && [given, item].some((each) => isDeepStrictEqual(old.item, each))
+    const isSame = old && [given, item].some((each) => sayTheSame(old.item, each))
     const row = {
       item,
       position: position ?? old?.position ?? this.nextPosition++,

@@ -20,7 +20,7 @@ const NOT_A_LIST = refusal('readFile.notAList', {
 
 function malformed(bytes: Uint8Array, offset: number, {message}: Error): RefusedFile {
   const line = bytes.subarray(0, offset).reduce((count, byte) => count + Number(byte === 0x0a), 1)
-  const hint = `${message.replace(/ (in state|at position).*/s, '').replace(/\p{C}/gu, ' ')} (line ${line})`
+  const hint = `${message.replace(/ (in state|at (chunk )?position).*/s, '').replace(/\p{C}/gu, ' ')} (line ${line})`
   return new RefusedFile([{cause: NOT_JSON, hint}])
 }
 

@@ -6,6 +6,7 @@ import {documents} from './kinds/documents'
 import {insuranceProducts} from './kinds/insuranceProducts'
 import {membershipTiers} from './kinds/membershipTiers'
 import {parkingZones} from './kinds/parkingZones'
+import {privacyNotice} from './kinds/privacyNotice'
 import {roadEvents} from './kinds/roadEvents'
 import {roads} from './kinds/roads'
 
@@ -19,4 +20,5 @@ export const CATALOGUES: Catalogue[] = [
   insuranceProducts,
   membershipTiers,
   companies,
+  privacyNotice,
 ]
