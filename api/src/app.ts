@@ -4,6 +4,7 @@ import fastify from 'fastify'
 import {serializerCompiler, type ZodTypeProvider} from 'fastify-type-provider-zod'
 
 import {requireSessions} from './accounts/guard'
+import {servePrivacyPage} from './catalogues/privacyPage'
 import type {Db} from './db/database'
 import {FEATURES} from './features'
 import type {Api} from './http/api'
@@ -76,6 +77,7 @@ export function createApp(parts: AppParts): App {
   addCommonHeaders(server, settings)
   if (webRoot) server.register((scope) => serveWebApp(scope, webRoot, settings))
   if (consoleRoot) server.register((scope) => serveConsole(scope, consoleRoot))
+  server.register((scope) => servePrivacyPage(scope, services))
   server.register((api) => mountApi(api, services), {prefix: '/api'})
   return {server, services}
 }

@@ -6,12 +6,12 @@ import {appWithStaff} from './staff'
 const {list, replace} = await appWithStaff()
 
 const HEADER = 'id,kind,titleSr,titleEn,lat,lon,validTo,waitCarMin'
-const ROW = 'a,trafficStop,"Čačak, most",Bridge,43.891,20.35,2027-03-05T13:00:00Z,30'
+const ROW = 'a,border,"Čačak, most",Bridge,43.891,20.35,2027-03-05T13:00:00Z,30'
 const refusalsOf = async (name, file) =>
   (await replace(name, file)).body.errors.map(({detail}) => detail)
 
 describe('a file as an office saves it means the same as a clean one', () => {
-  const OFFICE_ROW = 'a;Traffic stop;Čačak, most;Bridge;43,891;20,35;5.3.2027. 14:00;30,0'
+  const OFFICE_ROW = 'a;Border;Čačak, most;Bridge;43,891;20,35;5.3.2027. 14:00;30,0'
   test.each(
     Object.entries({
       'semicolons, decimal commas and Belgrade time': `${HEADER.replaceAll(',', ';')}\n${OFFICE_ROW}`,

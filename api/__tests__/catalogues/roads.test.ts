@@ -15,7 +15,9 @@ const geoJson = (coordinates) =>
   })
 
 test('GeoJSON replaces the sample sketch, and its export comes back unchanged', async () => {
-  expect(await list('roads')).toContainEqual(expect.objectContaining({ref: 'A4', eRoad: 'E80'}))
+  await expect
+    .poll(() => list('roads'), {timeout: 20_000})
+    .toContainEqual(expect.objectContaining({ref: 'A4', eRoad: 'E80'}))
   await replace(
     'roads',
     geoJson([

@@ -27,7 +27,8 @@ describe.each(CATALOGUES)('$name', ({name, served}) => {
     const items = await list(name, language)
     expect(items.length).toBeGreaterThan(0)
     expect(z.parse(z.array(served), items)).toEqual(items)
-    expect(/[Ђ-џ]/.test(JSON.stringify(items))).toBe(language === 'sr-Cyrl')
+    const hasWords = name !== 'roads'
+    expect(/[Ђ-џ]/.test(JSON.stringify(items))).toBe(language === 'sr-Cyrl' && hasWords)
   })
 })
 

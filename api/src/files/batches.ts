@@ -3,6 +3,11 @@ import {setImmediate as nextTurn} from 'node:timers/promises'
 /** Checking or rendering this many items takes a few milliseconds. */
 const BATCH_SIZE = 100
 
+/** Reads to the end and keeps nothing, for what the reading may throw. */
+export async function readThrough(batches: AsyncIterator<unknown>): Promise<void> {
+  while (!(await batches.next()).done);
+}
+
 /** Hands out a long list in parts, and lets the server answer requests between them. */
 export async function* inBatches<Entry>(entries: Entry[]): AsyncGenerator<Entry[]> {
   for (let start = 0; start < entries.length; start += BATCH_SIZE) {

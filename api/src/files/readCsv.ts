@@ -5,6 +5,7 @@ import {refusal} from '@roadside/core/refusal'
 import {parse} from 'csv-parse'
 
 import {unguardFormulas} from '../csv'
+import {readThrough} from './batches'
 import {BOTH_COORDINATES, matchColumns, type Column} from './columns'
 import type {HeaderPlace} from './findHeader'
 import type {Entry, Layout, Reader} from './layout'
@@ -59,7 +60,7 @@ export class CsvReader implements Reader {
 
   async *batches(refuse: (refusal: FileRefusal) => void): AsyncGenerator<Entry[]> {
     // A file with too many rows is refused before any time goes into checking and saving them.
-    if (this.mayHaveTooManyRows()) for await (const _ of this.filledRows());
+    if (this.mayHaveTooManyRows()) await readThrough(this.filledRows())
 
     for await (const rows of this.filledRows()) {
       const entries: Entry[] = []
