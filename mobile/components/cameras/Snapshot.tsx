@@ -3,13 +3,12 @@ import type {ReactElement} from 'react'
 import {useTranslation} from 'react-i18next'
 import {StyleSheet, View} from 'react-native'
 
-import {Badge} from '@/components/ui/Badge'
 import {Icon, type IconName} from '@/components/ui/Icon'
 import {Text} from '@/components/ui/Text'
 import {useSnapshot} from '@/hooks/cameras/useSnapshot'
 import {useFormat} from '@/hooks/useFormat'
 import {Image} from '@/lib/device/image'
-import {SPACE} from '@/styles/metrics'
+import {CORNER, SPACE} from '@/styles/metrics'
 import {themedStyles} from '@/styles/theme'
 
 export const PICTURE_SHAPE = 16 / 9
@@ -51,13 +50,14 @@ function Picture({name, address}: {name: string; address: string}): ReactElement
       ) : fetchedAt === null ? (
         <Blank icon="cctv" text={t('common.loading')} testID="snapshot-loading" />
       ) : (
-        <View style={styles.time}>
-          <Badge
-            label={t('cameras.fetched', {time: format.moment(fetchedAt)})}
-            tone="neutral"
-            testID="snapshot-time"
-          />
-        </View>
+        <Text
+          variant="caption"
+          maxFontSizeMultiplier={1.25}
+          style={styles.time}
+          testID="snapshot-time"
+        >
+          {t('cameras.fetched', {time: format.moment(fetchedAt)})}
+        </Text>
       )}
     </>
   )
@@ -89,9 +89,10 @@ const useStyles = themedStyles((palette) => ({
   },
   time: {
     position: 'absolute',
-    left: SPACE.xs,
-    right: SPACE.xs,
-    bottom: SPACE.xs,
-    alignItems: 'flex-end',
+    right: 0,
+    bottom: 0,
+    paddingHorizontal: SPACE.xs,
+    borderTopLeftRadius: CORNER.tag,
+    backgroundColor: palette.card,
   },
 }))

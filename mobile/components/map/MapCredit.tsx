@@ -22,6 +22,8 @@ export function MapCredit({isOutline}: {isOutline: boolean}): ReactElement {
 const useStyles = themedStyles((palette) => ({
   credit: {
     position: 'absolute',
+    fontSize: 10,
+    lineHeight: 13,
     textAlign: 'right',
     right: 0,
     bottom: 0,

@@ -17,6 +17,7 @@ import {onScreen, project, type Point} from './viewport'
 const LETTER_WIDTH = 7.2
 const LINE = {width: 160, height: 16}
 const DOT = 6
+const TOWNS_BEFORE_ROADS = 4
 
 /** The smallest town named at zoom 6. Each level in takes a town a third that size. */
 const FIRST_POPULATION = 70_000
@@ -75,12 +76,14 @@ export function MapLabels({
     const isInView = x > 0 && x < size.width && y > 0 && y < size.height
     return isInView ? [{key: `${town.x} ${town.y}`, ...boxOf(town.text, {x, y})}] : []
   })
-  const names = placeNames(inView, faces, size)
+  // Road numbers yield to the largest towns, and the other towns to them.
+  const largest = placeNames(inView.slice(0, TOWNS_BEFORE_ROADS), faces, size)
   const numbers = placeSigns(
     signs.map((sign) => ({sign, ...boxOf(sign.text, onScreen(sign, viewport, size), 10)})),
-    [...faces, ...names.map(({at}) => at)],
+    [...faces, ...largest.flatMap(({name, at}) => [at, {...name, width: DOT, height: DOT}])],
     size
   )
+  const names = placeNames(inView, [...faces, ...numbers], size)
   return (
     <View aria-hidden style={styles.layer}>
       {numbers.map(({sign, ...at}) => (

@@ -12,7 +12,7 @@ const E_ROAD_FROM_ZOOM = 8
 /** Points closer together than this on screen are not told apart. */
 const SMALLEST_STEP = 2.5
 /** Each road offers one place for its number in each square of this many points. */
-const SIGN_GRID = 72
+const SIGN_GRID = 40
 
 /** A place, in the world, where a road's number could stand. */
 export interface Sign extends Point {
