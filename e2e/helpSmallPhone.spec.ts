@@ -37,6 +37,8 @@ test.describe('with location allowed', () => {
     await shown(page, 'help-accident').click()
     await expectInView(page, 'emergency-112')
     await expect(shown(page, 'emergency-192')).toHaveCount(0)
+    await shown(page, 'accident-steps').click()
+    await expect(page.getByText('Obezbedite mesto')).toBeInViewport()
     await expectAccessible(page)
   })
 })

@@ -1,10 +1,11 @@
 import {screen, waitFor} from '@testing-library/react-native'
 
-import {launchSignedIn, openSession} from './support/accounts'
+import {launchSignedIn, openSession, register} from './support/accounts'
 import {expectText, HERE, openHelpAt, saveVehicles, sendHelp} from './support/help'
 import {controlTime, launch, tap, type} from './support/launch'
 import {network} from './support/phone/network'
-import {DEMO_MEMBER, stored} from './support/sales'
+import {storage} from './support/phone/storage'
+import {buy, DEMO_MEMBER, stored} from './support/sales'
 
 const emergencyNumbers = () =>
   screen.getAllByTestId(/^emergency-/).map(({props}) => props.testID.slice(-3))
@@ -71,4 +72,21 @@ test('a member’s number and tier go along offline, until they are taken off or
   controlTime(Date.now() + 800 * 86_400_000)
   await launch('help')
   expect(screen.getByTestId('help-sms-text')).not.toHaveTextContent(/MEMBER/)
+})
+
+test('after only a visit to Home, the checklist has the policy and its claims number offline', async () => {
+  const session = await register()
+  const {policyId} = await buy(session, 'approved')
+  const policy = () => stored(session, `/policies/${policyId}`)
+  await waitFor(async () => expect((await policy()).status).toBe('paid'))
+  await launchSignedIn('', session)
+  await waitFor(() =>
+    expect([...storage.values.keys()].join()).toMatch(/(?=.*companies)(?=.*policies)/)
+  )
+  network.online = false
+  await launch('help')
+  await tap('help-accident')
+  const cover = screen.getByTestId('accident-cover')
+  expect(cover).toHaveTextContent((await policy()).policyNumber, {exact: false})
+  expect(cover).toHaveTextContent(/Prijava štete: \+?\d/)
 })

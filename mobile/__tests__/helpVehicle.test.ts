@@ -4,6 +4,7 @@ import {removeVehicle, saveVehicle, useVehicles} from '@/stores/vehicles/vehicle
 
 import {expectText, HERE, openHelpAt, saveVehicles, sendHelp} from './support/help'
 import {launch, tap, type} from './support/launch'
+import {open, zone} from './support/parking'
 import {composer} from './support/phone/composer'
 
 const saved = (plate) => useVehicles.getState().find((vehicle) => vehicle.plate === plate)
@@ -66,4 +67,18 @@ test('a Cyrillic plate shows both readings, and a foreign one is read by shape',
   await tap('vehicle-foreign')
   await tap('vehicle-save')
   expect(useVehicles.getState()).toMatchObject([{plate: 'CA1234BX', foreign: true}])
+})
+
+test('Parking refuses an invalid plate with its cause, saves a valid one, and follows a correction', async () => {
+  await open()
+  await tap(zone('9112'))
+  await typePlate('bg 12 a')
+  await tap('parking-pay')
+  expect(await screen.findByText(/od 3 do 5 cifara/)).toHaveProp('role', 'alert')
+  await type('vehicle-plate', 'bg 132 ab')
+  await tap('parking-pay')
+  await composer.closeAndOwnUp('cancelled')
+  await correct('BG132AB', 'BG123AB')
+  expect(screen.getByTestId('parking-offer')).toHaveTextContent(/^BG123AB/)
+  expect(composer.opened.map(({text}) => text)).toEqual(['BG132AB'])
 })

@@ -5,6 +5,7 @@ import {defineTexts} from './define'
 export const accident = defineTexts({
   chip: {sr: 'Саобраћајна незгода', en: 'Accident'},
   title: {sr: 'После незгоде', en: 'After an accident'},
+  showSteps: {sr: 'Шта још треба урадити', en: 'What else to do'},
   safety: {sr: 'Обезбедите место', en: 'Make the scene safe'},
   safetyText: {
     sr: 'Угасите мотор, укључите сва четири, обуците прслук и поставите троугао. Склоните све са коловоза.',

@@ -4,7 +4,14 @@ import {useCallback} from 'react'
 import {useWhileVisible} from '@/hooks/useWhileVisible'
 import {queryClient} from '@/lib/api/queryClient'
 import {resourceQuery, type Resource} from '@/lib/api/resource'
-import {DOCUMENTS, MEMBERSHIP_OFFERS, PARKING_ZONES, PRODUCTS, ROADS} from '@/lib/api/resources'
+import {
+  COMPANIES,
+  DOCUMENTS,
+  MEMBERSHIP_OFFERS,
+  PARKING_ZONES,
+  PRODUCTS,
+  ROADS,
+} from '@/lib/api/resources'
 
 // Waits, so that these downloads do not slow a driver who goes straight to Help.
 const IDLE_AFTER_MS = 700
@@ -14,6 +21,7 @@ const SELDOM_CHANGED: Resource<unknown>[] = [
   MEMBERSHIP_OFFERS,
   DOCUMENTS,
   ROADS,
+  COMPANIES,
 ]
 
 function prepare(): void {

@@ -15,6 +15,7 @@ import {SendByHand, type ByHandReason} from '@/components/sms/SendByHand'
 import {Badge} from '@/components/ui/Badge'
 import {Button} from '@/components/ui/Button'
 import {Screen} from '@/components/ui/Screen'
+import {Stack} from '@/components/ui/Stack'
 import {Text} from '@/components/ui/Text'
 import {PlatePicker, type PlatePickerHandle} from '@/forms/vehicles/PlatePicker'
 import {helpSms, isInForm} from '@/stores/help/draft'
@@ -41,6 +42,7 @@ export function HelpForm({headerAccessory, onSent}: Props): ReactElement {
   const [unanswered] = helpSms.useUnanswered()
   const [byHand, setByHand] = useState<ByHandReason | null>(null)
   const page = useRef<ScrollView>(null)
+  const checklistTop = useRef(0)
   const picker = useRef<PlatePickerHandle>(null)
   const isAccident = details.additions?.accident
 
@@ -115,11 +117,27 @@ export function HelpForm({headerAccessory, onSent}: Props): ReactElement {
         />
       )}
       {demo && <Badge tone="gold" label={t('help.demo')} testID="demo-notice" />}
-      {isAccident && <EmergencyNumbers territory={territory} />}
+      {isAccident && (
+        <Stack gap="none">
+          <EmergencyNumbers territory={territory} />
+          <Button
+            label={t('accident.showSteps')}
+            icon="chevron-down"
+            look="plain"
+            compact
+            onPress={() => page.current?.scrollTo({y: checklistTop.current})}
+            testID="accident-steps"
+          />
+        </Stack>
+      )}
       <LocationCard {...location} />
       {isObstructed ? [place, types] : [types, place]}
       <AccidentChip control={control} onOpen={showTop} />
-      {isAccident && <AccidentChecklist plate={details.plate} />}
+      {isAccident && (
+        <Stack onLayout={({nativeEvent}) => (checklistTop.current = nativeEvent.layout.y)}>
+          <AccidentChecklist plate={details.plate} />
+        </Stack>
+      )}
       <PlatePicker ref={picker} plate={details.plate} onChange={choosePlate} lenient />
       <NoteField form={form} room={message.noteRoom} />
       <DirectionChoice control={control} fix={details.fix} />
