@@ -6,9 +6,12 @@ import {
   helpDraftSchema,
   type HelpDraft,
 } from '@roadside/core/help/draft'
+import type {HelpDetails} from '@roadside/core/help/message'
+import {describeHelpRequest} from '@roadside/core/help/request'
 
+import {newId} from '@/lib/device/id'
 import {storedRecord} from '@/lib/storage/records'
-import {createSmsFlow} from '@/stores/sms/smsFlow'
+import {createSmsFlow, type SmsAttempt} from '@/stores/sms/smsFlow'
 import {rememberVehicle, useVehicles} from '@/stores/vehicles/vehicles'
 
 import {recordHelpRequest} from './history'
@@ -33,6 +36,17 @@ export function draftAgain(request: HelpRequest): void {
   const vehicle = useVehicles.getState().find(({plate}) => plate === request.plate)
   const ref = vehicle ? {id: vehicle.id, plate: vehicle.plate} : null
   void useHelpDraft.save(draftFrom(request, ref, Date.now()))
+}
+
+/** A new attempt at the form's message, which the form remembers as its own. */
+export function attemptFromForm(
+  details: HelpDetails,
+  text: string,
+  number: string
+): SmsAttempt<HelpRequest> {
+  const kept = describeHelpRequest(details, {id: newId(), text, now: Date.now()})
+  changeDraft({sentAs: [...currentDraft().sentAs, kept.id]})
+  return {number, text, kept}
 }
 
 /** Whether the form still holds that message. An answer about any other must not touch the form. */

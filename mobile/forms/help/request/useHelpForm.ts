@@ -1,3 +1,4 @@
+import type {HelpRequest} from '@roadside/core/contract/helpRequests'
 import {BLANK_DRAFT, draftAt, placeOf, type HelpDraft} from '@roadside/core/help/draft'
 import {locationState, staleAge, territoryAt} from '@roadside/core/help/fix'
 import {
@@ -6,7 +7,6 @@ import {
   type HelpDetails,
   type HelpMessage,
 } from '@roadside/core/help/message'
-import {describeHelpRequest} from '@roadside/core/help/request'
 import type {Territory} from '@roadside/core/places/territory'
 import {plateOf, refTo} from '@roadside/core/vehicleRef'
 import {useEffect} from 'react'
@@ -17,10 +17,17 @@ import {useCallFrom, type CallCenter} from '@/hooks/help/useCallCenter'
 import {useLocating} from '@/hooks/help/useLocating'
 import {useValidMember} from '@/hooks/help/useValidMember'
 import {useNow} from '@/hooks/useNow'
-import {newId} from '@/lib/device/id'
 import type {ComposerResult} from '@/lib/device/types'
-import {changeDraft, currentDraft, endDraft, helpSms, useHelpDraft} from '@/stores/help/draft'
+import {
+  attemptFromForm,
+  changeDraft,
+  currentDraft,
+  endDraft,
+  helpSms,
+  useHelpDraft,
+} from '@/stores/help/draft'
 import {useConfig} from '@/stores/settings/config'
+import type {SmsAttempt} from '@/stores/sms/smsFlow'
 import {rememberVehicle, useUsualPlate, useVehicles} from '@/stores/vehicles/vehicles'
 
 import type {HelpValues} from './schema'
@@ -91,12 +98,7 @@ export function useHelpForm(): HelpFormState {
   const details = {type, fix, place, plate, note, additions}
   const message = writeHelpMessage(details, now)
 
-  function attempt(): Parameters<typeof helpSms.send>[0] {
-    const {text} = message
-    const kept = describeHelpRequest(details, {id: newId(), text, now: Date.now()})
-    changeDraft({sentAs: [...currentDraft().sentAs, kept.id]})
-    return {number: smsNumber, text, kept}
-  }
+  const attempt = (): SmsAttempt<HelpRequest> => attemptFromForm(details, message.text, smsNumber)
 
   return {
     form,
