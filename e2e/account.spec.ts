@@ -35,7 +35,7 @@ test('a new member registers from sign-in, changes their name and signs out', as
   await shown(page, 'account-new-password').fill(PASSWORD)
   await standIn({offline: true})
   await page.keyboard.press('Enter')
-  await expect(shown(page, 'form-failure')).toContainText('potrebna veza')
+  await expect(shown(page, 'form-failure')).toContainText('Nema veze sa serverom')
   await standIn({offline: false})
   await shown(page, 'register-submit').click()
   await expect(page).toHaveURL('/account')
