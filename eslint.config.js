@@ -31,6 +31,10 @@ const BELGRADE_TIMES = {
   importNames: ['formatTime', 'formatDayAndTime', 'formatMoment'],
   message: 'The app shows times on the phone’s clock: use useFormat or lib/phoneTime.',
 }
+const OWNERLESS_STORE = {
+  regex: '^zustand$',
+  message: 'A store declares its owner: use memoryStore, storedRecord or storedList.',
+}
 const NOT_THE_APP = {
   group: ['@roadside/mobile*', '**/mobile/**'],
   message: 'Share it through core.',
@@ -151,11 +155,15 @@ export default defineConfig([
   {
     files: ['mobile/**/*.{ts,tsx}'],
     ignores: TESTS,
-    rules: forbidInApp(NATIVE_MODULES),
+    rules: forbidInApp(NATIVE_MODULES, OWNERLESS_STORE),
   },
   ...LAYERS.slice(1).map((layer) => ({
     files: [`mobile/${layer}/**`],
-    rules: forbidInApp(NATIVE_MODULES, layersAbove(layer)),
+    rules: forbidInApp(
+      NATIVE_MODULES,
+      layersAbove(layer),
+      ...(layer === 'lib' ? [] : [OWNERLESS_STORE])
+    ),
   })),
   {
     files: ['mobile/{styles,translations}/**'],

@@ -42,6 +42,7 @@ test('a help SMS that meets a 401 is still shown, with Call and Sign in', async 
   await screen.findByTestId('session-expired')
   expect(screen.getByTestId('history-call')).toBeVisible()
   await tap('session-sign-in')
+  expect(screen.getByTestId('unsent-warning')).toBeVisible()
   await signIn(session.user.email)
   const again = await openSession(session.user.email)
   await waitFor(async () => expect(await callAs(again, 'GET', '/help-requests')).toHaveLength(1))

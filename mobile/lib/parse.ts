@@ -25,3 +25,14 @@ export function listOf<Item>(item: z.ZodMiniType<Item>): z.ZodMiniType<Item[]> {
     )
   )
 }
+
+/** The schema, with what to read in place of a field's value that only a newer server knows. */
+export function withFallbacks<Value>(
+  schema: z.ZodMiniType<Value> & z.ZodMiniObject,
+  fallbacks: Partial<NoInfer<Value>>
+): z.ZodMiniType<Value> {
+  const lenient = Object.entries(schema.shape)
+    .filter(([field]) => field in fallbacks)
+    .map(([field, known]) => [field, z.catch(known, fallbacks[field as keyof Value])])
+  return z.extend(schema, Object.fromEntries(lenient)) as z.ZodMiniType<Value>
+}

@@ -3,6 +3,7 @@ import {defineTexts} from './define'
 export const cameras = defineTexts({
   belgrade: {sr: 'Београд', en: 'Belgrade'},
   border: {sr: 'Гранични прелази', en: 'Border crossings'},
+  other: {sr: 'Остале камере', en: 'Other cameras'},
   none: {sr: 'Још нема камера', en: 'No cameras yet'},
   connecting: {sr: 'Повезивање…', en: 'Connecting…'},
   live: {sr: 'Уживо', en: 'Live'},

@@ -8,6 +8,7 @@ export const history = defineTexts({
   },
   askForHelp: {sr: 'Затражи помоћ', en: 'Ask for help'},
   sms: {sr: 'SMS', en: 'SMS'},
+  otherChannel: {sr: 'Други начин', en: 'Another way'},
   call: {sr: 'Позив', en: 'Call'},
   time: {sr: 'Време', en: 'Time'},
   channel: {sr: 'Начин', en: 'Channel'},

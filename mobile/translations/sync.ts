@@ -9,5 +9,9 @@ export const sync = defineTexts({
     sr: 'На овом телефону су возила или захтеви за помоћ сачувани без налога. Ако су ваши, додајте их на свој налог.',
     en: 'This phone has vehicles or help requests saved without an account. If they are yours, add them to your account.',
   },
+  unsentOfExpired: {
+    sr: 'На овом телефону чекају измене за налог чија је пријава истекла. Пријава на други налог их брише.',
+    en: 'Changes for the account whose session ended are waiting on this phone. Signing in to another account erases them.',
+  },
   adopt: {sr: 'Додај на налог', en: 'Add to my account'},
 })

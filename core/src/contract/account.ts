@@ -2,7 +2,7 @@ import * as z from 'zod/mini'
 
 import {refusal} from '../refusal'
 import {LANGUAGES} from '../language'
-import {idField, instantField, typedText} from './fields'
+import {idField, instantField, openEnum, typedText} from './fields'
 
 export const PASSWORD_MIN_LENGTH = 8
 export const PASSWORD_MAX_LENGTH = 128
@@ -64,7 +64,7 @@ export const userSchema = z.object({
   emailConfirmed: z.optional(z.boolean()),
   displayName: z.string(),
   memberNumber: z.nullable(z.string()),
-  language: languageField,
+  language: openEnum(LANGUAGES),
   /** False for someone who has only ever signed in through the provider. */
   hasPassword: z.boolean(),
   createdAt: instantField,

@@ -1,6 +1,6 @@
 import * as z from 'zod/mini'
 
-import {latField, lonField} from './fields'
+import {latField, lonField, openEnum} from './fields'
 
 export const CAMERA_GROUPS = ['belgrade', 'border'] as const
 export type CameraGroup = (typeof CAMERA_GROUPS)[number]
@@ -8,7 +8,7 @@ export type CameraGroup = (typeof CAMERA_GROUPS)[number]
 export const cameraSchema = z.object({
   id: z.string(),
   name: z.string(),
-  group: z.enum(CAMERA_GROUPS),
+  group: openEnum(CAMERA_GROUPS),
   /** An HLS playlist. Like `snapshotUrl`, it is https or a path on this server (`/…`). */
   streamUrl: z.string(),
   /** Null for a camera that publishes no still picture. */

@@ -1,10 +1,12 @@
 import * as z from 'zod/mini'
 
 import {refusal} from '../refusal'
-import {idField, instantField, latField, lonField, plateField, typedText} from './fields'
+import {idField, instantField, latField, lonField, openEnum, plateField, typedText} from './fields'
 
 export const HELP_TYPES = ['breakdown', 'repair', 'towing', 'advice'] as const
 export type HelpType = (typeof HELP_TYPES)[number]
+
+export const HELP_CHANNELS = ['sms', 'call'] as const
 
 export const NOTE_MAX_LENGTH = 120
 export const PLACE_MAX_LENGTH = 100
@@ -30,10 +32,10 @@ const fields = {
   /** The SMS exactly as the composer got it; null for a call. */
   text: z.nullable(typedText(SMS_SEPTETS)),
   sentAt: instantField,
-  channel: z.enum(['sms', 'call']),
+  channel: z.enum(HELP_CHANNELS),
 }
 
-export const helpRequestSchema = z.object(fields)
+export const helpRequestSchema = z.object({...fields, channel: openEnum(HELP_CHANNELS)})
 export type HelpRequest = z.infer<typeof helpRequestSchema>
 
 export const helpRequestInputSchema = z

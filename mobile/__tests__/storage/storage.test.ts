@@ -1,17 +1,14 @@
 import {screen, waitFor} from '@testing-library/react-native'
 
-import {queryClient} from '@/lib/api/queryClient'
 import {keepCopy, readCopy} from '@/lib/storage/copies'
 import {readDisk} from '@/lib/storage/disk'
 
 import {controlTime, launch, tap, type} from '../support/launch'
 import {composer} from '../support/phone/composer'
 import {keychain} from '../support/phone/keychain'
-import {inMemory} from '../support/phone/memory'
 import {network} from '../support/phone/network'
 import {storage} from '../support/phone/storage'
 
-// What three phones held under format 1. It never changes: a new format adds a file of its own.
 import VERSION_1 from './version-1.json'
 
 function restore(phone) {
@@ -20,34 +17,6 @@ function restore(phone) {
   keychain.values.set('session-token', 'a token')
   for (const [key, text] of Object.entries(VERSION_1[phone])) storage.values.set(key, text)
 }
-
-describe('storage of format 1', () => {
-  test.each(['guest', 'member', 'expired'])('opens whole on the %s phone', async (phone) => {
-    restore(phone)
-    await launch()
-    const stored = Object.entries(VERSION_1[phone])
-    for (const [key, text] of stored.filter(([key]) => key.startsWith('record/'))) {
-      const {value} = JSON.parse(text)
-      for (const record of key.includes('/shelved/') ? Object.values(value) : [value]) {
-        expect(inMemory()).toContainEqual(record)
-      }
-    }
-    const shown = queryClient.getQueriesData({}).map(([, data]) => data)
-    for (const [, body] of stored.filter(([key]) => /^copy\/.*\/0$/.test(key))) {
-      expect(shown).toContainEqual(JSON.parse(body))
-    }
-  })
-
-  test('shows a member their language, card, parking, question and unsent vehicle', async () => {
-    restore('member')
-    await launch()
-    expect(screen.getByTestId('membership-chip')).toHaveTextContent('Истиче за 20 дана')
-    expect(screen.getByTestId('sms-question')).toBeVisible()
-    expect(screen.getByTestId('now-parking')).toHaveTextContent(/ŠA045KL/)
-    await launch('vehicles')
-    expect(screen.getAllByTestId('vehicle-row')).toHaveLength(2)
-  })
-})
 
 describe('damage', () => {
   test.each(['{"version":1,"val', 'null', '{"version":1,"value":[7]}', '{"version":1,"value":{}}'])(

@@ -1,4 +1,5 @@
 import {CAMERA_GROUPS, type Camera} from '@roadside/core/contract/cameras'
+import {isKnown} from '@roadside/core/contract/fields'
 import type {ReactElement} from 'react'
 import {useTranslation} from 'react-i18next'
 
@@ -13,17 +14,20 @@ import {retryCameras} from '@/hooks/cameras/useSnapshot'
 import {useResource} from '@/hooks/useResource'
 import {CAMERAS} from '@/lib/api/resources'
 
+const GROUPS = [...CAMERA_GROUPS, 'other'] as const
+const groupOf = ({group}: Camera): string => (isKnown(CAMERA_GROUPS, group) ? group : 'other')
+
 function Groups({cameras}: {cameras: Camera[]}): ReactElement {
   const {t} = useTranslation()
   if (cameras.length === 0) return <Outcome icon="cctv" tone="neutral" title={t('cameras.none')} />
-  const groups = CAMERA_GROUPS.filter((group) => cameras.some((camera) => camera.group === group))
+  const groups = GROUPS.filter((group) => cameras.some((camera) => groupOf(camera) === group))
   return (
     <>
       {groups.map((group) => (
         <Section key={group} title={t(`cameras.${group}`)}>
           <Grid testID={`cameras-${group}`}>
             {cameras
-              .filter((camera) => camera.group === group)
+              .filter((camera) => groupOf(camera) === group)
               .map((camera) => (
                 <CameraTile key={camera.id} camera={camera} />
               ))}

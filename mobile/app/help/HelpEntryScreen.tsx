@@ -67,7 +67,7 @@ export function HelpEntryScreen(): ReactElement {
       <CallNotice center={center} />
       <Card>
         <Fact label={t('history.time')} value={format.dayAndTime(sentAt)} />
-        <Fact label={t('history.channel')} value={t(`history.${channel}`)} />
+        <Fact label={t('history.channel')} value={words.channel(channel)} />
         <Fact label={t('history.coordinates')} value={fix && formatPosition(fix)} figure />
         {age && (
           <Text variant="smallStrong" ink="caution">

@@ -52,7 +52,7 @@ function RequestRow({request, incident}: {request: HelpRequest; incident: Incide
             {format.dayAndTime(sentAt)}
           </Text>
         </Stack>
-        <Badge label={t(`history.${channel}`)} tone="neutral" />
+        <Badge label={words.channel(channel)} tone="neutral" />
       </Inline>
       {figures ? <Text variant="figureSmall">{figures}</Text> : null}
       {remarks.length > 0 && (

@@ -61,7 +61,7 @@ export function NowCardView({card, center, parkingPayment}: Props): ReactElement
       return task({
         stripe: 'danger',
         title: t('home.helpAsked'),
-        details: [words.kind(card.incident.type), t(`history.${channel}`), format.moment(sentAt)],
+        details: [words.kind(card.incident.type), words.channel(channel), format.moment(sentAt)],
         open: () => navigation.navigate('HelpEntry', {id}),
         action: t('help.call'),
         act: () => void center.callAbout(card.incident),

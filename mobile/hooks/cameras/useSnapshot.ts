@@ -1,15 +1,15 @@
 import {MINUTE_MS} from '@roadside/core/calendar'
 import {onlineManager} from '@tanstack/react-query'
 import {useEffect, useState} from 'react'
-import {create} from 'zustand'
 
 import {useNow} from '@/hooks/useNow'
 import {serverUrl} from '@/lib/api/client'
+import {memoryStore} from '@/lib/storage/owners'
 
 const PATIENCE_MS = 10_000
 
 /** Counts the times that every picture and stream in view was to be tried again. */
-export const useCameraRetries = create<number>(() => 0)
+export const useCameraRetries = memoryStore({owner: 'phone', empty: 0})
 export const retryCameras = (): void => useCameraRetries.setState((count) => count + 1, true)
 
 onlineManager.subscribe((isOnline) => isOnline && retryCameras())

@@ -1,4 +1,5 @@
-import type {HelpType} from '@roadside/core/contract/helpRequests'
+import {isKnown} from '@roadside/core/contract/fields'
+import {HELP_CHANNELS, type HelpType} from '@roadside/core/contract/helpRequests'
 import type {Age, Fix} from '@roadside/core/help/fix'
 import {inLanguage} from '@roadside/core/language'
 import {whereaboutsOf} from '@roadside/core/places/whereabouts'
@@ -10,6 +11,7 @@ import {useLanguageStore} from '@/stores/settings/language'
 
 export interface HelpWords {
   kind: (type: HelpType | null) => string
+  channel: (channel: string) => string
   accuracy: (fix: Fix) => string
   /** "Location from 3 days ago". */
   age: (age: Age) => string
@@ -25,6 +27,8 @@ export function useHelpWords(): HelpWords {
       : t(key, {age: t(`location.${age.unit}`, {count: age.count})})
   return {
     kind: (type) => t(`help.${type ?? 'unnamed'}`),
+    channel: (channel) =>
+      t(`history.${isKnown(HELP_CHANNELS, channel) ? channel : 'otherChannel'}`),
     accuracy: ({accuracyM}) =>
       accuracyM === null
         ? t('location.accuracyUnknown')

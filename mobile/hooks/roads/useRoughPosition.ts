@@ -1,15 +1,15 @@
 import {distanceKm, type Position} from '@roadside/core/position'
 import {useCallback} from 'react'
-import {create} from 'zustand'
 
 import {useWhileVisible} from '@/hooks/useWhileVisible'
 import {locator} from '@/lib/device/location'
+import {memoryStore} from '@/lib/storage/owners'
 
 /** Distances are shown to 100 m, so a smaller move would redraw a list for nothing. */
 const SMALLEST_MOVE_KM = 0.1
 
 /** Shared, so that a list opened later is in distance order from its first frame. */
-export const useLastPosition = create<Position | null>(() => null)
+export const useLastPosition = memoryStore<Position | null>({owner: 'person', empty: null})
 
 export function notePosition(found: Position | null): void {
   const last = useLastPosition.getState()

@@ -15,7 +15,7 @@ import {roadEventSchema, type RoadEvent} from '@roadside/core/contract/roadEvent
 import {roadSchema, type Road} from '@roadside/core/contract/roads'
 import * as z from 'zod/mini'
 
-import {listOf} from '@/lib/parse'
+import {listOf, withFallbacks} from '@/lib/parse'
 
 import type {Resource} from './resource'
 
@@ -30,8 +30,11 @@ export const DOCUMENTS = list<DocumentGuide>('/documents', documentGuideSchema)
 export const MEMBERSHIP_OFFERS = list<MembershipTier>('/membership-tiers', membershipTierSchema)
 export const PARKING_ZONES = list<ParkingZone>('/parking-zones', parkingZoneSchema)
 export const PRODUCTS = list<InsuranceProduct>('/insurance-products', insuranceProductSchema)
-export const ROAD_EVENTS = list<RoadEvent>('/road-events', roadEventSchema)
-export const ROADS = list<Road>('/roads', roadSchema)
+export const ROAD_EVENTS = list<RoadEvent>(
+  '/road-events',
+  withFallbacks(roadEventSchema, {kind: 'condition', direction: null, country: null})
+)
+export const ROADS = list<Road>('/roads', withFallbacks(roadSchema, {class: 'regional'}))
 
 export const MY_PAYMENTS = {...list<Payment>('/payments', paymentSchema), personal: true}
 export const MY_POLICIES = {...list<Policy>('/policies', policySchema), personal: true}

@@ -1,11 +1,10 @@
 import {AppState} from 'react-native'
-import {create} from 'zustand'
 
 import {queryClient} from '@/lib/api/queryClient'
 import {notifier} from '@/lib/device/notifier'
 import type {ReminderAccess, ReminderTopic} from '@/lib/device/types'
 import {exclusive} from '@/lib/exclusive'
-import {onPersonEnd} from '@/lib/storage/owners'
+import {memoryStore, onPersonEnd} from '@/lib/storage/owners'
 import {personId, signedInId, useUser} from '@/stores/account/session'
 import {useParkingSessions} from '@/stores/parking/sessions'
 import {useLanguageStore} from '@/stores/settings/language'
@@ -24,11 +23,10 @@ interface Reminders {
   hasRenewal: boolean
 }
 
-export const useReminders = create<Reminders>(() => ({
-  access: null,
-  pending: [],
-  hasRenewal: false,
-}))
+export const useReminders = memoryStore<Reminders>({
+  owner: 'phone',
+  empty: {access: null, pending: [], hasRenewal: false},
+})
 
 /**
  * Makes the system hold the wanted reminders and no others. One that is already due is neither

@@ -1,3 +1,4 @@
+import {isKnown} from '@roadside/core/contract/fields'
 import {DEFAULT_LANGUAGE, LANGUAGES, type Language} from '@roadside/core/language'
 import * as z from 'zod/mini'
 
@@ -27,8 +28,9 @@ export async function switchLanguage(language: Language): Promise<void> {
 }
 
 /** A phone on which no language was ever chosen takes the account's. */
-export async function followAccountLanguage(language: Language): Promise<void> {
-  if (!useLanguageStore.isStored() && language !== DEFAULT_LANGUAGE) await switchLanguage(language)
+export async function followAccountLanguage(language: string): Promise<void> {
+  if (useLanguageStore.isStored() || language === DEFAULT_LANGUAGE) return
+  if (isKnown(LANGUAGES, language)) await switchLanguage(language)
 }
 
 /** Shows the stored language now, and each new choice until the returned function is called. */

@@ -1,8 +1,8 @@
 import * as z from 'zod/mini'
-import {create} from 'zustand'
 
 import {openComposer} from '@/lib/device/composer'
 import type {ComposerResult} from '@/lib/device/types'
+import {memoryStore} from '@/lib/storage/owners'
 import {storedList, type StoredList} from '@/lib/storage/records'
 
 /** A message handed to the composer, and what to keep if it turns out to have been sent. */
@@ -40,10 +40,10 @@ export function createSmsFlow<Kept extends {id: string}>(
     kept: keptSchema,
   }) as z.ZodMiniType<SmsAttempt<Kept>>
   const useAttempts = storedList(`sms-attempts/${name}`, {owner: 'task', item: attemptSchema})
-  const useComposer = create<{showing: SmsAttempt<Kept> | null; openedAt: number}>(() => ({
-    showing: null,
-    openedAt: 0,
-  }))
+  const useComposer = memoryStore<{showing: SmsAttempt<Kept> | null; openedAt: number}>({
+    owner: 'task',
+    empty: {showing: null, openedAt: 0},
+  })
 
   const others = ({kept}: SmsAttempt<Kept>): SmsAttempt<Kept>[] =>
     useAttempts.getState().filter((attempt) => attempt.kept.id !== kept.id)

@@ -13,7 +13,7 @@ import {countFailure, nextToSend, removeEntry, setRefusal} from './outbox'
 import {signedInId, updateUser, useUser} from '@/stores/account/session'
 
 import {ApiFailure, problemOf, request} from '@/lib/api/client'
-import {listOf} from '@/lib/parse'
+import {listOf, withFallbacks} from '@/lib/parse'
 
 import {sendChange} from './sendChange'
 
@@ -44,7 +44,7 @@ async function deliver(entry: OutboxEntry): Promise<void> {
 async function pullRecords(as: string): Promise<void> {
   const [vehicles, history] = await Promise.all([
     request('/vehicles', listOf(vehicleSchema), {as}),
-    request('/help-requests', listOf(helpRequestSchema), {as}),
+    request('/help-requests', listOf(withFallbacks(helpRequestSchema, {type: null})), {as}),
   ])
   if (signedInId() !== as) return
   await useAccountCopy.save({userId: as, vehicles, history, pulledAt: Date.now()})

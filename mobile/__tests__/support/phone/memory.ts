@@ -15,4 +15,6 @@ export function wipeMemory() {
   for (const store of stores) store.setState(store.getInitialState(), true)
 }
 
-export const inMemory = () => stores.map((store) => store.getState())
+/** Writes what the app holds now, as the next change to each record would. */
+export const saveEveryRecord = () =>
+  Promise.all(stores.map((store) => store.save?.(store.getState())))

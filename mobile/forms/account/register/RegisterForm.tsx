@@ -3,6 +3,7 @@ import type {ReactElement} from 'react'
 import {useTranslation} from 'react-i18next'
 
 import {PrivacyLink} from '@/components/account/PrivacyLink'
+import {UnsentWarning} from '@/components/account/UnsentWarning'
 import {Screen} from '@/components/ui/Screen'
 import {Text} from '@/components/ui/Text'
 import {EmailField, NameField, PasswordField} from '@/forms/account/fields'
@@ -20,6 +21,7 @@ export function RegisterForm(): ReactElement {
       footer={<SubmitButton form={form} label={t('account.register')} testID="register-submit" />}
     >
       <Text ink="soft">{t('account.benefit')}</Text>
+      <UnsentWarning />
       <NameField form={form} name="displayName" next="email" />
       <EmailField form={form} name="email" next="password" />
       <PasswordField form={form} name="password" label={t('account.password')} isNew />

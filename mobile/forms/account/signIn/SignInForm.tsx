@@ -4,6 +4,7 @@ import type {ReactElement} from 'react'
 import {useTranslation} from 'react-i18next'
 
 import {ProviderButton} from '@/components/account/ProviderButton'
+import {UnsentWarning} from '@/components/account/UnsentWarning'
 import {Button} from '@/components/ui/Button'
 import {Outcome} from '@/components/ui/Outcome'
 import {Screen} from '@/components/ui/Screen'
@@ -23,6 +24,7 @@ export function SignInForm(): ReactElement {
       footer={<SubmitButton form={form} label={t('account.signIn')} testID="sign-in-submit" />}
     >
       <Outcome icon="login" title={t('account.welcome')} />
+      <UnsentWarning />
       <EmailField form={form} name="email" next="password" />
       <PasswordField form={form} name="password" label={t('account.password')} />
       <Button
