@@ -20,8 +20,7 @@ import {followPerson, newWorld, pick, pickUp, reconnect, settle} from './world'
 
 // Two people share two phones, and use the real screens against the real server.
 
-const {JOURNEYS = '1', JOURNEY_SEED = '1'} = process.env
-const STEPS_EACH = 60
+const {RUNS = '1', SEED = '1'} = process.env
 
 const STEPS = {
   ...account,
@@ -39,16 +38,16 @@ const STEPS = {
   moveClock: (_world, n) =>
     jest.setSystemTime(Date.now() + pick([20 * MINUTE_MS, 7 * HOUR_MS, -HOUR_MS], n)),
 }
-const MORE_OFTEN = [
-  'signIn',
-  'signIn',
-  'signIn',
-  'signOut',
-  'reconnect',
-  'reconnect',
-  'addVehicle',
-  'buyPolicy',
-]
+// A journey is this deck, shuffled, so even a single one takes every step.
+const EXTRA = {
+  signIn: 8,
+  signOut: 4,
+  leaveAccountForm: 3,
+  reconnect: 3,
+  addVehicle: 2,
+  buyPolicy: 1,
+}
+const DECK = Object.keys(STEPS).flatMap((name) => Array(2 + (EXTRA[name] ?? 0)).fill(name))
 
 async function take(world, name, n) {
   await STEPS[name](world, n)
@@ -91,10 +90,12 @@ async function travel(steps) {
 test(
   'no journey leaks, loses, sells twice or sends the wrong help text',
   () => {
-    const step = fc.tuple(fc.constantFrom(...Object.keys(STEPS), ...MORE_OFTEN), fc.nat(99))
-    const steps = fc.array(fc.noBias(step), {minLength: STEPS_EACH, maxLength: STEPS_EACH})
-    const runs = {seed: Number(JOURNEY_SEED), numRuns: Number(JOURNEYS), endOnFailure: true}
+    const all = {minLength: DECK.length, maxLength: DECK.length}
+    const steps = fc
+      .tuple(fc.shuffledSubarray(DECK, all), fc.array(fc.noBias(fc.nat(99)), all))
+      .map(([names, choices]) => names.map((name, index) => [name, choices[index]]))
+    const runs = {seed: Number(SEED), numRuns: Number(RUNS), endOnFailure: true}
     return fc.assert(fc.asyncProperty(steps, travel), runs)
   },
-  Number(JOURNEYS) * 3 * MINUTE_MS
+  Number(RUNS) * 3 * MINUTE_MS
 )
