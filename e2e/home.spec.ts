@@ -91,6 +91,24 @@ test('offline, Home shows its cache with the time, or plain captions without one
   await keepPicture(page, 'offline-cached')
 })
 
+test('a payment that ends at the bank changes an untouched Home', async ({
+  page,
+  users,
+  request,
+}) => {
+  const session = await users.register()
+  const fee = {purpose: 'membership', tier: 'basic', priceRsd: 3600}
+  const {redirectUrl} = await users.callAs(session, 'POST', '/payments', fee)
+  await storeSession(page, session)
+  await page.clock.install()
+  await page.goto('/')
+  await expect(shown(page, 'now-payment')).toBeVisible()
+  await request.post(`${redirectUrl}/approved`, {maxRedirects: 0})
+  await page.clock.fastForward('00:30')
+  await expect(shown(page, 'membership-chip')).toHaveText('Aktivno')
+  await expect(shown(page, 'now-payment')).toHaveCount(0)
+})
+
 const LOOKS = [
   {language: 'sr-Latn', chip: 'Ističe za 20 dana', width: 390},
   {language: 'sr-Cyrl', chip: 'Истиче за 20 дана', width: 375, colorScheme: 'dark'},
