@@ -1,6 +1,6 @@
 import Add from '@mui/icons-material/Add'
 import {Box, Button, Link} from '@mui/material'
-import {CONCERNS, type ListedItem} from '@roadside/core/contract/staff/content'
+import type {Concern, ListedItem} from '@roadside/core/contract/staff/content'
 import {useState, type ReactElement} from 'react'
 import {Link as RouterLink} from 'react-router-dom'
 
@@ -90,19 +90,27 @@ function ItemLine({item}: {item: ListedItem}): ReactElement {
 }
 
 export function ItemList(): ReactElement {
-  const {name, title, form} = useCatalogue()
+  const {name, title, form, isUploadedOnly, ownConcerns = []} = useCatalogue()
   const [isUploading, setUploading] = useState(false)
   const save = useAction(() => download(`/content/${name}/file`))
   const removeAll = useAction(() => call('DELETE', `/content/${name}/items`))
+  const concerns: Concern[] = [...ownConcerns, 'untranslated']
   const states = 'validTo' in form ? (['current', 'ended'] as const) : []
 
   const actions = (
     <>
       <Button onClick={() => save.mutate()}>{say(TEXT.export)}</Button>
       <Button onClick={() => setUploading(true)}>{say(TEXT.upload)}</Button>
-      <Button component={RouterLink} to={`/${name}/create`} variant="contained" startIcon={<Add />}>
-        {say(TEXT.add)}
-      </Button>
+      {!isUploadedOnly && (
+        <Button
+          component={RouterLink}
+          to={`/${name}/create`}
+          variant="contained"
+          startIcon={<Add />}
+        >
+          {say(TEXT.add)}
+        </Button>
+      )}
     </>
   )
   const filters = (
@@ -120,7 +128,7 @@ export function ItemList(): ReactElement {
         label={TEXT.only}
         choices={[
           ...states.map((id): [string, string] => [id, say(TEXT[id])]),
-          ...CONCERNS.map((id): [string, string] => [id, say(CONCERN_TAGS[id])]),
+          ...concerns.map((id): [string, string] => [id, say(CONCERN_TAGS[id])]),
         ]}
       />
     </>

@@ -9,6 +9,7 @@ import ShieldOutlined from '@mui/icons-material/ShieldOutlined'
 import VideocamOutlined from '@mui/icons-material/VideocamOutlined'
 import WarningAmber from '@mui/icons-material/WarningAmber'
 import type {Fields} from '@roadside/core/content/changes'
+import type {Concern} from '@roadside/core/contract/staff/content'
 import type {Bilingual} from '@roadside/core/language'
 import type {ComponentType} from 'react'
 
@@ -20,6 +21,12 @@ export interface Look {
   naming?: string[]
   /** The fields under its name in a list. */
   summary?: string[]
+  /** What only its items can be filtered by. */
+  ownConcerns?: Concern[]
+  /** Fields that only the server or a file fills. */
+  unasked?: string[]
+  /** Its items come only from a file, though they can be edited here. */
+  isUploadedOnly?: boolean
   /** Whether the form leaves out a field, as long as it is empty. */
   hides?(field: string, fields: Fields): boolean
 }
@@ -31,14 +38,22 @@ const LOOKS: Record<string, Look> = {
     title: {sr: 'Стање на путевима', en: 'Road events'},
     Icon: WarningAmber,
     summary: ['kind', 'road', 'validFrom', 'validTo'],
+    ownConcerns: ['oldWait', 'forgotten'],
+    unasked: ['waitCarAt', 'waitTruckAt'],
     hides: (field, {kind}) => kind !== 'border' && ONLY_AT_BORDERS.test(field),
   },
-  cameras: {title: {sr: 'Камере', en: 'Cameras'}, Icon: VideocamOutlined, summary: ['group']},
+  cameras: {
+    title: {sr: 'Камере', en: 'Cameras'},
+    Icon: VideocamOutlined,
+    summary: ['group'],
+    ownConcerns: ['offline'],
+  },
   'parking-zones': {
     title: {sr: 'Паркинг зоне', en: 'Parking zones'},
     Icon: LocalParking,
     naming: ['city', 'zoneName'],
     summary: ['shortNumber', 'pricePerSms', 'activeHours'],
+    ownConcerns: ['unchecked'],
   },
   documents: {
     title: {sr: 'Документа', en: 'Documents'},
@@ -69,6 +84,8 @@ const LOOKS: Record<string, Look> = {
     title: {sr: 'Путеви на мапи', en: 'Roads on the map'},
     Icon: RouteOutlined,
     naming: ['class', 'ref', 'eRoad'],
+    unasked: ['lines'],
+    isUploadedOnly: true,
   },
   'privacy-notice': {
     title: {sr: 'Обавештење о приватности', en: 'Privacy notice'},

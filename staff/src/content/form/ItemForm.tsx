@@ -18,11 +18,12 @@ import {inventId, tidy} from './values'
 const PUBLISH = {sr: 'Објави', en: 'Publish'}
 
 function Inputs({isNew}: {isNew: boolean}): ReactElement {
-  const {form, hides} = useCatalogue()
+  const {form, unasked, hides} = useCatalogue()
   const fields: Fields = useWatch({name: 'fields'})
   const {errors} = useFormState()
 
   function isAsked(name: string): boolean {
+    if (unasked?.includes(name)) return false
     if (name === 'id') return isNew && form.id?.kind === 'choice'
     return !hides?.(name, fields) || !isBlank(fields[name]) || !!get(errors, `fields.${name}`)
   }

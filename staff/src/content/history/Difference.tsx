@@ -1,5 +1,6 @@
 import {Box} from '@mui/material'
 import type {Fields, ItemChange} from '@roadside/core/content/changes'
+import {WAIT_FIELDS} from '@roadside/core/roads/waits'
 import type {ReactElement} from 'react'
 
 import {showCount} from '../../lib/format'
@@ -25,6 +26,8 @@ export function Counts(counts: Record<keyof typeof OUTCOMES, number>): ReactElem
     })
 }
 
+/** They change with every reading, and say what the change's own time says. */
+const READING_TIMES: string[] = Object.values(WAIT_FIELDS).map(({at}) => at)
 const SHOWN_LENGTH = 300
 
 /** Of two long texts, the stretch in which they start to differ. */
@@ -75,7 +78,9 @@ export function ItemDifference({
 }): ReactElement {
   const {before, after} = change
   const names = Object.keys(catalogue.form).filter(
-    (name) => JSON.stringify(before?.[name]) !== JSON.stringify(after?.[name])
+    (name) =>
+      !READING_TIMES.includes(name) &&
+      JSON.stringify(before?.[name]) !== JSON.stringify(after?.[name])
   )
   return (
     <>

@@ -1,5 +1,6 @@
 import {Box} from '@mui/material'
 import type {RoadEvent} from '@roadside/core/contract/roadEvents'
+import type {Road} from '@roadside/core/contract/roads'
 import type {Position} from '@roadside/core/position'
 import {useQuery} from '@tanstack/react-query'
 import L from 'leaflet'
@@ -7,10 +8,14 @@ import {useCallback, useEffect, useEffectEvent, useMemo, useState, type ReactEle
 
 import {language, say} from '../../lib/language'
 import {usePalette} from '../../lib/theme'
-import {eventsLayer, landLayer, pinLayer, townsLayer} from './layers'
+import {eventsLayer, landLayer, pinLayer, roadsLayer, townsLayer} from './layers'
 
 const TEXT = {
   map: {sr: 'Мапа. Додирните место.', en: 'Map. Tap the place.'},
+  credit: {
+    sr: 'Natural Earth · GeoNames (CC BY 4.0) · © OpenStreetMap сарадници',
+    en: 'Natural Earth · GeoNames (CC BY 4.0) · © OpenStreetMap contributors',
+  },
   zoomIn: {sr: 'Увећај', en: 'Zoom in'},
   zoomOut: {sr: 'Умањи', en: 'Zoom out'},
 }
@@ -47,7 +52,9 @@ function openMap(element: HTMLElement): L.Map {
     zoomAnimation: false,
   })
   L.control.zoom({zoomInTitle: say(TEXT.zoomIn), zoomOutTitle: say(TEXT.zoomOut)}).addTo(map)
-  map.attributionControl.setPrefix('Natural Earth, GeoNames (CC BY 4.0)')
+  map.attributionControl.setPrefix(say(TEXT.credit))
+  // Above the land and in this order, whichever arrives first.
+  for (const pane of ['roads', 'events']) map.createPane(pane)
   return map.fitBounds(SERBIA)
 }
 
@@ -63,6 +70,7 @@ export function PlaceMap({position, closeUpOf, onTap}: Props): ReactElement {
   const [map, setMap] = useState<L.Map>()
   const [towns, setTowns] = useState<L.Layer>()
   const events = useServed<RoadEvent>('road-events')
+  const roads = useServed<Road>('roads')
   const {lat, lon} = position ?? {}
 
   const mount = useCallback((element: HTMLDivElement | null) => {
@@ -80,6 +88,10 @@ export function PlaceMap({position, closeUpOf, onTap}: Props): ReactElement {
   useLayer(
     map,
     useMemo(() => events && eventsLayer(events.slice(0, 1000), palette), [events, palette])
+  )
+  useLayer(
+    map,
+    useMemo(() => roads && roadsLayer(roads, palette), [roads, palette])
   )
   useLayer(map, towns)
   useLayer(

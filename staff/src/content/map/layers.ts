@@ -1,7 +1,9 @@
 import type {RoadEvent} from '@roadside/core/contract/roadEvents'
+import type {Road} from '@roadside/core/contract/roads'
 import {OUTLINE} from '@roadside/core/map/outline'
 import type {Palette} from '@roadside/core/palette'
 import {allPlaces} from '@roadside/core/places/places'
+import {decodeLines} from '@roadside/core/roads/lines'
 import L from 'leaflet'
 
 import {say} from '../../lib/language'
@@ -37,13 +39,36 @@ export function landLayer({map, fieldOutline}: Palette): L.Layer {
   ])
 }
 
+const ROAD_WIDTHS = {motorway: 3, main: 2, regional: 1}
+
+export function roadsLayer(roads: Road[], {map}: Palette): L.Layer {
+  return L.layerGroup(
+    roads.map((road) => {
+      const lines = decodeLines(road.lines).map((line) =>
+        line.map(({lat, lon}) => L.latLng(lat, lon))
+      )
+      const color = road.class === 'motorway' ? map.majorRoad : map.road
+      const drawn = L.polyline(lines, {color, weight: ROAD_WIDTHS[road.class], pane: 'roads'})
+      const number = [road.ref, road.eRoad].filter(Boolean).join(' · ')
+      return number ? drawn.bindTooltip(asText(number), {sticky: true}) : drawn
+    })
+  )
+}
+
 /** Leaflet reads a string as HTML, and an element as it is. */
 const asText = (textContent: string): HTMLElement =>
   Object.assign(document.createElement('span'), {textContent})
 
 /** What drivers already see, so that nothing is reported twice. */
-export function eventsLayer(events: RoadEvent[], {card, neutral}: Palette): L.Layer {
-  const look = {radius: 4, weight: 1, color: card, fillColor: neutral.fill, fillOpacity: 1}
+export function eventsLayer(events: RoadEvent[], {card, note}: Palette): L.Layer {
+  const look = {
+    radius: 4,
+    weight: 1,
+    color: card,
+    fillColor: note.text,
+    fillOpacity: 1,
+    pane: 'events',
+  }
   return L.layerGroup(
     events.map(({lat, lon, title}) =>
       L.circleMarker([lat, lon], look).bindTooltip(() => asText(title))
