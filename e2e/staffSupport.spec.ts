@@ -52,7 +52,7 @@ test('a buyer is found by name in the other script, gets a card and a refund, an
   const downloading = desk.waitForEvent('download')
   await button(desk, 'Export policies').click()
   expect(await readFile(await (await downloading).path(), 'utf8')).toContain(
-    `${session.user.email};0012345`
+    `${session.user.email};'0012345`
   )
 
   await link(desk, 'Access record').click()

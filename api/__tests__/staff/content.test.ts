@@ -80,3 +80,10 @@ test('an upload removes only what its preview showed', async () => {
   expect((await upload({dryRun: false, remove: [...removed, 'meanwhile']})).status).toBe(200)
   expect(await servedIds()).toEqual(['only'])
 })
+
+test('the starter content fills what is empty', async () => {
+  const staff = await newStaff(app)
+  expect((await stateOf(staff, 'parking-zones')).count).toBe(0)
+  await staff.post('/staff/content/starter')
+  expect((await app.guest.get('/parking-zones')).body).not.toEqual([])
+})

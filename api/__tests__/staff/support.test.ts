@@ -33,6 +33,8 @@ test.each([
   ['plate', 'NS 777-XY'],
   ['memberNumber', memberNumber.replace(/^\d{5}/, '$& ')],
   ['policy', policyNumber],
+  ['policy', policyNumber.replaceAll('-', ' ').toLowerCase()],
+  ['policy', policyNumber.slice(-10)],
   ['order', orderId],
   ['order', orderId.replaceAll('-', '').toLowerCase()],
 ])('the buyer is found by %s (%#)', async (field, text) => {

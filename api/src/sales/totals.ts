@@ -11,9 +11,8 @@ export function isWithin({from, to}: DayRange, moment: SQLWrapper): SQL {
     and ${moment} < (${to}::date + 1)::timestamp at time zone ${TIME_ZONE})`
 }
 
+/** A refund without a capture only released a hold, so it counts on neither side. */
 export async function dayTotals(db: Db, range: DayRange): Promise<DayTotal[]> {
-  // The first that the server hears of a charge can be its refund.
-  const chargedAt = sql`coalesce(captured_at, refunded_at)`
   const {rows} = await db.execute<
     Omit<DayTotal, 'chargedRsd' | 'refundedRsd'> & {charged: number; refunded: number}
   >(sql`
@@ -21,11 +20,11 @@ export async function dayTotals(db: Db, range: DayRange): Promise<DayTotal[]> {
       sum(charge)::int as charges, sum(charge * amount_para)::float8 as charged,
       sum(1 - charge)::int as refunds, sum((1 - charge) * amount_para)::float8 as refunded
     from (
-      select ${chargedAt} as moment, 1 as charge, purpose, amount_para
-      from payments where ${isWithin(range, chargedAt)}
+      select captured_at as moment, 1 as charge, purpose, amount_para
+      from payments where ${isWithin(range, sql`captured_at`)}
       union all
       select refunded_at, 0, purpose, amount_para
-      from payments where ${isWithin(range, sql`refunded_at`)}
+      from payments where captured_at is not null and ${isWithin(range, sql`refunded_at`)}
     ) movements
     group by 1, 2 order by 1, 2`)
   return rows.map(({charged, refunded, ...counts}) => ({

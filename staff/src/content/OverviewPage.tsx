@@ -10,6 +10,7 @@ import {showCount} from '../lib/format'
 import {say} from '../lib/language'
 import {MONO, usePalette} from '../lib/theme'
 import {SECTION_TITLES} from '../lib/titles'
+import {useAction} from '../lib/useAction'
 import {Loaded} from '../ui/Loaded'
 import {Line, Page, Section, Soft} from '../ui/Page'
 import {Tag, type TagLook} from '../ui/Tag'
@@ -21,6 +22,13 @@ const TEXT = {
   attention: {sr: 'Недостаје или је застарело', en: 'Missing or stale'},
   allWell: {sr: 'Ништа не недостаје и ништа није застарело.', en: 'Nothing is missing or stale.'},
   empty: {sr: 'Празно', en: 'Empty'},
+  starter: {sr: 'Почетни садржај', en: 'Starter content'},
+  starterMeans: {
+    sr: 'Паркинг зоне, гранични прелази, наплатне станице и нацрт обавештења о приватности. Оно што већ имате се не мења.',
+    en: 'Parking zones, border crossings, toll stations and a draft of the privacy notice. What you already have stays as it is.',
+  },
+  load: {sr: 'Учитај', en: 'Load'},
+  loaded: {sr: 'Почетни садржај је учитан.', en: 'The starter content is loaded.'},
   missing: {sr: 'Недостаје', en: 'Missing'},
 }
 
@@ -71,6 +79,18 @@ function Findings({states}: {states: CatalogueState[]}): ReactElement {
   )
 }
 
+const HAVE_A_STARTER = ['road-events', 'parking-zones', 'privacy-notice']
+
+function StarterOffer(): ReactElement {
+  const load = useAction(() => call('POST', '/content/starter'), TEXT.loaded)
+  const action = (
+    <Button variant="outlined" loading={load.isPending} onClick={() => load.mutate()}>
+      {say(TEXT.load)}
+    </Button>
+  )
+  return <Section title={say(TEXT.starter)} caption={say(TEXT.starterMeans)} actions={action} />
+}
+
 function Tile({name, count}: CatalogueState): ReactElement {
   const {title, Icon} = lookOf(name)
   const {tint, text} = usePalette().brand
@@ -119,6 +139,9 @@ export function OverviewPage(): ReactElement {
       <Loaded query={query}>
         {(states) => (
           <>
+            {states.some(({name, count}) => count === 0 && HAVE_A_STARTER.includes(name)) && (
+              <StarterOffer />
+            )}
             <Findings states={states} />
             <Box
               sx={{

@@ -12,6 +12,7 @@ import * as z from 'zod/mini'
 
 import {setFields} from '../../catalogues/edits'
 import {readHistory, undoChange} from '../../catalogues/history'
+import {loadStarterContent} from '../../catalogues/starter/starterContent'
 import {NO_CONTENT, type Feature} from '../../http/api'
 import {languageOf} from '../../http/language'
 import {itemRoutes} from './itemRoutes'
@@ -45,6 +46,15 @@ export const contentRoutes: Feature = async (api, services) => {
       },
     },
     () => Promise.all(CATALOGUES.map((catalogue) => stateOf(services, catalogue)))
+  )
+
+  api.post(
+    '/content/starter',
+    {schema: {summary: 'Add the starter content to catalogues that lack it', response: NO_CONTENT}},
+    async (request, reply) => {
+      await loadStarterContent(db, signedBy(request, services))
+      return reply.code(204).send()
+    }
   )
 
   api.get('/waits', {schema: {summary: 'The border waits', response: waitsResponse}}, (request) =>

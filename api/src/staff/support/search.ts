@@ -25,6 +25,10 @@ function lookups(text: string): [SearchedField, SQL][] {
   const code = normalisePlate(text)
   const orderId = code.replace(/^(.{4})(.{4})(.{4})$/, '$1-$2-$3')
   const email = latin.toLowerCase().replace(/[\\%_]/g, '\\$&')
+  const asPrinted = latin.replace(/\s/g, '').toUpperCase()
+  // P-2027-1234567890 however it is spaced, or only its last ten digits.
+  const policyNumbers = sql`array[${asPrinted}, ${code.replace(/^P?(\d{4})/, 'P-$1-')}]::text[] ||
+    array(select concat('P-', year, '-', ${code}::text) from generate_series(2020, 2100) year)`
   const holder = sql`coalesce(user_id, payment_id)`
 
   const byCode: [SearchedField, SQL][] = [
@@ -34,9 +38,12 @@ function lookups(text: string): [SearchedField, SQL][] {
     ],
     [
       'policy',
-      sql`${holder}, policy_number from policies where policy_number in (${code}, ${text})`,
+      sql`${holder}, policy_number from policies where policy_number = any(${policyNumbers})`,
     ],
-    ['memberNumber', sql`id, member_number from users where member_number in (${code}, ${text})`],
+    [
+      'memberNumber',
+      sql`id, member_number from users where member_number in (${code}, ${asPrinted})`,
+    ],
     ['email', sql`id, email from users where email like ${`${email}%`} order by email using ~<~`],
     [
       'plate',

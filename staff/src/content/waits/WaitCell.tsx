@@ -57,6 +57,8 @@ export function WaitCell({row: {event, version}, lane, label, now, onDraft}: Pro
   }
 
   const save = useMutation({
+    // A row's two cells save in turn, so that the older answer cannot arrive last.
+    scope: {id: `wait ${event.id}`},
     mutationFn: (text: string) =>
       report([{id: event.id, version: draft?.version ?? version, fields: {[field]: text}}]),
     onSuccess: () => hold(undefined),
