@@ -73,7 +73,7 @@ export function AccountsPage(): ReactElement {
     </Button>
   ))
   return (
-    <Page title={say(SECTION_TITLES.accounts)} caption={say(TEXT.caption)} actions={exports}>
+    <Page title={say(SECTION_TITLES.accounts)} caption={say(TEXT.caption)}>
       <Row>
         {(['from', 'to'] as const).map((end) => (
           <TextField
@@ -86,7 +86,7 @@ export function AccountsPage(): ReactElement {
             helperText={refusals[end]}
             slotProps={{inputLabel: {shrink: true}}}
             margin="none"
-            sx={{width: '10.5rem'}}
+            sx={{flex: '1 1 9rem', maxWidth: '10.5rem', my: 0.5}}
           />
         ))}
         {usualRanges(today).map(([name, usual]) => {
@@ -104,6 +104,7 @@ export function AccountsPage(): ReactElement {
         })}
       </Row>
       {isValid && <Loaded query={totals}>{(days) => <Totals totals={days} />}</Loaded>}
+      <Row>{exports}</Row>
     </Page>
   )
 }

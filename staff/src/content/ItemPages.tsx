@@ -49,7 +49,7 @@ export function NewItemPage(): ReactElement {
     finish(TEXT.published)
   }
   return (
-    <Page title={say(TEXT.new)} caption={say(catalogue.title)}>
+    <Page title={say(catalogue.newTitle ?? TEXT.new)} caption={say(catalogue.title)}>
       <ItemForm key={catalogue.name} fields={blankFields(catalogue)} save={save} />
     </Page>
   )

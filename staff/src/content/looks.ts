@@ -16,6 +16,8 @@ import type {ComponentType} from 'react'
 /** What a catalogue's schema cannot say about its screens. */
 export interface Look {
   title: Bilingual
+  /** The heading of a new item's form. */
+  newTitle?: Bilingual
   Icon: ComponentType
   /** The fields that name an item. By default, its first text. */
   naming?: string[]
@@ -36,6 +38,7 @@ const ONLY_AT_BORDERS = /^(wait|crossing$|direction$|country$)/
 const LOOKS: Record<string, Look> = {
   'road-events': {
     title: {sr: 'Стање на путевима', en: 'Road events'},
+    newTitle: {sr: 'Нови догађај', en: 'New event'},
     Icon: WarningAmber,
     summary: ['kind', 'road', 'validFrom', 'validTo'],
     ownConcerns: ['oldWait', 'forgotten'],

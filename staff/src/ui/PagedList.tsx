@@ -47,7 +47,7 @@ function Entries<Entry extends RaRecord>({empty, line}: Props<Entry>): ReactElem
 
 /** Its filters and page are in the address, so Back returns to them. Lines fit a phone, as a table would not. */
 export function PagedList<Entry extends RaRecord>(props: Props<Entry>): ReactElement {
-  const columns = 'repeat(auto-fit, minmax(10rem, 1fr))'
+  const columns = 'repeat(auto-fit, minmax(8rem, 1fr))'
   return (
     <ListBase resource={props.resource} perPage={25} storeKey={false} queryOptions={{onError() {}}}>
       <FilterLiveForm>

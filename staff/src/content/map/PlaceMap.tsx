@@ -46,7 +46,7 @@ function openMap(element: HTMLElement): L.Map {
   const map = L.map(element, {
     zoomControl: false,
     zoomSnap: 0.25,
-    minZoom: 5.5,
+    minZoom: 5,
     maxZoom: 14,
     maxBounds: SERBIA.pad(1),
     zoomAnimation: false,
