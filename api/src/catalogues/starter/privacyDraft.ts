@@ -58,6 +58,7 @@ All of this is erased when you delete your account in the app. Support staff can
       sr: `- Издате полисе (име осигураника, регистарска ознака, период и цена) и плаћања (број поруџбине, износ и код одобрења): трајно, без везе са налогом.
 - Ваш упис у регистру чланова удружења: име, број, пакет, рок важења и, ако су уписани, адреса е-поште и датум рођења.
 - Отисак ваше адресе е-поште, ако смо вам слали подсетнике или сте их искључили.
+- Запис о томе шта су запослени тражили и радили у вези са вашим налогом: две године.
 - Бројачи покушаја, на пример пријаве: највише 25 сати.
 - Поруке е-поште које још нису послате: највише око три дана.
 - Резервне копије, док их удружење чува.
@@ -66,6 +67,7 @@ All of this is erased when you delete your account in the app. Support staff can
       en: `- Issued policies (insured name, plate, period and price) and payments (order number, amount and authorisation code): indefinitely, unlinked from the account.
 - Your entry in the association’s register of members: name, number, tier, validity and, where recorded, e-mail address and date of birth.
 - A hash of your e-mail address, if we sent you reminders or you turned them off.
+- The record of what staff searched for and did about your account: two years.
 - Counts of attempts, such as at signing in: at most 25 hours.
 - Mail that is not yet sent: about three days at most.
 - Backups, for as long as the association keeps them.
