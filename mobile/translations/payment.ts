@@ -96,7 +96,7 @@ export const payment = defineTexts({
     sr: 'Можда је већ плаћено. Сада ништа није наплаћено, а с још једном уплатом важило би до {{day}}',
     en: 'It may be paid already. Nothing was charged now, and one more payment would run until {{day}}.',
   },
-  payUntil: {sr: 'Плати до {{day}}', en: 'Pay until {{day}}'},
+  payUntil: {sr: 'Продужи до {{day}}', en: 'Extend to {{day}}'},
   newPriceTitle: {sr: 'Цена је промењена', en: 'The price has changed'},
   newPriceText: {
     sr: 'Нова цена је {{price}}, уместо {{seen}}. Ништа није наплаћено.',

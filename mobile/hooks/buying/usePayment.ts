@@ -26,7 +26,10 @@ export function usePayment(id: string): PaymentState {
   const copy = useResource(MY_PAYMENTS).data?.find((listed) => listed.id === id)
   const {data, error} = useQuery({...query, enabled: false})
   useFocusEffect(useCallback(() => watchPayment(id), [id]))
-  const trusted = (error ? undefined : data) ?? [data, copy].find((each) => each && !isOpen(each))
+  const ended = [data, copy].find((each) => each && !isOpen(each))
+  // The watch stops at a failure, so only the list hears that the purchase was given up since.
+  const trusted =
+    copy?.givenUp && data?.status === copy.status ? copy : ((error ? undefined : data) ?? ended)
   return {
     payment: trusted ?? data ?? copy,
     stage: trusted ? paymentStage(trusted) : 'checking',

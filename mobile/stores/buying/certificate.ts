@@ -58,8 +58,8 @@ export async function showCertificate(policy: Policy, show: ShowPdf): Promise<vo
 
 async function keepCertificatesOf(policies: Policy[]): Promise<void> {
   const kept = await pdfFiles.names()
-  const paid = policies.filter(({status}) => status === 'paid').map(fileNameOf)
-  await Promise.all(kept.filter((name) => !paid.includes(name)).map(pdfFiles.discard))
+  const held = policies.filter(({status}) => status !== 'cancelled').map(fileNameOf)
+  await Promise.all(kept.filter((name) => !held.includes(name)).map(pdfFiles.discard))
   const needed = validPolicies(policies, belgradeDay(Date.now()))
   if (needed.length > 0 && !hasCopy(COMPANIES)) await refreshResource(COMPANIES)
   for (const policy of needed) if (!kept.includes(fileNameOf(policy))) await download(policy)

@@ -1,6 +1,6 @@
 import {HOUR_MS} from '@roadside/core/calendar'
 import {paymentSchema, type Payment} from '@roadside/core/contract/payments'
-import {isOpen, isUnsettled, paymentStage} from '@roadside/core/payment'
+import {isUnsettled, paymentStage} from '@roadside/core/payment'
 import {QueryObserver, type QueryObserverOptions} from '@tanstack/react-query'
 
 import {ApiFailure, problemOf, request} from '@/lib/api/client'
@@ -33,7 +33,7 @@ export function paymentQuery(id: string): QueryObserverOptions<Payment> {
       const listed = copyOf(MY_PAYMENTS)?.find((each) => each.id === id)
       const isNews = !listed || paymentStage(listed) !== paymentStage(payment)
       // An ending is held back until the policy or membership that it bought has loaded.
-      if (!isOpen(payment) && !(payment.refunding && !isNews)) await refreshPurchases()
+      if (!isUnsettled(payment) || (isNews && payment.refunding)) await refreshPurchases()
       else if (isNews) void refreshPurchases()
       return payment
     },

@@ -1,7 +1,7 @@
+import {useNavigation} from '@react-navigation/native'
 import type {Day} from '@roadside/core/calendar'
 import {companiesBehind} from '@roadside/core/companies'
 import type {Policy} from '@roadside/core/contract/policies'
-import {useNavigation} from '@react-navigation/native'
 import {useState, type ReactElement} from 'react'
 import {useTranslation} from 'react-i18next'
 
