@@ -122,7 +122,7 @@ export const policies = defineTexts({
   shareCertificate: {sr: 'Подели полису', en: 'Share the certificate'},
   withdraw: {sr: 'Одустани од полисе', en: 'Withdraw from the policy'},
   withdrawUntil: {
-    sr: 'Уз повраћај целог износа, најкасније {{day}}',
+    sr: 'Пун повраћај најкасније {{day}}',
     en: 'With a full refund, until {{day}}',
   },
   withdrawTitle: {sr: 'Одустати од полисе?', en: 'Withdraw from this policy?'},
