@@ -34,6 +34,7 @@ test('the only open routes are the status, signing in and the catalogues', () =>
     'GET /membership-tiers',
     'GET /openapi.json',
     'GET /parking-zones',
+    'GET /privacy-notice',
     'GET /ready',
     'GET /road-events',
     'GET /roads',
