@@ -1,3 +1,4 @@
+import type {CookieSerializeOptions} from '@fastify/cookie'
 import {HOUR_MS, MINUTE_MS} from '@roadside/core/calendar'
 import {and, eq, getTableColumns, gt, not, sql, type SQL} from 'drizzle-orm'
 import type {FastifyReply, FastifyRequest} from 'fastify'
@@ -14,7 +15,7 @@ const LIFE_MS = 10 * HOUR_MS
 // Not a bearer token: the drivers' app shares the origin and so its storage, and with a cookie a
 // plain link downloads an export as it streams.
 export const SESSION_COOKIE = 'roadside_staff'
-const COOKIE = {path: '/api/staff', httpOnly: true, sameSite: 'strict'} as const
+const COOKIE: CookieSerializeOptions = {path: '/api/staff', httpOnly: true, sameSite: 'strict'}
 
 function isLive(now: Date): SQL {
   const ago = (ms: number): Date => new Date(now.getTime() - ms)
