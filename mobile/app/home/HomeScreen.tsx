@@ -1,12 +1,12 @@
 import type {ReactElement} from 'react'
 import {View} from 'react-native'
 
+import {LaterPinned} from '@/app/navigation/laterScreen'
 import {CallNotice} from '@/components/help/CallNotice'
 import {HelpBlock} from '@/components/home/HelpBlock'
 import {MembershipChip} from '@/components/home/MembershipChip'
 import {NowCards} from '@/components/home/NowCards'
 import {OnTheRoad} from '@/components/home/OnTheRoad'
-import {Pinned} from '@/components/home/Pinned'
 import {Tiles} from '@/components/home/Tiles'
 import {Screen} from '@/components/ui/Screen'
 import {useCallCenter} from '@/hooks/help/useCallCenter'
@@ -31,7 +31,7 @@ export function HomeScreen(): ReactElement {
       {isCramped && <View style={{marginVertical: -SPACE.md}}>{chip}</View>}
       <NowCards cards={home.cards} center={center} />
       <Tiles home={home} />
-      {pins.length > 0 && <Pinned home={home} pins={pins} />}
+      {pins.length > 0 && <LaterPinned home={home} pins={pins} />}
       <OnTheRoad home={home} />
     </Screen>
   )

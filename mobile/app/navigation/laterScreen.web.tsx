@@ -2,6 +2,7 @@ import {useRoute} from '@react-navigation/native'
 import {queryOptions, useQuery} from '@tanstack/react-query'
 import {createElement, type ComponentType, type ReactElement} from 'react'
 
+import type {Pinned} from '@/components/home/Pinned'
 import {Loaded} from '@/components/ui/Loaded'
 import {Screen} from '@/components/ui/Screen'
 import {ApiFailure} from '@/lib/api/client'
@@ -13,7 +14,8 @@ import type {LaterRoute} from './laterScreens'
 // A query, not React.lazy, which delays every reveal by 300 ms and cannot retry.
 const download = queryOptions({
   queryKey: ['later-screens'],
-  queryFn: () => import('./laterScreens').then(({LATER_SCREENS}) => LATER_SCREENS),
+  queryFn: () =>
+    import('./laterScreensAndParts').then(({LATER_SCREENS, Pinned}) => ({LATER_SCREENS, Pinned})),
   staleTime: 'static',
 })
 
@@ -24,7 +26,7 @@ export function preloadLaterScreens(): void {
 function LaterScreen(): ReactElement {
   const name = useRoute().name as LaterRoute
   const {data, error, refetch} = useQuery(download)
-  if (data) return createElement(data[name]())
+  if (data) return createElement(data.LATER_SCREENS[name]())
   const failure = error && new ApiFailure('unreachable')
   return (
     <Screen>
@@ -36,3 +38,9 @@ function LaterScreen(): ReactElement {
 }
 
 export const laterScreen = (): ComponentType => LaterScreen
+
+/** Cameras bring the image library, which most visits to Home do not need. */
+export const LaterPinned: typeof Pinned = (props) => {
+  const {data} = useQuery(download)
+  return data ? createElement(data.Pinned, props) : null
+}
