@@ -13,6 +13,9 @@ const nextUser = ({phone, users}, n) => (nextToSend(personId()) ? phone.user : p
 
 export async function signIn(world, n, user = nextUser(world, n)) {
   if (signedInId()) return
+  if (n % 5 > 0) await reconnect()
+  // People begin in one tab, get distracted, and sign in from another.
+  if (n % 3 === 0) await leaveAccountForm(world, n + 1)
   await open(n, 'SignIn')
   world.phone.typed.add(user.email).add(user.password.split(' ').at(-1))
   await submitSignIn(user.email, user.password)

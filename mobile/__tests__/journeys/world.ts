@@ -52,6 +52,8 @@ const newPhone = (edits) => ({
 
 export async function newWorld() {
   await cleanupAsync()
+  // The presets' mocks remember every call, and with it every screen ever drawn.
+  jest.clearAllMocks()
   resetPhone()
   const world = {marks: [], phones: [newPhone('nickname'), newPhone('plate')], started: Date.now()}
   const mint = (mark) => {
