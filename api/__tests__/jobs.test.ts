@@ -16,7 +16,7 @@ beforeEach(() =>
 
 let time = Date.parse('2027-03-05T10:00:00Z')
 const log = {error: vi.fn()}
-const newServer = () => new Jobs(db, () => new Date(time), log)
+const newServer = () => new Jobs(db, log, () => new Date(time))
 async function drain(jobs) {
   while (await jobs.runNext());
 }
@@ -24,7 +24,7 @@ async function drain(jobs) {
 test('a job exists only if its transaction commits', async () => {
   const jobs = newServer()
   const run = vi.fn()
-  const enqueue = jobs.define('greet', run)
+  const enqueue = jobs.define('greet', 'receipts', run)
   const rolledBack = db.transaction(async (tx) => {
     await enqueue(tx, {name: 'lost'})
     tx.rollback()
@@ -38,7 +38,7 @@ test('a job exists only if its transaction commits', async () => {
 test('a failing job is retried ever more slowly, and given up after days', async () => {
   const jobs = newServer()
   const run = vi.fn().mockRejectedValue(new Error('down'))
-  await jobs.define('fail', run)(db, {})
+  await jobs.define('fail', 'receipts', run)(db, {})
   const runsAfter = async (ms) => ((time += ms), await drain(jobs), run.mock.calls.length)
   expect([
     await runsAfter(0),
@@ -55,9 +55,9 @@ test('two servers run each job once, and a recurring one once a period', async (
   const servers = [newServer(), newServer()]
   const [seen, tick] = [[], vi.fn()]
   const [enqueue] = servers.map((jobs) =>
-    jobs.define('count', async ({index}) => void seen.push(index))
+    jobs.define('count', 'receipts', async ({index}) => void seen.push(index))
   )
-  for (const jobs of servers) jobs.every('tick', HOUR_MS, tick)
+  for (const jobs of servers) jobs.every('tick', 'receipts', HOUR_MS, tick)
   const indexes = [...Array(30).keys()]
   for (const index of indexes) await enqueue(db, {index})
 
@@ -72,8 +72,8 @@ test("another server takes over a dead server's job", async () => {
   const [dead, alive] = [newServer(), newServer()]
   const hang = vi.fn(() => new Promise(() => {}))
   const run = vi.fn()
-  alive.define('work', run)
-  await dead.define('work', hang)(db, {})
+  alive.define('work', 'receipts', run)
+  await dead.define('work', 'receipts', hang)(db, {})
   void dead.runNext()
   await vi.waitFor(() => expect(hang).toHaveBeenCalled(), 20_000)
 

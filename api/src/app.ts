@@ -29,8 +29,10 @@ const REQUEST_TIMEOUT_MS = 120_000
 
 export interface AppParts {
   db: Db
+  backOffice?: Db
   settings: Settings
   deliverMail: Deliver
+  /** Stands in for the clocks of both the server and the database. */
   now?: () => Date
   /** The folder of the web build. Without it only the API is served. */
   webRoot?: string
@@ -45,7 +47,15 @@ export interface App {
 
 /** Assembles the server. It does not listen or run jobs until someone starts it. */
 export function createApp(parts: AppParts): App {
-  const {db, settings, deliverMail, now = () => new Date(), webRoot, consoleRoot} = parts
+  const {
+    db,
+    backOffice = db,
+    settings,
+    deliverMail,
+    now = () => new Date(),
+    webRoot,
+    consoleRoot,
+  } = parts
   const server = fastify({
     logger: {level: settings.logLevel, stream: logStream(), serializers: {err: loggedError}},
     logController: new RequestLog(),
@@ -58,9 +68,10 @@ export function createApp(parts: AppParts): App {
     frameworkErrors: sendProblem,
   }).withTypeProvider<ZodTypeProvider>()
 
-  const jobs = new Jobs(db, now, server.log)
+  const jobs = new Jobs(db, server.log, parts.now)
   const services: Services = {
     db,
+    backOffice,
     now,
     jobs,
     mail: createMail(jobs, deliverMail),
@@ -69,6 +80,7 @@ export function createApp(parts: AppParts): App {
     publicUrl: () => settings.publicUrl ?? server.listeningOrigin,
     beforeUserDeletion: [],
     afterContentChange: [],
+    readinessChecks: [],
   }
 
   server.setValidatorCompiler(validateWithZod)
@@ -86,7 +98,8 @@ async function mountApi(api: Api, services: Services): Promise<void> {
   api.setNotFoundHandler((request, reply) => sendProblem(notFound(), request, reply))
   readJsonBodies(api)
   await describeRoutes(api)
-  api.register(async (staff) => consoleRoutes(staff, services), {prefix: '/staff'})
+  const forStaff = {...services, db: services.backOffice}
+  api.register(async (staff) => consoleRoutes(staff, forStaff), {prefix: '/staff'})
   api.register(async (drivers: Api) => {
     requireSessions(drivers, services)
     for (const feature of FEATURES) drivers.register(async (scope) => feature(scope, services))

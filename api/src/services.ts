@@ -8,6 +8,8 @@ import type {Settings} from './settings/settings'
 /** The shared parts that each feature is given. */
 export interface Services {
   db: Db
+  /** The same database on connections of its own, for long work that must not take the drivers'. */
+  backOffice: Db
   now(): Date
   jobs: Jobs
   mail: Mail
@@ -19,4 +21,6 @@ export interface Services {
   beforeUserDeletion: ((tx: Db, userId: string) => Promise<void>)[]
   /** Steps that bring what this server serves up to date, once it has changed content itself. */
   afterContentChange: (() => Promise<void>)[]
+  /** Each rejects while this server cannot do its part. */
+  readinessChecks: (() => Promise<void>)[]
 }

@@ -13,7 +13,7 @@ export function publicConfig(settings: Settings): Config {
 
 const okSchema = z.object({status: z.literal('ok')})
 
-export const status: Feature = (api, {db, settings, now}) => {
+export const status: Feature = (api, {db, settings, now, readinessChecks}) => {
   const config = {public: true}
 
   api.get(
@@ -24,9 +24,17 @@ export const status: Feature = (api, {db, settings, now}) => {
 
   api.get(
     '/ready',
-    {config, schema: {summary: 'The database answers too', response: {200: okSchema}}},
+    {
+      config,
+      schema: {
+        summary: 'The database takes writes, and content is current',
+        response: {200: okSchema},
+      },
+    },
     async () => {
-      await db.execute(sql`select 1`)
+      // It writes nothing, but a read-only database refuses it.
+      await db.execute(sql`delete from format_versions where false`)
+      for (const check of readinessChecks) await check()
       return {status: 'ok' as const}
     }
   )

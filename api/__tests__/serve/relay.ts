@@ -5,6 +5,7 @@ import {connect, createServer, type Socket} from 'node:net'
 export async function startRelay(databaseUrl: string) {
   const database = new URL(databaseUrl)
   const sockets = new Set<Socket>()
+  const silent = new WeakSet<Socket>()
   let cutAt: string | undefined
 
   const relay = createServer((client) => {
@@ -14,10 +15,12 @@ export async function startRelay(databaseUrl: string) {
       [upstream, client],
     ]) {
       sockets.add(from.setNoDelay())
-      from.on('data', (bytes) =>
-        cutAt && bytes.includes(cutAt) ? from.destroy() : to.write(bytes)
-      )
-      from.on('error', () => {}).on('close', () => to.destroy())
+      from.on('data', (bytes) => {
+        if (silent.has(from)) return
+        if (cutAt && bytes.includes(cutAt)) from.destroy()
+        else to.write(bytes)
+      })
+      from.on('error', () => {}).on('close', () => silent.has(from) || to.destroy())
     }
   })
   const listen = (port: number) => once(relay.listen(port, '127.0.0.1'), 'listening')
@@ -28,6 +31,8 @@ export async function startRelay(databaseUrl: string) {
     url: Object.assign(new URL(databaseUrl), {host: `127.0.0.1:${port}`}).href,
     /** From now on, drops any connection that carries this text. */
     cutAt: (text?: string) => void (cutAt = text),
+    /** The open connections carry nothing more and never close, as in a failover. New ones work. */
+    silence: () => sockets.forEach((socket) => silent.add(socket)),
     down() {
       relay.close()
       for (const socket of sockets) socket.destroy()

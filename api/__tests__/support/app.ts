@@ -31,6 +31,7 @@ export async function startApp(options: Options = {}) {
   const database = options.database ?? (await freshDatabase())
   const {server, services} = createDemoApp({
     db: database.db,
+    backOffice: database.backOffice,
     settings: {...DEMO_SETTINGS, logLevel: 'error', ...options.settings},
     deliverMail: options.deliverMail ?? keep,
     now: () => new Date(time),

@@ -31,8 +31,8 @@ export async function createPostgresDatabase(options = '') {
 export async function freshDatabase(): Promise<Database & {url?: string}> {
   if (!onPostgres) return openEmbedded({template: EMPTY_CLUSTER})
   const {url, drop} = await createPostgresDatabase()
-  const {db, close} = await openPostgres(url)
-  return {db, url, close: () => close().then(drop)}
+  const database = await openPostgres(url)
+  return {...database, url, close: () => database.close().then(drop)}
 }
 
 /** Every table's rows as JSON, by table name. */

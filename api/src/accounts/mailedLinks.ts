@@ -68,7 +68,7 @@ export function defineMailedLinks(services: Services, kind: LinkKind): MailedLin
   }
 
   // The job makes the token, which is thus never stored in the clear.
-  const deliver = jobs.define(`send-${purpose}-link`, async ({id}: {id: string}) => {
+  const deliver = jobs.define(`send-${purpose}-link`, 'links', async ({id}: {id: string}) => {
     const token = newToken()
     await db
       .update(mailedLinks)

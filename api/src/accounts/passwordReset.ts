@@ -48,7 +48,7 @@ export const passwordReset: Feature = (api, services) => {
 
   // The job looks the account up, so the request takes the same time whether or not there is one.
   // It also makes the token, which is thus never stored in the clear.
-  const sendLink = jobs.define('send-reset-link', async ({email}: ResetRequest) => {
+  const sendLink = jobs.define('send-reset-link', 'links', async ({email}: ResetRequest) => {
     const user = await findUserByEmail(db, email)
     if (!user) return
     const token = newToken()

@@ -10,13 +10,13 @@ import {signInRoutes} from './signIn'
 import {attempts, mailedLinks, passwordResets, sessions} from './tables'
 
 export const accounts: Feature = async (api, services) => {
-  const {db, now, jobs} = services
+  const {backOffice: db, now, jobs} = services
   const emailLinks = defineEmailLinks(services)
   signInRoutes(api, services, emailLinks)
   emailAddressRoutes(api, services, emailLinks)
   for (const part of [profile, passwordReset]) await part(api, services)
 
-  jobs.every('forget-expired-tokens', HOUR_MS, async () => {
+  jobs.every('forget-expired-tokens', 'unhurried', HOUR_MS, async () => {
     for (const table of [sessions, passwordResets, mailedLinks, attempts]) {
       await db.delete(table).where(lte(table.expiresAt, now()))
     }

@@ -9,15 +9,15 @@ import {readExtent, readRows} from './store'
 import {fieldsOf, versionOf} from './versions'
 
 /** Every item, also those that have ended, as an import reads them. */
-function fileRecords(db: Db, catalogue: Catalogue): Promise<Fields[]> {
-  async function read(tx: Db): Promise<Fields[]> {
-    const extent = await readExtent(tx, catalogue)
-    return (await readRows(tx, catalogue)).map(({item}) => ({
-      ...fieldsOf(catalogue, item),
-      [EXPORT_MARK]: writeMark({...extent, version: versionOf(catalogue, item)}),
-    }))
-  }
-  return db.transaction(read, {isolationLevel: 'repeatable read'})
+async function fileRecords(db: Db, catalogue: Catalogue): Promise<Fields[]> {
+  const {extent, rows} = await db.transaction(
+    async (tx) => ({extent: await readExtent(tx, catalogue), rows: await readRows(tx, catalogue)}),
+    {isolationLevel: 'repeatable read'}
+  )
+  return rows.map(({item}) => ({
+    ...fieldsOf(catalogue, item),
+    [EXPORT_MARK]: writeMark({...extent, version: versionOf(catalogue, item)}),
+  }))
 }
 
 export async function exportJson(db: Db, catalogue: Catalogue): Promise<string> {

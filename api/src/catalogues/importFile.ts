@@ -58,7 +58,7 @@ class Import {
 
   async run(): Promise<Report> {
     const {file, catalogue, writer, options} = this
-    for await (const batch of file.batches()) {
+    for await (const batch of file.batches(writer.tx)) {
       const ids = batch.map(
         ({fields}) => z.safeParse(catalogue.stored.shape.id, Object(fields).id).data
       )

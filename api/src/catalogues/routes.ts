@@ -30,6 +30,7 @@ function sendAnswer({headers}: FastifyRequest, reply: FastifyReply, answer: Answ
 export const catalogueRoutes: Feature = (api, services) => {
   const snapshots = new SnapshotCache(services)
   services.afterContentChange.push(() => snapshots.refresh())
+  services.readinessChecks.push(() => snapshots.requireCurrent())
   api.addHook('onReady', async () => snapshots.watch())
   api.addHook('onClose', () => snapshots.stop())
   api.register(async (staff) => addStaffRoutes(staff, services, snapshots))

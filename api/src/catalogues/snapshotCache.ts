@@ -27,6 +27,12 @@ export class SnapshotCache {
     return snapshot.answersAt(this.services.now().getTime())
   }
 
+  /** Rejects while old content is being served because the new cannot be read. */
+  async requireCurrent(): Promise<void> {
+    if (this.failing) await this.refresh()
+    if (this.failing) throw unavailable()
+  }
+
   watch(): void {
     void this.refresh().then(() => {
       if (!this.stopped) this.timer = setTimeout(() => this.watch(), POLL_MS).unref()

@@ -36,7 +36,7 @@ const METHODS = [
 /** The import of the command line, over HTTP. Without a staff token these routes do not exist. */
 export function addStaffRoutes(
   api: Api,
-  {db, now, settings}: Services,
+  {backOffice, now, settings}: Services,
   snapshots: SnapshotCache
 ): void {
   if (!settings.staffToken) return
@@ -60,7 +60,7 @@ export function addStaffRoutes(
         schema: {summary, security: [{staff: []}], querystring, response: {200: reportSchema}},
         async handler(request) {
           const bytes = Buffer.isBuffer(request.body) ? request.body : Buffer.alloc(0)
-          const report = await importFile(db, catalogue, bytes, {
+          const report = await importFile(backOffice, catalogue, bytes, {
             update,
             remove: request.query.remove === 'true',
             dryRun: request.query.dryRun === 'true',

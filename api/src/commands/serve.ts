@@ -18,6 +18,7 @@ export const serveCommand = new Command('serve')
     const deliverMail = smtpDelivery(smtp)
     const app = createApp({
       db: database.db,
+      backOffice: database.backOffice,
       settings,
       deliverMail,
       webRoot: WEB_ROOT,

@@ -6,7 +6,8 @@ import {Option} from 'commander'
 
 import type {Database, Db} from '../db/database'
 import {openEmbedded} from '../db/embedded'
-import {openPostgres} from '../db/postgres'
+import {driverError, isOutage} from '../db/errors'
+import {openForCommand} from '../db/postgres'
 import {OperatorError} from '../operatorError'
 import {databaseUrl} from '../settings/rules'
 
@@ -21,7 +22,7 @@ export const demoFolderOption = (): Option =>
 function open({data}: DatabaseChoice): Promise<Database> {
   if (data === undefined) {
     const url = readEnvironment(process.env, (read) => read.optional('DATABASE_URL', databaseUrl))
-    if (url) return openPostgres(url)
+    if (url) return openForCommand(url)
     throw new OperatorError('Set DATABASE_URL, or name a demo’s folder, as in --data .data')
   }
   const folder = join(data, 'database')
@@ -34,5 +35,13 @@ export async function withDatabase<Result>(
   use: (db: Db) => Promise<Result>
 ): Promise<Result> {
   const {db, close} = await open(choice)
-  return use(db).finally(close)
+  try {
+    return await use(db)
+  } catch (error) {
+    if (!isOutage(error)) throw error
+    const {message} = Object(driverError(error))
+    throw new OperatorError(`The database was lost or refused the work (${message}). Try again.`)
+  } finally {
+    await close()
+  }
 }

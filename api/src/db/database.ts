@@ -16,6 +16,8 @@ export type Db = PgDatabase<Rows>
 
 export interface Database {
   db: Db
+  /** See `Services.backOffice`. Absent where there is only one pool. */
+  backOffice?: Db
   close(): Promise<void>
 }
 

@@ -1,14 +1,17 @@
+import type {Socket} from 'node:net'
+
 import {sql} from 'drizzle-orm'
-import {drizzle} from 'drizzle-orm/node-postgres'
-import pg from 'pg'
 
 import {OperatorError} from '../operatorError'
-import {DRIZZLE_OPTIONS, type Database, type Db} from './database'
+import type {Database, Db} from './database'
 import {driverError} from './errors'
+import {BACK_OFFICE, COMMAND, DRIVERS} from './limits'
 import {migrate} from './migrate'
+import {openPool} from './pool'
 
-const over = (client: pg.Pool | pg.PoolClient): Db =>
-  drizzle(client, DRIZZLE_OPTIONS) as unknown as Db
+const TLS_ADVICE =
+  'Across a network it needs TLS with a trusted certificate. Name your own authority with ' +
+  '?sslrootcert=FILE, or go without TLS with ?sslmode=disable.'
 
 /** Another encoding would start well, and then fail on the first Cyrillic letter that it stores. */
 async function requireUtf8(db: Db): Promise<void> {
@@ -20,35 +23,32 @@ async function requireUtf8(db: Db): Promise<void> {
   )
 }
 
-export async function openPostgres(url: string): Promise<Database> {
-  const pool = new pg.Pool({
-    connectionString: url,
-    max: 10,
-    connectionTimeoutMillis: 5000,
-    keepAlive: true,
-  })
-  // A lost connection fails its query and leaves the pool. With no listener, its error event would
-  // also end the process.
-  const ignore = (): void => {}
-  pool.on('error', ignore).on('connect', (client) => client.on('error', ignore))
-
-  const db = over(pool)
-  // Drizzle's own never returns the connection if BEGIN fails, so restarts would drain the pool.
-  db.transaction = async (work, config) => {
-    const client = await pool.connect()
-    return over(client)
-      .transaction(work, config)
-      .finally(() => client.release())
-  }
-
+/** The migrated database, for a command: its statements may take as long as they need. */
+export async function openForCommand(url: string): Promise<Database> {
+  let database: Database | undefined
   try {
-    await requireUtf8(db)
-    await migrate(db)
+    database = openPool(url, COMMAND)
+    await requireUtf8(database.db)
+    await migrate(database.db)
+    return database
   } catch (error) {
-    await pool.end()
+    await database?.close()
     if (error instanceof OperatorError) throw error
     const {message, code} = Object(driverError(error))
-    throw new OperatorError(`Cannot open the database of DATABASE_URL: ${message || code}`)
+    const advice = /SSL|certificate/.test(message) ? `\n${TLS_ADVICE}` : ''
+    throw new OperatorError(`Cannot open the database of DATABASE_URL: ${message || code}${advice}`)
   }
-  return {db, close: () => pool.end()}
+}
+
+/** The migrated database, for a server: every wait is bounded. */
+export async function openPostgres(url: string): Promise<Required<Database>> {
+  await (await openForCommand(url)).close()
+  const sockets = new Set<Socket>()
+  const drivers = openPool(url, DRIVERS, sockets)
+  const backOffice = openPool(url, BACK_OFFICE, sockets)
+  return {
+    db: drivers.db,
+    backOffice: backOffice.db,
+    close: async () => void (await Promise.all([drivers.close(), backOffice.close()])),
+  }
 }

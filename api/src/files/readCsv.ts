@@ -60,7 +60,7 @@ export class CsvReader implements Reader {
 
   async *batches(refuse: (refusal: FileRefusal) => void): AsyncGenerator<Entry[]> {
     // A file with too many rows is refused before any time goes into checking and saving them.
-    if (this.mayHaveTooManyRows()) await readThrough(this.filledRows())
+    if (this.mayHaveTooManyRows()) yield* readThrough(this.filledRows())
 
     for await (const rows of this.filledRows()) {
       const entries: Entry[] = []
@@ -69,7 +69,7 @@ export class CsvReader implements Reader {
         if (misfit) refuse({row, ...misfit})
         else entries.push({row, fields: fieldsOf(cells, this.columns)})
       }
-      if (entries.length > 0) yield entries
+      yield entries
     }
   }
 

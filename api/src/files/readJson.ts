@@ -4,8 +4,7 @@ import {Refusal} from '@roadside/core/content/fields/field'
 import {refusal} from '@roadside/core/refusal'
 import {JSONParser} from '@streamparser/json'
 
-import {inBatches} from './batches'
-import {readThrough} from './batches'
+import {inBatches, readThrough} from './batches'
 import type {Entry, Layout, Reader} from './layout'
 import {CHUNK_BYTES, tooManyRows} from './limits'
 import {RefusedFile} from './refusals'
@@ -73,7 +72,7 @@ export function jsonReader(bytes: Uint8Array, {maxRows}: Layout): Reader {
   return {
     async *batches() {
       // A malformed or overlong file is refused before any time goes into checking and saving it.
-      await readThrough(entriesOf(bytes, maxRows))
+      yield* readThrough(entriesOf(bytes, maxRows))
       yield* entriesOf(bytes, maxRows)
     },
     ignoredColumns: [],

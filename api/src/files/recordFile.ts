@@ -3,6 +3,8 @@ import {isUtf8} from 'node:buffer'
 import {refusal} from '@roadside/core/refusal'
 import * as z from 'zod/mini'
 
+import type {Db} from '../db/database'
+import {heartbeat} from '../db/heartbeat'
 import {fitsCsv} from './columns'
 import {findHeader} from './findHeader'
 import type {Entry, Layout, Reader} from './layout'
@@ -73,9 +75,13 @@ export class RecordFile<Item> {
     return this.refusalCount > 0
   }
 
-  async *batches(): AsyncGenerator<Entry[]> {
+  /** Keeps `tx` alive through stretches of the file that give it nothing to save. */
+  async *batches(tx: Db): AsyncGenerator<Entry[]> {
+    const beat = heartbeat(tx)
     let isEmpty = true
     for await (const batch of this.reader.batches((refused) => this.keep(refused))) {
+      await beat()
+      if (batch.length === 0) continue
       isEmpty = false
       yield batch
     }

@@ -1,7 +1,7 @@
 import {randomUUID} from 'node:crypto'
 
 import {HOUR_MS, MINUTE_MS} from '@roadside/core/calendar'
-import {and, eq, inArray, lte, sql} from 'drizzle-orm'
+import {and, eq, inArray, lte, sql, type SQL} from 'drizzle-orm'
 import type {FastifyBaseLogger} from 'fastify'
 
 import type {Db} from '../db/database'
@@ -10,7 +10,11 @@ import {jobs} from './tables'
 /** The job is stored in `tx`, so it runs only if that transaction commits. */
 export type Enqueue<Payload> = (tx: Db, payload: Payload) => Promise<void>
 
+/** A job waits only for those of its own lane, so slow mail holds up no money and reminders no link. */
+export type Lane = 'payments' | 'links' | 'receipts' | 'unhurried'
+
 interface Kind {
+  lane: Lane
   run(payload: unknown): Promise<void>
   everyMs?: number
 }
@@ -34,33 +38,35 @@ export class Jobs {
 
   constructor(
     private readonly db: Db,
-    private readonly now: () => Date,
-    private readonly log: FastifyBaseLogger
+    private readonly log: FastifyBaseLogger,
+    /** In place of the database's clock, which is the only one that all servers agree on. */
+    private readonly now?: () => Date
   ) {}
 
   /** The payload is stored as JSON. */
   define<Payload extends object>(
     name: string,
+    lane: Lane,
     run: (payload: Payload) => Promise<void>
   ): Enqueue<Payload> {
-    this.kinds.set(name, {run})
+    this.kinds.set(name, {lane, run})
     return (tx, payload) => this.enqueue(tx, name, payload)
   }
 
   /** For code that cannot be handed what `define` returned. */
   async enqueue(tx: Db, name: string, payload: object): Promise<void> {
-    await tx.insert(jobs).values({id: randomUUID(), name, payload, runAt: this.now()})
+    await tx.insert(jobs).values({id: randomUUID(), name, payload, runAt: this.after(0)})
   }
 
   /** Runs at the first start, and from then on `everyMs` after each run ends. */
-  every(name: string, everyMs: number, run: () => Promise<void>): void {
-    this.kinds.set(name, {run, everyMs})
+  every(name: string, lane: Lane, everyMs: number, run: () => Promise<void>): void {
+    this.kinds.set(name, {lane, run, everyMs})
   }
 
-  /** Runs the job that has been due longest. False if none is due. */
-  async runNext(): Promise<boolean> {
+  /** Runs the job that has been due longest, in that lane or in any. False if none is due. */
+  async runNext(lane?: Lane): Promise<boolean> {
     await this.scheduleRecurring()
-    const job = await this.claim()
+    const job = await this.claim(lane)
     const kind = job && this.kinds.get(job.name)
     if (!kind) return false
     let waitMs = kind.everyMs
@@ -81,17 +87,20 @@ export class Jobs {
     if (this.scheduled) return
     for (const [name, {everyMs}] of this.kinds) {
       if (everyMs === undefined) continue
-      const job = {id: name, name, payload: {}, runAt: this.now()}
+      const job = {id: name, name, payload: {}, runAt: this.after(0)}
       await this.db.insert(jobs).values(job).onConflictDoNothing()
     }
     this.scheduled = true
   }
 
-  private async claim(): Promise<Job | undefined> {
+  private async claim(lane?: Lane): Promise<Job | undefined> {
+    const names = [...this.kinds]
+      .filter(([, kind]) => !lane || kind.lane === lane)
+      .map(([name]) => name)
     const due = this.db
       .select({id: jobs.id})
       .from(jobs)
-      .where(and(lte(jobs.runAt, this.now()), inArray(jobs.name, [...this.kinds.keys()])))
+      .where(and(lte(jobs.runAt, this.after(0)), inArray(jobs.name, names)))
       .orderBy(jobs.runAt)
       .limit(1)
       .for('update', {skipLocked: true})
@@ -113,7 +122,9 @@ export class Jobs {
         .where(stillOurs)
   }
 
-  private after(ms: number): Date {
-    return new Date(this.now().getTime() + ms)
+  private after(ms: number): SQL {
+    // Cut to the column's precision, which would otherwise round a job into the future.
+    const now = this.now?.().toISOString() ?? sql`date_trunc('milliseconds', statement_timestamp())`
+    return sql`${now}::timestamptz + ${`${ms} milliseconds`}::interval`
   }
 }

@@ -24,5 +24,5 @@ export interface Mail {
 }
 
 export function createMail(jobs: Jobs, deliver: Deliver): Mail {
-  return {queue: jobs.define('send-mail', deliver), deliver}
+  return {queue: jobs.define('send-mail', 'receipts', deliver), deliver}
 }

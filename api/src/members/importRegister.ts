@@ -117,7 +117,7 @@ export async function importRegister(
     await tx.execute(sql`set local statement_timeout = 0`)
     await tx.execute(sql`select pg_advisory_xact_lock(${IMPORT_LOCK})`)
     await tx.execute(sql`create temporary table in_file (number text, new_at int) on commit drop`)
-    for await (const batch of file.batches()) {
+    for await (const batch of file.batches(tx)) {
       const checked = batch.flatMap((entry) => {
         const member = file.check(entry)
         return member ? [{...entry, member}] : []

@@ -10,7 +10,7 @@ import {comingRenewals, type Holder, type Renewal} from './renewals'
 import {reminderOptOuts, renewalReminders} from './tables'
 
 const LOOK_EVERY_MS = 10 * MINUTE_MS
-/** Receipts wait in the same queue, and must not stand behind a whole register's reminders. */
+/** Spreads a whole register's reminders out, so that they do not use up the mail server's quota. */
 const MAX_PER_LOOK = 250
 
 interface Notice {
@@ -27,28 +27,32 @@ const noticeFor = ({subject, lastDay}: Renewal, today: Day): Notice => ({
 const keyOf = ({subject, lastDay, daysBefore}: Notice): string =>
   `${subject} ${lastDay} ${daysBefore}`
 
-export function scheduleReminders({db, now, jobs, mail, publicUrl}: Services): void {
+export function scheduleReminders({backOffice: db, now, jobs, mail, publicUrl}: Services): void {
   // The mail server may be down for days, so the job asks again whether the mail is still due.
-  const send = jobs.define('send-renewal-reminder', async (job: Notice & {holder: Holder}) => {
-    const today = belgradeDay(now())
-    const renewal = (await comingRenewals(db, today, job.holder)).find(
-      (coming) => keyOf(noticeFor(coming, today)) === keyOf(job)
-    )
-    if (!renewal) return
-    const addressHash = fingerprint(renewal.email)
-    if (!(await wantsMail(db, addressHash))) return
-    const token = newToken()
-    const {subject, lastDay, daysBefore} = renewalReminders
-    await db
-      .update(renewalReminders)
-      .set({addressHash, tokenHash: hashToken(token)})
-      .where(
-        and(eq(subject, job.subject), eq(lastDay, job.lastDay), eq(daysBefore, job.daysBefore))
+  const send = jobs.define(
+    'send-renewal-reminder',
+    'unhurried',
+    async (job: Notice & {holder: Holder}) => {
+      const today = belgradeDay(now())
+      const renewal = (await comingRenewals(db, today, job.holder)).find(
+        (coming) => keyOf(noticeFor(coming, today)) === keyOf(job)
       )
-    await mail.deliver(reminderMail(renewal, publicUrl(), token))
-  })
+      if (!renewal) return
+      const addressHash = fingerprint(renewal.email)
+      if (!(await wantsMail(db, addressHash))) return
+      const token = newToken()
+      const {subject, lastDay, daysBefore} = renewalReminders
+      await db
+        .update(renewalReminders)
+        .set({addressHash, tokenHash: hashToken(token)})
+        .where(
+          and(eq(subject, job.subject), eq(lastDay, job.lastDay), eq(daysBefore, job.daysBefore))
+        )
+      await mail.deliver(reminderMail(renewal, publicUrl(), token))
+    }
+  )
 
-  jobs.every('find-renewals', LOOK_EVERY_MS, async () => {
+  jobs.every('find-renewals', 'unhurried', LOOK_EVERY_MS, async () => {
     const today = belgradeDay(now())
     // A year on, the next reminder has brought a new link to stop them.
     await db.delete(renewalReminders).where(lt(renewalReminders.lastDay, addYear(today, -1)))

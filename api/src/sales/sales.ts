@@ -26,7 +26,7 @@ export const sales: Feature = (api, services) => {
   beforeUserDeletion.push((tx, userId) => dropUnfinishedPurchases(services, tx, userId))
   if (!gateway) return
   api.register(async (scope) => callbackRoute(scope, services, gateway))
-  jobs.every('sweep-payments', SWEEP_EVERY_MS, () => sweepPayments(services, gateway))
+  jobs.every('sweep-payments', 'payments', SWEEP_EVERY_MS, () => sweepPayments(services, gateway))
   api.addHook('onListen', () => warnOfUnnamedInsurer(services))
 }
 

@@ -62,7 +62,7 @@ export const activityRoutes: Feature = (api, {db, now, jobs}) => {
     }
   )
 
-  jobs.every('forget-old-staff-activity', DAY_MS, async () => {
+  jobs.every('forget-old-staff-activity', 'unhurried', DAY_MS, async () => {
     await db.delete(staffActivity).where(lt(staffActivity.at, new Date(now().getTime() - KEPT_MS)))
   })
 }

@@ -8,7 +8,7 @@ import {
   type NewOrder,
   type OrderReport,
 } from './protocol'
-import {isSignedLately} from './signature'
+import {signingTime} from './signature'
 
 /** Well inside the app's own 10 s, so that the buyer gets our error and not a timeout. */
 const TIMEOUT_MS = 6000
@@ -46,8 +46,7 @@ export function httpGateway(settings: GatewaySettings, ownOrigin: () => string):
     },
     status: (orderId) => call('GET', `/${orderId}`),
     send: (command, orderId) => call('POST', `/${orderId}/${command}`),
-    isAuthentic: (body, signature, now) =>
-      isSignedLately(settings.callbackSecret, body, signature, now),
+    signedAt: (body, signature) => signingTime(settings.callbackSecret, body, signature),
   }
 }
 

@@ -57,8 +57,8 @@ export interface Gateway {
   /** Null for an order that the gateway never heard of. */
   status(orderId: string): Promise<OrderReport | null>
   send(command: OrderCommand, orderId: string): Promise<OrderReport | null>
-  /** Whether the gateway itself sent this callback, and lately. */
-  isAuthentic(body: string, signature: string | undefined, now: number): boolean
+  /** When the gateway signed this callback, or null if it did not. */
+  signedAt(body: string, signature: string | undefined): number | null
 }
 
 /** The call may or may not have taken effect. */

@@ -1,9 +1,6 @@
 import {createHmac, timingSafeEqual} from 'node:crypto'
 
-import {MINUTE_MS} from '@roadside/core/calendar'
-
 export const SIGNATURE_HEADER = 'gateway-signature'
-const FRESH_FOR_MS = 5 * MINUTE_MS
 
 function digest(secret: string, seconds: string | number, body: string): Buffer {
   return createHmac('sha256', secret).update(`${seconds}.${body}`).digest()
@@ -14,13 +11,10 @@ export function signCallback(secret: string, body: string, now: number): string 
   return `t=${seconds},v1=${digest(secret, seconds, body).toString('hex')}`
 }
 
-export function isSignedLately(
-  secret: string,
-  body: string,
-  signature: string | undefined,
-  now: number
-): boolean {
+/** When the body was signed, or null unless it was signed with that secret. */
+export function signingTime(secret: string, body: string, signature?: string): number | null {
   const [, seconds, hex] = /^t=(\d{1,12}),v1=([0-9a-f]{64})$/i.exec(signature ?? '') ?? []
-  if (!seconds || !hex || Math.abs(now - Number(seconds) * 1000) > FRESH_FOR_MS) return false
-  return timingSafeEqual(Buffer.from(hex, 'hex'), digest(secret, seconds, body))
+  if (!seconds || !hex) return null
+  const isGenuine = timingSafeEqual(Buffer.from(hex, 'hex'), digest(secret, seconds, body))
+  return isGenuine ? Number(seconds) * 1000 : null
 }

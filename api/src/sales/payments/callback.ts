@@ -1,3 +1,4 @@
+import {MINUTE_MS} from '@roadside/core/calendar'
 import {eq} from 'drizzle-orm'
 import * as z from 'zod/mini'
 
@@ -11,6 +12,8 @@ import {gatewayUnreachable} from '../problems'
 import {payments} from '../tables'
 import {isForOurAmount} from './nextStep'
 import {settle} from './settle'
+
+const FRESH_FOR_MS = 5 * MINUTE_MS
 
 const badSignature = problem(403, 'bad-signature', {
   sr: 'Потпис недостаје, није исправан или је застарео.',
@@ -26,9 +29,14 @@ export function callbackRoute(api: Api, services: Services, gateway: Gateway): v
   const {db, now} = services
 
   // Checked in the scope's only parser, because the signature covers the bytes as they were sent.
-  readJsonBodies(api, ({headers}, body) => {
-    const signature = headers[SIGNATURE_HEADER]?.toString()
-    return gateway.isAuthentic(body, signature, now().getTime()) ? null : badSignature()
+  readJsonBodies(api, ({headers, log}, body) => {
+    const signedAt = gateway.signedAt(body, headers[SIGNATURE_HEADER]?.toString())
+    if (signedAt === null) return badSignature()
+    const ageMs = now().getTime() - signedAt
+    if (Math.abs(ageMs) <= FRESH_FOR_MS) return null
+    const ageSeconds = Math.round(ageMs / 1000)
+    log.error({ageSeconds}, "signed callback refused as stale: check this server's clock")
+    return badSignature()
   })
 
   api.post(

@@ -1,3 +1,5 @@
+import {isDeepStrictEqual} from 'node:util'
+
 import {MINUTE_MS} from '@roadside/core/calendar'
 
 import type {Services} from '../../services'
@@ -34,6 +36,20 @@ export async function settle(
   )
   if (action === 'watch' || action === 'none' || action === justSent) return
   await settle(services, gateway, payment, await gateway.send(action, payment.orderId), action)
+}
+
+/** Whether `settle` would only set the time of the next check. */
+export function changesNothing(
+  payment: PaymentRow,
+  report: OrderReport | null,
+  now: Date
+): boolean {
+  const known = report ? {...payment, ...learnedFrom(report, payment, now)} : payment
+  return (
+    isDeepStrictEqual(known, payment) &&
+    !endingOf(payment, report, now) &&
+    nextGatewayAction(payment, report, now) === 'watch'
+  )
 }
 
 async function record(sale: Sale, id: string, report: OrderReport | null): Promise<GatewayAction> {

@@ -1,28 +1,55 @@
-import {and, eq, lte} from 'drizzle-orm'
+import {lte, sql} from 'drizzle-orm'
+import pLimit from 'p-limit'
 
 import type {Services} from '../../services'
 import type {Gateway, OrderCommand} from '../gateway/protocol'
 import {payments, type PaymentRow} from '../tables'
-import {nextCheck, settle} from './settle'
+import {changesNothing, nextCheck, settle} from './settle'
 
-export const SWEEP_EVERY_MS = 1000
-const BATCH = 20
-/** Keeps a run within the job's lease, even if every call takes until its timeout. */
-const MAX_BATCHES = 5
+export const SWEEP_EVERY_MS = 500
+const MAX_PER_SWEEP = 5000
+const CALLS_AT_ONCE = 50
+/** No check starts later, so a sweep ends before a shutdown's limit even if every call times out. */
+const SWEEP_LIMIT_MS = 5000
+
+type NextCheck = Pick<PaymentRow, 'id' | 'status' | 'checkAt'>
+
+const later = (payment: PaymentRow, now: Date): NextCheck => ({
+  id: payment.id,
+  status: payment.status,
+  checkAt: nextCheck(payment, now),
+})
+
+/** Leaves alone a payment that has moved on since it was read, or is being changed now. */
+async function postpone({db, now}: Services, checks: NextCheck[]): Promise<void> {
+  if (checks.length === 0) return
+  await db.execute(sql`
+    update payments set check_at = waiting."checkAt"
+    from (
+      select given.* from payments
+      join json_to_recordset(${JSON.stringify(checks)}::text::json)
+        as given (id uuid, status text, "checkAt" timestamptz) using (id, status)
+      where check_at <= ${now().toISOString()} for update of payments skip locked
+    ) as waiting
+    where payments.id = waiting.id`)
+}
 
 /** Settles payments whose callback never came, and expires those that were abandoned. */
 export async function sweepPayments(services: Services, gateway: Gateway): Promise<void> {
   const {db, now} = services
-  for (let batch = 0; batch < MAX_BATCHES; batch++) {
-    const due = await db
-      .select()
-      .from(payments)
-      .where(lte(payments.checkAt, now()))
-      .orderBy(payments.checkAt)
-      .limit(BATCH)
-    await Promise.all(due.map((payment) => checkPayment(services, gateway, payment)))
-    if (due.length < BATCH) return
-  }
+  const due = await db
+    .select()
+    .from(payments)
+    .where(lte(payments.checkAt, now()))
+    .orderBy(payments.checkAt)
+    .limit(MAX_PER_SWEEP)
+  const deadline = performance.now() + SWEEP_LIMIT_MS
+  const checks: NextCheck[] = []
+  await pLimit(CALLS_AT_ONCE).map(due, async (payment) => {
+    if (performance.now() > deadline) return
+    if ((await ask(services, gateway, payment)) !== 'recorded') checks.push(later(payment, now()))
+  })
+  await postpone(services, checks)
 }
 
 /** Asks the gateway, or sends it a command. False if that failed: the sweep then tries again. */
@@ -32,19 +59,26 @@ export async function checkPayment(
   payment: PaymentRow,
   command?: OrderCommand
 ): Promise<boolean> {
-  const {db, now, log} = services
+  const outcome = await ask(services, gateway, payment, command)
+  if (outcome !== 'recorded') await postpone(services, [later(payment, services.now())])
+  return outcome !== 'failed'
+}
+
+async function ask(
+  services: Services,
+  gateway: Gateway,
+  payment: PaymentRow,
+  command?: OrderCommand
+): Promise<'recorded' | 'no-news' | 'failed'> {
+  const {orderId} = payment
   try {
-    const {orderId} = payment
     const report = await (command ? gateway.send(command, orderId) : gateway.status(orderId))
+    // Most are card pages that are still open, and thousands of those must not cost a transaction each.
+    if (changesNothing(payment, report, services.now())) return 'no-news'
     await settle(services, gateway, payment, report, command)
-    return true
+    return 'recorded'
   } catch (err) {
-    log.warn({err, orderId: payment.orderId}, 'payment left unsettled')
-    // Checked later, so that a payment that keeps failing does not hold up the others.
-    await db
-      .update(payments)
-      .set({checkAt: nextCheck(payment, now())})
-      .where(and(eq(payments.id, payment.id), lte(payments.checkAt, now())))
-    return false
+    services.log.warn({err, orderId}, 'payment left unsettled')
+    return 'failed'
   }
 }

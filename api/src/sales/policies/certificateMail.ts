@@ -21,7 +21,7 @@ export function queueWithCertificate({tx, jobs}: Sale, mail: CertificateMail): P
 }
 
 export function defineCertificateMail(services: Services): void {
-  services.jobs.define<CertificateMail>(JOB, async ({message, policyId, language}) => {
+  services.jobs.define<CertificateMail>(JOB, 'receipts', async ({message, policyId, language}) => {
     const [policy] = await services.db.select().from(policies).where(eq(policies.id, policyId))
     const attachments: Attachment[] = []
     if (policy?.status === 'paid') {
