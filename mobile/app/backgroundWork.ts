@@ -17,6 +17,7 @@ import {restoreShelved} from '@/stores/account/shelved'
 import {userDataSteps} from '@/stores/account/userData'
 import {keepCertificates} from '@/stores/buying/certificate'
 import {startPaymentWatcher} from '@/stores/buying/paymentWatcher'
+import {keepTerms} from '@/stores/buying/terms'
 import {keepReminders} from '@/stores/reminders/reminders'
 import {refreshConfig} from '@/stores/settings/config'
 import {followLanguage, useLanguageStore} from '@/stores/settings/language'
@@ -37,6 +38,7 @@ export function startBackgroundWork(): () => void {
   const stops = [
     followLanguage(),
     keepCertificates(),
+    keepTerms(),
     startPaymentWatcher(),
     new QueryObserver(queryClient, config).subscribe(() => {}),
     new QueryObserver(queryClient, REVOCATION).subscribe(() => {}),

@@ -3,6 +3,7 @@ import {and, eq, gt, sql} from 'drizzle-orm'
 import type {FastifyReply, FastifyRequest} from 'fastify'
 
 import type {Api} from '../http/api'
+import {sendLittle} from '../http/conditional'
 import {unauthorized} from '../http/problem'
 import type {Services} from '../services'
 import {idleLimit} from './sessions'
@@ -47,6 +48,7 @@ export function requireSessions(api: Api, {db, now}: Services): void {
   api.addHook('onRoute', (route) => {
     if (route.config?.public) return
     route.onRequest = [keepPrivate, authenticate, ...[route.onRequest ?? []].flat()]
+    route.onSend = [...[route.onSend ?? []].flat(), sendLittle]
   })
 }
 

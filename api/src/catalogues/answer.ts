@@ -1,9 +1,11 @@
 import {createHash} from 'node:crypto'
 import {constants, createBrotliCompress, createGzip} from 'node:zlib'
 
+import {etagOf} from '../http/conditional'
+
 /** One language's list, ready to send in each encoding. */
 export interface Answer {
-  /** Made from the content, so every server gives the same one. Weak, as all encodings share it. */
+  /** Made from the content, so every server gives the same one. */
   etag: string
   identity: Buffer
   gzip: Buffer
@@ -44,7 +46,7 @@ export async function answerWith(groups: () => Iterable<string[]>): Promise<Answ
 
   let identity: Buffer | undefined
   return {
-    etag: `W/"${hash.digest('base64url').slice(0, 22)}"`,
+    etag: etagOf(hash.digest('base64url')),
     gzip: Buffer.concat(gzip),
     br: Buffer.concat(br),
     // Built on demand: it is ten times the size, and phones and browsers all accept compression.

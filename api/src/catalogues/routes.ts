@@ -4,6 +4,7 @@ import type {FastifyReply, FastifyRequest} from 'fastify'
 import * as z from 'zod/mini'
 
 import type {Feature} from '../http/api'
+import {isHeld} from '../http/conditional'
 import {languageOf} from '../http/language'
 import type {Answer} from './answer'
 import {SnapshotCache} from './snapshotCache'
@@ -12,19 +13,19 @@ import {addStaffRoutes} from './staffRoutes'
 const ENCODINGS = ['br' as const, 'gzip' as const]
 const NOT_MODIFIED = z.null().register(z.globalRegistry, {description: 'The ETag still holds'})
 
-function sendAnswer({headers}: FastifyRequest, reply: FastifyReply, answer: Answer): FastifyReply {
+// It returns nothing, because a handler that returns the reply makes Fastify watch its stream.
+function sendAnswer(request: FastifyRequest, reply: FastifyReply, answer: Answer): void {
   reply.headers({
     // Without Origin here, a shared cache could hand one site the CORS headers meant for another.
     vary: 'Accept-Language, Accept-Encoding, Origin',
     'cache-control': 'public, no-cache',
     etag: answer.etag,
   })
-  const held = headers['if-none-match']
-  if (held === '*' || held?.includes(answer.etag.slice('W/'.length))) return reply.code(304).send()
+  if (isHeld(request, answer.etag)) return void reply.code(304).send()
 
-  const encoding = negotiate(headers['accept-encoding'] ?? '', ENCODINGS)
+  const encoding = negotiate(request.headers['accept-encoding'] ?? '', ENCODINGS)
   if (encoding) reply.header('content-encoding', encoding)
-  return reply.type('application/json; charset=utf-8').send(answer[encoding ?? 'identity'])
+  reply.type('application/json; charset=utf-8').send(answer[encoding ?? 'identity'])
 }
 
 export const catalogueRoutes: Feature = (api, services) => {
@@ -45,7 +46,7 @@ export const catalogueRoutes: Feature = (api, services) => {
       },
       async (request, reply: FastifyReply) => {
         const answers = await snapshots.answers(catalogue)
-        return sendAnswer(request, reply, answers[languageOf(request)])
+        sendAnswer(request, reply, answers[languageOf(request)])
       }
     )
   }

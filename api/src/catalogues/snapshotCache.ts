@@ -20,11 +20,11 @@ export class SnapshotCache {
   constructor(private readonly services: Services) {}
 
   /** Has to wait only just after the server starts, or when an item has begun or ended. */
-  async answers(catalogue: Catalogue): Promise<Answers> {
-    if (!this.current.has(catalogue)) await this.lastRefresh
-    const snapshot = this.current.get(catalogue)
-    if (!snapshot) throw unavailable()
-    return snapshot.answersAt(this.services.now().getTime())
+  answers(catalogue: Catalogue): Promise<Answers> {
+    const ready = (): Promise<Answers> =>
+      this.current.get(catalogue)?.answersAt(this.services.now().getTime()) ??
+      Promise.reject(unavailable())
+    return this.current.has(catalogue) ? ready() : this.lastRefresh.then(ready)
   }
 
   /** Rejects while old content is being served because the new cannot be read. */

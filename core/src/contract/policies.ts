@@ -68,6 +68,10 @@ export type PolicyChange = z.infer<typeof policyChangeSchema>
  * The product's texts are those it was sold with, in the request's language.
  */
 export const policySchema = z.extend(shownCoverSchema, {
+  /** Only `GET /policies?terms=false` leaves them out, with `termsVersion`. */
+  terms: z.optional(z.string()),
+  /** Stands in for terms that are left out. Policies with the same terms have the same one. */
+  termsDigest: z.optional(z.string()),
   id: idField,
   userId: idField,
   productId: z.string(),
@@ -87,3 +91,7 @@ export const policySchema = z.extend(shownCoverSchema, {
   createdAt: instantField,
 })
 export type Policy = z.infer<typeof policySchema>
+
+/** `GET /policies/:id/terms`. */
+export const policyTermsSchema = z.object({terms: z.string(), termsDigest: z.string()})
+export type PolicyTerms = z.infer<typeof policyTermsSchema>

@@ -5,7 +5,7 @@ import {SignInFirst} from '@/components/account/SignInFirst'
 import {kindOf} from '@/components/buying/insurance/categories'
 import {ClaimContacts} from '@/components/buying/insurance/ClaimContacts'
 import {Missing} from '@/components/buying/insurance/Missing'
-import {Terms} from '@/components/buying/insurance/Terms'
+import {PolicyTerms} from '@/components/buying/insurance/PolicyTerms'
 import {Card} from '@/components/ui/Card'
 import {Fact} from '@/components/ui/Fact'
 import {Screen} from '@/components/ui/Screen'
@@ -61,7 +61,7 @@ export function ClaimScreen(): ReactElement {
           ))}
         </Card>
       </Section>
-      <Terms terms={policy.terms} withdrawalDays={policy.withdrawalDays} />
+      <PolicyTerms policy={policy} />
     </Screen>
   )
 }

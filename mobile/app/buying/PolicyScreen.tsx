@@ -10,6 +10,7 @@ import {Cover} from '@/components/buying/insurance/Cover'
 import {Missing} from '@/components/buying/insurance/Missing'
 import {PayPolicyButton} from '@/components/buying/insurance/PayPolicyButton'
 import {PolicySummary} from '@/components/buying/insurance/PolicySummary'
+import {PolicyTerms} from '@/components/buying/insurance/PolicyTerms'
 import {Withdrawal} from '@/components/buying/insurance/Withdrawal'
 import {GiveUpButton} from '@/components/buying/payment/GiveUpButton'
 import {Row, RowList} from '@/components/ui/Row'
@@ -75,6 +76,7 @@ export function PolicyScreen(): ReactElement {
         </RowList>
       )}
       <Cover of={policy} />
+      <PolicyTerms policy={policy} />
       <Companies purpose="insurance" />
       {policy.status === 'paid' && policy.endDate >= today && (
         <Withdrawal policy={policy} today={today} />

@@ -5,6 +5,7 @@ import {useTranslation} from 'react-i18next'
 
 import {Companies} from '@/components/buying/Companies'
 import {Cover} from '@/components/buying/insurance/Cover'
+import {Terms} from '@/components/buying/insurance/Terms'
 import {Missing} from '@/components/buying/insurance/Missing'
 import {ProductHeading} from '@/components/buying/insurance/ProductHeading'
 import {TierChoice} from '@/components/buying/insurance/TierChoice'
@@ -58,6 +59,7 @@ export function ProductScreen(): ReactElement {
         hint={tier.description}
       />
       <Cover of={product} />
+      <Terms terms={product.terms} withdrawalDays={product.withdrawalDays} />
       {alike.length > 1 && (
         <Button
           label={t('insurance.compareSimilar')}

@@ -12,6 +12,8 @@ import {queryClient} from './queryClient'
 /** Something the server answers to a GET, of which the phone keeps a copy. */
 export interface Resource<Data> {
   path: string
+  /** What its copy is kept under, if not its path. */
+  name?: string
   schema: z.ZodMiniType<Data>
   /** Belongs to the signed-in user: never asked for as a guest, and forgotten at sign-out. */
   personal?: boolean
@@ -30,10 +32,10 @@ function remember<Data>(data: Data, body = ''): Data {
 }
 
 export function resourceQuery<Data>(
-  {path, schema, personal}: Resource<Data>,
+  {path, name: keptAs = path, schema, personal}: Resource<Data>,
   userId = caller().userId()
 ): UseQueryOptions<Data> {
-  const queryKey = personal ? [PERSONAL, userId, path] : ['public', path]
+  const queryKey = personal ? [PERSONAL, userId, keptAs] : ['public', keptAs]
   const name = queryKey.join(':')
   return {
     queryKey,

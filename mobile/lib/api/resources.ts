@@ -37,7 +37,11 @@ export const ROAD_EVENTS = list<RoadEvent>(
 export const ROADS = list<Road>('/roads', withFallbacks(roadSchema, {class: 'regional'}))
 
 export const MY_PAYMENTS = {...list<Payment>('/payments', paymentSchema), personal: true}
-export const MY_POLICIES = {...list<Policy>('/policies', policySchema), personal: true}
+export const MY_POLICIES = {
+  ...list<Policy>('/policies?terms=false', policySchema),
+  name: '/policies',
+  personal: true,
+}
 export const MY_MEMBERSHIP: Resource<Membership | null> = {
   path: '/me/membership',
   schema: z.nullable(membershipSchema),

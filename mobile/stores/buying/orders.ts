@@ -9,6 +9,8 @@ import {command, request} from '@/lib/api/client'
 import {MY_POLICIES} from '@/lib/api/resources'
 import {newId} from '@/lib/device/id'
 
+import {knownTerms} from './terms'
+
 /** What the buyer was shown, or has agreed to since. The server sells nothing else. */
 export interface Consent {
   priceRsd?: number
@@ -39,7 +41,10 @@ export function membershipOrder(tier: string, priceRsd: number, validTo: Day): O
 
 export function unpaidPolicyOrder(policy: Policy): Order {
   return {
-    seen: {priceRsd: policy.priceRsd, cover: policy},
+    // Read when it is shown, since the terms may arrive after the policy.
+    get seen() {
+      return {priceRsd: policy.priceRsd, cover: {...policy, terms: knownTerms(policy) ?? ''}}
+    },
     async place(since) {
       const {priceRsd, startDate, cover} = since
       const body = {priceRsd, startDate, termsVersion: cover?.termsVersion}

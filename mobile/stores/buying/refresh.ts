@@ -23,7 +23,7 @@ export function copyOf<Data>(resource: Resource<Data>): Data | undefined {
 export function onAnswer<Data>(resource: Resource<Data>, tell: (data: Data) => void): () => void {
   return queryClient.getQueryCache().subscribe((event) => {
     if (event.type !== 'updated' || event.action.type !== 'success') return
-    if (!event.query.queryKey.includes(resource.path)) return
+    if (!event.query.queryKey.includes(resource.name ?? resource.path)) return
     const data = copyOf(resource)
     if (data !== undefined) tell(data)
   })

@@ -13,6 +13,7 @@ import {countFailure, nextToSend, removeEntry, setRefusal} from './outbox'
 import {signedInId, updateUser, useUser} from '@/stores/account/session'
 
 import {ApiFailure, problemOf, request} from '@/lib/api/client'
+import {revalidate} from '@/lib/api/revalidate'
 import {listOf, withFallbacks} from '@/lib/parse'
 
 import {sendChange} from './sendChange'
@@ -42,9 +43,13 @@ async function deliver(entry: OutboxEntry): Promise<void> {
 }
 
 async function pullRecords(as: string): Promise<void> {
+  const held = copyOf(as)
   const [vehicles, history] = await Promise.all([
-    request('/vehicles', listOf(vehicleSchema), {as}),
-    request('/help-requests', listOf(withFallbacks(helpRequestSchema, {type: null})), {as}),
+    revalidate('/vehicles', listOf(vehicleSchema), {as, held: held.vehicles}),
+    revalidate('/help-requests', listOf(withFallbacks(helpRequestSchema, {type: null})), {
+      as,
+      held: held.history,
+    }),
   ])
   if (signedInId() !== as) return
   await useAccountCopy.save({userId: as, vehicles, history, pulledAt: Date.now()})

@@ -1,12 +1,11 @@
 import {idField} from '@roadside/core/contract/fields'
 import {
-  MAX_LISTED_POLICIES,
   policyChangeSchema,
   policyInputSchema,
   policySchema,
+  policyTermsSchema,
   type Policy,
 } from '@roadside/core/contract/policies'
-import {and, desc, eq, isNotNull, ne, or} from 'drizzle-orm'
 import type {FastifyRequest} from 'fastify'
 import * as z from 'zod/mini'
 
@@ -16,9 +15,10 @@ import type {Services} from '../../services'
 import {asBuyer, type OwnSale} from '../buyerLock'
 import type {Gateway} from '../gateway/protocol'
 import {purchasesUnavailable} from '../problems'
-import {policies, type PolicyRow} from '../tables'
+import type {PolicyRow} from '../tables'
 import {certificate} from './certificate'
 import {cancelPolicy, changePolicy, draftPolicy} from './drafts'
+import {listPolicies, readTerms} from './list'
 import {ownPolicy, presentPolicy} from './records'
 import {withdrawPolicy} from './withdrawal'
 
@@ -55,17 +55,21 @@ export function policyRoutes(api: Api, services: Services, gateway: Gateway | nu
 
   api.get(
     '/policies',
-    {schema: {summary: 'The policies, newest first', response: {200: z.array(policySchema)}}},
-    async (request) => {
-      const notGivenUp = or(ne(policies.status, 'cancelled'), isNotNull(policies.policyNumber))
-      const held = await db
-        .select()
-        .from(policies)
-        .where(and(eq(policies.userId, request.userId), notGivenUp))
-        .orderBy(desc(policies.serial))
-        .limit(MAX_LISTED_POLICIES)
-      return held.map((policy) => present(policy, request))
-    }
+    {
+      schema: {
+        summary: 'The policies, newest first; terms=false gives termsDigest in place of the terms',
+        querystring: z.object({terms: z.optional(z.enum(['true', 'false']))}),
+        response: {200: z.array(policySchema)},
+      },
+    },
+    (request) =>
+      listPolicies(db, request.userId, languageOf(request), request.query.terms !== 'false')
+  )
+
+  api.get(
+    '/policies/:id/terms',
+    {schema: {summary: "A policy's terms", params, response: {200: policyTermsSchema}}},
+    (request) => readTerms(db, request.userId, request.params.id, languageOf(request))
   )
 
   api.get('/policies/:id', {schema: {summary: 'One policy', params, response}}, async (request) =>

@@ -6,14 +6,12 @@ import {Bullet} from '@/components/ui/Bullet'
 import {Card} from '@/components/ui/Card'
 import {Section} from '@/components/ui/Section'
 
-import {Terms} from './Terms'
-
 interface Props {
   /** A product, or the policy that was sold from one. */
-  of: Pick<InsuranceProduct, 'coverage' | 'exclusions' | 'terms' | 'withdrawalDays'>
+  of: Pick<InsuranceProduct, 'coverage' | 'exclusions'>
 }
 
-export function Cover({of: {coverage, exclusions, terms, withdrawalDays}}: Props): ReactElement {
+export function Cover({of: {coverage, exclusions}}: Props): ReactElement {
   const {t} = useTranslation()
   return (
     <>
@@ -33,7 +31,6 @@ export function Cover({of: {coverage, exclusions, terms, withdrawalDays}}: Props
           </Card>
         </Section>
       )}
-      <Terms terms={terms} withdrawalDays={withdrawalDays} />
     </>
   )
 }

@@ -9,7 +9,8 @@ import {Touchable} from '@/components/ui/Touchable'
 import {SPACE} from '@/styles/metrics'
 
 interface Props {
-  terms: string
+  /** The text, or what to show while the phone lacks it. */
+  terms: string | ReactElement
   withdrawalDays: number
 }
 
@@ -28,7 +29,8 @@ export function Terms({terms, withdrawalDays}: Props): ReactElement {
           <Icon name={open ? 'chevron-up' : 'chevron-down'} size={20} ink="faint" />
         </Inline>
       </Touchable>
-      {open && (
+      {open && typeof terms !== 'string' && terms}
+      {open && typeof terms === 'string' && (
         <Text variant="small" selectable style={{paddingBottom: SPACE.lg}} testID="terms-text">
           {terms}
           {'\n\n'}

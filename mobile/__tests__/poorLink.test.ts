@@ -1,0 +1,68 @@
+import {screen, waitFor} from '@testing-library/react-native'
+
+import {startSession} from '@/stores/account/session'
+import {syncNow} from '@/stores/sync/schedule'
+import {saveVehicle} from '@/stores/vehicles/vehicles'
+
+import {callAs, launchSignedIn, register} from './support/accounts'
+import {boot, helpRequest, onPhone} from './support/headless'
+import {launch, tap} from './support/launch'
+import {network} from './support/phone/network'
+import {storage} from './support/phone/storage'
+import {buy, stored} from './support/sales'
+
+const termsCalls = () => network.requests.filter((call) => call.endsWith('/terms'))
+const hasTerms = () => [...storage.values.keys()].some((key) => key.includes(':terms-'))
+
+test('terms that policies share are fetched once, and open offline after only a visit to Home', async () => {
+  const session = await register()
+  const {policyId} = await buy(session, 'approved')
+  await buy(session, 'approved', {insuredName: 'Drugo Ime'})
+  await launchSignedIn('', session)
+  await waitFor(() => expect(hasTerms()).toBe(true))
+  await launch('')
+  await screen.findAllByTestId('home-event')
+  expect(termsCalls()).toHaveLength(1)
+
+  await network.setOnline(false)
+  await launch(`insurance/policies/${policyId}`)
+  await tap('terms-toggle')
+  const {terms} = await stored(session, `/policies/${policyId}`)
+  expect(screen.getByTestId('terms-text')).toHaveTextContent(terms, {exact: false})
+})
+
+test('terms that have not arrived say so, and come with Retry', async () => {
+  const session = await register()
+  const {policyId} = await buy(session, 'approved')
+  network.intercept = (path) => (path.endsWith('/terms') ? Response.json({}, {status: 503}) : null)
+  await launchSignedIn(`insurance/policies/${policyId}`, session)
+  await tap('terms-toggle')
+  await screen.findByTestId('load-failed')
+  network.intercept = null
+  await tap(screen.getByRole('button', {name: /Pokušaj/}))
+  await screen.findByTestId('terms-text')
+})
+
+test('adding a vehicle does not fetch the help history again, but a change elsewhere does', async () => {
+  const session = await register()
+  await callAs(session, 'POST', '/help-requests', helpRequest('guma'))
+  await boot()
+  await startSession(session)
+  await syncNow()
+
+  const statuses = []
+  network.intercept = async (path, init) => {
+    if (path !== '/api/help-requests') return null
+    const answer = await network.fetch(path, init)
+    statuses.push(answer.status)
+    return answer
+  }
+  await saveVehicle({plate: 'BG111AA'})
+  await syncNow()
+  expect(new Set(statuses)).toEqual(new Set([304]))
+  expect(onPhone()).toEqual({vehicles: ['BG111AA'], notes: ['guma']})
+
+  await callAs(session, 'POST', '/help-requests', helpRequest('motor'))
+  await syncNow()
+  expect(onPhone().notes.sort()).toEqual(['guma', 'motor'])
+})
