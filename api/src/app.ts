@@ -1,7 +1,7 @@
 import {randomUUID} from 'node:crypto'
 
 import fastify from 'fastify'
-import {serializerCompiler, type ZodTypeProvider} from 'fastify-type-provider-zod'
+import type {ZodTypeProvider} from 'fastify-type-provider-zod'
 
 import {requireSessions} from './accounts/guard'
 import {servePrivacyPage} from './catalogues/privacyPage'
@@ -14,7 +14,7 @@ import {addCommonHeaders} from './http/headers'
 import {loggedError, logStream, RequestLog} from './http/logging'
 import {describeRoutes} from './http/openapi'
 import {notFound} from './http/problem'
-import {validateWithZod} from './http/validation'
+import {serializeWithZod, validateWithZod} from './http/validation'
 import {Jobs} from './jobs/jobs'
 import {createMail, type Deliver} from './mail/mail'
 import type {Services} from './services'
@@ -84,7 +84,7 @@ export function createApp(parts: AppParts): App {
   }
 
   server.setValidatorCompiler(validateWithZod)
-  server.setSerializerCompiler(serializerCompiler)
+  server.setSerializerCompiler(serializeWithZod)
   server.setErrorHandler(sendProblem)
   addCommonHeaders(server, settings)
   if (webRoot) server.register((scope) => serveWebApp(scope, webRoot, settings))

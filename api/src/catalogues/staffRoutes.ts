@@ -2,17 +2,19 @@ import {timingSafeEqual} from 'node:crypto'
 
 import {reportSchema} from '@roadside/core/content/changes'
 import {CATALOGUES} from '@roadside/core/content/registry'
+import type {FastifyRequest} from 'fastify'
 import * as z from 'zod/mini'
 
 import {bearerToken} from '../accounts/guard'
 import {hashToken} from '../accounts/tokens'
 import type {Api} from '../http/api'
 import {languageOf} from '../http/language'
-import {problem} from '../http/problem'
+import {problem, tooLarge} from '../http/problem'
 import type {Services} from '../services'
 import {throwAsProblem} from '../files/problem'
-import {importFile} from './importFile'
 import {MAX_FILE_BYTES} from '../files/limits'
+import {withWholeFile} from '../files/wholeFile'
+import {importFile} from './importFile'
 import type {SnapshotCache} from './snapshotCache'
 
 const notStaff = problem(401, 'staff-token-required', {
@@ -33,6 +35,16 @@ const METHODS = [
   },
 ] as const
 
+async function withUpload<Result>(
+  {raw, headers}: FastifyRequest,
+  use: (bytes: Uint8Array) => Promise<Result>
+): Promise<Result> {
+  const refuse = (): Error => tooLarge({headers: {connection: 'close'}})
+  if (Number(headers['content-length']) > MAX_FILE_BYTES) throw refuse()
+  // The connection must outlive a refusal, to carry it.
+  return withWholeFile(raw.iterator({destroyOnReturn: false}), refuse, use)
+}
+
 /** The import of the command line, over HTTP. Without a staff token these routes do not exist. */
 export function addStaffRoutes(
   api: Api,
@@ -48,7 +60,7 @@ export function addStaffRoutes(
     if (!timingSafeEqual(digest(bearerToken(request)), expected)) throw notStaff()
   })
   api.removeAllContentTypeParsers()
-  api.addContentTypeParser('*', {parseAs: 'buffer'}, (_request, bytes, done) => done(null, bytes))
+  api.addContentTypeParser('*', (_request, _unread, done) => done(null))
 
   for (const catalogue of CATALOGUES) {
     for (const {method, update, summary} of METHODS) {
@@ -56,17 +68,17 @@ export function addStaffRoutes(
         method,
         url: `/staff/${catalogue.name}`,
         config: {public: true},
-        bodyLimit: MAX_FILE_BYTES,
         schema: {summary, security: [{staff: []}], querystring, response: {200: reportSchema}},
         async handler(request) {
-          const bytes = Buffer.isBuffer(request.body) ? request.body : Buffer.alloc(0)
-          const report = await importFile(backOffice, catalogue, bytes, {
-            update,
-            remove: request.query.remove === 'true',
-            dryRun: request.query.dryRun === 'true',
-            author: {kind: 'feed', name: null},
-            now: now(),
-          }).catch(throwAsProblem(languageOf(request)))
+          const report = await withUpload(request, (bytes) =>
+            importFile(backOffice, catalogue, bytes, {
+              update,
+              remove: request.query.remove === 'true',
+              dryRun: request.query.dryRun === 'true',
+              author: {kind: 'feed', name: null},
+              now: now(),
+            })
+          ).catch(throwAsProblem(languageOf(request)))
           await snapshots.refresh()
           return report
         },

@@ -1,5 +1,5 @@
 import {MAX_HELP_REQUESTS} from '@roadside/core/contract/helpRequests'
-import {and, desc, eq, inArray, sql} from 'drizzle-orm'
+import {and, desc, eq, getTableColumns, inArray, sql, type SQL} from 'drizzle-orm'
 
 import type {Db} from '../db/database'
 import {helpRequests, type HelpRequestRow} from './tables'
@@ -31,6 +31,22 @@ export function helpHistory(db: Db): HelpHistory {
     .where(inArray(helpRequests.id, unlockedExcess))
     .prepare('trim_help_history')
 
+  const values = Object.fromEntries(
+    Object.keys(getTableColumns(helpRequests)).map((name) => [name, sql`${sql.placeholder(name)}`])
+  ) as Record<keyof HelpRequestRow, SQL>
+  // Hardly anyone's history is full, so the insert finds that out and spares them the trim.
+  const lastThatFits = db
+    .select({id: helpRequests.id})
+    .from(helpRequests)
+    .where(eq(helpRequests.userId, sql.placeholder('userId')))
+    .offset(MAX_HELP_REQUESTS - 1)
+  const insert = db
+    .insert(helpRequests)
+    .values(values)
+    .onConflictDoNothing()
+    .returning({wasFull: sql<boolean>`exists ${lastThatFits}`})
+    .prepare('add_help_request')
+
   return {
     list: (userId) =>
       db
@@ -49,13 +65,9 @@ export function helpHistory(db: Db): HelpHistory {
     },
 
     async add(request) {
-      const [added] = await db
-        .insert(helpRequests)
-        .values(request)
-        .onConflictDoNothing()
-        .returning({id: helpRequests.id})
+      const [added] = await insert.execute(request)
       if (!added) return false
-      await trim.execute({userId: request.userId})
+      if (added.wasFull) await trim.execute({userId: request.userId})
       return true
     },
   }

@@ -38,7 +38,10 @@ export const helpRequestRoutes: Feature = (api, {db}) => {
       const id = body.id?.toLowerCase() ?? randomUUID()
       const fixedAt = body.fixedAt === null ? null : new Date(body.fixedAt)
       const request = {...body, id, userId, fixedAt, sentAt: new Date(body.sentAt)}
-      if (await history.add(request)) return reply.code(201).send(present(request))
+      if (await history.add(request)) {
+        reply.code(201)
+        return present(request)
+      }
       const stored = await history.find(userId, id)
       if (!stored) throw notFound()
       return present(stored)

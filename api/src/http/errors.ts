@@ -7,13 +7,9 @@ import type {FastifyReply, FastifyRequest} from 'fastify'
 
 import {isOutage, violatedConstraint} from '../db/errors'
 import {languageOf} from './language'
-import {problem, ProblemError, unauthorized, unavailable} from './problem'
+import {problem, ProblemError, tooLarge, unauthorized, unavailable} from './problem'
 import {InvalidInput} from './validation'
 
-const tooLarge = problem(413, 'too-large', {
-  sr: 'Захтев је превелик.',
-  en: 'The request is too large.',
-})
 const unsupportedType = problem(415, 'unsupported-media-type', {
   sr: 'Ова врста садржаја (Content-Type) није подржана.',
   en: 'This Content-Type is not supported here.',

@@ -42,6 +42,11 @@ export const unauthorized = problem(401, 'unauthorized', {
   en: 'Sign in to continue.',
 })
 
+export const tooLarge = problem(413, 'too-large', {
+  sr: 'Захтев је превелик.',
+  en: 'The request is too large.',
+})
+
 export const unavailable = problem(503, 'unavailable', {
   sr: 'Услуга тренутно није доступна. Покушајте поново за који тренутак.',
   en: 'The service is unavailable right now. Try again in a moment.',

@@ -1,6 +1,6 @@
 import {explainRefusal} from '@roadside/core/refusal'
 import {inLanguage, type Bilingual, type Language} from '@roadside/core/language'
-import type {FastifySchemaCompiler} from 'fastify'
+import type {FastifySchemaCompiler, FastifySerializerCompiler} from 'fastify'
 import * as z from 'zod/mini'
 
 type Issue = z.core.$ZodIssue
@@ -35,6 +35,15 @@ export const validateWithZod: FastifySchemaCompiler<z.ZodMiniType> = ({schema}) 
     const {data, error} = z.safeParse(compiled, input)
     return error ? {error: new InvalidInput(error.issues)} : {value: data}
   }
+}
+
+/**
+ * Sends only what the schema names. The type provider's own serializer runs a schema backwards,
+ * which zod cannot compile, and no answer holds a codec that would need it.
+ */
+export const serializeWithZod: FastifySerializerCompiler<z.ZodMiniType> = ({schema}) => {
+  let compiled: z.ZodMiniType | undefined
+  return (answer) => JSON.stringify(z.parse((compiled ??= z.compile(schema)), answer))
 }
 
 /** A union fails as a whole; the branch with the fewest issues is the one that was meant. */

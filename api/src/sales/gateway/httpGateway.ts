@@ -1,3 +1,7 @@
+import http, {type IncomingMessage} from 'node:http'
+import https from 'node:https'
+import {text} from 'node:stream/consumers'
+
 import type {Api} from '../../http/api'
 import {loopbackOrigin} from '../../http/loopback'
 import type {GatewaySettings, Settings} from '../../settings/settings'
@@ -13,26 +17,37 @@ import {signingTime} from './signature'
 /** Well inside the app's own 10 s, so that the buyer gets our error and not a timeout. */
 const TIMEOUT_MS = 6000
 
+/** Not `fetch`, which takes several times the CPU: a sweep makes thousands of these calls. */
+async function exchange(
+  url: URL,
+  method: string,
+  key: string,
+  order?: NewOrder
+): Promise<[status: number, body: string]> {
+  const headers = {
+    authorization: `Bearer ${key}`,
+    'user-agent': 'roadside',
+    ...(order && {'content-type': 'application/json'}),
+  }
+  const response = await new Promise<IncomingMessage>((resolve, reject) =>
+    (url.protocol === 'https:' ? https : http)
+      .request(url, {method, headers, signal: AbortSignal.timeout(TIMEOUT_MS)}, resolve)
+      .on('error', reject)
+      .end(order && JSON.stringify(order))
+  )
+  return [response.statusCode ?? 0, await text(response)]
+}
+
 /** The protocol of docs/running/gateway.md. */
 export function httpGateway(settings: GatewaySettings, ownOrigin: () => string): Gateway {
   async function call(method: string, path: string, order?: NewOrder): Promise<OrderReport | null> {
     const url = new URL(`${settings.url.replace(/\/$/, '')}/orders${path}`, ownOrigin())
     try {
-      const response = await fetch(url, {
-        method,
-        headers: {
-          authorization: `Bearer ${settings.key}`,
-          ...(order && {'content-type': 'application/json'}),
-        },
-        body: order && JSON.stringify(order),
-        redirect: 'error',
-        signal: AbortSignal.timeout(TIMEOUT_MS),
-      })
-      const body = await response.text()
-      if (response.ok) return orderReportSchema.parse(JSON.parse(body))
+      const [status, body] = await exchange(url, method, settings.key, order)
+      if (status >= 200 && status < 300) return orderReportSchema.parse(JSON.parse(body))
       // A bare 404 may be a proxy's, and must not pass for "no money was taken".
-      if (response.status === 404 && JSON.parse(body).error === 'unknown-order') return null
-      throw new Error(`HTTP ${response.status}`)
+      if (status === 404 && JSON.parse(body).error === 'unknown-order') return null
+      throw new Error(`HTTP ${status}`)
     } catch (cause) {
       throw new GatewayError(`The gateway did not answer ${method} /orders${path}`, {cause})
     }
