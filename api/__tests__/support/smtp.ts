@@ -38,7 +38,7 @@ export async function startSmtp(host = '127.0.0.1') {
   })
 }
 
-export const tokenIn = ({text = ''}: Received) => /#token=(\S+)/.exec(text)![1]
+export const tokenIn = ({text = ''}: Received) => /#token=(\S+)/.exec(text)![1]!
 
 /** Every registration sends one of these, so they are kept apart from the mail under test. */
 export const isConfirmation = ({text = ''}: Received) => text.includes('/account/confirm#')
