@@ -10,14 +10,7 @@ const TESTS = ['**/__tests__/**', 'e2e/**']
 const LAYERS = ['app', 'forms', 'components', 'hooks', 'stores', 'lib']
 
 // These only draw, lay out or follow a finger, and work alike on every platform.
-const DRAWING_LIBRARIES = [
-  'gesture-handler',
-  'qrcode-svg',
-  'reanimated',
-  'safe-area-context',
-  'svg',
-  'worklets',
-]
+const DRAWING_LIBRARIES = ['gesture-handler', 'qrcode-svg', 'safe-area-context', 'svg']
 const NATIVE_MODULES = {
   regex: `^(@?expo|@react-native|react-native-(?!(${DRAWING_LIBRARIES.join('|')})$))`,
   message: 'Native modules are imported only in lib/device.',

@@ -15,6 +15,11 @@ const WHY_LOCATION = {
   sr: 'Локација се шаље оперативном центру када тражите помоћ и служи да видите шта вам је у близини.',
   en: 'Your location goes to the operations center when you ask for help, and shows what is near you.',
 }
+// The location library links Core Motion, so App Store Connect demands a text that no one is shown.
+const WHY_MOTION = {
+  sr: 'Апликација не чита податке о кретању и физичкој активности. Користи само локацију.',
+  en: 'The app does not read motion or fitness data. It uses only your location.',
+}
 const nameIn = (language: Language): string =>
   inLanguage(screens.Home, language) + (demo ? ' (demo)' : '')
 
@@ -26,6 +31,7 @@ const SYSTEM_TEXTS = Object.fromEntries(
       ios: {
         CFBundleDisplayName: nameIn(language),
         NSLocationWhenInUseUsageDescription: inLanguage(WHY_LOCATION, language),
+        NSMotionUsageDescription: inLanguage(WHY_MOTION, language),
       },
       android: {app_name: nameIn(language)},
     },
@@ -78,6 +84,8 @@ const config: ExpoConfig = {
   plugins: [
     // First, because a plugin's changes apply after those of the plugins below it.
     './config/withoutRemotePush',
+    // Built with Xcode 27, an app without the scene life cycle dies at launch on iOS 27.
+    ['expo-build-properties', {ios: {enableSceneSupport: true}}],
     [
       'expo-splash-screen',
       {image: './assets/images/mark.png', imageWidth: 240, backgroundColor: BLUE},
@@ -88,7 +96,7 @@ const config: ExpoConfig = {
         locationWhenInUsePermission: inLanguage(WHY_LOCATION, 'sr-Latn'),
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
-        motionUsagePermission: false,
+        motionUsagePermission: inLanguage(WHY_MOTION, 'sr-Latn'),
       },
     ],
     ['expo-secure-store', {faceIDPermission: false, configureAndroidBackup: false}],

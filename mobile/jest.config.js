@@ -6,7 +6,7 @@ const project = (platform) => ({
   // These come only as ES modules or as React Native source.
   transformIgnorePatterns: [
     '/node_modules/(?!\\.pnpm|@?react-native|@?expo|@react-navigation|standard-navigation|@shopify|uuid|supercluster|kdbush)',
-    '/node_modules/(@react-native/babel-preset|react-native-(reanimated|worklets)/plugin)/',
+    '/node_modules/@react-native/babel-preset/',
   ],
 })
 

@@ -1,17 +1,21 @@
+import {DEMO_CENTER} from '@roadside/core/contract/config'
 import {spawnSync} from 'node:child_process'
 
-import {readBuildSettings} from '@/config/buildSettings'
+import {readBuildSettings, readReleaseSettings} from '@/config/buildSettings'
 
 const RELEASE = {
   NODE_ENV: 'production',
   API_URL: 'https://pomoc.example.com/',
   CENTER_SMS_NUMBER: '+381 60 000-0001',
   CENTER_PHONE_NUMBER: '011/0000-002',
+  ANDROID_PACKAGE: 'rs.example.pomoc',
+  IOS_BUNDLE_ID: 'rs.example.pomoc',
 }
+const DEMO = {NODE_ENV: 'production', ROADSIDE_DEMO: '1', API_URL: 'https://demo.example.com'}
 
 test('a release build names everything that it lacks', () => {
   expect(() => readBuildSettings({NODE_ENV: 'production', API_URL: 'http://example.com'})).toThrow(
-    /API_URL must be an https.*CENTER_SMS_NUMBER is missing.*CENTER_PHONE_NUMBER is missing/s
+    /API_URL must be an https.*CENTER_SMS_NUMBER is missing.*CENTER_PHONE_NUMBER is missing.*ANDROID_PACKAGE is missing.*IOS_BUNDLE_ID is missing/s
   )
 })
 
@@ -24,11 +28,32 @@ test('only development, or a build that asks for it, is a demo', () => {
   expect(builds.map((env) => readBuildSettings(env).demo)).toEqual([true, true, false])
 })
 
+test('a demo never carries the center’s numbers, nor an address that Android blocks', () => {
+  expect(readBuildSettings({...RELEASE, ...DEMO})).toMatchObject({demo: true, center: DEMO_CENTER})
+  expect(() => readBuildSettings({...DEMO, API_URL: 'http://192.168.1.2:4000'})).toThrow(/https/)
+})
+
+test.each([
+  [{...RELEASE, ANDROID_PACKAGE: 'rs.example.roadside'}, 'ANDROID_PACKAGE is an example'],
+  [{...RELEASE, IOS_BUNDLE_ID: 'rs.example.roadside'}, 'IOS_BUNDLE_ID is an example'],
+  [{...RELEASE, ANDROID_PACKAGE: 'rs.auto-moto.pomoc'}, 'ANDROID_PACKAGE must look like'],
+  [{...RELEASE, IOS_BUNDLE_ID: 'rs.auto_moto.pomoc'}, 'IOS_BUNDLE_ID must look like'],
+  [{...RELEASE, ROADSIDE_DEMO: '1'}, 'CENTER_SMS_NUMBER must be unset'],
+  [{...RELEASE, EXPO_UNSTABLE_TREE_SHAKING: '1'}, 'EXPO_UNSTABLE_TREE_SHAKING must be unset'],
+  [{...DEMO, API_URL: 'http://demo.example.com'}, 'API_URL must be an https'],
+  [{...DEMO, API_URL: ''}, 'API_URL is missing'],
+])('preparing a release refuses case %#', (env, mistake) => {
+  expect(() => readReleaseSettings(env)).toThrow(mistake)
+})
+
+test('preparing a release accepts whole settings, for the stores or for a demo', () => {
+  expect([RELEASE, DEMO].map((env) => readReleaseSettings(env).demo)).toEqual([false, true])
+})
+
 test('the native projects get these settings and exactly these permissions', () => {
   const env = {
     ...process.env,
     ...RELEASE,
-    ANDROID_PACKAGE: 'rs.example.pomoc',
     GOOGLE_MAPS_ANDROID_KEY: 'android-key',
     EXPO_NO_TELEMETRY: '1',
     EXPO_OFFLINE: '1',
@@ -55,8 +80,15 @@ test('the native projects get these settings and exactly these permissions', () 
     'SCHEDULE_EXACT_ALARM',
     'VIBRATE',
   ])
-  expect(
-    Object.keys(ios.infoPlist).filter((key) => /UsageDescription|BackgroundModes/.test(key))
-  ).toEqual(['NSLocationWhenInUseUsageDescription'])
+  const purposes = ['NSLocationWhenInUseUsageDescription', 'NSMotionUsageDescription']
+  for (const texts of [ios.infoPlist, ...Object.values(config.locales).map((one) => one.ios)]) {
+    const keys = Object.keys(texts).filter((key) => /UsageDescription|BackgroundModes/.test(key))
+    expect(keys.sort()).toEqual(purposes)
+  }
+  expect(ios.infoPlist.UIApplicationSceneManifest.UISceneConfigurations).toEqual({
+    UIWindowSceneSessionRoleApplication: [
+      expect.objectContaining({UISceneDelegateClassName: expect.any(String)}),
+    ],
+  })
   expect(ios.entitlements).toEqual({})
 })

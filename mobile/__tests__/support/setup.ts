@@ -74,7 +74,6 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   }
 })
 jest.mock('react-native-maps', () => require('./phone/googleMaps').native)
-jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'))
 jest.mock('zustand', () => require('./phone/memory').zustand)
 
 // The app runs whole, on real timers and a real server, so it also draws between a test's steps.

@@ -5,8 +5,8 @@ import type {RouteName} from '@/lib/navigation/routes'
 export type LaterRoute = Exclude<RouteName, 'Home' | 'Help'>
 
 /**
- * A screen's code runs only when it is first opened. These are not imports, because the tree-shaken
- * build would run every one that leads to a library with side effects, such as Reanimated, at launch.
+ * A screen's code runs only when it is first opened. These are not imports, because the web's
+ * tree-shaken build would at once run every one that leads to a library with side effects.
  */
 export const LATER_SCREENS: Record<LaterRoute, () => ComponentType> = {
   Account: () =>

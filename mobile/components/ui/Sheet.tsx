@@ -1,16 +1,22 @@
 import {useIsFocused} from '@react-navigation/native'
 import {useEffect, useState, type ReactElement, type ReactNode} from 'react'
 import {useTranslation} from 'react-i18next'
-import {Modal, ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native'
+import {
+  Animated,
+  Modal,
+  Platform,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native'
 import {
   Gesture,
   GestureDetector,
   GestureHandlerRootView,
   type PanGesture,
 } from 'react-native-gesture-handler'
-import Animated, {useAnimatedStyle, useSharedValue, withTiming} from 'react-native-reanimated'
 import {useSafeAreaInsets} from 'react-native-safe-area-context'
-import {scheduleOnRN} from 'react-native-worklets'
 
 import {COLUMN_WIDTH, CORNER, SPACE} from '@/styles/metrics'
 import {themedStyles} from '@/styles/theme'
@@ -32,7 +38,7 @@ interface Props extends SheetContent {
   onClose: () => void
 }
 
-const SLIDE = {duration: 200}
+const SLIDE_UP = {toValue: 0, duration: 200, useNativeDriver: Platform.OS !== 'web'}
 const CLOSING_DRAG = 96
 const CLOSING_SPEED = 800
 
@@ -65,16 +71,17 @@ function Panel({title, leading, onClose, children, testID}: Props): ReactElement
   const [contentHeight, setContentHeight] = useState(0)
   const scrolls = contentHeight > roomHeight + 1
 
-  const drop = useSharedValue(useWindowDimensions().height / 2)
-  useEffect(() => drop.set(withTiming(0, SLIDE)), [drop])
-  const lowered = useAnimatedStyle(() => ({transform: [{translateY: drop.get()}]}))
+  const {height: windowHeight} = useWindowDimensions()
+  const [drop] = useState(() => new Animated.Value(windowHeight / 2))
+  useEffect(() => Animated.timing(drop, SLIDE_UP).start(), [drop])
   const dragDown = (): PanGesture =>
     Gesture.Pan()
+      .runOnJS(true)
       .activeOffsetY(SPACE.sm)
-      .onUpdate(({translationY}) => drop.set(Math.max(0, translationY)))
+      .onUpdate(({translationY}) => drop.setValue(Math.max(0, translationY)))
       .onEnd(({translationY, velocityY}) => {
-        if (translationY > CLOSING_DRAG || velocityY > CLOSING_SPEED) scheduleOnRN(onClose)
-        else drop.set(withTiming(0, SLIDE))
+        if (translationY > CLOSING_DRAG || velocityY > CLOSING_SPEED) onClose()
+        else Animated.timing(drop, SLIDE_UP).start()
       })
 
   return (
@@ -88,7 +95,7 @@ function Panel({title, leading, onClose, children, testID}: Props): ReactElement
         testID="sheet-scrim"
       />
       <Animated.View
-        style={[styles.panel, lowered]}
+        style={[styles.panel, {transform: [{translateY: drop}]}]}
         onAccessibilityEscape={onClose}
         testID={testID}
       >
