@@ -1,4 +1,4 @@
-import {chmod, cp, writeFile} from 'node:fs/promises'
+import {chmod, cp, readFile, writeFile} from 'node:fs/promises'
 import {join} from 'node:path'
 
 import {build} from 'esbuild'
@@ -7,6 +7,16 @@ import {emptyCluster} from '../../api/src/db/embedded'
 import {dependencies} from '../../package.json'
 import {ROOT} from '../shell'
 import type {Part} from './part'
+
+/**
+ * esbuild leaves such letters in patterns and comments. V8 keeps the source, and a single one makes
+ * it take two bytes a character, which the heap's growth then multiplies.
+ */
+async function escapeBeyondAscii(file: string): Promise<void> {
+  const escape = (letter: string): string =>
+    `\\u${letter.charCodeAt(0).toString(16).padStart(4, '0')}`
+  await writeFile(file, (await readFile(file, 'utf8')).replace(/[\u0080-\uffff]/g, escape))
+}
 
 export async function bundleServer(folder: string): Promise<void> {
   await build({
@@ -26,6 +36,7 @@ export async function bundleServer(folder: string): Promise<void> {
     },
     logLevel: 'warning',
   })
+  await escapeBeyondAscii(join(folder, 'cli.js'))
   await chmod(join(folder, 'cli.js'), 0o755)
   await cp(join(ROOT, 'api/migrations'), join(folder, 'migrations'), {recursive: true})
   await cp(join(ROOT, 'api/assets'), join(folder, 'assets'), {recursive: true})

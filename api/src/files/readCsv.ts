@@ -35,7 +35,7 @@ function fieldsOf(cells: string[], columns: (Column | undefined)[]): object {
     const cell = unguardFormulas(cells[index] ?? '')
     if (field === BOTH_COORDINATES.field) Object.assign(fields, splitCoordinates(cell))
     else if (!language) fields[field] = cell
-    else if (cell.trim()) fields[field] = {...Object(fields[field]), [language]: cell}
+    else if (cell.trim()) fields[field] = Object.assign(fields[field] || {}, {[language]: cell})
     else fields[field] ??= ''
   }
   return fields

@@ -12,8 +12,9 @@ import {notFound} from '../http/problem'
 import {helpHistory} from './history'
 import type {HelpRequestRow} from './tables'
 
-function present({userId: _, sentAt, fixedAt, ...request}: HelpRequestRow): HelpRequest {
-  return {...request, sentAt: sentAt.toISOString(), fixedAt: fixedAt?.toISOString() ?? null}
+// The answer's schema drops `userId`.
+function present(row: HelpRequestRow): HelpRequest {
+  return {...row, sentAt: row.sentAt.toISOString(), fixedAt: row.fixedAt?.toISOString() ?? null}
 }
 
 export const helpRequestRoutes: Feature = (api, {db}) => {
@@ -37,7 +38,7 @@ export const helpRequestRoutes: Feature = (api, {db}) => {
     async ({userId, body}, reply) => {
       const id = body.id?.toLowerCase() ?? randomUUID()
       const fixedAt = body.fixedAt === null ? null : new Date(body.fixedAt)
-      const request = {...body, id, userId, fixedAt, sentAt: new Date(body.sentAt)}
+      const request = {userId, ...body, id, fixedAt, sentAt: new Date(body.sentAt)}
       if (await history.add(request)) {
         reply.code(201)
         return present(request)

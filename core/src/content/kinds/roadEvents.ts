@@ -69,11 +69,12 @@ export const roadEvents: Catalogue<StoredRoadEvent, RoadEvent> = {
   settle: withWaitTimes,
   served: roadEventSchema,
   serve: (event, language, updatedAt) => ({
+    // Before the spread: V8 makes a long-lived hidden class for each copy that gains a key after one.
+    updatedAt: updatedAt.toISOString(),
     ...event,
     ...placeAtBorder(event),
     title: say(event.title, language),
     description: say(event.description, language),
-    updatedAt: updatedAt.toISOString(),
   }),
   // Drivers plan ahead, so an event is listed before it starts.
   listed: ({validTo}) => ({validFrom: null, validTo}),
