@@ -3,6 +3,7 @@ import {expect, test} from 'vitest'
 import {
   duplicates,
   endingPolicies,
+  overlaps,
   policyStanding,
   unpaidAttempt,
   validPolicies,
@@ -50,6 +51,12 @@ test.each([
   {startDate: '2027-02-01', endDate: '2028-02-01'},
 ])('%o is no second policy', (change) => {
   expect(duplicates({...wanted, ...change}, held)).toBe(false)
+})
+
+test('another product overlaps only within its category', () => {
+  expect(overlaps({...wanted, productId: 'full-casco'}, held)).toBe(true)
+  const person = {...held, plate: null, category: 'personal'}
+  expect(overlaps({...person, productId: 'trip', category: 'travel'}, person)).toBe(false)
 })
 
 test('trips overlap on a single shared day', () => {

@@ -44,14 +44,17 @@ const nameKey = (name: string): string =>
     .sort()
     .join('')
 
-/** A car's cover is the same cover in whoever's name it stands. */
+/** A car is the same car in whoever's name it stands. */
 function insureTheSame(one: Subject, other: Subject): boolean {
-  if (one.productId !== other.productId || one.plate !== other.plate) return false
+  if (one.category !== other.category || one.plate !== other.plate) return false
   return one.plate !== null || nameKey(one.insuredName) === nameKey(other.insuredName)
 }
 
-/** A year that starts on the day another ends is its renewal, not a second policy. */
-export function duplicates(wanted: Subject, held: Subject): boolean {
+/**
+ * The same kind of insurance for the same car or person on the same days, such as two cascos. A year
+ * that starts on the day another ends is its renewal, not a second policy.
+ */
+export function overlaps(wanted: Subject, held: Subject): boolean {
   const sharedDaysAllowed = coversTrip(wanted.category) ? 0 : 1
   return (
     insureTheSame(wanted, held) &&
@@ -59,6 +62,9 @@ export function duplicates(wanted: Subject, held: Subject): boolean {
     daysBetween(held.startDate, wanted.endDate) >= sharedDaysAllowed
   )
 }
+
+export const duplicates = (wanted: Subject, held: Subject): boolean =>
+  wanted.productId === held.productId && overlaps(wanted, held)
 
 /** An earlier try at the same purchase. Continuing it, not adding another, rules out paying both. */
 export function unpaidAttempt<P extends Subject & Dated>(
@@ -77,7 +83,12 @@ export function unrenewedPolicies<P extends Subject & Dated>(
 ): P[] {
   const held = validPolicies(policies, today)
   const isRenewed = (policy: P): boolean =>
-    held.some((next) => next.endDate > policy.endDate && insureTheSame(next, policy))
+    held.some(
+      (next) =>
+        next.endDate > policy.endDate &&
+        next.productId === policy.productId &&
+        insureTheSame(next, policy)
+    )
   return held
     .filter((policy) => !coversTrip(policy.category) && !isRenewed(policy))
     .sort((one, other) => daysBetween(other.endDate, one.endDate))

@@ -109,9 +109,10 @@ export const payment = defineTexts({
     en: 'The start date has passed. The length and all other details stay the same.',
   },
   duplicateTitle: {sr: 'Већ имате ову полису', en: 'You already have this policy'},
+  overlapTitle: {sr: 'Већ имате сличну полису', en: 'You already have a similar policy'},
   duplicateText: {
-    sr: 'Полиса {{number}} ({{period}}) већ даје исто покриће у том периоду.',
-    en: 'Policy {{number}} ({{period}}) already gives the same cover in that period.',
+    sr: '{{product}}, полиса {{number}}, већ важи у периоду {{period}} Још једна се плаћа посебно, а може да покрива исто.',
+    en: '{{product}}, policy {{number}}, already runs {{period}}. Another is paid for separately, and may cover the same.',
   },
   buyAnyway: {sr: 'Ипак купи још једну', en: 'Buy another anyway'},
 })

@@ -1,4 +1,4 @@
-import {duplicates} from '@roadside/core/policy'
+import {overlaps} from '@roadside/core/policy'
 import {and, isNotNull} from 'drizzle-orm'
 
 import {users} from '../../src/accounts/tables'
@@ -63,7 +63,7 @@ function paidTwice(sold, charges, {offeredYears}: Promises): string[] {
     .filter(({status, userId}) => status === 'paid' && userId)
     .map((policy) => ({...policy, category: policy.cover.category}))
   const twice = paid.filter((one) =>
-    paid.some((other) => other.userId === one.userId && other !== one && duplicates(one, other))
+    paid.some((other) => other.userId === one.userId && other !== one && overlaps(one, other))
   )
   // A refund moves the later years back, so that their dates are offered again.
   const hadRefund = (userId) =>

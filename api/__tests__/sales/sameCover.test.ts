@@ -56,6 +56,21 @@ test('cover that is paid is sold again only to a buyer who wants that', async ()
   expect((await buyer.get('/policies')).body).toMatchObject([{status: 'paid'}, {status: 'paid'}])
 })
 
+test('full casco on a car with mini casco is asked about, on a retry too', async () => {
+  const full = {productId: 'full-casco', priceRsd: 38_000}
+  const {buyer, id, checkout} = await shop.atCardPage(full)
+  await shop.pay(checkout, 'refused')
+  const mini = await shop.checkOut(buyer, (await shop.draft(buyer)).id)
+  await shop.pay(mini, 'slow')
+  expect(await pay(buyer, id, false)).toMatchObject(problem(409, 'payment-in-progress'))
+  await shop.wait(10_000)
+  const insured = problem(409, 'already-insured', {productName: 'Mini casco'})
+  expect(await post(buyer, {...full, secondPolicy: false})).toMatchObject(insured)
+  expect(await pay(buyer, id, false)).toMatchObject(insured)
+  await shop.pay(await shop.checkOut(buyer, id))
+  expect((await buyer.get('/policies')).body).toMatchObject([{status: 'paid'}, {status: 'paid'}])
+})
+
 test('an older try that is moved onto paid days is refused, whoever calls', async () => {
   const trip = (from: number) => ({
     ...{productId: 'travel-plus', tierName: 'Standard', priceRsd: 4900},

@@ -16,8 +16,8 @@ export const periodChanged = problem(409, 'period-changed', {
   en: 'Your membership has changed in the meantime. Nothing was charged; check the new dates.',
 })
 export const alreadyInsured = problem(409, 'already-insured', {
-  sr: 'Већ имате плаћену полису са истим покрићем у том периоду.',
-  en: 'You already have a paid policy with the same cover in that period.',
+  sr: 'Већ имате плаћену полису исте врсте за то возило или особу у том периоду.',
+  en: 'You already have a paid policy of this kind for that vehicle or person in that period.',
 })
 export const tooLateToWithdraw = problem(409, 'too-late-to-withdraw', {
   sr: 'Рок за одустанак у апликацији је прошао. Обратите се осигуравачу.',

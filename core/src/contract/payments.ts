@@ -16,8 +16,8 @@ export const MAX_FAILED_PAYMENTS_A_DAY = 100
 export const seenPriceField = z.number().check(z.gte(0), z.lte(1_000_000_000))
 
 /**
- * Whether the buyer wants cover that a paid policy of theirs already gives. False refuses it as
- * `already-insured`. Left out, only a try that is older than the paid policy is refused.
+ * Whether the buyer wants a policy that overlaps a paid one of the same category. False refuses it as
+ * `already-insured`. Left out, only an older try at the paid policy's own product is refused.
  */
 export const secondPolicyField = z.optional(z.boolean())
 
@@ -87,10 +87,11 @@ export const saleProblemSchema = z.discriminatedUnion('type', [
   z.extend(problemSchema, {type: z.literal('/problems/terms-changed'), cover: shownCoverSchema}),
   // 409. The membership changed since it was shown, so this year would run to `validTo`.
   z.extend(problemSchema, {type: z.literal('/problems/period-changed'), validTo: dayField}),
-  // 409. That paid policy gives the same cover. Ask, then send `secondPolicy: true`.
+  // 409. That paid policy overlaps this one. Ask, then send `secondPolicy: true`.
   z.extend(problemSchema, {
     type: z.literal('/problems/already-insured'),
     policyNumber: z.string(),
+    productName: z.string(),
     startDate: dayField,
     endDate: dayField,
   }),

@@ -10,7 +10,6 @@ import {MemberCard} from '@/components/buying/membership/MemberCard'
 import {TierPeriods} from '@/components/buying/membership/TierPeriods'
 import {OpenPaymentNotice} from '@/components/buying/payment/OpenPaymentNotice'
 import {PayButton} from '@/components/buying/payment/PayButton'
-import {PaymentStatusButton} from '@/components/buying/payment/PaymentStatusButton'
 import {Total} from '@/components/buying/payment/Total'
 import {Bullet} from '@/components/ui/Bullet'
 import {Button} from '@/components/ui/Button'
@@ -43,23 +42,26 @@ export function MembershipScreen(): ReactElement {
   const held = kind === 'guest' ? null : membership.data
   const [running, ...later] = held ? cardPeriods(held, today) : []
   const validTo = useNextYear(user ? membership.data : null)
-  const openId = useOpenPayment('membership')?.id
+  const paymentId = useOpenPayment('membership')?.id
   const tiers = offers.data ?? []
   const tier =
     tiers.find(({id}) => id === (chosen ?? later.at(-1)?.tier ?? membership.data?.tier)) ?? tiers[0]
 
   // Until it is known whether the driver is a member, neither the button nor the date can be right.
-  const offer = tier && validTo && (
+  const footer = tier && validTo && (
     <>
-      <Total
-        priceRsd={tier.priceRsd}
-        period={t('membership.willLast', {day: format.day(validTo)})}
-      />
+      {!paymentId && (
+        <Total
+          priceRsd={tier.priceRsd}
+          period={t('membership.willLast', {day: format.day(validTo)})}
+        />
+      )}
       {user ? (
         <PayButton
           order={membershipOrder(tier.id, tier.priceRsd, validTo)}
           label={t(held ? 'membership.renew' : 'membership.join')}
           icon="lock-outline"
+          open={paymentId ? {paymentId, testID: 'membership-payment'} : null}
           testID="membership-buy"
         />
       ) : (
@@ -71,12 +73,6 @@ export function MembershipScreen(): ReactElement {
         />
       )}
     </>
-  )
-
-  const footer = openId ? (
-    <PaymentStatusButton paymentId={openId} testID="membership-payment" />
-  ) : (
-    offer
   )
 
   const choice = tier ? (

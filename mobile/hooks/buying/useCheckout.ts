@@ -4,7 +4,6 @@ import {useEffect} from 'react'
 import {useSingleMutation} from '@/hooks/useSingleMutation'
 import {refreshResource} from '@/lib/api/resource'
 import {MEMBERSHIP_OFFERS, PRODUCTS} from '@/lib/api/resources'
-import {useUser} from '@/stores/account/session'
 import {openCardPage} from '@/stores/buying/cardPage'
 import type {Consent, Order} from '@/stores/buying/orders'
 import {watchPayment} from '@/stores/buying/paymentWatcher'
@@ -67,9 +66,11 @@ export function useCheckout(): CheckoutState {
   }
 
   const {mutate, isPending, error, variables, reset} = useSingleMutation({mutationFn: place})
-  // What stopped a guest, or a session that had ended, does not stop whoever signs in.
-  const userId = useUser((user) => user?.id)
-  useEffect(() => void (userId && reset()), [userId, reset])
+  // Whoever leaves the screen may sign in, pay or give up before they come back.
+  useEffect(
+    () => (error ? navigation.addListener('blur', reset) : undefined),
+    [error, navigation, reset]
+  )
   return {
     start: (order) => mutate({order, consent: {}}),
     busy: isPending,

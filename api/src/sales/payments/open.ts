@@ -12,7 +12,7 @@ import {yearsOf} from '../membership/years'
 import {newOrderId} from '../numbers'
 import {coverOnSale, membershipOnSale, requireSeenPrice, requireSeenTerms} from '../onSale'
 import {ownPolicy, requireUnpaid} from '../policies/records'
-import {refuseIfAnyPaid, withSameCover} from '../policies/sameCover'
+import {overlapping, refuseIfAnyPaid, withSameCover} from '../policies/sameCover'
 import {paidFarAhead, periodChanged, startDatePassed, tooManyFailures} from '../problems'
 import {payments, policies, type PaymentRow, type PolicyRow} from '../tables'
 import {giveUp} from './endings'
@@ -52,10 +52,13 @@ async function openForPolicy(
   if (policy.startDate < belgradeDay(now)) throw startDatePassed({field: 'startDate'})
   requireSeenPrice(pricePara, toDinars(policy.pricePara))
 
-  if (!secondPolicy) {
-    const others = await withSameCover(sale, policy)
-    refuseIfAnyPaid(others.filter(({serial}) => secondPolicy === false || serial > policy.serial))
-    if (secondPolicy === false) await closeCardPages(sale, others)
+  if (secondPolicy === false) {
+    const others = await overlapping(sale, policy)
+    refuseIfAnyPaid(others, language)
+    await closeCardPages(sale, others)
+  } else if (secondPolicy === undefined) {
+    const later = (await withSameCover(sale, policy)).filter(({serial}) => serial > policy.serial)
+    refuseIfAnyPaid(later, language)
   }
 
   if (open) await giveUp(sale, open)

@@ -30,7 +30,7 @@ import {openPolicyPayment} from '../payments/records'
 import {notOnSale, tooManyUnpaid} from '../problems'
 import {policies, type PolicyRow} from '../tables'
 import {ownPolicy, requireUnpaid} from './records'
-import {refuseIfAnyPaid, withSameCover} from './sameCover'
+import {overlapping, refuseIfAnyPaid} from './sameCover'
 
 const invalid = (field: string, refusal: string): Error =>
   problem(400, 'invalid-input', refusal)({field})
@@ -80,7 +80,9 @@ export async function draftPolicy(
   if (needsVehicle(cover.category) && !plate) throw invalid('plate', VEHICLE_NEEDED)
   requireSeenPrice(pricePara, input.priceRsd)
   const draft = {productId, cover, insuredName, plate, ...period, pricePara, termsAcceptedAt: now}
-  if (input.secondPolicy === false) refuseIfAnyPaid(await withSameCover(sale, {...draft, id}))
+  if (input.secondPolicy === false) {
+    refuseIfAnyPaid(await overlapping(sale, {...draft, id}), language)
+  }
   if (earlier) return rewrite(sale, earlier, draft)
 
   const unpaid = and(eq(policies.userId, buyer.id), inArray(policies.status, ['pending', 'failed']))

@@ -3,7 +3,6 @@ import type {ReactElement} from 'react'
 import {useTranslation} from 'react-i18next'
 
 import {PayButton} from '@/components/buying/payment/PayButton'
-import {PaymentStatusButton} from '@/components/buying/payment/PaymentStatusButton'
 import {unpaidPolicyOrder} from '@/stores/buying/orders'
 
 interface Props {
@@ -15,15 +14,13 @@ interface Props {
 export function PayPolicyButton({policy, compact}: Props): ReactElement {
   const {t} = useTranslation()
   const {status, paymentId} = policy
-  if (status === 'pending' && paymentId) {
-    return <PaymentStatusButton paymentId={paymentId} compact={compact} testID="policy-payment" />
-  }
   return (
     <PayButton
       order={unpaidPolicyOrder(policy)}
       label={t(status === 'failed' ? 'common.retry' : 'insurance.toPayment')}
       icon={status === 'failed' ? 'refresh' : 'lock-outline'}
       compact={compact}
+      open={status === 'pending' && paymentId ? {paymentId, testID: 'policy-payment'} : null}
       testID="policy-retry"
     />
   )

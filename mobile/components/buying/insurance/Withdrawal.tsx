@@ -28,7 +28,7 @@ function WhomToAsk(): ReactElement {
 }
 
 /** For a paid policy: the way to cancel it with a refund, or whom to ask once that has passed. */
-export function Withdrawal({policy, today}: {policy: Policy; today: Day}): ReactElement {
+export function Withdrawal({policy, today}: {policy: Policy; today: Day}): ReactElement | null {
   const {t} = useTranslation()
   const format = useFormat()
   const navigation = useNavigation()
@@ -39,7 +39,8 @@ export function Withdrawal({policy, today}: {policy: Policy; today: Day}): React
     if (paymentId && navigation.isFocused()) navigation.navigate('Payment', {id: paymentId})
   }
   const {mutate, isPending, error} = useSingleMutation({mutationFn: withdraw})
-  if (!withdrawUntil || withdrawUntil < today) return <WhomToAsk />
+  if (!withdrawUntil) return null
+  if (withdrawUntil < today) return <WhomToAsk />
   return (
     <Stack gap="sm">
       <SaleFailure failure={error} />

@@ -53,8 +53,13 @@ export function CheckoutObstacle({failure, seen, onAgree, onDismiss}: Obstacle):
   if (problem?.type === '/problems/already-insured') {
     return (
       <Confirm
-        title={t('payment.duplicateTitle')}
+        title={t(
+          problem.productName === seen.cover?.productName
+            ? 'payment.duplicateTitle'
+            : 'payment.overlapTitle'
+        )}
         text={t('payment.duplicateText', {
+          product: problem.productName,
           number: problem.policyNumber,
           period: format.period(problem),
         })}

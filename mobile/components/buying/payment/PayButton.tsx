@@ -7,6 +7,7 @@ import type {Order} from '@/stores/buying/orders'
 
 import {CheckoutObstacle} from './CheckoutObstacle'
 import {IfOnSale} from './IfOnSale'
+import {PaymentStatusButton} from './PaymentStatusButton'
 
 interface Props {
   order: Order
@@ -14,14 +15,21 @@ interface Props {
   icon: IconName
   compact?: boolean
   testID: string
+  /** Its payment, while that is open: the bank may have the card. */
+  open?: {paymentId: string; testID: string} | null
 }
 
-export function PayButton({order, ...button}: Props): ReactElement {
+/** A bank that does not answer leaves the payment open, so the reason stays beside either button. */
+export function PayButton({order, open, ...button}: Props): ReactElement {
   const {start, busy, obstacle} = useCheckout()
   return (
     <IfOnSale>
       {obstacle && <CheckoutObstacle {...obstacle} />}
-      <Button {...button} busy={busy} onPress={() => start(order)} />
+      {open && !busy ? (
+        <PaymentStatusButton {...open} compact={button.compact} />
+      ) : (
+        <Button {...button} busy={busy} onPress={() => start(order)} />
+      )}
     </IfOnSale>
   )
 }

@@ -56,6 +56,8 @@ export function PaymentActions(props: Props): ReactElement {
   )
 
   if (payment && order) {
+    const laterId =
+      policy?.status === 'pending' && policy.paymentId !== payment.id && policy.paymentId
     return (
       <>
         {order.seen.validTo && (
@@ -67,6 +69,7 @@ export function PaymentActions(props: Props): ReactElement {
           order={order}
           label={t(isResumable ? 'payment.resume' : 'common.retry')}
           icon={isResumable ? 'lock-outline' : 'refresh'}
+          open={laterId ? {paymentId: laterId, testID: 'policy-payment'} : null}
           testID={isResumable ? 'payment-resume' : 'payment-retry'}
         />
         <GiveUpButton

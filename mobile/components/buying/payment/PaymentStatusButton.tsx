@@ -10,7 +10,6 @@ interface Props {
   testID: string
 }
 
-/** Stands in place of a button that buys while its payment is open: the bank may have the card. */
 export function PaymentStatusButton({paymentId, ...button}: Props): ReactElement {
   const {t} = useTranslation()
   const showPayment = useShowPayment()
