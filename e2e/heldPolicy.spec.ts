@@ -1,3 +1,4 @@
+import {storeSession} from './support/accounts'
 import {click, see, test} from './support/buying'
 import {inDays} from './support/sales'
 import {expect, openedLinks, shown} from './support/test'
@@ -90,4 +91,23 @@ test('once a trip has begun, the policy names whom to contact', async ({page, se
     'Demo osiguranje a.d.o., +44 7700 900301'
   )
   await expect(shown(page, 'policy-withdraw')).toHaveCount(0)
+})
+
+test('after a change of insurer, a claim still goes to the one that sold the policy', async ({
+  page,
+  ownServer,
+}) => {
+  const session = await ownServer.register()
+  const {policyId} = await ownServer.buy(session, 'approved')
+  const numbers = {registrationNumber: '00000009', taxNumber: '000000009'}
+  await ownServer.updateContent('companies', [
+    {id: 'insurer', name: 'Drugo osiguranje', claimsPhone: '+44 7700 900999', ...numbers},
+  ])
+  await storeSession(page, session)
+  await page.goto(`${ownServer.url}/insurance/products/driver-accident`)
+  await expect(shown(page, 'company-insurer')).toContainText('Drugo osiguranje')
+  await page.goto(`${ownServer.url}/insurance/policies/${policyId}`)
+  await expect(shown(page, 'company-insurer')).toContainText('Demo osiguranje')
+  await click(page, 'policy-claim')
+  await expect(shown(page, 'claim-call')).toContainText('900302')
 })

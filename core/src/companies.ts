@@ -13,8 +13,21 @@ export function companyIn(
   return companies?.find(({id}) => id === role)
 }
 
-/** Who stands behind a purchase. The insurer has no part in a membership. */
-export function companiesBehind(purpose: string, companies: readonly Company[] = []): Company[] {
+/** Either number will do, so that mending a slip in one makes no new company. */
+const isSameCompany = (one: Company, other: Company): boolean =>
+  one.registrationNumber === other.registrationNumber || one.taxNumber === other.taxNumber
+
+/**
+ * Who stands behind a purchase. The insurer has no part in a membership. A policy stays with the
+ * insurer that `sold` it, and follows its details for as long as staff list that company.
+ */
+export function companiesBehind(
+  purpose: string,
+  listed: readonly Company[] = [],
+  sold?: Company | null
+): Company[] {
+  const insurer = companyIn(listed, 'insurer')
+  const companies = !sold || (insurer && isSameCompany(insurer, sold)) ? listed : [sold, ...listed]
   const roles: CompanyRole[] =
     purpose === 'insurance' ? ['insurer', 'association'] : ['association']
   return roles.flatMap((role) => companyIn(companies, role) ?? [])
@@ -38,8 +51,7 @@ export function companyDetails(company: Company): [label: Bilingual, value: stri
 export type ClaimContacts = Record<'phone' | 'abroadPhone' | 'email', string | null>
 
 /** The insurer's claims desk, or else the nearest contact that staff have given. */
-export function claimContacts(companies: readonly Company[] | undefined): ClaimContacts {
-  const behind = companiesBehind('insurance', companies)
+export function claimContacts(behind: readonly Company[]): ClaimContacts {
   const first = (...fields: (keyof Company)[]): string | null =>
     fields.flatMap((field) => behind.map((company) => company[field])).find(Boolean) ?? null
   return {

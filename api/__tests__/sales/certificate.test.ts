@@ -1,11 +1,14 @@
+import {HOUR_MS} from '@roadside/core/calendar'
 import {eq} from 'drizzle-orm'
 import {extractText} from 'unpdf'
 import {expect, test} from 'vitest'
 
 import {catalogueItems} from '../../src/catalogues/tables'
+import {policies} from '../../src/sales/tables'
 import {CASCO, problem, shopForFile} from './shop'
 
-const shop = await shopForFile()
+const STAFF_TOKEN = 's'.repeat(32)
+const shop = await shopForFile({staffToken: STAFF_TOKEN})
 
 async function certificateOf(insuredName: string, language: string) {
   const {buyer, id, checkout, policy} = await shop.atCardPage({insuredName, plate: 'ČA123ĐŽ'})
@@ -74,4 +77,37 @@ test('with no insurer named, no policy is sold, and the rest goes on', async () 
   expect((await buyer.get(`/policies/${id}/certificate`)).status).toBe(200)
   await shop.join(buyer)
   await shop.db.insert(catalogueItems).values(removed)
+})
+
+test('a policy follows its own insurer’s details, and never passes to another', async () => {
+  const [sold, earlier] = [await shop.atCardPage(), await shop.atCardPage()]
+  for (const {checkout} of [sold, earlier]) await shop.pay(checkout)
+  await shop.db.update(policies).set({insurer: null}).where(eq(policies.id, earlier.id))
+  await shop.wait(HOUR_MS)
+  async function printed({buyer, id}) {
+    const {bytes} = await buyer.get(`/policies/${id}/certificate`, {'accept-language': 'en'})
+    return (await extractText(new Uint8Array(bytes), {mergePages: true})).text
+  }
+  async function changeInsurer(change) {
+    const staff = shop.withToken(STAFF_TOKEN)
+    expect((await staff.patch('/staff/companies', [{id: 'insurer', ...change}])).status).toBe(200)
+  }
+
+  await changeInsurer({claimsPhone: '+44 7700 900999', taxNumber: '000000009'})
+  expect(await printed(sold)).toContain('+44 7700 900999')
+
+  const other = {name: {sr: 'Друго', en: 'Other Mutual'}, registrationNumber: '00000009'}
+  await changeInsurer(other)
+  await shop.wait(HOUR_MS)
+  for (const held of [sold, earlier]) {
+    expect(await printed(held)).toMatch(/Demo Insurance.*\+44 7700 900302/s)
+    expect(await printed(held)).not.toMatch(/Other Mutual|900999/)
+    expect((await held.policy()).insurer.registrationNumber).toBe('00000002')
+  }
+  await sold.buyer.post(`/policies/${sold.id}/withdraw`)
+  expect((await shop.mailsTo(sold.buyer)).at(-1).text).toMatch(/returned.*Demo Insurance/s)
+
+  const later = await shop.atCardPage()
+  await shop.pay(later.checkout)
+  expect(await printed(later)).toContain('Other Mutual')
 })

@@ -48,6 +48,16 @@ describe.runIf(onPostgres)('two production servers on one database', () => {
     expect((await guest.post('/auth/session', demo)).status).toBe(401)
   })
 
+  test('one with a gateway warns that no policy is sold until the insurer is named', async () => {
+    const secret = 'g'.repeat(32)
+    const gateway = {GATEWAY_KEY: secret, GATEWAY_CALLBACK_SECRET: secret}
+    const server = await startProcess(['serve'], {...env, ...gateway, GATEWAY_URL: first.url})
+    await server
+      .printed(/insurer is named: run .*roadside import companies/)
+      .finally(() => server.stop())
+    expect(first.output()).not.toContain('insurer')
+  })
+
   test('answers carry security headers, and CORS admits only the listed origins', async () => {
     const from = async (origin) => (await first.guest.get('/config', {origin})).headers
     const listed = await from('https://www.example.com')

@@ -1,5 +1,5 @@
 import {bothLanguages} from '@roadside/core/content/fields/texts'
-import {companies, serveCompany} from '@roadside/core/content/kinds/companies'
+import {companies, serveCompany, type StoredCompany} from '@roadside/core/content/kinds/companies'
 import {insuranceProducts, type StoredProduct} from '@roadside/core/content/kinds/insuranceProducts'
 import {membershipTiers} from '@roadside/core/content/kinds/membershipTiers'
 import type {Company} from '@roadside/core/contract/companies'
@@ -18,6 +18,11 @@ export async function findProduct(db: Db, id: string): Promise<StoredProduct | u
 
 export async function readCompanies(db: Db, language: Language): Promise<Company[]> {
   return (await readRows(db, companies)).map(({item}) => serveCompany(item, language))
+}
+
+export async function findInsurer(db: Db): Promise<StoredCompany | undefined> {
+  const [row] = await readRows(db, companies, ['insurer'])
+  return row?.item
 }
 
 export interface MembershipOffer {

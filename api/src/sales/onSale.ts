@@ -1,14 +1,14 @@
-import {companyIn} from '@roadside/core/companies'
 import {bothLanguages} from '@roadside/core/content/fields/texts'
+import type {StoredCompany} from '@roadside/core/content/kinds/companies'
 import {coverOf, showCover, termsVersionOf, type SoldCover} from '@roadside/core/content/soldCover'
 import type {MembershipTierId} from '@roadside/core/contract/membershipTiers'
 import {inLanguage, LANGUAGES, type Bilingual, type Language} from '@roadside/core/language'
 import {toDinars} from '@roadside/core/money'
 
 import {
+  findInsurer,
   findMembershipTier,
   findProduct,
-  readCompanies,
   type MembershipOffer,
 } from '../catalogues/offers'
 import type {Db} from '../db/database'
@@ -18,21 +18,18 @@ export function goesByName(text: Bilingual, name: string): boolean {
   return LANGUAGES.some((language) => inLanguage(text, language) === name.normalize('NFC'))
 }
 
-export async function isInsurerNamed(db: Db): Promise<boolean> {
-  return companyIn(await readCompanies(db, 'en'), 'insurer') !== undefined
-}
-
 export async function coverOnSale(
   db: Db,
   productId: string,
   tierName: string
-): Promise<{cover: SoldCover; pricePara: number}> {
-  if (!(await isInsurerNamed(db))) throw insurerUnnamed()
+): Promise<{cover: SoldCover; pricePara: number; insurer: StoredCompany}> {
+  const insurer = await findInsurer(db)
+  if (!insurer) throw insurerUnnamed()
   const product = await findProduct(db, productId)
   if (!product) throw notOnSale({field: 'productId'})
   const tier = product.tiers.find(({name}) => goesByName(bothLanguages(name), tierName))
   if (!tier) throw notOnSale({field: 'tierName'})
-  return {cover: coverOf(product, tier), pricePara: tier.priceRsd.para}
+  return {cover: coverOf(product, tier), pricePara: tier.priceRsd.para, insurer}
 }
 
 export async function membershipOnSale(db: Db, id: MembershipTierId): Promise<MembershipOffer> {

@@ -1,3 +1,4 @@
+import {HOUR_MS} from '@roadside/core/calendar'
 import {and, eq, isNull} from 'drizzle-orm'
 
 import type {Db} from '../db/database'
@@ -5,13 +6,13 @@ import type {Feature} from '../http/api'
 import type {Services} from '../services'
 import {configuredGateway} from './gateway/httpGateway'
 import {membershipRoutes} from './membership/routes'
-import {isInsurerNamed} from './onSale'
 import {callbackRoute} from './payments/callback'
 import {fail} from './payments/endings'
 import {IS_OPEN} from './payments/records'
 import {paymentRoutes} from './payments/routes'
 import {SWEEP_EVERY_MS, sweepPayments} from './payments/sweep'
 import {defineCertificateMail} from './policies/certificateMail'
+import {giveInsurerToEarlierPolicies, warnOfUnnamedInsurer} from './policies/insurer'
 import {policyRoutes} from './policies/routes'
 import {payments, policies} from './tables'
 
@@ -24,15 +25,11 @@ export const sales: Feature = (api, services) => {
   paymentRoutes(api, services, gateway)
   membershipRoutes(api, services)
   beforeUserDeletion.push((tx, userId) => dropUnfinishedPurchases(services, tx, userId))
+  jobs.every('name-insurer', 'unhurried', HOUR_MS, () => giveInsurerToEarlierPolicies(services))
   if (!gateway) return
   api.register(async (scope) => callbackRoute(scope, services, gateway))
   jobs.every('sweep-payments', 'payments', SWEEP_EVERY_MS, () => sweepPayments(services, gateway))
   api.addHook('onListen', () => warnOfUnnamedInsurer(services))
-}
-
-async function warnOfUnnamedInsurer({db, log}: Services): Promise<void> {
-  if (await isInsurerNamed(db)) return
-  log.warn('policies are not sold until the insurer is named: run "roadside import companies FILE"')
 }
 
 /** Issued policies stay, and so does every payment: money that still arrives must be returned. */

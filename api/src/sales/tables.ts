@@ -1,3 +1,4 @@
+import type {StoredCompany} from '@roadside/core/content/kinds/companies'
 import type {SoldCover} from '@roadside/core/content/soldCover'
 import {MEMBERSHIP_TIERS} from '@roadside/core/contract/membershipTiers'
 import {
@@ -39,6 +40,8 @@ export const policies = pgTable(
     userId: uuid().references(() => users.id, {onDelete: 'set null'}),
     productId: text().notNull(),
     cover: jsonb().$type<SoldCover>().notNull(),
+    /** As listed when its latest payment began, or first listed after an earlier sale. */
+    insurer: jsonb().$type<StoredCompany>(),
     insuredName: text().notNull(),
     plate: text(),
     startDate: date().notNull(),

@@ -2,6 +2,7 @@ import * as z from 'zod/mini'
 
 import {refusal} from '../refusal'
 import {INSURED_NAME_MAX_LENGTH, insuredNameRefusal, normaliseName} from '../insuredName'
+import {companySchema} from './companies'
 import {dayField, idField, instantField, openEnum, plateField, typedText} from './fields'
 import {INSURANCE_CATEGORIES, shownCoverSchema} from './insuranceProducts'
 import {secondPolicyField, seenPriceField} from './payments'
@@ -84,6 +85,8 @@ export const policySchema = z.extend(shownCoverSchema, {
   /** `failed` can be paid again. `cancelled` with a policy number means refunded. */
   status: openEnum(POLICY_STATUSES),
   policyNumber: z.nullable(z.string()),
+  /** As listed when it was sold. `companiesBehind` tells when `GET /companies` has newer details. */
+  insurer: z._default(z.nullable(companySchema), null),
   /** The last day on which a paid one can be withdrawn. It may have passed. */
   withdrawUntil: z._default(z.nullable(dayField), null),
   /** The latest attempt to pay; null before the first. */

@@ -13,7 +13,7 @@ import {Section} from '@/components/ui/Section'
 import {Inline} from '@/components/ui/Stack'
 import {Text} from '@/components/ui/Text'
 import {useResource} from '@/hooks/useResource'
-import {COMPANIES, MY_POLICIES} from '@/lib/api/resources'
+import {MY_POLICIES} from '@/lib/api/resources'
 import {useParams} from '@/lib/navigation/navigate'
 import {useUser} from '@/stores/account/session'
 
@@ -28,7 +28,6 @@ export function ClaimScreen(): ReactElement {
   const {t} = useTranslation()
   const {id} = useParams<'Claim'>()
   const policies = useResource(MY_POLICIES)
-  const companies = useResource(COMPANIES).data
   const policy = policies.data?.find((held) => held.id === id && held.policyNumber)
   if (!useUser()) return <SignInFirst />
   if (!policy) return <Missing from={policies} />
@@ -48,7 +47,7 @@ export function ClaimScreen(): ReactElement {
         <Fact label={t('insurance.insured')} value={policy.insuredName} />
         <Fact label={t('insurance.vehicle')} value={policy.plate} figure />
       </Card>
-      <ClaimContacts policy={policy} companies={companies} />
+      <ClaimContacts policy={policy} />
       <Section title={t('claim.steps')}>
         <Card testID="claim-steps">
           {steps.map((step, index) => (

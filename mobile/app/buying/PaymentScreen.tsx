@@ -68,7 +68,7 @@ function OwnPayment({id}: {id: string}): ReactElement {
       {policy && <PolicySummary policy={policy} today={today} />}
       {payment?.tier && <FeeSummary tier={payment.tier} paymentId={id} stage={stage} />}
       {payment && <Receipt payment={payment} />}
-      {payment && <Companies purpose={payment.purpose} />}
+      {payment && <Companies purpose={payment.purpose} policy={policy} />}
     </Screen>
   )
 }

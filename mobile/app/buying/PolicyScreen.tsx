@@ -77,7 +77,7 @@ export function PolicyScreen(): ReactElement {
       )}
       <Cover of={policy} />
       <PolicyTerms policy={policy} />
-      <Companies purpose="insurance" />
+      <Companies purpose="insurance" policy={policy} />
       {policy.status === 'paid' && policy.endDate >= today && (
         <Withdrawal policy={policy} today={today} />
       )}

@@ -1,19 +1,25 @@
-import {companiesBehind, companyDetails, ROLE_NAMES} from '@roadside/core/companies'
+import {companyDetails, ROLE_NAMES} from '@roadside/core/companies'
+import type {Policy} from '@roadside/core/contract/policies'
 import {inLanguage} from '@roadside/core/language'
 import type {ReactElement} from 'react'
 
 import {Card} from '@/components/ui/Card'
 import {Stack} from '@/components/ui/Stack'
 import {Text} from '@/components/ui/Text'
-import {useResource} from '@/hooks/useResource'
-import {COMPANIES} from '@/lib/api/resources'
+import {useCompanies} from '@/hooks/buying/useCompanies'
 import {useLanguageStore} from '@/stores/settings/language'
 import {SPACE} from '@/styles/metrics'
 
 /** Who stands behind a purchase of that purpose, and how to reach them. */
-export function Companies({purpose}: {purpose: string}): ReactElement | null {
+export function Companies({
+  purpose,
+  policy,
+}: {
+  purpose: string
+  policy?: Policy
+}): ReactElement | null {
   const language = useLanguageStore()
-  const companies = companiesBehind(purpose, useResource(COMPANIES).data)
+  const companies = useCompanies(purpose, policy)
   if (companies.length === 0) return null
   return (
     <Card style={{gap: SPACE.lg}}>

@@ -1,5 +1,6 @@
 import {companiesBehind} from '@roadside/core/companies'
 import {inLanguage, type Bilingual} from '@roadside/core/language'
+import {eq} from 'drizzle-orm'
 
 import {readCompanies} from '../../catalogues/offers'
 import type {Sale} from '../buyerLock'
@@ -12,7 +13,8 @@ import {
   type MemberCard,
 } from '../facts'
 import {queueWithCertificate} from '../policies/certificateMail'
-import type {PaymentRow, PolicyRow} from '../tables'
+import {insurerOf} from '../policies/insurer'
+import {policies, type PaymentRow} from '../tables'
 
 const FAILED = {sr: 'Плаћање није успело', en: 'Payment failed'}
 const RETURNED = {sr: 'Новац је враћен', en: 'Payment refunded'}
@@ -56,8 +58,7 @@ const WORDING = {
 } satisfies Record<string, {subject: Bilingual; outcome: Bilingual}>
 
 export type News =
-  | {kind: 'paid'; policy?: PolicyRow; membership?: MemberCard}
-  | {kind: Exclude<keyof typeof WORDING, 'paid'>}
+  {kind: 'paid'; membership?: MemberCard} | {kind: Exclude<keyof typeof WORDING, 'paid'>}
 
 const asLines = (facts: Fact[]): string =>
   facts.map(({label, value}) => `${label}: ${value}`).join('\n')
@@ -69,13 +70,18 @@ export async function confirm(sale: Sale, payment: PaymentRow, news: News): Prom
   const {email, language} = buyer
   const {subject, outcome} = WORDING[news.kind]
   const purchase = inLanguage(payment.description, language)
-  const {policy, membership} = news.kind === 'paid' ? news : {}
+  const {policyId, purpose} = payment
+  const [paidFor] = policyId
+    ? await tx.select().from(policies).where(eq(policies.id, policyId))
+    : []
+  const [policy, membership] = news.kind === 'paid' ? [paidFor, news.membership] : []
   const facts = [
     ...(policy ? policyFacts(policy, language) : []),
     ...(membership ? membershipFacts(membership, language) : []),
     ...paymentFacts(payment, language),
   ]
-  const companies = companiesBehind(payment.purpose, await readCompanies(tx, language))
+  const listed = await readCompanies(tx, language)
+  const companies = companiesBehind(purpose, listed, insurerOf(paidFor, language))
   const paragraphs = [
     inLanguage(outcome, language),
     `${purchase}\n${asLines(facts)}`,

@@ -1,5 +1,3 @@
-import {eq} from 'drizzle-orm'
-
 import type {Db} from '../../db/database'
 import type {Api} from '../../http/api'
 import type {Services} from '../../services'
@@ -8,7 +6,7 @@ import {configuredGateway} from '../gateway/httpGateway'
 import type {Gateway} from '../gateway/protocol'
 import {yearsOf} from '../membership/years'
 import {buyerGone, gatewayUnreachable, notPaid, purchasesUnavailable} from '../problems'
-import {policies, type PaymentRow} from '../tables'
+import type {PaymentRow} from '../tables'
 import {confirm, type News} from './confirmation'
 import {askRefund} from './endings'
 import {findPayment, isRefunding, lockPayment} from './records'
@@ -76,10 +74,7 @@ export function paymentDesk(api: Api, services: Services): PaymentDesk {
 
 async function whatItBought({tx, buyer}: Sale, {policyId}: PaymentRow): Promise<News> {
   if (!buyer) throw buyerGone()
-  if (policyId) {
-    const [policy] = await tx.select().from(policies).where(eq(policies.id, policyId))
-    return {kind: 'paid', policy}
-  }
+  if (policyId) return {kind: 'paid'}
   const {memberNumber} = buyer
   const held = (await yearsOf(tx, buyer.id)).at(-1)
   return {kind: 'paid', membership: held && memberNumber ? {...held, memberNumber} : undefined}

@@ -101,7 +101,7 @@ async function issue(sale: Sale, payment: PaymentRow): Promise<News> {
   })
   if (!policy) throw new Error(`Order ${payment.orderId} is open with nothing to buy`)
   await cancelReplacedTries(sale, policy)
-  return {kind: 'paid', policy}
+  return {kind: 'paid'}
 }
 
 /** Even one whose card is with the bank: that money then buys nothing, and goes back. */

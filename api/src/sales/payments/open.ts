@@ -47,7 +47,7 @@ async function openForPolicy(
   if (open && canContinue(open, now)) return open
 
   const {productName, tierName} = policy.cover
-  const {cover, pricePara} = await coverOnSale(tx, policy.productId, tierName.sr)
+  const {cover, pricePara, insurer} = await coverOnSale(tx, policy.productId, tierName.sr)
   requireSeenTerms(cover, termsVersionOf(policy.cover), language)
   if (policy.startDate < belgradeDay(now)) throw startDatePassed({field: 'startDate'})
   requireSeenPrice(pricePara, toDinars(policy.pricePara))
@@ -70,7 +70,7 @@ async function openForPolicy(
   })
   await tx
     .update(policies)
-    .set({status: 'pending', paymentId: payment.id})
+    .set({status: 'pending', paymentId: payment.id, insurer})
     .where(eq(policies.id, policyId))
   return payment
 }

@@ -12,6 +12,7 @@ import {companyFacts, paymentFacts, policyFacts, type Fact} from '../facts'
 import {findPayment} from '../payments/records'
 import {noCertificate} from '../problems'
 import type {PolicyRow} from '../tables'
+import {insurerOf} from './insurer'
 import {withdrawUntil} from './records'
 
 const TEXT = {
@@ -55,7 +56,8 @@ export async function certificate(
 ): Promise<Buffer> {
   if (policy.status !== 'paid' || !policy.paymentId) throw noCertificate()
   const payment = await findPayment(db, policy.paymentId)
-  const companies = companiesBehind('insurance', await readCompanies(db, language))
+  const listed = await readCompanies(db, language)
+  const companies = companiesBehind('insurance', listed, insurerOf(policy, language))
   // Loaded on first use: it is slow to start and most servers' requests never need it.
   const {default: PdfDocument} = await import('pdfkit')
   const say = (text: Bilingual): string => inLanguage(text, language)

@@ -10,6 +10,7 @@ import type {Db} from '../../db/database'
 import {notFound} from '../../http/problem'
 import {alreadyPaid, policyCancelled} from '../problems'
 import {policies, type PolicyRow} from '../tables'
+import {insurerOf} from './insurer'
 
 export async function ownPolicy(db: Db, userId: string, id: string): Promise<PolicyRow> {
   const [policy] = await db
@@ -44,6 +45,7 @@ export function presentPolicy(policy: PolicyRow, userId: string, language: Langu
     priceRsd: toDinars(policy.pricePara),
     status,
     policyNumber: policy.policyNumber,
+    insurer: policy.policyNumber ? insurerOf(policy, language) : null,
     withdrawUntil: status === 'paid' ? withdrawUntil(policy) : null,
     paymentId: policy.paymentId,
     createdAt: policy.createdAt.toISOString(),

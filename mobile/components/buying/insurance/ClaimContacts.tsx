@@ -1,28 +1,23 @@
 import {claimContacts, dialable} from '@roadside/core/companies'
-import type {Company} from '@roadside/core/contract/companies'
 import type {Policy} from '@roadside/core/contract/policies'
 import {useState, type ReactElement} from 'react'
 import {useTranslation} from 'react-i18next'
 
 import {Notice} from '@/components/ui/Notice'
 import {Row, RowList} from '@/components/ui/Row'
+import {useCompanies} from '@/hooks/buying/useCompanies'
 import {useFormat} from '@/hooks/useFormat'
 import {dial} from '@/lib/device/dialer'
 import {openLink} from '@/lib/device/link'
 import {useConfig} from '@/stores/settings/config'
 
-interface Props {
-  policy: Policy
-  companies: Company[] | undefined
-}
-
 /** Calls and a written claim. With no contacts on the phone, the operations center takes the call. */
-export function ClaimContacts({policy, companies}: Props): ReactElement {
+export function ClaimContacts({policy}: {policy: Policy}): ReactElement {
   const {t} = useTranslation()
   const format = useFormat()
   const {center} = useConfig()
   const [opened, setOpened] = useState(true)
-  const {phone, abroadPhone, email} = claimContacts(companies)
+  const {phone, abroadPhone, email} = claimContacts(useCompanies('insurance', policy))
   const call = (number: string): void => void dial(dialable(number)).then(setOpened)
 
   function write(address: string): void {

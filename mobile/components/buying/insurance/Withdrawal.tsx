@@ -1,6 +1,5 @@
 import {useNavigation} from '@react-navigation/native'
 import type {Day} from '@roadside/core/calendar'
-import {companiesBehind} from '@roadside/core/companies'
 import type {Policy} from '@roadside/core/contract/policies'
 import {useState, type ReactElement} from 'react'
 import {useTranslation} from 'react-i18next'
@@ -11,16 +10,15 @@ import {Confirm} from '@/components/ui/Confirm'
 import {Notice} from '@/components/ui/Notice'
 import {Stack} from '@/components/ui/Stack'
 import {Text} from '@/components/ui/Text'
+import {useCompanies} from '@/hooks/buying/useCompanies'
 import {useFormat} from '@/hooks/useFormat'
-import {useResource} from '@/hooks/useResource'
 import {useSingleMutation} from '@/hooks/useSingleMutation'
 import {command} from '@/lib/api/client'
-import {COMPANIES} from '@/lib/api/resources'
 import {refreshPurchases} from '@/stores/buying/refresh'
 
-function WhomToAsk(): ReactElement {
+function WhomToAsk({policy}: {policy: Policy}): ReactElement {
   const {t} = useTranslation()
-  const [company] = companiesBehind('insurance', useResource(COMPANIES).data)
+  const [company] = useCompanies('insurance', policy)
   const contact = company
     ? [company.name, company.supportPhone, company.supportEmail].filter(Boolean).join(', ')
     : t('policies.yourInsurer')
@@ -40,7 +38,7 @@ export function Withdrawal({policy, today}: {policy: Policy; today: Day}): React
   }
   const {mutate, isPending, error} = useSingleMutation({mutationFn: withdraw})
   if (!withdrawUntil) return null
-  if (withdrawUntil < today) return <WhomToAsk />
+  if (withdrawUntil < today) return <WhomToAsk policy={policy} />
   return (
     <Stack gap="sm">
       <SaleFailure failure={error} />
