@@ -1,8 +1,7 @@
 import {memo, type ReactElement} from 'react'
-import {View} from 'react-native'
+import {StyleSheet, Text, View} from 'react-native'
 
 import glyphs from '@/assets/fonts/glyphs.json'
-import {createIconSet} from '@/lib/device/fonts'
 import {CORNER} from '@/styles/metrics'
 import {inkColor, type Ink, type Tone} from '@/styles/palette'
 import {usePalette} from '@/styles/theme'
@@ -10,8 +9,7 @@ import {usePalette} from '@/styles/theme'
 /** One of the MaterialCommunityIcons listed in assets/icons.txt; the rest are not bundled. */
 export type IconName = keyof typeof glyphs
 
-const Glyph = createIconSet(glyphs, 'Icons', require('@/assets/fonts/Icons.ttf'))
-export const ICON_FONT_FILE = Glyph.font
+export const ICON_FONT_FILE = {Icons: require('@/assets/fonts/Icons.ttf')}
 
 interface IconProps {
   name: IconName
@@ -30,10 +28,17 @@ export const Icon = memo(function Icon({
   const palette = usePalette()
   return (
     <View aria-hidden style={{width: size, height: size}}>
-      <Glyph name={name} size={size} color={color ?? inkColor(palette, ink)} />
+      <Text
+        allowFontScaling={false}
+        style={[styles.glyph, {fontSize: size, color: color ?? inkColor(palette, ink)}]}
+      >
+        {String.fromCodePoint(glyphs[name])}
+      </Text>
     </View>
   )
 })
+
+const styles = StyleSheet.create({glyph: {fontFamily: 'Icons', userSelect: 'none'}})
 
 interface SquareProps {
   name: IconName

@@ -1,2 +1,1 @@
-export {default as createIconSet} from '@expo/vector-icons/createIconSet'
 export {useFonts} from 'expo-font'
