@@ -1,55 +1,206 @@
-import {cp, mkdtemp, readFile, rm, symlink, writeFile} from 'node:fs/promises'
-import {tmpdir} from 'node:os'
-import {dirname, join} from 'node:path'
+import {markRelease, startBalancer, startRelease} from './support/release'
+import {
+  test as base,
+  expect,
+  expectAccessible,
+  keepPicture,
+  lastSms,
+  LOCATION_ALLOWED,
+  shown,
+} from './support/test'
 
-import {startDemo} from './support/demo'
-import {CLI, expect, lastSms, LOCATION_ALLOWED, shown, test} from './support/test'
+const test = base.extend({
+  next: [
+    async ({}, use) => {
+      const next = await startRelease({version: 'next'})
+      await use(next)
+      await next.stop()
+    },
+    {scope: 'worker'},
+  ],
+  link: async ({server}, use) => {
+    const balancer = await startBalancer(() => server)
+    await use(balancer)
+    balancer.stop()
+  },
+  baseURL: ({link}, use) => use(link.url),
+})
 
 test.use({...LOCATION_ALLOWED, serviceWorkers: 'allow'})
 
-const installed = (page) => page.waitForFunction(() => navigator.serviceWorker.controller)
+const isFirstScript = (path) => path.includes('/index-')
+const isSecondScript = (path) => path.includes('/later')
 
-/** A copy of the package, whose page starts with a marker and is listed under a new revision. */
-async function copyAsNewVersion() {
-  const root = await mkdtemp(join(tmpdir(), 'roadside-'))
-  await cp(dirname(CLI), join(root, 'dist'), {recursive: true})
-  await symlink(join(dirname(CLI), '../node_modules'), join(root, 'node_modules'))
-  await writeFile(join(root, 'package.json'), '{"type": "module"}')
-  const edit = async (name, from, to) => {
-    const file = join(root, 'dist/web', name)
-    await writeFile(file, (await readFile(file, 'utf8')).replace(from, to))
-    for (const packed of ['.br', '.gz']) await rm(file + packed, {force: true})
-  }
-  await edit('index.html', '<body>', '<body data-version="next">')
-  await edit('sw.js', /("index\.html",revision:")\w+/, '$1next')
-  return root
+async function visitOnce(page) {
+  await page.goto('/')
+  await page.waitForFunction(() => navigator.serviceWorker.controller)
 }
 
-test('after one visit Help opens with the server gone, and a later visit takes a new version', async ({
-  page,
-}) => {
-  const first = await startDemo([CLI])
-  await page.goto(first.url)
-  await installed(page).finally(first.stop)
+/** Has the browser look for a new worker, and gives the state that the one it found ends in. */
+const updateWorker = (page) =>
+  page.evaluate(async () => {
+    const registration = await (await navigator.serviceWorker.ready).update()
+    const worker = registration.installing ?? registration.waiting ?? registration.active
+    while (!['activated', 'redundant'].includes(worker.state)) {
+      await new Promise((resolve) => worker.addEventListener('statechange', resolve, {once: true}))
+    }
+    return worker.state
+  })
 
-  await page.goto(`${first.url}/help`)
+async function expectWholeApp(page, version) {
+  await page.goto('/vehicles')
+  await expect(shown(page, 'vehicle-add')).toBeVisible()
+  expect(await page.locator('body').getAttribute('data-version')).toBe(version)
+}
+
+test.describe('with no script', () => {
+  test.use({javaScriptEnabled: false})
+
+  test('the page itself offers Call and the emergency numbers', async ({page, link, server}) => {
+    link.route = (path) => (path === '/help' ? server : null)
+    await page.goto('/help')
+    await expect(page.getByRole('link', {name: 'Pozovi'})).toBeVisible()
+    const links = await page.getByRole('link').all()
+    expect(await Promise.all(links.map((each) => each.getAttribute('href')))).toEqual(
+      ['+447700900456', '192', '193', '194', '112'].map((number) => `tel:${number}`)
+    )
+  })
+})
+
+test('a dropped script is fetched again, and the numbers stand in meanwhile', async ({
+  page,
+  link,
+  server,
+}) => {
+  link.route = (path) => (isFirstScript(path) ? null : server)
+  await page.goto('/vehicles')
+  await expect(page.getByRole('link', {name: 'Pozovi'})).toBeVisible()
+  await expectAccessible(page)
+  await keepPicture(page, 'before-the-app')
+
+  link.route = (path) => (isSecondScript(path) ? null : server)
+  await expect(shown(page, 'load-failed')).toBeVisible({timeout: 15_000})
+  await expect(page.locator('#numbers')).toHaveCount(0)
+  link.route = () => server
+  await expect(shown(page, 'vehicle-add')).toBeVisible({timeout: 15_000})
+})
+
+test('one visit fetches each file once, and then Help opens with the server gone', async ({
+  page,
+  link,
+}) => {
+  await visitOnce(page)
+  const files = link.answered
+    .filter(({path, status}) => status === 200 && !path.startsWith('/api/'))
+    .map(({path}) => path)
+  expect(files).toEqual([...new Set(files)])
+
+  link.route = () => null
+  await page.goto('/help')
   await expect(shown(page, 'location-good')).toBeVisible()
   await shown(page, 'help-send').click()
   expect((await lastSms(page)).text).toContain('LAT 44.81250')
-  await page.goto(`${first.url}/vehicles`)
-  await expect(shown(page, 'vehicle-add')).toBeVisible()
+  await expectWholeApp(page, null)
+})
 
-  const root = await copyAsNewVersion()
-  const next = await startDemo([join(root, 'dist/cli.js')], {port: Number(new URL(first.url).port)})
+test('a new release is taken whole or not at all, whichever server answers what', async ({
+  page,
+  link,
+  server,
+  next,
+}) => {
+  await visitOnce(page)
+  for (const goesToOlder of [(path) => path === '/', isFirstScript, isSecondScript]) {
+    link.route = (path) => (goesToOlder(path) ? server : next)
+    const devtools = await page.context().newCDPSession(page)
+    await devtools.send('Network.clearBrowserCache')
+    expect(await updateWorker(page)).toBe('redundant')
+  }
+  link.route = (path) => (path === '/sw.js' ? server : next)
+  await expectWholeApp(page, null)
+
+  link.route = () => next
+  expect(await updateWorker(page)).toBe('activated')
+  expect(await (await page.goto('/api/openapi.json')).json()).toHaveProperty('paths')
+  link.route = () => null
+  await expectWholeApp(page, 'next')
+})
+
+test('between the install and the restart, the running release stays whole', async ({
+  page,
+  link,
+}) => {
+  const running = await startRelease()
   try {
-    await expect(async () => {
-      await page.goto(next.url)
-      await expect(page.locator('body')).toHaveAttribute('data-version', 'next', {timeout: 3000})
-    }).toPass()
-    await expect(shown(page, 'tile-help')).toBeVisible()
-    expect(await (await page.goto(`${next.url}/api/openapi.json`)).json()).toHaveProperty('paths')
+    await markRelease(running.web, 'installed')
+    link.route = () => running
+    await visitOnce(page)
+    await expectWholeApp(page, null)
   } finally {
-    await next.stop()
-    await rm(root, {recursive: true})
+    await running.stop()
+  }
+})
+
+test('a worker that holds a page whose script is gone gives way', async ({page, link, server}) => {
+  const page404 = '<script src="/_expo/static/js/web/index-gone.js"></script>'
+  const script = `addEventListener('fetch', (event) => event.request.mode === 'navigate' &&
+    event.respondWith(new Response('${page404}', {headers: {'content-type': 'text/html'}})))`
+  link.route = (path) => (path === '/sw.js' ? {script} : server)
+  await page.goto('/')
+  await page.evaluate(() => navigator.serviceWorker.ready)
+  await page.goto('/')
+  await expect(page.locator('#root')).toHaveCount(0)
+
+  link.route = () => server
+  await expect(async () => {
+    await page.goto('/')
+    await expect(shown(page, 'tile-help')).toBeVisible({timeout: 3000})
+  }).toPass()
+})
+
+test('a page whose first script went with the old release loads the new one', async ({
+  page,
+  link,
+  server,
+  next,
+}) => {
+  link.route = () => ((link.route = () => next), server)
+  await page.goto('/')
+  await expect(shown(page, 'tile-help')).toBeVisible({timeout: 15_000})
+  await expect(page.locator('body')).toHaveAttribute('data-version', 'next')
+})
+
+test('a page left open without its second script moves on, and keeps what was typed', async ({
+  page,
+  link,
+  server,
+  next,
+}) => {
+  link.route = (path) => (isSecondScript(path) ? null : server)
+  await page.goto('/help')
+  await shown(page, 'help-note').fill('Pukla guma')
+  link.route = () => next
+  await expect.poll(() => link.answered.some(({status}) => status === 404)).toBe(true)
+  await expect(page.locator('body')).not.toHaveAttribute('data-version')
+
+  await shown(page, 'help-history').click()
+  await expect(page.locator('body')).toHaveAttribute('data-version', 'next', {timeout: 15_000})
+  await expect(page).toHaveURL('/help/history')
+  await shown(page, 'tab-help').click()
+  await expect(shown(page, 'help-note')).toHaveValue('Pukla guma')
+})
+
+test('the stored page follows the server’s content policy', async ({page, link}) => {
+  await visitOnce(page)
+  const env = {OIDC_ISSUER: 'http://127.0.0.1:9', OIDC_CLIENT_ID: 'app', OIDC_NAME: 'Moj ID'}
+  const withProvider = await startRelease({env})
+  const policy = async () => (await page.goto('/')).headers()['content-security-policy']
+  try {
+    link.route = () => withProvider
+    await expect.poll(policy).toContain(env.OIDC_ISSUER)
+    link.route = () => null
+    expect(await policy()).toContain(env.OIDC_ISSUER)
+  } finally {
+    await withProvider.stop()
   }
 })

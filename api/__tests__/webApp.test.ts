@@ -1,3 +1,4 @@
+import {hash} from 'node:crypto'
 import {mkdirSync, mkdtempSync, rmSync, writeFileSync} from 'node:fs'
 import {tmpdir} from 'node:os'
 import {dirname, join} from 'node:path'
@@ -10,7 +11,8 @@ import {appForFile} from './support/app'
 const webRoot = mkdtempSync(join(tmpdir(), 'roadside-web-'))
 afterAll(() => rmSync(webRoot, {recursive: true}))
 for (const [name, content] of Object.entries({
-  'index.html': '<html><head><title>App</title></head><body></body></html>',
+  'index.html':
+    '<html><head><script>retry()</script></head><body><div id="root"></div></body></html>',
   'sw.js': '// worker',
   '_expo/index-1a2b.js': 'start()',
   '_expo/index-1a2b.js.br': brotliCompressSync('start()'),
@@ -52,10 +54,21 @@ test('a missing file or API route is not answered with the page', async () => {
   expect((await get('/api/nothing')).status).toBe(404)
 })
 
-test('the content policy admits the issuer and upgrades nothing', async () => {
+test('the content policy admits the issuer and the page’s own script, and upgrades nothing', async () => {
   const {headers} = await get('/help')
   expect(headers.get('content-security-policy')).toMatch(/connect-src[^;]* http:\/\/localhost:9/)
   expect(headers.get('content-security-policy')).not.toContain('upgrade-insecure-requests')
+  expect(headers.get('content-security-policy')).toContain(
+    `script-src 'self' 'sha256-${hash('sha256', 'retry()', 'base64')}';`
+  )
   expect(headers.get('strict-transport-security')).toBeNull()
   expect(headers.get('referrer-policy')).toBe('no-referrer')
+})
+
+test('the files outlast their folder, which an install replaces', async () => {
+  rmSync(join(webRoot, '_expo'), {recursive: true})
+  writeFileSync(join(webRoot, 'sw.js'), '// the next worker')
+  const script = await get('/_expo/index-1a2b.js', {'accept-encoding': 'gzip'})
+  expect(await script.text()).toBe('start()')
+  expect(await (await get('/sw.js')).text()).toBe('// worker')
 })

@@ -1,5 +1,8 @@
 import {spawn} from 'node:child_process'
 import {once} from 'node:events'
+import {cp, mkdtemp, rm, symlink, writeFile} from 'node:fs/promises'
+import {tmpdir} from 'node:os'
+import {dirname, join} from 'node:path'
 import {createInterface} from 'node:readline'
 
 export interface Served {
@@ -26,4 +29,20 @@ export async function startDemo(command: string[], {env = {}, port = 0} = {}): P
     await exited
   }
   return {url, stop}
+}
+
+/** Starts the demo from a copy of the package at the full path `cli`, once `change` has edited its web build. */
+export async function startChangedDemo(
+  cli: string,
+  change: (web: string) => Promise<void>,
+  env = {}
+): Promise<Served & {web: string}> {
+  const root = await mkdtemp(join(tmpdir(), 'roadside-'))
+  const web = join(root, 'dist/web')
+  await cp(dirname(cli), join(root, 'dist'), {recursive: true})
+  await symlink(join(cli, '../../node_modules'), join(root, 'node_modules'))
+  await writeFile(join(root, 'package.json'), '{"type": "module"}')
+  await change(web)
+  const {url, stop} = await startDemo([join(root, 'dist/cli.js')], {env})
+  return {url, web, stop: () => stop().then(() => rm(root, {recursive: true}))}
 }

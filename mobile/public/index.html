@@ -24,7 +24,6 @@
     </style>
   </head>
   <body>
-    <noscript>Za ovu aplikaciju je potreban JavaScript. This app needs JavaScript.</noscript>
     <div id="root"></div>
   </body>
 </html>

@@ -1,7 +1,7 @@
 import helmet from '@fastify/helmet'
-import staticFiles from '@fastify/static'
 
 import type {Api} from '../http/api'
+import {readBuild, serveFiles} from './buildFiles'
 
 /** Serves the staff console's build in `root`. Its screens are in the fragment, under one page. */
 export async function serveConsole(scope: Api, root: string): Promise<void> {
@@ -22,17 +22,6 @@ export async function serveConsole(scope: Api, root: string): Promise<void> {
     // `addCommonHeaders` already sets it on every answer.
     strictTransportSecurity: false,
   })
-  await scope.register(staticFiles, {
-    root,
-    prefix: '/staff/',
-    wildcard: false,
-    preCompressed: true,
-    globIgnore: ['**/*.br', '**/*.gz'],
-    cacheControl: false,
-    setHeaders(reply) {
-      const isHashed = reply.request.url.startsWith('/staff/assets/')
-      reply.header('cache-control', isHashed ? 'public, max-age=31536000, immutable' : 'no-cache')
-    },
-  })
+  serveFiles(scope, await readBuild(root), {prefix: '/staff/', hashed: /^assets\//})
   scope.get('/staff', (_request, reply) => reply.redirect('/staff/'))
 }

@@ -1,12 +1,13 @@
-import {useRoute} from '@react-navigation/native'
-import {queryOptions, useQuery} from '@tanstack/react-query'
-import {createElement, type ComponentType, type ReactElement} from 'react'
+import {useIsFocused, useRoute} from '@react-navigation/native'
+import {QueryObserver, queryOptions, useQuery} from '@tanstack/react-query'
+import {createElement, useEffect, type ComponentType, type ReactElement} from 'react'
 
 import type {Pinned} from '@/components/home/Pinned'
 import {Loaded} from '@/components/ui/Loaded'
 import {Screen} from '@/components/ui/Screen'
 import {ApiFailure} from '@/lib/api/client'
 import {queryClient} from '@/lib/api/queryClient'
+import {isPageOutdated, keepForOffline, waitAfterFailures} from '@/lib/device/release.web'
 
 import type {LaterRoute} from './laterScreens'
 
@@ -19,15 +20,41 @@ const download = queryOptions({
   staleTime: 'static',
 })
 
+/** Tries until the file is here. Only then does the worker start, so that it is fetched once. */
 export function preloadLaterScreens(): void {
-  void queryClient.prefetchQuery(download)
+  const observer = new QueryObserver(queryClient, {
+    ...download,
+    refetchInterval: ({state}) => waitAfterFailures(state.errorUpdateCount - 1),
+  })
+  const finish = (): void => {
+    if (!observer.getCurrentResult().data) return
+    observer.destroy()
+    keepForOffline()
+  }
+  observer.subscribe(finish)
+  finish()
+}
+
+/**
+ * After an upgrade the file is gone for good, and only the new page can open this screen. All that
+ * can have been typed without the file is the Help form, which is stored.
+ */
+function useNewPageAfter(failures: number): void {
+  const isFocused = useIsFocused()
+  useEffect(() => {
+    if (failures === 0 || !isFocused) return
+    let isWanted = true
+    void isPageOutdated().then((isOutdated) => isOutdated && isWanted && location.reload())
+    return () => void (isWanted = false)
+  }, [failures, isFocused])
 }
 
 function LaterScreen(): ReactElement {
   const name = useRoute().name as LaterRoute
-  const {data, error, refetch} = useQuery(download)
+  const {data, errorUpdateCount, refetch} = useQuery(download)
+  useNewPageAfter(data ? 0 : errorUpdateCount)
   if (data) return createElement(data.LATER_SCREENS[name]())
-  const failure = error && new ApiFailure('unreachable')
+  const failure = errorUpdateCount > 0 ? new ApiFailure('unreachable') : null
   return (
     <Screen>
       <Loaded resource={{data: undefined, updatedAt: null, failure, refresh: refetch}}>

@@ -1,3 +1,4 @@
+import {EUROPEAN_EMERGENCY_NUMBER, SERBIAN_SERVICES} from '@roadside/core/help/emergency'
 import type {Territory} from '@roadside/core/places/territory'
 import {memo, type ReactElement} from 'react'
 import {useTranslation} from 'react-i18next'
@@ -7,12 +8,6 @@ import {Field} from '@/components/ui/Field'
 import {Grid} from '@/components/ui/Grid'
 import {Stack} from '@/components/ui/Stack'
 import {dial} from '@/lib/device/dialer'
-
-const SERBIAN_SERVICES = [
-  ['police', '192'],
-  ['fire', '193'],
-  ['ambulance', '194'],
-] as const
 
 export const EmergencyNumbers = memo(function EmergencyNumbers({
   territory,
@@ -36,7 +31,10 @@ export const EmergencyNumbers = memo(function EmergencyNumbers({
     <Field label={t('help.emergency')}>
       <Stack gap="sm">
         {territory !== 'serbia' &&
-          chip('112', t(territory === 'abroad' ? 'help.allServices' : 'help.allServicesAbroad'))}
+          chip(
+            EUROPEAN_EMERGENCY_NUMBER,
+            t(territory === 'abroad' ? 'help.allServices' : 'help.allServicesAbroad')
+          )}
         {territory !== 'abroad' && (
           <Grid cellWidth={88}>
             {SERBIAN_SERVICES.map(([service, number]) => chip(number, t(`help.${service}`)))}

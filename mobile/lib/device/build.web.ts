@@ -8,4 +8,5 @@ export const BUILD: Build = {
   apiOrigin: window.location.origin,
   config: configSchema.parse(JSON.parse(written)),
   googleMaps: false,
+  isProviderFixed: true,
 }

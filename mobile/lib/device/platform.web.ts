@@ -20,7 +20,4 @@ export function connectPlatform(onSavedElsewhere: () => void): void {
   window.addEventListener('storage', ({key}) => {
     if (key?.startsWith('record/')) onSavedElsewhere()
   })
-
-  // A plain-http page has no service workers, and simply does not open offline.
-  if (!__DEV__) navigator.serviceWorker?.register('/sw.js').catch(() => {})
 }

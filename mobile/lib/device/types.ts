@@ -9,6 +9,8 @@ export interface Build {
   config: Config
   /** Whether this platform was built with a Google Maps key. */
   googleMaps: boolean
+  /** A web page's content policy admits only the sign-in provider that it came with. */
+  isProviderFixed?: boolean
 }
 
 export interface LocationListener {

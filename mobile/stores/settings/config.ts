@@ -20,9 +20,15 @@ function choose(fetched: {shipped: string; config: Config} | null): Config {
 
 export const useConfig = (): Config => useFetched(choose)
 
+/** A provider that this page may not call is offered by the next one. */
+function withinReach(config: Config): Config {
+  const isAnother = config.signInProvider?.issuer !== BUILD.config.signInProvider?.issuer
+  return BUILD.isProviderFixed && isAnother ? {...config, signInProvider: null} : config
+}
+
 /** A production build keeps its own numbers even when it is pointed at a demo server. */
 export async function refreshConfig(): Promise<Config> {
-  const answer = await request('/config', configSchema)
+  const answer = withinReach(await request('/config', configSchema))
   const reachesNoOne = Object.values(answer.center).some(isFictionalNumber)
   const config =
     reachesNoOne && !BUILD.config.demo
