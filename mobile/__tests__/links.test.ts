@@ -3,6 +3,7 @@ import {screen} from '@testing-library/react-native'
 import {navigator} from '@/lib/navigation/navigate'
 
 import {launch, tap} from './support/launch'
+import {network} from './support/phone/network'
 import {system} from './support/phone/system'
 
 function openScreens() {
@@ -33,5 +34,17 @@ test.each(['nowhere', 'help/history/%E0%A4%A', 'account/reset?token=%'])(
     await system.handOver(`roadside://${path}`)
     await tap('tab-help')
     expect(await screen.findByTestId('help-send')).toBeVisible()
+  }
+)
+
+test.each(['account', 'account/register'])(
+  'a guest opens the privacy notice from %s',
+  async (path) => {
+    await launch(path)
+    await tap('privacy-link')
+    expect(system.opened).toEqual([expect.stringMatching(/^http.*\/privacy\?language=sr-Latn$/)])
+    expect((await network.fetch(system.opened[0])).headers.get('Content-Type')).toContain(
+      'text/html'
+    )
   }
 )
