@@ -62,3 +62,29 @@ test('a person’s record ends even if the code that declares it has not run yet
     'record/later-phone',
   ])
 })
+
+describe.each(['getItem', 'getAllKeys'])('after a launch at which %s failed', (call) => {
+  async function saveOverUnreadNotes() {
+    storage.putRecord('notes', [{text: 'one'}])
+    storage.failing = call
+    const notes = await openNotes()
+    await notes.save([{text: 'two'}])
+    storage.failing = null
+    return notes
+  }
+
+  test('a later launch has both what was there and what was saved, once', async () => {
+    const notes = await saveOverUnreadNotes()
+    for (let launches = 0; launches < 2; launches++) {
+      await openStorage()
+      expect(notes.getState()).toEqual([{text: 'two'}, {text: 'one'}])
+      await notes.save(notes.getState())
+    }
+  })
+
+  test('both still end with their owner', async () => {
+    await saveOverUnreadNotes()
+    await endPerson()
+    expect(JSON.stringify([...storage.values])).not.toMatch(/"(one|two)\\"/)
+  })
+})

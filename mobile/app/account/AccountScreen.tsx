@@ -13,7 +13,7 @@ import {Row, RowList} from '@/components/ui/Row'
 import {Screen} from '@/components/ui/Screen'
 import {Section} from '@/components/ui/Section'
 import {useSync} from '@/hooks/account/useSync'
-import {useUser} from '@/stores/account/session'
+import {useExpiredUserId, useUser} from '@/stores/account/session'
 import type {Tone} from '@/styles/palette'
 
 const LINKS = {
@@ -45,11 +45,14 @@ function Link({to}: {to: keyof typeof LINKS}): ReactElement {
 export function AccountScreen(): ReactElement {
   const {t} = useTranslation()
   const user = useUser()
+  // Someone whose session has ended must be able to leave too, before handing the phone on.
+  const expiredId = useExpiredUserId()
+  const personId = user?.id ?? expiredId
   const sync = useSync()
   return (
     <Screen>
       <ProfileCard user={user} />
-      {user?.emailConfirmed === false && <ConfirmEmailNotice email={user.email} />}
+      {user?.emailConfirmed === false && <ConfirmEmailNotice key={user.email} email={user.email} />}
       <SyncNotices sync={sync} />
       <RowList>
         <Link to="Vehicles" />
@@ -61,18 +64,16 @@ export function AccountScreen(): ReactElement {
       </RowList>
       <LanguageChoice />
       {user && (
-        <>
-          <Section title={t('account.settings')}>
-            <RowList>
-              <Link to="ChangeName" />
-              {user.hasPassword && <Link to="ChangeEmail" />}
-              {user.hasPassword && <Link to="ChangePassword" />}
-              <Link to="DeleteAccount" />
-            </RowList>
-          </Section>
-          <SignOutButton userId={user.id} />
-        </>
+        <Section title={t('account.settings')}>
+          <RowList>
+            <Link to="ChangeName" />
+            {user.hasPassword && <Link to="ChangeEmail" />}
+            {user.hasPassword && <Link to="ChangePassword" />}
+            <Link to="DeleteAccount" />
+          </RowList>
+        </Section>
       )}
+      {personId && <SignOutButton userId={personId} />}
       <PrivacyLink />
     </Screen>
   )

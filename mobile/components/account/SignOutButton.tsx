@@ -9,7 +9,7 @@ import {useUnsent} from '@/stores/sync/outbox'
 export function SignOutButton({userId}: {userId: string}): ReactElement {
   const {t} = useTranslation()
   const [asking, setAsking] = useState(false)
-  const count = useUnsent().length
+  const count = useUnsent(userId).length
   const warning = count > 0 ? `${t('account.signOutUnsent', {count})}\n\n` : ''
   return (
     <>

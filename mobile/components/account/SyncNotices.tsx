@@ -19,9 +19,9 @@ import {RefusedChange} from './RefusedChange'
 /** Where the phone and the account differ, and why. Nothing while all is well. */
 export function SyncNotices({sync}: {sync: SyncState}): ReactElement {
   const {t} = useTranslation()
-  const unsent = useUnsent()
   const navigation = useNavigation()
   const userId = useUser((user) => user?.id)
+  const unsent = useUnsent(userId)
   const hasGuestRecords = useHasGuestRecords()
   const mayAdopt = useGuestIsSomeoneElse() && hasGuestRecords
   const expired = useExpiredUserId() !== null

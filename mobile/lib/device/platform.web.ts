@@ -20,4 +20,8 @@ export function connectPlatform(onSavedElsewhere: () => void): void {
   window.addEventListener('storage', ({key}) => {
     if (key?.startsWith('record/')) onSavedElsewhere()
   })
+  // Back can restore a page as it was left, and it has heard nothing meanwhile.
+  window.addEventListener('pageshow', ({persisted}) => {
+    if (persisted) onSavedElsewhere()
+  })
 }

@@ -17,6 +17,15 @@ export type Envelope = z.infer<typeof envelopeSchema>
 export const openEnvelope = (text: string): Envelope =>
   parseJson(text, envelopeSchema) ?? {version: 0, value: text}
 
+/** The later one's value stands, and all of the earlier one is kept beside it. */
+export const joinEnvelopes = (
+  {unread = [], version, value}: Envelope,
+  later: Envelope
+): Envelope => ({
+  ...later,
+  unread: [...(later.unread ?? []), {version, value}, ...unread],
+})
+
 /** The first takes a value from version 1 to 2, the second from 2 to 3. It may throw. */
 export type Migration = (old: never) => unknown
 

@@ -2,8 +2,9 @@ import type * as z from 'zod/mini'
 import {create, type StoreApi, type UseBoundStore} from 'zustand'
 
 import {makingRoom} from './copies'
-import {disk, eraseDisk, keysUnder, readDisk, writeDisk} from './disk'
+import {disk, eraseDisk, keysUnder, readDisk, readFailed, writeDisk} from './disk'
 import {
+  joinEnvelopes,
   openEnvelope,
   readList,
   readValue,
@@ -20,8 +21,8 @@ export const useSaveFailed = create<boolean>(() => false)
 const unsaved = new Map<string, string>()
 const reloads = new Map<string, () => void>()
 
-async function persist(key: string, text: string): Promise<void> {
-  unsaved.set(key, text)
+async function persist(texts: Record<string, string>): Promise<void> {
+  for (const [key, text] of Object.entries(texts)) unsaved.set(key, text)
   // Whatever failed earlier goes along, so one good write saves everything.
   const write = async (): Promise<void> => {
     const entries = [...unsaved]
@@ -53,18 +54,26 @@ export type StoredList<Item> = StoredRecord<Item[]> & {
 export interface RecordOptions<Value> extends Ownership<Value> {
   /** One for each change of shape since version 1. A list's take one item at a time. */
   migrations?: Migration[]
+  /** The part that is not the leaving person's, and so stays. */
+  ofOthers?: (value: Value) => Value
 }
 
 function keptOnDisk<Value>(
   name: string,
-  {empty, migrations = [], ...ownership}: RecordOptions<Value> & {empty: Value},
+  {empty, migrations = [], ofOthers, ...ownership}: RecordOptions<Value> & {empty: Value},
   read: (envelope: Envelope) => Reading<Value>
 ): [StoredRecord<Value>, (reading: Reading<Value>) => Promise<void>] {
   const key = `record/${name}`
+  // A value that the phone failed to read is left in place, and saves go here until it is read.
+  const spareKey = `${key}+`
+  let isBlocked = false
   let unread: Piece[] = []
+  const storedTexts = (): string[] => [key, spareKey].flatMap((one) => disk.get(one) || [])
   function load(): Value {
-    const text = disk.get(key)
-    const reading = text === undefined ? {value: empty, unread: []} : read(openEnvelope(text))
+    isBlocked = readFailed(key)
+    const found = storedTexts().map(openEnvelope)
+    const reading =
+      found.length > 0 ? read(found.reduce(joinEnvelopes)) : {value: empty, unread: []}
     unread = reading.unread
     return reading.value
   }
@@ -80,17 +89,20 @@ function keptOnDisk<Value>(
       value: store.getState(),
       unread: unread.length > 0 ? unread : undefined,
     }
-    return persist(key, JSON.stringify(envelope))
+    const text = JSON.stringify(envelope)
+    if (isBlocked) return persist({[spareKey]: text})
+    return persist({[key]: text, ...(disk.get(spareKey) && {[spareKey]: ''})})
   }
   endWithOwner('disk', ownership, store, () => {
+    isBlocked = false
     unread = []
-    return save(empty)
+    return save(ofOthers?.(store.getState()) ?? empty)
   })
   function saveReading(reading: Reading<Value>): Promise<void> {
     unread = [...unread, ...reading.unread]
     return save(reading.value)
   }
-  return [Object.assign(store, {save, isStored: () => disk.has(key)}), saveReading]
+  return [Object.assign(store, {save, isStored: () => storedTexts().length > 0}), saveReading]
 }
 
 /** A zustand store kept on disk under one key. */

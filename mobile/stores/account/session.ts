@@ -24,6 +24,9 @@ export const useUser = storedRecord('user', {
   empty: null,
 })
 
+/** How many have left, for a browser tab that slept through someone's whole visit. */
+const departures = storedRecord('departures', {owner: 'phone', schema: z.int(), empty: 0})
+
 export const signedInId = (): string | undefined => useUser.getState()?.id
 
 /** Whose phone it is, also after a 401. Undefined for a guest. */
@@ -63,6 +66,7 @@ async function leave(how: 'ended' | 'expired'): Promise<void> {
   await Promise.all([
     token && revokeSoon(token),
     how === 'ended' ? endPerson() : userData?.expired(userId),
+    how === 'ended' && departures.save(departures.getState() + 1),
     useExpiredUserId.save(how === 'expired' ? userId : null),
     useUser.save(null),
   ])
@@ -118,7 +122,7 @@ export async function updateUser(user: User): Promise<void> {
 
 /** Takes in what another tab of the browser has saved, a change of person included. */
 export async function followOtherTab(): Promise<void> {
-  const before = personId()
+  const before = departures.getState()
   await openStorage()
-  if (before && before !== personId()) await endPerson(['memory'])
+  if (departures.getState() !== before) await endPerson(['memory'])
 }

@@ -10,10 +10,14 @@ import {
 import {newId} from '@/lib/device/id'
 import {storedList} from '@/lib/storage/records'
 
-import {useUser} from '@/stores/account/session'
+import {personId} from '@/stores/account/session'
 
-/** Oldest first. Version 1 kept several users' changes here, so read it through `entriesOf`. */
-export const useOutbox = storedList('outbox', {owner: 'person', item: outboxEntrySchema})
+/** Oldest first. What version 1 kept here for other users waits for them, so use `entriesOf`. */
+export const useOutbox = storedList('outbox', {
+  owner: 'person',
+  item: outboxEntrySchema,
+  ofOthers: (entries) => entries.filter(({userId}) => userId !== personId()),
+})
 
 export const entriesOf = (userId?: string, outbox = useOutbox.getState()): OutboxEntry[] =>
   outbox.filter((entry) => entry.userId === userId)
@@ -21,9 +25,9 @@ export const entriesOf = (userId?: string, outbox = useOutbox.getState()): Outbo
 export const nextToSend = (userId?: string): OutboxEntry | undefined =>
   entriesOf(userId).find(({refusal}) => !refusal)
 
-/** What the signed-in user's account lacks, waiting or refused. */
-export function useUnsent(): OutboxEntry[] {
-  return entriesOf(useUser()?.id, useOutbox())
+/** What that user's account lacks, waiting or refused. */
+export function useUnsent(userId: string | null | undefined): OutboxEntry[] {
+  return entriesOf(userId ?? undefined, useOutbox())
 }
 
 const edit = (change: (outbox: OutboxEntry[]) => OutboxEntry[]): Promise<void> =>

@@ -4,8 +4,11 @@ const bytes = (entries) => entries.reduce((sum, [, text]) => sum + Buffer.byteLe
 export const storage = {
   values,
   capacity: 0,
+  /** The name of a native call that fails, as when the database is locked. */
+  failing: null,
   reset() {
     values.clear()
+    storage.failing = null
     storage.capacity = 6_000_000
   },
   /** As an earlier run of the app would have stored it. */
@@ -15,8 +18,12 @@ export const storage = {
 
 /** AsyncStorage within Android's limits, the stricter of the two. */
 export const native = {
-  getAllKeys: async () => [...values.keys()],
+  async getAllKeys() {
+    if (storage.failing === 'getAllKeys') throw new Error('database is locked')
+    return [...values.keys()]
+  },
   async getItem(key) {
+    if (storage.failing === 'getItem') throw new Error('database is locked')
     const text = values.get(key) ?? null
     if (text && Buffer.byteLength(text) > 2_000_000) throw new Error('Row too big for CursorWindow')
     return text

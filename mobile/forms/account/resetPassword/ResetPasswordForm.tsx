@@ -2,6 +2,7 @@ import {useState, type ReactElement} from 'react'
 import {useTranslation} from 'react-i18next'
 
 import {Finished} from '@/components/account/Finished'
+import {UnsentWarning} from '@/components/account/UnsentWarning'
 import {Checkbox} from '@/components/ui/Checkbox'
 import {Notice} from '@/components/ui/Notice'
 import {Screen} from '@/components/ui/Screen'
@@ -39,6 +40,7 @@ export function ResetPasswordForm({token, email}: {token: string; email: string}
         onChange={setSignIn}
         testID="reset-sign-in"
       />
+      {signIn && <UnsentWarning />}
       {signIn && someoneElse && (
         <Notice tone="caution" text={t('account.replacesUser', {email: someoneElse.email})} />
       )}
