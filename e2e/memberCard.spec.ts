@@ -1,13 +1,24 @@
 import {expect, expectAccessible, shown} from './support/test'
-import {test} from './support/accounts'
+import {newEmail, PASSWORD, test} from './support/accounts'
 
 const NUMBER = '0012345'
 
-test.afterEach(({session, users}) => users.callAs(session, 'DELETE', '/me'))
+// Frees the demo's card for the next test.
+test.afterEach(async ({page, users}) => {
+  const token = await page.evaluate(() => localStorage['session-token'])
+  await users.callAs({token}, 'DELETE', '/me')
+})
 
-test('an existing member links the card by date of birth, after a wrong one', async ({page}) => {
+test('a card’s holder registers, and links it by date of birth after a wrong one', async ({
+  page,
+}) => {
   await page.goto('/membership')
   await shown(page, 'membership-link-card').click()
+  await shown(page, 'first-register').click()
+  await shown(page, 'account-name').fill('Ime Prezime')
+  await shown(page, 'account-email').fill(newEmail())
+  await shown(page, 'account-new-password').fill(PASSWORD)
+  await shown(page, 'register-submit').click()
   await shown(page, 'card-number').fill(NUMBER)
   await shown(page, 'card-birth-date').fill('3.5.1968.')
   await shown(page, 'card-submit').click()

@@ -105,6 +105,10 @@ export const account = defineTexts({
     en: 'The receipt goes to {{email}} (not confirmed yet).',
   },
 
+  cardNeedsAccount: {
+    sr: 'Картица се повезује са бесплатним налогом у апликацији. Ако га немате, направите га: ваш број и чланство остају.',
+    en: 'A card is linked to a free account in the app. If you have none, make one: your number and membership stay.',
+  },
   linkCardText: {
     sr: 'Повежите чланску карту са налогом. Задржавате свој број и све што сте платили.',
     en: 'Link your member card to this account. You keep your number and all the time you have paid for.',
