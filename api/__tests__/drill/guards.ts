@@ -23,8 +23,8 @@ export async function buildServer(without?: Guard) {
   const folder = await mkdtemp(join(cache, 'drill-'))
   await bundleServer(folder)
   await writeFile(join(folder, 'package.json'), '{"type": "module"}')
-  // `serve` reads the web app's page at start, and the drill has no use for the real one.
-  await mkdir(join(folder, 'web'))
+  // `serve` reads both web builds at start, and the drill has no use for the real ones.
+  for (const build of ['web', 'staff']) await mkdir(join(folder, build))
   await writeFile(join(folder, 'web/index.html'), '')
 
   const {by = '', ...cuts}: Record<string, RegExp | string> = without ? GUARDS[without] : {}
