@@ -105,8 +105,8 @@ test('a yearly policy is reminded of unless a later one follows it or it is unpa
   ])
 })
 
-test('the register’s members are mailed without an account, and only once with one', async () => {
-  const [linked, joined] = [await memberSince('2026-07-20'), await memberSince('2027-06-01')]
+test('a card in the register is mailed about only once it is linked, at the account’s address', async () => {
+  const linked = await memberSince('2026-07-20')
   const card = (memberNumber, email) => ({
     memberNumber,
     email,
@@ -116,12 +116,7 @@ test('the register’s members are mailed without an account, and only once with
   })
   await shop.db
     .insert(memberRegister)
-    .values([
-      card('001', 'karta@example.com'),
-      card('002', 'stara@example.com'),
-      card('003', joined.user.email),
-      card('004', null),
-    ])
+    .values([card('001', 'karta@example.com'), card('002', 'stara@example.com')])
   await shop.db
     .update(membershipYears)
     .set({cardNumber: '002'})
@@ -129,9 +124,7 @@ test('the register’s members are mailed without an account, and only once with
   shop.mails.length = 0
   await on('2027-06-20')
   await on('2027-06-21')
-  expect(shop.mails.map(({to}) => to).sort()).toEqual(
-    ['karta@example.com', linked.user.email].sort()
-  )
+  expect(shop.mails.map(({to}) => to)).toEqual([linked.user.email])
 })
 
 const outage = {isOver: false, mails: []}

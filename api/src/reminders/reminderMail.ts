@@ -12,15 +12,11 @@ const WORDS = {
     sr: 'Ранијом обновом не губите ниједан дан.',
     en: 'You lose no days by renewing early.',
   },
-  linkFirst: {
-    sr: 'Пре обнове повежите своју чланску карту, да се нова година настави на постојећу.',
-    en: 'Link your member card before renewing, so that the new year follows the present one.',
-  },
   stop: {sr: 'Ако не желите ове подсетнике:', en: 'To stop these reminders:'},
 }
 
 export function reminderMail(
-  {email, language, lastDay, policy, holder}: Renewal,
+  {email, language, lastDay, policy}: Renewal,
   origin: string,
   stopToken: string
 ): Message {
@@ -30,11 +26,7 @@ export function reminderMail(
   const path = policy ? `insurance/policies/${policy.id}` : 'membership'
   const paragraphs = [
     [subject, about?.filter(Boolean).join(' · ')],
-    [
-      say(WORDS.renew),
-      `${origin}/${path}`,
-      say('userId' in holder ? WORDS.nothingLost : WORDS.linkFirst),
-    ],
+    [say(WORDS.renew), `${origin}/${path}`, say(WORDS.nothingLost)],
     // In the fragment, which a browser sends to no server and so into no log.
     [say(WORDS.stop), `${origin}/account/reminders#token=${stopToken}`],
   ]

@@ -6,11 +6,11 @@ import {hashToken, newToken} from '../accounts/tokens'
 import type {Services} from '../services'
 import {fingerprint, wantsMail} from './optOuts'
 import {reminderMail} from './reminderMail'
-import {comingRenewals, type Holder, type Renewal} from './renewals'
+import {comingRenewals, type Renewal} from './renewals'
 import {reminderOptOuts, renewalReminders} from './tables'
 
 const LOOK_EVERY_MS = 10 * MINUTE_MS
-/** Spreads a whole register's reminders out, so that they do not use up the mail server's quota. */
+/** Spreads a busy day's reminders out, so that they do not use up the mail server's quota. */
 const MAX_PER_LOOK = 250
 
 interface Notice {
@@ -32,9 +32,9 @@ export function scheduleReminders({backOffice: db, now, jobs, mail, publicUrl}: 
   const send = jobs.define(
     'send-renewal-reminder',
     'unhurried',
-    async (job: Notice & {holder: Holder}) => {
+    async (job: Notice & {userId: string}) => {
       const today = belgradeDay(now())
-      const renewal = (await comingRenewals(db, today, job.holder)).find(
+      const renewal = (await comingRenewals(db, today, job.userId)).find(
         (coming) => keyOf(noticeFor(coming, today)) === keyOf(job)
       )
       if (!renewal) return
@@ -65,21 +65,21 @@ export function scheduleReminders({backOffice: db, now, jobs, mail, publicUrl}: 
     const unwilling = new Set(optOuts.map(({addressHash}) => addressHash))
     const due = (await comingRenewals(db, today))
       .map((renewal) => ({
-        holder: renewal.holder,
+        userId: renewal.userId,
         notice: noticeFor(renewal, today),
         addressHash: fingerprint(renewal.email),
       }))
       .filter(({notice, addressHash}) => !done.has(keyOf(notice)) && !unwilling.has(addressHash))
       .sort((one, other) => one.notice.daysBefore - other.notice.daysBefore)
 
-    for (const {holder, notice, addressHash} of due.slice(0, MAX_PER_LOOK)) {
+    for (const {userId, notice, addressHash} of due.slice(0, MAX_PER_LOOK)) {
       await db.transaction(async (tx) => {
         const [added] = await tx
           .insert(renewalReminders)
           .values({...notice, addressHash})
           .onConflictDoNothing()
           .returning()
-        if (added) await send(tx, {...notice, holder})
+        if (added) await send(tx, {...notice, userId})
       })
     }
   })

@@ -4,7 +4,7 @@ import {date, index, integer, pgTable, primaryKey, text} from 'drizzle-orm/pg-co
 export const renewalReminders = pgTable(
   'renewal_reminders',
   {
-    /** A hash of what ends: a policy, an account's membership or a card in the register. */
+    /** A hash of what ends: a policy, or an account's membership. */
     subject: text().notNull(),
     lastDay: date().notNull(),
     daysBefore: integer().notNull(),
@@ -18,5 +18,5 @@ export const renewalReminders = pgTable(
   ]
 )
 
-/** By address and not by account, because a member in the register may have no account. */
+/** By address, since that is whom the mail's link speaks for. */
 export const reminderOptOuts = pgTable('reminder_opt_outs', {addressHash: text().primaryKey()})
