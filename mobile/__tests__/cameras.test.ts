@@ -109,7 +109,7 @@ test('a hung snapshot is named, and Try again and a reconnection each ask for it
 test('a camera without a snapshot plays, and promises no picture when it fails', async () => {
   const [camera] = await (await network.fetch('/api/cameras')).json()
   network.intercept = (path) =>
-    path === '/api/cameras' ? new Response(JSON.stringify([{...camera, snapshotUrl: null}])) : null
+    path === '/api/cameras' ? new Response(JSON.stringify([{...camera, snapshotUrl: ''}])) : null
   await watch(camera.id)
   await pass(2000)
   expect(status()).toHaveTextContent('Uživo')

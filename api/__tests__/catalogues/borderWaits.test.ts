@@ -58,6 +58,12 @@ test('an event of the first format exports, and keeps its wait’s age through a
   expect(await hoursOld()).toEqual([5, 5])
 })
 
+test('an event of the first format is unchanged by the file that it came from', async () => {
+  await app.db.execute(sql`update catalogue_items
+    set item = item - '{waitCarAt,waitTruckAt,closed,road,crossing,direction,country}'::text[]`)
+  expect((await put('road-events', file())).body).toMatchObject({changed: [], unchanged: 1})
+})
+
 test('an export comes back unchanged, with its ages', async () => {
   const {body} = await put('road-events', await exportCsv(app.db, roadEvents))
   expect(body).toMatchObject({changed: [], unchanged: 1})
@@ -83,5 +89,5 @@ test('a wait on a toll station is refused', async () => {
 test('a camera needs no snapshot', async () => {
   const camera = 'id;name;group;streamUrl;lat;lon\nc;Horgoš;border;https://example.org/a.m3u8;46;20'
   await replace('cameras', camera)
-  expect(await list('cameras')).toMatchObject([{snapshotUrl: null}])
+  expect(await list('cameras')).toMatchObject([{snapshotUrl: ''}])
 })

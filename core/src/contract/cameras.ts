@@ -11,8 +11,8 @@ export const cameraSchema = z.object({
   group: openEnum(CAMERA_GROUPS),
   /** An HLS playlist. Like `snapshotUrl`, it is https or a path on this server (`/…`). */
   streamUrl: z.string(),
-  /** Null for a camera that publishes no still picture. */
-  snapshotUrl: z.nullable(z.string()),
+  /** Empty for a camera that publishes no still picture. */
+  snapshotUrl: z.string(),
   lat: latField,
   lon: lonField,
   /** What the association last said; the stream of an online camera can still fail. */

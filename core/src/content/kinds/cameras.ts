@@ -24,5 +24,9 @@ export const cameras: Catalogue<StoredCamera, Camera> = {
   summary: 'Road cameras in Belgrade and at border crossings',
   stored,
   served: cameraSchema,
-  serve: (camera, language) => ({...camera, name: say(camera.name, language)}),
+  serve: (camera, language) => ({
+    ...camera,
+    name: say(camera.name, language),
+    snapshotUrl: camera.snapshotUrl ?? '',
+  }),
 }
