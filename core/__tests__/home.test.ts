@@ -116,6 +116,7 @@ describe('the road digest', () => {
   const event = (id, kind, fields) => ({
     id,
     kind,
+    title: id,
     lat: 44,
     lon: 20,
     validFrom: null,
@@ -147,6 +148,22 @@ describe('the road digest', () => {
       ['near', 'between', 'far'],
       2,
     ])
+  })
+
+  test('counts a closed crossing once, and headlines no wait at it', () => {
+    const {waits, closures} = roadDigest(
+      [
+        event('Horgoš', 'border', {closed: true}),
+        event('Horgoš, izlaz', 'border', {waitCarMin: 90}),
+        event('Vatin, izlaz', 'border', {closed: true}),
+        event('Vatin, ulaz', 'border', {closed: true}),
+        event('Šid, izlaz', 'border', {closed: true}),
+        event('Šid, ulaz', 'border', {waitCarMin: 20}),
+      ],
+      null,
+      NOW
+    )
+    expect([ids(waits), closures]).toEqual([['Šid, ulaz'], 3])
   })
 
   test('has the newest incidents without a position', () => {

@@ -1,6 +1,7 @@
 import type {RoadEvent} from '../contract/roadEvents'
 import {distanceKm, type Position} from '../position'
 import {isClosure} from '../roadEvents'
+import {crossingsOf, isClosedAt} from '../roads/crossings'
 import {currentCarWait} from '../roads/waits'
 import {isInForce} from '../validity'
 
@@ -12,6 +13,7 @@ export interface RoadDigest {
   waits: RoadEvent[]
   /** The nearest closures, works and conditions, or the newest without a position. */
   incidents: RoadEvent[]
+  /** A crossing counts once, as on the map, however many of its directions are closed. */
   closures: number
 }
 
@@ -33,12 +35,23 @@ export function roadDigest(events: RoadEvent[], from: Position | null, now: numb
   const incidents = current.filter(
     (event) => isClosure(event) || (event.kind !== 'border' && event.kind !== 'toll')
   )
-  const queues = current.filter((event) => event.kind === 'border' && currentCarWait(event, now))
+  const crossings = crossingsOf(current)
+  const queues = crossings.flatMap((crossing) =>
+    crossing.passages
+      .filter(
+        ({direction, event}) => currentCarWait(event, now) && !isClosedAt(crossing, direction, now)
+      )
+      .map(({event}) => event)
+  )
+  const closedCrossings = crossings.filter(({passages}) =>
+    passages.some(({event}) => isClosure(event))
+  )
+  const closedRoads = current.filter((event) => event.kind !== 'border' && isClosure(event))
   return {
     waits: lowest(queues, WAITS_SHOWN, ({waitCarMin}) => -(waitCarMin ?? 0)),
     incidents: lowest(incidents, INCIDENTS_SHOWN, (event) =>
       from ? distanceKm(from, event) : -Date.parse(event.updatedAt)
     ),
-    closures: current.filter(isClosure).length,
+    closures: closedCrossings.length + closedRoads.length,
   }
 }
