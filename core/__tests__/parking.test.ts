@@ -75,6 +75,12 @@ test('the operator’s end holds for messages sent before it was set, and later 
   expect(withSms(replied, sms(130))).toMatchObject([{endsAt: iso(200), endSetAt: null}])
 })
 
+test('an end that was set past the next session’s start loses no hour at a later SMS', () => {
+  const [second, first] = confirm(sms(0), sms(70))
+  const history = [second, {...first, endsAt: iso(80), endSetAt: iso(75)}]
+  expect(withSms(history, sms(3000)).slice(1)).toEqual(history)
+})
+
 test('a second hour costs what the zone says', () => {
   const nis = {pricePerSms: 70, nextPricePerSms: 210}
   const price = (minute) => quoteParking(confirm(sms(0, nis)), sms(minute, nis), at(minute)).price

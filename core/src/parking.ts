@@ -151,11 +151,16 @@ function joined(earlier: ParkingSession, later: ParkingSession): ParkingSession 
 
 /** The history, newest first, with this SMS counted once, in whatever order the answers came. */
 export function withSms(sessions: ParkingSession[], sms: ParkingSms): ParkingSession[] {
-  if (sessions.some(({messages}) => messages.some(({id}) => id === sms.id))) return sessions
+  const holdsIt = ({messages}: ParkingSession): boolean => messages.some(({id}) => id === sms.id)
+  if (sessions.some(holdsIt)) return sessions
   const history: ParkingSession[] = []
   for (const session of [...sessions, sessionOf(sms)].sort((a, b) => startOf(a) - startOf(b))) {
+    // Two old sessions overlap once the driver sets a later end, and must stay as they were set.
     const running = history.find(
-      (earlier) => addsUp(earlier, session) && isPaidUp(earlier, startOf(session))
+      (earlier) =>
+        [earlier, session].some(holdsIt) &&
+        addsUp(earlier, session) &&
+        isPaidUp(earlier, startOf(session))
     )
     if (running) history[history.indexOf(running)] = joined(running, session)
     else history.push(session)
