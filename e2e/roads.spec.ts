@@ -1,5 +1,7 @@
 import {expect, expectAccessible, LOCATION_ALLOWED, shown, storeRecord, test} from './support/test'
 
+const FACE_RADIUS = 16
+
 const markers = (page) => shown(page, 'map-marker')
 const town = (page, name) => shown(page, 'outline-map').getByText(name, {exact: true})
 const button = (page, name) => page.getByRole('button', {name, exact: true})
@@ -78,16 +80,25 @@ test('the outline calls no one, and names towns in the reader’s script', async
 test.describe('on a small phone in Sofia', () => {
   test.use({viewport: {width: 320, height: 568}, timezoneId: 'Europe/Sofia'})
 
-  test('all five kinds, Belgrade and the roads are in view', async ({page}) => {
-    await storeRecord(page, 'language', 'sr-Cyrl')
-    await page.goto('/map')
-    await expect(markers(page).first()).toBeVisible()
-    for (const kind of await page.getByRole('checkbox').all()) {
-      await expect(kind).toBeInViewport({ratio: 1})
-    }
-    await expect(town(page, 'Београд')).toBeInViewport({ratio: 1})
-    await expect(shown(page, 'roads-motorway')).toBeInViewport()
-  })
+  for (const height of [568, 640]) {
+    test(`all five kinds, Belgrade and the roads are in view at ${height} high`, async ({page}) => {
+      await page.setViewportSize({width: 320, height})
+      await storeRecord(page, 'language', 'sr-Cyrl')
+      await page.goto('/map')
+      await expect(markers(page).first()).toBeVisible()
+      for (const kind of await page.getByRole('checkbox').all()) {
+        await expect(kind).toBeInViewport({ratio: 1})
+      }
+      await expect(shown(page, 'roads-motorway')).toBeInViewport()
+      await expect(town(page, 'Београд')).toBeInViewport({ratio: 1})
+      const name = await town(page, 'Београд').boundingBox()
+      for (const marker of await markers(page).all()) {
+        const {x, y} = await middleOf(marker)
+        const gaps = [name.x - x, x - name.x - name.width, name.y - y, y - name.y - name.height]
+        expect(Math.max(...gaps), 'no marker covers the name').toBeGreaterThanOrEqual(FACE_RADIUS)
+      }
+    })
+  }
 
   test('times are on the phone’s clock', async ({page}) => {
     const [sample] = await (await page.request.get('/api/road-events')).json()

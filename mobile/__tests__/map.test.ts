@@ -228,3 +228,19 @@ describe('Google’s camera', () => {
     )
   })
 })
+
+test('the roads are called a sketch only until real ones are imported', async () => {
+  buildWithKey(false)
+  await openMap()
+  await screen.findByText(/ogledna skica/)
+  const road = {
+    id: 'motorway-A1',
+    class: 'motorway',
+    ref: 'A1',
+    eRoad: null,
+    lines: '_glZ_seKowHowH',
+  }
+  network.intercept = (path) => (path === '/api/roads' ? Response.json([road]) : null)
+  await openMap()
+  expect(await screen.findByText(/^Natural Earth/)).toBeVisible()
+})

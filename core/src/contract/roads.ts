@@ -15,3 +15,6 @@ export const roadSchema = z.object({
   lines: z.string(),
 })
 export type Road = z.infer<typeof roadSchema>
+
+/** Begins the ids of the demo's model-made roads, so that the map can say what they are. */
+export const SKETCH_PREFIX = 'sample-'

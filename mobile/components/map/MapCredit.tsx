@@ -1,18 +1,20 @@
+import {SKETCH_PREFIX} from '@roadside/core/contract/roads'
 import type {ReactElement} from 'react'
 import {useTranslation} from 'react-i18next'
 
 import {Text} from '@/components/ui/Text'
-import {useConfig} from '@/stores/settings/config'
+import {useKnownCopy} from '@/hooks/useKnownCopy'
+import {ROADS} from '@/lib/api/resources'
 import {CORNER, SPACE} from '@/styles/metrics'
 import {themedStyles} from '@/styles/theme'
 
 /** At the right, because Google signs its own map at the left. */
 export function MapCredit({isOutline}: {isOutline: boolean}): ReactElement {
   const {t} = useTranslation()
-  const {demo} = useConfig()
+  const isSketch = useKnownCopy(ROADS)?.some(({id}) => id.startsWith(SKETCH_PREFIX))
   return (
     <Text ink="soft" variant="caption" maxFontSizeMultiplier={1} style={useStyles().credit}>
-      {isOutline && demo && `${t('roads.sampleRoads')} · `}
+      {isOutline && isSketch && `${t('roads.sampleRoads')} · `}
       {isOutline && 'Natural Earth · GeoNames (CC BY 4.0) · '}
       {t('roads.credit')}
     </Text>

@@ -12,12 +12,18 @@ const isInside = ({x, y, width, height}: Box, view: Size): boolean =>
 const BESIDE_DOT = [5, 10]
 const CLEAR_OF_MARKER = [5, 13, 21, 29]
 // prettier-ignore
-const SIDES = [[0, 1], [1, 0], [-1, 0], [0, -1], [1, 1], [-1, 1], [1, -1], [-1, -1]] as const
+const SIDES = [[0, 1], [1, 0], [-1, 0], [0, -1]] as const
 const MOST_NAMES = 24
+
+/** Every place close to a dot, nearest first. A name is wide, so a step sideways counts for half. */
+const STEPS = Array.from({length: 33}, (_, index) => index - 16)
+const AROUND = STEPS.flatMap((across) => STEPS.map((down) => ({across, down})))
+  .sort((a, b) => Math.hypot(a.across, a.down) - Math.hypot(b.across, b.down))
+  .map(({across, down}) => ({x: across * 6, y: down * 3}))
 
 /**
  * Finds each name a place that covers no marker and no earlier name, or leaves it out. The first
- * is the one that a driver takes their bearings from, so it is never left out.
+ * is the one that a driver takes their bearings from, so it looks for any gap between the markers.
  */
 export function placeNames<Name extends Box>(
   names: Name[],
@@ -33,19 +39,21 @@ export function placeNames<Name extends Box>(
     // Such as a district of a city that is already named.
     if (placed.some((earlier) => overlap(earlier.name, dot) || overlap(earlier.at, dot))) continue
     const isCovered = markers.some((marker) => overlap(marker, dot))
-    const places = (isCovered || rank === 0 ? CLEAR_OF_MARKER : BESIDE_DOT)
-      .flatMap((gap) =>
-        SIDES.slice(0, rank === 0 ? 8 : 4).map(([across, down]) => ({
-          x: x + across * (gap + width / 2),
-          y: y + down * (gap + height / 2),
-          width,
-          height,
-        }))
-      )
-      .filter((place) => isInside(place, view))
-    const free = places.find((place) => !taken.some((box) => overlap(place, box)))
-    const at = free ?? (rank === 0 ? places[0] : undefined)
-    if (!at) continue
+    const offsets =
+      rank === 0
+        ? AROUND
+        : (isCovered ? CLEAR_OF_MARKER : BESIDE_DOT).flatMap((gap) =>
+            SIDES.map(([across, down]) => ({
+              x: across * (gap + width / 2),
+              y: down * (gap + height / 2),
+            }))
+          )
+    const placeAt = (offset: Point): Box => ({x: x + offset.x, y: y + offset.y, width, height})
+    const isFree = (place: Box): boolean =>
+      isInside(place, view) && !overlap(place, dot) && !taken.some((box) => overlap(place, box))
+    const free = offsets.find((offset) => isFree(placeAt(offset)))
+    if (!free) continue
+    const at = placeAt(free)
     taken.push(at, dot)
     placed.push({name, at})
   }
