@@ -24,7 +24,7 @@ export const parking = defineTexts({
   assumed: {sr: 'Није познато; рачунамо {{period}}', en: 'Not known; we count {{period}}'},
   maximum: {sr: 'Најдуже задржавање', en: 'Maximum stay'},
   unlimited: {sr: 'Без ограничења', en: 'No limit'},
-  hours: {sr: 'Време наплате', en: 'Charging hours'},
+  hours: {sr: 'Наплата (време у Србији)', en: 'Charging (Serbian time)'},
   shortNumber: {sr: 'Кратки број', en: 'Short number'},
   checkedOn: {sr: 'Подаци проверени', en: 'Data checked'},
   unknown: {sr: 'Није познато', en: 'Not known'},

@@ -57,12 +57,16 @@ export function NowCardView({card, center, parkingPayment}: Props): ReactElement
 
   switch (card.kind) {
     case 'help': {
-      const {id, channel, sentAt} = card.incident.latest
+      const {type, latest} = card.incident
       return task({
         stripe: 'danger',
         title: t('home.helpAsked'),
-        details: [words.kind(card.incident.type), words.channel(channel), format.moment(sentAt)],
-        open: () => navigation.navigate('HelpEntry', {id}),
+        details: [
+          type && words.kind(type),
+          words.channel(latest.channel),
+          format.moment(latest.sentAt),
+        ],
+        open: () => navigation.navigate('HelpEntry', {id: latest.id}),
         action: t('help.call'),
         act: () => void center.callAbout(card.incident),
       })

@@ -7,7 +7,7 @@ import {DemoNumberNote} from '@/components/parking/DemoNumberNote'
 import {Text} from '@/components/ui/Text'
 import {useParkingOffer} from '@/hooks/parking/useParkingOffer'
 import type {ParkingPayment} from '@/hooks/parking/useParkingPayment'
-import {usePayableZone} from '@/hooks/parking/usePayableZone'
+import {usePayableZone} from '@/hooks/parking/useZone'
 import {zoneTitle} from '@/stores/parking/zones'
 
 import {HeadlineWords} from './Headline'

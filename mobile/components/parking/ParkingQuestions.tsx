@@ -3,10 +3,10 @@ import type {ReactElement} from 'react'
 
 import {SendByHand} from '@/components/sms/SendByHand'
 import {SentQuestion} from '@/components/sms/SentQuestion'
-import {useKnownZones} from '@/hooks/parking/useKnownZones'
 import type {ParkingPayment} from '@/hooks/parking/useParkingPayment'
+import {useListedZone} from '@/hooks/parking/useZone'
 import {useFormat} from '@/hooks/useFormat'
-import {asListed, zoneTitle} from '@/stores/parking/zones'
+import {zoneTitle} from '@/stores/parking/zones'
 
 function Question({
   sms,
@@ -16,7 +16,7 @@ function Question({
   onAnswer: (wasSent: boolean) => void
 }): ReactElement {
   const format = useFormat()
-  const title = zoneTitle(asListed(sms.zone, useKnownZones()))
+  const title = zoneTitle(useListedZone(sms.zone))
   return (
     <SentQuestion
       about={[title, sms.plate, format.moment(sms.sentAt)].join(' · ')}

@@ -9,10 +9,9 @@ import {Fact} from '@/components/ui/Fact'
 import {Grid} from '@/components/ui/Grid'
 import {Notice} from '@/components/ui/Notice'
 import {Text} from '@/components/ui/Text'
-import {useKnownZones} from '@/hooks/parking/useKnownZones'
 import {useParkingOffer} from '@/hooks/parking/useParkingOffer'
+import {useListedZone} from '@/hooks/parking/useZone'
 import {useFormat} from '@/hooks/useFormat'
-import {asListed} from '@/stores/parking/zones'
 
 import {DemoNumberNote} from './DemoNumberNote'
 import {EndQuestion} from './EndQuestion'
@@ -30,7 +29,7 @@ export function SessionCard({session, onExtend}: Props): ReactElement {
   const format = useFormat()
   const [ending, setEnding] = useState(false)
   const {id, plate, endsAt, endSetAt} = session
-  const zone = asListed(session.zone, useKnownZones())
+  const zone = useListedZone(session.zone)
   const {extended, price, period, warning} = useParkingOffer(zone, plate)
   const doubt = sessionDoubt(session)
   const estimate = endsAt ? 'parking.isEstimate' : 'parking.dayTicketEnd'

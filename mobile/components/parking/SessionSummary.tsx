@@ -4,9 +4,9 @@ import {useTranslation} from 'react-i18next'
 
 import {Inline, Stack} from '@/components/ui/Stack'
 import {Text} from '@/components/ui/Text'
-import {useKnownZones} from '@/hooks/parking/useKnownZones'
+import {useListedZone} from '@/hooks/parking/useZone'
 import {useFormat} from '@/hooks/useFormat'
-import {asListed, zoneTitle} from '@/stores/parking/zones'
+import {zoneTitle} from '@/stores/parking/zones'
 import {useTextScale} from '@/styles/typography'
 
 import {Countdown} from './Countdown'
@@ -16,7 +16,7 @@ export function SessionSummary({session}: {session: ParkingSession}): ReactEleme
   const {t} = useTranslation()
   const format = useFormat()
   const {plate, startedAt, endsAt, endSetAt} = session
-  const zone = asListed(session.zone, useKnownZones())
+  const zone = useListedZone(session.zone)
   const period = endsAt
     ? t(endSetAt ? 'parking.until' : 'parking.untilAbout', {time: format.moment(endsAt)})
     : t('parking.since', {time: format.moment(startedAt)})

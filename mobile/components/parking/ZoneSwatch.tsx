@@ -6,7 +6,7 @@ import {View} from 'react-native'
 import {themedStyles} from '@/styles/theme'
 import {ZONE_PAINTS} from '@/styles/zonePaints'
 
-/** A band down the left edge, in the colour of the zone's signs. Its name says the same, so a screen reader skips this. */
+/** A band in the colour of the zone's signs. The name says the same, so a screen reader skips it. */
 export function ZoneSwatch({zone}: {zone: ParkingZone}): ReactElement | null {
   const styles = useStyles()
   const colours = zoneColours(zone)
