@@ -11,6 +11,7 @@ import {gps, reading} from './support/phone/gps'
 import {network} from './support/phone/network'
 import {storage} from './support/phone/storage'
 import {system} from './support/phone/system'
+import {roadEvent, serveEvents} from './support/roadEvents'
 
 const tile = (name) => screen.getByTestId(`tile-${name}`)
 const chipReads = (text) =>
@@ -134,6 +135,17 @@ test('Call dials the center and leaves a card, which opens the request and can b
   await tap('now-help-dismiss')
   await launch()
   expect(screen.queryByTestId('now-help')).toBeNull()
+})
+
+test('distances follow a driver who leaves Home open', async () => {
+  controlTime()
+  Object.assign(gps, {permission: 'precise', lastKnown: reading({lat: 44.8, lon: 20.4})})
+  serveEvents([roadEvent('Niš', {lat: 43.32, lon: 21.9})])
+  await launch()
+  await screen.findByText('204 km')
+  gps.lastKnown = reading({lat: 43.3, lon: 21.9})
+  await pass(60_000)
+  expect(await screen.findByText('2,2 km')).toBeVisible()
 })
 
 test('a pinned crossing shows both directions on Home, beside a pinned camera', async () => {

@@ -97,6 +97,14 @@ test('a new user is offered the order by distance, which then follows the drive'
   expect(gps.watches.size).toBe(0)
 })
 
+test('yesterday’s position orders nothing while the first fix is awaited', async () => {
+  gps.lastKnown = reading({lat: 43.3, lon: 21.9, ageMs: 24 * 60 * MINUTE})
+  await openWorks([roadEvent('Beograd'), roadEvent('Niš', {lat: 43.32, lon: 21.9})])
+  await tap('order-by-distance')
+  await waitFor(() => expect(gps.watches.size).toBe(1))
+  expect(titles()).toEqual(['Beograd', 'Niš'])
+})
+
 test('a refused location is explained, and asked for once', async () => {
   gps.choice = 'denied'
   await openWorks([roadEvent('Beograd')])

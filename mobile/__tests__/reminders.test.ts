@@ -1,6 +1,7 @@
-import {act, screen, waitFor} from '@testing-library/react-native'
+import {act, cleanupAsync, screen, waitFor} from '@testing-library/react-native'
 import {Platform} from 'react-native'
 
+import {navigator} from '@/lib/navigation/navigate'
 import {signOut} from '@/stores/account/actions'
 import {expireSession} from '@/stores/account/session'
 
@@ -29,6 +30,17 @@ describe('the parking reminder', () => {
     expect(notifications.shown).toEqual(['Parking ističe u 13:00'])
     await comeBack()
     expect(reminders()).toEqual([])
+  })
+
+  test('opens Parking when its tap launches the app, and only that once', async () => {
+    await open()
+    await pay('9112')
+    await cleanupAsync()
+    notifications.tap([...notifications.scheduled.keys()][0])
+    await launch()
+    expect(await screen.findByTestId('parking-session')).toBeVisible()
+    await launch()
+    expect(navigator.getCurrentRoute().name).toBe('Home')
   })
 
   onAndroid('names no minute until exact alarms are allowed, and is then set again', async () => {
@@ -110,6 +122,21 @@ describe('renewal reminders', () => {
       ])
     )
     expect(screen.getByTestId('tile-insurance')).toHaveTextContent(/1 važeća polisa/)
+  })
+
+  test('open their membership or policy when tapped', async () => {
+    notifications.permission = 'granted'
+    held['/api/me/membership'] = membership('2027-03-25')
+    held['/api/policies'] = [policy(1)]
+    await launchSignedIn('', session)
+    await waitFor(() => expect(reminders()).toHaveLength(3))
+    const opened = []
+    for (const id of notifications.scheduled.keys()) {
+      await act(async () => notifications.tap(id))
+      const {name, params} = navigator.getCurrentRoute()
+      opened.push(params?.id ?? name)
+    }
+    expect(opened.sort()).toEqual([policy(1).id, policy(1).id, 'Membership'])
   })
 
   test('by mail are switched off under Account', async () => {

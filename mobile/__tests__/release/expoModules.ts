@@ -136,6 +136,10 @@ export function expoGlobal(phone, app) {
       handleNotificationAsync: async (id, {shouldShowBanner}) =>
         void (shouldShowBanner && phone.banners.push(id)),
     },
+    ExpoNotificationsEmitter: {
+      getLastNotificationResponse: () => null,
+      clearLastNotificationResponse() {},
+    },
     ExpoNotificationScheduler: {
       async scheduleNotificationAsync(id, content, {timestamp}) {
         phone.reminders.set(id, {content, at: timestamp})

@@ -24,6 +24,10 @@ jest.mock(
   'expo-notifications/build/NotificationsHandlerModule',
   () => require('./phone/notifications').handler
 )
+jest.mock(
+  'expo-notifications/build/NotificationsEmitterModule',
+  () => require('./phone/notifications').emitter
+)
 jest.mock('expo/src/environment/ExpoGo', () => ({isRunningInExpoGo: () => false}))
 jest.mock('react-native-permissions', () => require('./phone/notifications').alarms)
 jest.mock('expo-secure-store/build/ExpoSecureStore', () => require('./phone/keychain').native)

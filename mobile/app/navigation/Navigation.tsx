@@ -16,6 +16,7 @@ import {
   type TabRoot,
 } from '@/lib/navigation/routes'
 import {onPersonEnd} from '@/lib/storage/owners'
+import {openTappedReminder} from '@/stores/reminders/tapped'
 import {PALETTES} from '@/styles/palette'
 import {usePalette} from '@/styles/theme'
 
@@ -74,6 +75,7 @@ export function Navigation(): ReactElement {
     <NavigationContainer
       ref={navigator}
       linking={linking}
+      onReady={openTappedReminder}
       theme={theme}
       documentTitle={{formatter: (_, route) => titleOf(route?.name)}}
     >

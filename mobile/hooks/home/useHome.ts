@@ -41,7 +41,7 @@ export interface Home {
 /** Every source of the hub, asked for here and nowhere below, so that none is asked for twice. */
 export function useHome(): Home {
   const isGuest = useUser((user) => user === null)
-  const position = useRoughPosition()
+  const position = useRoughPosition({refreshEveryMs: MINUTE_MS})
   const {now, ...events} = useRoadEvents()
   const cameras = useResource(CAMERAS, WHILE_OPEN)
   const membership = useResource(MY_MEMBERSHIP, WHILE_OPEN)

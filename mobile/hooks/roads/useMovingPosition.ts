@@ -5,7 +5,7 @@ import {useCallback, useRef, useState} from 'react'
 import {useWhileVisible} from '@/hooks/useWhileVisible'
 import {locator} from '@/lib/device/location'
 
-import {notePosition, useLastPosition} from './useRoughPosition'
+import {notePosition, OLDEST_POSITION_MS, useLastPosition} from './useRoughPosition'
 
 interface MovingPosition {
   position: Position | null
@@ -34,14 +34,18 @@ export function useMovingPosition(): MovingPosition {
           ask: mayPrompt.current,
           onAccess: (access) =>
             setObstacle(access === 'precise' || access === 'approximate' ? undefined : access),
-          onFix: notePosition,
+          onFix(fix) {
+            // The first is the phone's last known one, of any age.
+            if (fix.takenAt !== null && Date.now() - fix.takenAt <= OLDEST_POSITION_MS)
+              notePosition(fix)
+          },
           onFailure: () => setObstacle('noSignal'),
         })
         mayPrompt.current = false
       }
       if (askings > 0) follow()
       else {
-        void locator.positionIfAllowed().then((found) => {
+        void locator.positionIfAllowed(OLDEST_POSITION_MS).then((found) => {
           notePosition(found)
           if (found) follow()
         })

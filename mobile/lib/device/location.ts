@@ -65,11 +65,11 @@ function follow({ask, onAccess, onFix, onFailure}: LocationListener): () => void
 
 export const locator: Locator = {
   follow,
-  async positionIfAllowed() {
+  async positionIfAllowed(maxAge) {
     try {
       if (!(await Location.getForegroundPermissionsAsync()).granted) return null
       const reading =
-        (await Location.getLastKnownPositionAsync({maxAge: 15 * 60_000})) ??
+        (await Location.getLastKnownPositionAsync({maxAge})) ??
         (await Location.getCurrentPositionAsync({...WATCH, accuracy: Location.Accuracy.Low}))
       return fixFrom(reading, Date.now())
     } catch {

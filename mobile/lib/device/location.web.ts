@@ -43,7 +43,7 @@ function follow({onAccess, onFix, onFailure}: LocationListener): () => void {
 
 export const locator: Locator = {
   follow,
-  async positionIfAllowed() {
+  async positionIfAllowed(maximumAge) {
     const allowed = await permission().then(
       ({state}) => state === 'granted',
       () => false
@@ -53,7 +53,7 @@ export const locator: Locator = {
       navigator.geolocation.getCurrentPosition(
         (reading) => resolve(fixFrom(reading, Date.now())),
         () => resolve(null),
-        {maximumAge: 15 * 60_000, timeout: 10_000}
+        {maximumAge, timeout: 10_000}
       )
     )
   },

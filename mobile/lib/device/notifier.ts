@@ -7,6 +7,11 @@ import {
   requestPermissionsAsync,
 } from 'expo-notifications/build/NotificationPermissions'
 import {SchedulableTriggerInputTypes} from 'expo-notifications/build/Notifications.types'
+import {
+  addNotificationResponseReceivedListener,
+  clearLastNotificationResponse,
+  getLastNotificationResponse,
+} from 'expo-notifications/build/NotificationsEmitter'
 import {setNotificationHandler} from 'expo-notifications/build/NotificationsHandler'
 import {scheduleNotificationAsync} from 'expo-notifications/build/scheduleNotificationAsync'
 import {setNotificationChannelAsync} from 'expo-notifications/build/setNotificationChannelAsync'
@@ -62,6 +67,17 @@ export const notifier: Notifier = {
       content: {title, body, sound: true},
       trigger: {type: SchedulableTriggerInputTypes.DATE, date: at, channelId: topic},
     })
+  },
+
+  onTap(listener) {
+    const taps = addNotificationResponseReceivedListener(listener)
+    return () => taps.remove()
+  },
+
+  takeTapped() {
+    const id = getLastNotificationResponse()?.notification.request.identifier
+    clearLastNotificationResponse()
+    return id
   },
 
   cancel: cancelScheduledNotificationAsync,

@@ -9,6 +9,8 @@ export const notifier: Notifier = {
   ask: nothing,
   openSettings: nothing,
   schedule: nothing,
+  onTap: () => () => {},
+  takeTapped: () => undefined,
   cancel: nothing,
   pending: async () => [],
 }

@@ -25,7 +25,7 @@ export interface Locator {
   /** Reports the last known fix and then every new one, until the returned function is called. */
   follow: (listener: LocationListener) => () => void
   /** A rough position for sorting by distance. Never prompts; null unless already allowed. */
-  positionIfAllowed: () => Promise<Position | null>
+  positionIfAllowed: (maxAgeMs: number) => Promise<Position | null>
   /** Opens the settings that lift this obstacle. Null in a browser, where a page cannot. */
   openSettings: ((access: LocationAccess) => void) | null
 }
@@ -71,6 +71,10 @@ export interface Notifier {
     body: string,
     options: {id: string; topic: ReminderTopic}
   ) => Promise<void>
+  /** Calls back at each tap on a reminder, until the returned function is called. */
+  onTap: (listener: () => void) => () => void
+  /** The id of the reminder that was tapped last, given only once. */
+  takeTapped: () => string | undefined
   cancel: (id: string) => Promise<void>
   pending: () => Promise<string[]>
 }

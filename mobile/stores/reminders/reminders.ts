@@ -9,7 +9,8 @@ import {personId, signedInId, useUser} from '@/stores/account/session'
 import {useParkingSessions} from '@/stores/parking/sessions'
 import {useLanguageStore} from '@/stores/settings/language'
 
-import {wantedReminders} from './wanted'
+import {openTappedReminder} from './tapped'
+import {readReminderId, wantedReminders} from './wanted'
 
 /** iOS keeps no more than this many for an app. */
 const MAX_PENDING = 64
@@ -41,7 +42,7 @@ async function align(): Promise<void> {
   const isSessionExpired = personId() !== signedInId()
   const unwanted = held
     .filter((id) => !wanted.some((one) => one.id === id))
-    .filter((id) => !(isSessionExpired && id.startsWith('renewals/')))
+    .filter((id) => !(isSessionExpired && readReminderId(id).topic === 'renewals'))
   const allowed = access === 'exact' || access === 'inexact' ? ahead : []
   await Promise.allSettled([
     ...unwanted.map((id) => notifier.cancel(id)),
@@ -86,6 +87,7 @@ export function keepReminders(): () => void {
   })
   const stops = [
     notifier.showInForeground(),
+    notifier.onTap(openTappedReminder),
     () => returns.remove(),
     useParkingSessions.subscribe(followParking),
     useUser.subscribe(follow),

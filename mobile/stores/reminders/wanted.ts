@@ -14,6 +14,8 @@ import {asListed, zoneTitle} from '@/stores/parking/zones'
 import {useLanguageStore} from '@/stores/settings/language'
 
 const RENEWAL_MINUTE_OF_DAY = 10 * 60
+/** In place of a policy's id. */
+export const MEMBERSHIP_SUBJECT = 'membership'
 
 export interface Reminder {
   /** Holds the time too, so that a reminder that has moved is another one. */
@@ -26,6 +28,11 @@ export interface Reminder {
 
 export const reminderId = (topic: ReminderTopic, subjectId: string, at: number): string =>
   `${topic}/${subjectId}@${at}`
+
+export function readReminderId(id: string): {topic?: string; subjectId?: string} {
+  const [, topic, subjectId] = /^(\w+)\/(.+)@/.exec(id) ?? []
+  return {topic, subjectId}
+}
 
 function parkingReminders(now: number): Reminder[] {
   return useParkingSessions.getState().flatMap((session) => {
@@ -53,7 +60,7 @@ function renewalReminders(today: Day): Reminder[] {
   const membership = knownCopy(MY_MEMBERSHIP)
   return [
     ...(membership?.status === 'active'
-      ? noticesOf('membership', membership.validTo, i18n.t('home.membershipExpiring'), [])
+      ? noticesOf(MEMBERSHIP_SUBJECT, membership.validTo, i18n.t('home.membershipExpiring'), [])
       : []),
     ...unrenewedPolicies(knownCopy(MY_POLICIES) ?? [], today).flatMap(
       ({id, endDate, productName, plate}) =>

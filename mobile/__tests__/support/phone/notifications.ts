@@ -3,6 +3,8 @@ import {Platform} from 'react-native'
 const isAndroid = Platform.OS === 'android'
 
 const listeners = new Set()
+const tapListeners = new Set()
+let lastTap = null
 
 export const notifications = {
   /** `undetermined`, `granted` or `denied`. */
@@ -24,9 +26,15 @@ export const notifications = {
   reset() {
     Object.assign(notifications, {permission: 'undetermined', choice: 'granted', prompts: 0})
     Object.assign(notifications, {allowsExactAlarms: true, settingsOpened: [], shown: []})
+    lastTap = null
     notifications.inexact.clear()
     notifications.channels.clear()
     notifications.scheduled.clear()
+  },
+  /** The system keeps the tap, also for an app that it has yet to launch. */
+  tap(identifier) {
+    lastTap = {notification: {request: {identifier, content: {}}}}
+    tapListeners.forEach((listener) => listener(lastTap))
   },
   /** Delivers what is due to the open app, where nothing shows unless its handler says so. */
   async ring() {
@@ -88,6 +96,17 @@ export const handler = {
   async handleNotificationAsync(title, {shouldShowBanner}) {
     if (shouldShowBanner) notifications.shown.push(title)
   },
+}
+
+export const emitter = {
+  __expo_module_name__: 'ExpoNotificationsEmitter',
+  addListener(event, listener) {
+    if (event === 'onDidReceiveNotificationResponse') tapListeners.add(listener)
+    return {remove: () => tapListeners.delete(listener)}
+  },
+  emit() {},
+  getLastNotificationResponse: () => lastTap,
+  clearLastNotificationResponse: () => void (lastTap = null),
 }
 
 export const alarms = {
