@@ -1,5 +1,5 @@
 import {addDays, type Day} from '@roadside/core/calendar'
-import {DEFAULT_LANGUAGE, type Language} from '@roadside/core/language'
+import type {Language} from '@roadside/core/language'
 import {unrenewedPolicies} from '@roadside/core/policy'
 import {RENEWAL_NOTICE_DAYS} from '@roadside/core/renewals'
 import {and, between, eq, gte, inArray, max, type SQL} from 'drizzle-orm'
