@@ -27,6 +27,14 @@ test('a vehicle is added, edited and deleted', async () => {
   expect(await plates(member)).toEqual([])
 })
 
+test('a PUT keeps a description that it does not mention', async () => {
+  const member = await app.newUser()
+  const {body} = await member.post('/vehicles', {plate: 'BG123AB', description: 'sivi Golf'})
+  const put = async (more) =>
+    (await member.put(`/vehicles/${body.id}`, {plate: 'BG124AB', ...more})).body.description
+  expect([await put({}), await put({description: null})]).toEqual(['sivi Golf', null])
+})
+
 test('an invalid plate is refused with its cause', async () => {
   const member = await app.newUser()
   const {body} = await member.post('/vehicles', {plate: 'bg 12 a'}, {'accept-language': 'sr-Latn'})

@@ -1,7 +1,7 @@
 import {expect, test} from 'vitest'
 
 import {centerNumbers} from '../src/help/center'
-import {BLANK_DRAFT, draftAt, draftFrom, placeOf} from '../src/help/draft'
+import {BLANK_DRAFT, draftAt, draftFrom, draftHere} from '../src/help/draft'
 import {incidentsOf, openIncident} from '../src/help/incident'
 import {describeHelpRequest, isRedial} from '../src/help/request'
 import {readCenter, readEnvironment} from '../src/settings'
@@ -11,6 +11,8 @@ const at = (minute) => START + minute * 60_000
 const NIS = {lat: 43.32, lon: 21.9}
 const NOVI_SAD = {lat: 45.26, lon: 19.84}
 const fixAt = (position, minute) => ({...position, accuracyM: 9, takenAt: at(minute)})
+const guessAt = (position, minute) => ({...fixAt(position, minute), accuracyM: 3000})
+const north = (km) => ({...NIS, lat: NIS.lat + km / 111})
 
 const request =
   (text) =>
@@ -98,9 +100,32 @@ test.each([
   ['a good fix in Novi Sad', undefined, fixAt(NOVI_SAD, 60), ''],
   ['a fix that has moved', NIS, fixAt(NOVI_SAD, 60), ''],
   ['a fix that has not', NIS, fixAt(NIS, 60), 'E-75 kod Niša'],
+  ['a tower’s guess', undefined, guessAt(NIS, 60), 'E-75 kod Niša'],
+  ['a tower’s guess 4 km off', NIS, guessAt(north(4), 60), 'E-75 kod Niša'],
 ])('the place that Send again carries with %s', (_name, position, fix, place) => {
   const draft = draftFrom(sms(0, 'towing', {position, place: 'E-75 kod Niša'}), null, at(60))
-  expect(placeOf(draft, fix, at(60))).toBe(place)
+  expect(draftHere(draft, fix, at(60)).place).toBe(place)
+})
+
+const TYPED = {...BLANK_DRAFT, place: 'km 124', note: 'Dim', placeTypedAt: START, touchedAt: START}
+
+test.each([
+  ['the car stands', [fixAt(NIS, 0), fixAt(NIS, 200)], 'km 124', 'Dim'],
+  ['it has moved 5 km', [fixAt(NIS, 0), fixAt(north(5), 10)], '', 'Dim'],
+  ['it is in another town', [fixAt(NIS, 0), fixAt(NOVI_SAD, 200)], '', ''],
+  ['a first fix comes soon', [fixAt(NIS, 10), fixAt(NIS, 200)], 'km 124', 'Dim'],
+  ['a first fix comes hours later', [fixAt(NOVI_SAD, 200)], '', 'Dim'],
+  ['a guess is bettered', [guessAt(north(4), 0), fixAt(NIS, 1)], 'km 124', 'Dim'],
+])('an unsent draft, when %s', (_name, fixes, place, note) => {
+  const draft = fixes.reduce((last, fix) => draftHere(last, fix, fix.takenAt), TYPED)
+  expect(draft).toMatchObject({place, note})
+})
+
+test('Send again repeats the additions within the incident, and not after it', () => {
+  const text = 'HELP TOWING LOC UNKNOWN ACCIDENT TOWARDS Novi Sad PEOPLE 5+ MEMBER 1 PLUS'
+  const again = (minute) => draftFrom(request(text)(0, 'towing'), null, at(minute))
+  expect(again(20)).toMatchObject({accident: true, towards: 'Нови Сад', people: '5+'})
+  expect(again(300)).toMatchObject({accident: false, towards: null, people: null})
 })
 
 const center = (phone, international?) =>

@@ -25,6 +25,9 @@ test('nothing is said where no place is near', () => {
 
 test.each([
   ['Jagodina', 44.003, 21.297, ['Belgrade', 'Niš']],
+  ['Paraćin', 43.86, 21.43, ['Belgrade', 'Niš']],
+  ['Bubanj Potok', 44.72, 20.54, ['Belgrade', 'Niš']],
+  ['the Gazela bridge', 44.8, 20.44, ['Novi Sad', 'Niš']],
   ['Inđija', 45.08, 20.13, ['Belgrade', 'Novi Sad']],
   ['Vrbas', 45.6, 19.71, ['Novi Sad', 'Subotica']],
   ['Ruma', 44.97, 19.8, ['Belgrade', 'Sremska Mitrovica']],

@@ -76,6 +76,26 @@ test('Send again drops the typed place beside a good fix elsewhere', async () =>
   expectText('HELP BREAKDOWN LAT 45.26000 LON 19.84000 ACC 12m')
 })
 
+test('a typed place outlives a restart, but not a move, and Yes still ends its form', async () => {
+  controlTime()
+  gps.lastKnown = reading({accuracy: 900})
+  await launch('help')
+  await screen.findByTestId('location-weak')
+  await type('help-manual-location', 'kod pumpe')
+  await type('help-note', 'Dim')
+  await pass(1000)
+  await tap('help-send')
+  composer.reset()
+  await openHelpAt()
+  expectText(`HELP BREAKDOWN ${HERE} LOC kod pumpe Dim`)
+  await openHelpAt({lat: 44.9})
+  expectText('HELP BREAKDOWN LAT 44.90000 LON 20.46120 ACC 12m Dim')
+  expect(screen.queryByTestId('help-manual-location')).toBeNull()
+  await tap('sms-sent')
+  await tap('tab-help')
+  expect(screen.getByTestId('help-note')).toHaveDisplayValue('')
+})
+
 test('a call after a Towing SMS joins it, and a call that says more is kept', async () => {
   await openHelpAt()
   await tap('help-call')

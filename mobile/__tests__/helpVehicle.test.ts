@@ -2,10 +2,12 @@ import {act, screen} from '@testing-library/react-native'
 
 import {removeVehicle, saveVehicle, useVehicles} from '@/stores/vehicles/vehicles'
 
+import {register, signIn} from './support/accounts'
 import {expectText, HERE, openHelpAt, saveVehicles, sendHelp} from './support/help'
 import {launch, tap, type} from './support/launch'
 import {open, zone} from './support/parking'
 import {composer} from './support/phone/composer'
+import {submitPurchase} from './support/sales'
 
 const saved = (plate) => useVehicles.getState().find((vehicle) => vehicle.plate === plate)
 const correct = (from, plate) => act(() => saveVehicle({...saved(from), plate}))
@@ -48,6 +50,43 @@ test('a valid plate is saved when it is sent, and becomes the usual one', async 
   await sendHelp()
   await openHelpAt()
   expect(screen.getByTestId('plate-BG123AB')).toBeChecked()
+})
+
+test('a plate that was typed before a restart is saved when it is sent', async () => {
+  await openHelpAt()
+  await typePlate('bg 123-ab')
+  await openHelpAt()
+  await sendHelp()
+  expect(useVehicles.getState()).toMatchObject([{plate: 'BG123AB'}])
+})
+
+test.each([
+  ['an unsaved plate', 'm ab 1234', () => {}, ' MAB1234'],
+  ['a corrected one', 'BG132AB', () => correct('BG132AB', 'BG123AB'), ' BG123AB'],
+  ['a deleted one', 'BG132AB', () => act(() => removeVehicle(saved('BG132AB').id)), ''],
+])('Send again never puts another car in place of %s', async (_name, typed, change, plate) => {
+  saveVehicles({plate: 'NS001AA'})
+  await openHelpAt()
+  await typePlate(typed)
+  await sendHelp()
+  await change()
+  await tap('help-entry')
+  await tap('help-send-again')
+  expectText(`HELP BREAKDOWN ${HERE}${plate}`)
+})
+
+test('the policy form refuses an invalid plate, and saves one typed before signing in', async () => {
+  const session = await register()
+  await launch('insurance/buy/mini-casco')
+  await typePlate('bg 12 a')
+  expect(screen.getByText(/od 3 do 5 cifara/)).toBeVisible()
+  expect(screen.queryByText(/Čuva se kao/)).toBeNull()
+  await type('vehicle-plate', 'bg 123 ab')
+  await submitPurchase()
+  await signIn(session.user.email)
+  await tap('purchase-submit')
+  await screen.findByTestId('card-approve')
+  expect(useVehicles.getState()).toMatchObject([{plate: 'BG123AB'}])
 })
 
 test('an invalid plate gets its cause, and is sent but not saved', async () => {

@@ -44,14 +44,16 @@ export const vehicleRoutes: Feature = (api, {db, now}) => {
     '/vehicles/:id',
     {
       schema: {
-        summary: 'Replace all details of a vehicle',
+        summary: 'Replace the details of a vehicle; a description that is not given stays',
         params,
         body: vehicleInputSchema,
         response: {200: vehicleSchema},
       },
     },
-    async ({userId, params: {id}, body}) =>
-      present(await db.transaction((tx) => editVehicle(tx, userId, id, detailsOf(body))))
+    async ({userId, params: {id}, body}) => {
+      const edit = {nickname: null, foreign: false, ...body}
+      return present(await db.transaction((tx) => editVehicle(tx, userId, id, edit)))
+    }
   )
 
   api.patch(

@@ -1,10 +1,13 @@
 import * as z from 'zod/mini'
 
+import {MINUTE_MS} from '../calendar'
 import {HELP_TYPES, type HelpRequest} from '../contract/helpRequests'
-import {distanceKm} from '../position'
+import {signpostedTowns} from '../places/whereabouts'
+import {plateRefusal} from '../plate'
 import {vehicleRefSchema, type VehicleRef} from '../vehicleRef'
-import {staleAge, type Fix} from './fix'
-import {fixOf, isStillWaiting, WAITING_MS} from './request'
+import {isWeak, leastKmBetween, staleAge, type Fix} from './fix'
+import {carries} from './message'
+import {ELSEWHERE_KM, freshFixOf, isStillWaiting, WAITING_MS} from './request'
 
 export const PEOPLE_COUNTS = ['1', '2', '3', '4', '5+'] as const
 
@@ -14,9 +17,12 @@ export const helpDraftSchema = z.object({
   /** `usual` until the driver chooses one, or none. */
   vehicle: z.union([z.literal(['usual', 'none']), vehicleRefSchema]),
   place: z.string(),
-  /** Set while the place is not freshly typed but copied from a request, with that one's position. */
-  placeFrom: z.nullable(
-    z.object({position: z.nullable(z.object({lat: z.number(), lon: z.number()}))})
+  /** 0 for a place that was copied from a request. */
+  placeTypedAt: z._default(z.number(), 0),
+  /** Where the car stood for this draft, once a fresh fix has shown it. */
+  spot: z._default(
+    z.nullable(z.object({lat: z.number(), lon: z.number(), accuracyM: z.nullable(z.number())})),
+    null
   ),
   note: z.string(),
   accident: z.boolean(),
@@ -35,7 +41,8 @@ export const BLANK_DRAFT: HelpDraft = {
   type: null,
   vehicle: 'usual',
   place: '',
-  placeFrom: null,
+  placeTypedAt: 0,
+  spot: null,
   note: '',
   accident: false,
   towards: null,
@@ -50,31 +57,50 @@ export const BLANK_DRAFT: HelpDraft = {
 export const draftAt = (draft: HelpDraft, now: number): HelpDraft =>
   Math.abs(now - draft.touchedAt) < WAITING_MS ? draft : BLANK_DRAFT
 
-/** The form for Send again. `vehicle` is the saved one with the request's plate, if any is. */
+const SAME_PLACE_KM = 2
+/** A fix that comes later than this says nothing about where the words were typed. */
+const TYPED_HERE_MS = 30 * MINUTE_MS
+/** A passenger may fill in the form while the car drives on. */
+const IN_USE_MS = 5 * MINUTE_MS
+
+/**
+ * The draft as it holds at this time and fix. Its place in words ends once the car has left, and
+ * all of it once the car is far away.
+ */
+export function draftHere(stored: HelpDraft, fix: Fix | null, now: number): HelpDraft {
+  const draft = draftAt(stored, now)
+  if (draft === BLANK_DRAFT || !fix || staleAge(fix, now)) return draft
+  const {spot, place, placeTypedAt, touchedAt} = draft
+  const here = {lat: fix.lat, lon: fix.lon, accuracyM: fix.accuracyM}
+  if (!spot) {
+    if (!place || now - placeTypedAt < TYPED_HERE_MS) return {...draft, spot: here}
+    // Words that nothing confirms give way only to a fix that is worth more.
+    return isWeak(fix) ? draft : {...draft, place: '', spot: here}
+  }
+  const movedKm = leastKmBetween(spot, fix)
+  if (movedKm > ELSEWHERE_KM && now - touchedAt > IN_USE_MS) return BLANK_DRAFT
+  return movedKm > SAME_PLACE_KM ? {...draft, place: '', spot: here} : draft
+}
+
+/** The form for Send again. `vehicle` is the saved one that had the request's plate, if any did. */
 export function draftFrom(
   request: HelpRequest,
   vehicle: VehicleRef | null,
   now: number
 ): HelpDraft {
-  const {type, note, place, plate} = request
-  const fix = fixOf(request)
+  const {type, note, place, plate, text} = request
   const draft: HelpDraft = {...BLANK_DRAFT, type, note, vehicle: vehicle ?? 'none', touchedAt: now}
   // Where the car stood last week would send the tow truck to the wrong road.
   if (!isStillWaiting(request, now)) return draft
+  const couldNotBeSaved = plate !== null && plateRefusal(plate, false) !== null
+  const town = signpostedTowns().find(({name}) => carries(text, 'towards', {towards: name.sr}))
   return {
     ...draft,
-    // A plate that has gone within the incident was most likely corrected.
-    vehicle: vehicle ?? (plate ? 'usual' : 'none'),
+    vehicle: vehicle ?? (couldNotBeSaved ? {id: null, plate} : 'none'),
     place,
-    placeFrom: {position: fix && {lat: fix.lat, lon: fix.lon}},
+    spot: freshFixOf(request),
+    accident: carries(text, 'accident', {accident: true}),
+    towards: town?.name.sr ?? null,
+    people: PEOPLE_COUNTS.find((people) => carries(text, 'people', {people})) ?? null,
   }
-}
-
-const SAME_PLACE_KM = 2
-
-/** The place to send. Copied words give way to a fresh fix, unless it shows the car unmoved. */
-export function placeOf({place, placeFrom}: HelpDraft, fix: Fix | null, now: number): string {
-  if (!placeFrom || !fix || staleAge(fix, now)) return place
-  const {position} = placeFrom
-  return position && distanceKm(position, fix) < SAME_PLACE_KM ? place : ''
 }

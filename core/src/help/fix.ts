@@ -1,7 +1,7 @@
 import {DAY_MS, HOUR_MS, MINUTE_MS} from '../calendar'
 import {MAX_ACCURACY_M} from '../contract/helpRequests'
 import {territoryOf, type Territory} from '../places/territory'
-import type {Position} from '../position'
+import {distanceKm, type Position} from '../position'
 
 export interface Fix extends Position {
   accuracyM: number | null
@@ -67,7 +67,16 @@ export function staleAge({takenAt}: Pick<Fix, 'takenAt'>, now: number): Age | nu
   return {unit: 'days', count: Math.floor(age / DAY_MS)}
 }
 
-const isWeak = ({accuracyM}: Fix): boolean => accuracyM === null || accuracyM > WEAK_BEYOND_M
+export const isWeak = ({accuracyM}: Fix): boolean => accuracyM === null || accuracyM > WEAK_BEYOND_M
+
+/** A fix of unknown accuracy may be a cell tower's guess. */
+const TOWER_GUESS_M = 5000
+
+/** How far apart two fixes are even if both are as wrong as they may be. */
+export function leastKmBetween(a: Omit<Fix, 'takenAt'>, b: Omit<Fix, 'takenAt'>): number {
+  const doubtM = (a.accuracyM ?? TOWER_GUESS_M) + (b.accuracyM ?? TOWER_GUESS_M)
+  return distanceKm(a, b) - doubtM / 1000
+}
 
 /**
  * The newer fix, unless a cell tower's guess would replace a GPS fix of moments ago. One of unknown

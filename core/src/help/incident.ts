@@ -1,7 +1,7 @@
 import type {HelpRequest, HelpType} from '../contract/helpRequests'
-import {distanceKm} from '../position'
-import {staleAge, type Fix} from './fix'
-import {fixOf, isStillWaiting} from './request'
+import {leastKmBetween} from './fix'
+import {carries} from './message'
+import {ELSEWHERE_KM, freshFixOf, isStillWaiting} from './request'
 
 /** The calls and messages about one mishap. It is read from the history, and never stored. */
 export interface Incident {
@@ -15,20 +15,13 @@ export interface Incident {
   requests: HelpRequest[]
 }
 
-/** Further apart than a cell tower's guess can explain. */
-const ELSEWHERE_KM = 20
-
-function freshFixOf(request: HelpRequest): Fix | null {
-  const fix = fixOf(request)
-  return fix && !staleAge(fix, Date.parse(request.sentAt)) ? fix : null
-}
-
 function continues(request: HelpRequest, {type, plate, latest}: Incident): boolean {
   const [here, there] = [freshFixOf(request), freshFixOf(latest)]
   const isOtherCar = request.plate && plate && request.plate !== plate
   // A breakdown can turn into a tow, but a question is a matter of its own.
   const isOtherMatter = request.type && type && (request.type === 'advice') !== (type === 'advice')
-  return !isOtherCar && !isOtherMatter && !(here && there && distanceKm(here, there) > ELSEWHERE_KM)
+  const isElsewhere = here && there && leastKmBetween(here, there) > ELSEWHERE_KM
+  return !isOtherCar && !isOtherMatter && !isElsewhere
 }
 
 function incidentOf(latest: HelpRequest, earlier?: Incident): Incident {
@@ -67,4 +60,4 @@ export function openIncident(history: readonly HelpRequest[], now: number): Inci
 export const awaitsPatrol = ({type}: Incident): boolean => type !== null && type !== 'advice'
 
 export const isAccident = ({requests}: Incident): boolean =>
-  requests.some(({text}) => / ACCIDENT( |$)/.test(text ?? ''))
+  requests.some(({text}) => carries(text, 'accident', {accident: true}))

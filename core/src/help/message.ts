@@ -54,6 +54,10 @@ export function additionText(name: Addition, additions: Additions): string {
   return said && `${name.toUpperCase()} ${said}`
 }
 
+/** Whether a message that was sent has that addition. */
+export const carries = (text: string | null, name: Addition, additions: Additions): boolean =>
+  `${text ?? ''} `.includes(` ${additionText(name, additions)} `)
+
 /** The SMS for the dispatcher: the same in every language, and always a single message. */
 export function writeHelpMessage(details: HelpDetails, now: number): HelpMessage {
   const {fix, additions = {}} = details

@@ -32,6 +32,15 @@ export function fixOf({lat, lon, accuracyM, fixedAt}: HelpRequest): Fix | null {
   return {lat, lon, accuracyM, takenAt: fixedAt ? Date.parse(fixedAt) : null}
 }
 
+/** Its fix, if that was fresh when it was sent. */
+export function freshFixOf(request: HelpRequest): Fix | null {
+  const fix = fixOf(request)
+  return fix && !staleAge(fix, Date.parse(request.sentAt)) ? fix : null
+}
+
+/** This far away, it is another incident. */
+export const ELSEWHERE_KM = 20
+
 /** How long after their last word the driver is probably still by the road. */
 export const WAITING_MS = 4 * HOUR_MS
 

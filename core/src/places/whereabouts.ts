@@ -28,6 +28,8 @@ export function whereaboutsOf(position: Position): Whereabouts | null {
 }
 
 const SIGNPOSTED_FROM = 30_000
+/** Motorway signs name the country's cities, and not the towns on the way to them. */
+const CITY_FROM = 200_000
 const FURTHEST_KM = 250
 /** Above this a town is no more use as a direction, and a far capital would hide a near city. */
 const LARGE_ENOUGH = 400_000
@@ -38,9 +40,12 @@ const TOO_CLOSE_KM = 10
 const APART_DEGREES = 35
 const MOST_DIRECTIONS = 6
 
+export const signpostedTowns = (): Place[] =>
+  allPlaces().filter(({population}) => population >= SIGNPOSTED_FROM)
+
 /** The large towns that a driver there may be heading for, each a different way. */
 export function townsAround(position: Position | null): Place[] {
-  const towns = allPlaces().filter(({population}) => population >= SIGNPOSTED_FROM)
+  const towns = signpostedTowns()
   if (!position) return towns.filter(({country}) => country === 'RS').slice(0, 3)
   const country = whereaboutsOf(position)?.place.country
   const weight = (town: Place): number =>
@@ -51,9 +56,10 @@ export function townsAround(position: Position | null): Place[] {
     .map(({town, km}) => ({
       town,
       bearing: bearingDegrees(position, town),
+      isCity: town.country === country && town.population >= CITY_FROM,
       pull: weight(town) / (km + 30) ** 1.5,
     }))
-    .sort((a, b) => b.pull - a.pull)
+    .sort((a, b) => Number(b.isCity) - Number(a.isCity) || b.pull - a.pull)
   const chosen: typeof candidates = []
   for (const candidate of candidates) {
     const turnTo = ({bearing}: {bearing: number}): number =>

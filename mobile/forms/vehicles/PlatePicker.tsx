@@ -1,4 +1,5 @@
 import {useFocusEffect} from '@react-navigation/native'
+import type {VehicleInput} from '@roadside/core/contract/vehicles'
 import {normaliseAnyPlate, normalisePlate, plateRefusal} from '@roadside/core/plate'
 import {
   memo,
@@ -29,7 +30,7 @@ import {vehicleFormSchema} from './vehicle/schema'
 import {useVehicleForm} from './vehicle/useVehicleForm'
 
 export interface PlatePickerHandle {
-  /** Call it when the plate is used: one being typed is saved, or else shows why it cannot be. */
+  /** Call it when the plate is used: one that was only typed is saved, or else shows why it cannot be. */
   commit: () => void
 }
 
@@ -47,6 +48,11 @@ interface NewPlateProps extends Props {
   onDone: (plate: string | null) => void
 }
 
+function saveIfValid(input: VehicleInput): void {
+  const {data: vehicle} = vehicleFormSchema.safeParse(input)
+  if (vehicle) void saveVehicle(vehicle)
+}
+
 /** What is typed counts at once: a driver in a hurry presses the screen's own button, not Save. */
 function NewPlate({ref, plate, onChange, lenient = false, onDone}: NewPlateProps): ReactElement {
   const {t} = useTranslation()
@@ -61,8 +67,7 @@ function NewPlate({ref, plate, onChange, lenient = false, onDone}: NewPlateProps
   }, [meant, plate, onChange])
   useImperativeHandle(ref, () => ({
     commit() {
-      const {data: vehicle} = vehicleFormSchema.safeParse(form.getValues())
-      if (vehicle) void saveVehicle(vehicle)
+      saveIfValid(form.getValues())
       const isSaved = useVehicles.getState().some((saved) => saved.plate === typed)
       if (isSaved || typed === '') onDone(typed || before)
       else void form.trigger('plate', {shouldFocus: !lenient})
@@ -107,6 +112,15 @@ export const PlatePicker = memo(function PlatePicker({
   const [adding, setAdding] = useState(false)
   useFocusEffect(useCallback(() => () => setAdding(false), []))
   useFollowVehicle({plate, onChange})
+  const newPlate = useRef<PlatePickerHandle>(null)
+  useImperativeHandle(ref, () => ({
+    commit() {
+      if (newPlate.current) newPlate.current.commit()
+      // The field has closed since, for a sign-in, another tab or a restart. Unless the picker is
+      // lenient, only the tick can have let a foreign plate through.
+      else if (plate) saveIfValid({plate, foreign: !lenient && plateRefusal(plate, false) !== null})
+    },
+  }))
   const vehicles = useVehicles()
   // A plate from an old request or policy stays visible even when its vehicle is gone.
   const isSaved = !plate || vehicles.some((vehicle) => vehicle.plate === plate)
@@ -139,7 +153,13 @@ export const PlatePicker = memo(function PlatePicker({
           ))}
       </Inline>
       {adding && (
-        <NewPlate ref={ref} plate={plate} onChange={onChange} lenient={lenient} onDone={choose} />
+        <NewPlate
+          ref={newPlate}
+          plate={plate}
+          onChange={onChange}
+          lenient={lenient}
+          onDone={choose}
+        />
       )}
     </Field>
   )

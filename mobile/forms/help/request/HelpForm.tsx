@@ -112,7 +112,10 @@ export function HelpForm({headerAccessory, onSent}: Props): ReactElement {
           reason={byHand}
           number={numbers.smsNumber}
           text={message.text}
-          onSent={() => void help.keepAsSent().then(finish)}
+          onSent={() => {
+            void help.keepAsSent()
+            finish()
+          }}
           onClose={() => setByHand(null)}
         />
       )}

@@ -20,8 +20,7 @@ export function useDraftForm(): UseFormReturn<HelpValues> {
         formState: {values: true},
         callback({name}) {
           const field = HELP_FIELDS.find((known) => known === name)
-          if (!field || !differs(field)) return
-          changeDraft({[field]: getValues(field), ...(field === 'place' && {placeFrom: null})})
+          if (field && differs(field)) changeDraft({[field]: getValues(field)})
         },
       }),
     ]

@@ -1,5 +1,5 @@
 import type {HelpRequest} from '@roadside/core/contract/helpRequests'
-import {BLANK_DRAFT, draftAt, placeOf, type HelpDraft} from '@roadside/core/help/draft'
+import {draftHere, type HelpDraft} from '@roadside/core/help/draft'
 import {locationState, staleAge, territoryAt} from '@roadside/core/help/fix'
 import {
   writeHelpMessage,
@@ -18,14 +18,7 @@ import {useLocating} from '@/hooks/help/useLocating'
 import {useValidMember} from '@/hooks/help/useValidMember'
 import {useNow} from '@/hooks/useNow'
 import type {ComposerResult} from '@/lib/device/types'
-import {
-  attemptFromForm,
-  changeDraft,
-  currentDraft,
-  endDraft,
-  helpSms,
-  useHelpDraft,
-} from '@/stores/help/draft'
+import {attemptFromForm, changeDraft, helpSms, settleDraft, useHelpDraft} from '@/stores/help/draft'
 import {useConfig} from '@/stores/settings/config'
 import type {SmsAttempt} from '@/stores/sms/smsFlow'
 import {rememberVehicle, useUsualPlate, useVehicles} from '@/stores/vehicles/vehicles'
@@ -70,13 +63,9 @@ export function useHelpForm(): HelpFormState {
   const territory = territoryAt(fix, now)
   const center = useCallFrom(territory)
 
-  const stored = useHelpDraft()
-  const draft = draftAt(stored, now)
-  const place = placeOf(draft, fix, now)
-  useEffect(() => {
-    if (stored !== BLANK_DRAFT && currentDraft() === BLANK_DRAFT) void endDraft()
-    else if (place !== draft.place) changeDraft({place, placeFrom: null})
-  }, [stored, draft, place])
+  const draft = draftHere(useHelpDraft(), fix, now)
+  // On each tick, and so only while Help is in view: a hidden tab must not write over another's form.
+  useEffect(() => settleDraft(fix), [fix, now])
 
   const plate = usePlate(draft)
   const member = useValidMember()
@@ -87,7 +76,7 @@ export function useHelpForm(): HelpFormState {
       (vehicles) => vehicles.find((one) => one.plate === plate)?.description ?? null
     ),
   }
-  const {type, note, accident, towards, people, withMember, withCar} = draft
+  const {type, place, note, accident, towards, people, withMember, withCar} = draft
   const additions = {
     accident,
     towards,
