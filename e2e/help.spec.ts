@@ -100,7 +100,7 @@ test('check 2: with location denied there is an explanation, Call and a manual f
 }) => {
   await context.grantPermissions([])
   await page.goto('/help')
-  await expect(page.getByText(/potrebna da bi vas pomoć našla/i)).toBeVisible()
+  await expect(page.getByText(/da bi vas pomoć našla/i)).toBeVisible()
   await expect(shown(page, 'help-call')).toBeVisible()
   await shown(page, 'help-manual-location').fill('E-75, kod Aleksinca')
   await expectAccessible(page)

@@ -14,7 +14,7 @@ test('with no fix, "Where are you?" is in view, and its words survive a reload',
   await context.grantPermissions([])
   await page.goto('/help')
   await expect(shown(page, 'location-blocked').or(shown(page, 'location-denied'))).toBeVisible()
-  await expectInView(page, 'help-manual-location', 'help-type-breakdown')
+  await expectInView(page, 'help-manual-location', 'help-type-advice')
   await shown(page, 'help-manual-location').fill('Đerdap')
   await page.reload()
   await expect(shown(page, 'help-sms-text')).toHaveText('HELP BREAKDOWN LOC Djerdap')
@@ -26,7 +26,7 @@ test.describe('with location allowed', () => {
   test('a weak fix leaves the field and the kinds of help in view', async ({page, context}) => {
     await context.setGeolocation({...BELGRADE, accuracy: 900})
     await page.goto('/help')
-    await expectInView(page, 'location-weak', 'help-manual-location', 'help-type-breakdown')
+    await expectInView(page, 'location-weak', 'help-manual-location', 'help-type-advice')
   })
 
   test('in Thessaloniki, Accident brings 112 to the top', async ({page, context}) => {

@@ -31,7 +31,7 @@ test('check 1: on a fresh install, Towing and Send open the composer with the nu
 test('check 2: with location denied there is an explanation, Call and a manual field, and Send works', async () => {
   gps.choice = 'denied'
   await launch('help')
-  expect(await screen.findByText(/potrebna.* da bi vas pomoć našla/i)).toBeVisible()
+  expect(await screen.findByText(/da bi vas pomoć našla/i)).toBeVisible()
   expect(screen.getByTestId('help-call')).toBeEnabled()
   await type('help-manual-location', 'Код Ниша')
   await tap('help-send')

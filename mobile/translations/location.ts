@@ -5,7 +5,6 @@ export const location = defineTexts({
   searchingAdvice: {sr: 'Не морате да чекате.', en: 'No need to wait.'},
   good: {sr: 'Ваша локација', en: 'Your location'},
   weak: {sr: 'Слаб GPS сигнал', en: 'Weak GPS signal'},
-  weakAdvice: {sr: 'Опишите и речима где сте.', en: 'Say where you are as well.'},
   stale: {sr: 'Локација од пре {{age}}', en: 'Location from {{age}} ago'},
   staleThen: {sr: 'Локација је била стара {{age}}', en: 'Location was {{age}} old'},
   staleAdvice: {
@@ -46,8 +45,8 @@ export const location = defineTexts({
   },
   blocked: {sr: 'Приступ локацији је блокиран', en: 'Location is blocked'},
   blockedAdvice: {
-    sr: 'Локација је потребна да би вас помоћ нашла. Дозволите је у подешавањима или опишите где сте.',
-    en: 'Help needs your location to find you. Allow it in Settings, or say where you are.',
+    sr: 'Да би вас помоћ нашла, дозволите га у подешавањима или опишите где сте.',
+    en: 'Help needs it to find you. Allow it in Settings, or say where you are.',
   },
   noFix: {sr: 'Нема GPS сигнала', en: 'No GPS signal'},
   noFixAdvice: {

@@ -47,7 +47,7 @@ export const LocationCard = memo(function LocationCard(props: LocationProps): Re
     <Card
       stripe={tone}
       testID={`location-${state}`}
-      style={{paddingVertical: SPACE.sm + 2, gap: SPACE.xs}}
+      style={{paddingVertical: SPACE.sm, gap: SPACE.xs}}
     >
       <Inline spread wrap style={{minHeight: 24, rowGap: 0}}>
         <Text variant="smallStrong" ink={tone === 'caution' ? tone : 'soft'} aria-live="polite">
@@ -72,7 +72,7 @@ export const LocationCard = memo(function LocationCard(props: LocationProps): Re
               {whereabouts}
             </Text>
           )}
-          {state !== 'good' && (
+          {state !== 'good' && state !== 'weak' && (
             <Text variant="small" ink="soft">
               {t(`location.${state}Advice`)}
             </Text>
