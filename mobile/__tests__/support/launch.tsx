@@ -1,6 +1,7 @@
-import {act, cleanupAsync, fireEvent, render, screen} from '@testing-library/react-native'
+import {act, cleanupAsync, fireEvent, render, screen, waitFor} from '@testing-library/react-native'
 
 import {App} from '@/app/App'
+import {Afterwards} from '@/components/ui/Afterwards'
 import {queryClient} from '@/lib/api/queryClient'
 
 import {composer} from './phone/composer'
@@ -26,6 +27,8 @@ export async function launch(path = '') {
   system.startWith(`roadside://${path}`)
   render(<App />)
   await screen.findAllByRole('heading')
+  const isWaiting = ({children}) => children.length === 0
+  await waitFor(() => expect(screen.UNSAFE_queryAllByType(Afterwards).some(isWaiting)).toBe(false))
 }
 
 export async function tap(target) {

@@ -8,6 +8,7 @@ import {MembershipChip} from '@/components/home/MembershipChip'
 import {NowCards} from '@/components/home/NowCards'
 import {OnTheRoad} from '@/components/home/OnTheRoad'
 import {Tiles} from '@/components/home/Tiles'
+import {Afterwards} from '@/components/ui/Afterwards'
 import {Screen} from '@/components/ui/Screen'
 import {useCallCenter} from '@/hooks/help/useCallCenter'
 import {useHome} from '@/hooks/home/useHome'
@@ -31,8 +32,10 @@ export function HomeScreen(): ReactElement {
       {isCramped && <View style={{marginVertical: -SPACE.md}}>{chip}</View>}
       <NowCards cards={home.cards} center={center} />
       <Tiles home={home} />
-      {pins.length > 0 && <LaterPinned home={home} pins={pins} />}
-      <OnTheRoad home={home} />
+      <Afterwards>
+        {pins.length > 0 && <LaterPinned home={home} pins={pins} />}
+        <OnTheRoad home={home} />
+      </Afterwards>
     </Screen>
   )
 }

@@ -2,6 +2,7 @@ import {memo, useCallback, useMemo, useRef, type ReactElement} from 'react'
 import {StyleSheet, View} from 'react-native'
 import {Gesture, GestureDetector, GestureHandlerRootView} from 'react-native-gesture-handler'
 
+import {Afterwards} from '@/components/ui/Afterwards'
 import {Touchable} from '@/components/ui/Touchable'
 import {useResource} from '@/hooks/useResource'
 import {ROADS} from '@/lib/api/resources'
@@ -52,7 +53,9 @@ export function OutlineMap({viewport, size, markers, onMove}: SurfaceProps): Rea
       <GestureDetector gesture={gesture}>
         <View ref={surface} collapsable={false} style={styles.surface} testID="outline-map">
           <Land viewport={viewport} size={size} patch={patch} roads={paths} />
-          <MapLabels viewport={viewport} size={size} markers={markers} signs={signs} />
+          <Afterwards>
+            <MapLabels viewport={viewport} size={size} markers={markers} signs={signs} />
+          </Afterwards>
           {markers.map((marker) => {
             const {x, y} = onScreen(project(marker), viewport, size)
             return (

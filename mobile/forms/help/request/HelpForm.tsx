@@ -12,6 +12,7 @@ import {LocationCard} from '@/components/help/LocationCard'
 import {MessagePreview} from '@/components/help/MessagePreview'
 import {ReadAloud} from '@/components/help/ReadAloud'
 import {SendByHand, type ByHandReason} from '@/components/sms/SendByHand'
+import {Afterwards} from '@/components/ui/Afterwards'
 import {Badge} from '@/components/ui/Badge'
 import {Button} from '@/components/ui/Button'
 import {Screen} from '@/components/ui/Screen'
@@ -141,30 +142,32 @@ export function HelpForm({headerAccessory, onSent}: Props): ReactElement {
           <AccidentChecklist plate={details.plate} />
         </Stack>
       )}
-      <PlatePicker ref={picker} plate={details.plate} onChange={choosePlate} lenient />
-      <NoteField form={form} room={message.noteRoom} />
-      <DirectionChoice control={control} fix={details.fix} />
-      <PeopleChoice control={control} />
-      <MessagePreview number={numbers.smsNumber} message={message}>
-        <KnownFacts control={control} member={known.member} car={known.car} />
-      </MessagePreview>
-      {!isAccident && <EmergencyNumbers territory={territory} />}
-      {!isQuestionRecent && question}
-      <Text variant="small" ink="soft" centered selectable>
-        {t('help.centerPhone', {number: center.phoneNumber})}
-      </Text>
-      {center.abroadNumber && (
-        <Button
-          label={t('help.fromAbroad', {number: center.abroadNumber})}
-          look="plain"
-          compact
-          onPress={() => onCall(center.abroadNumber)}
-          testID="help-call-abroad"
-        />
-      )}
-      <Text variant="caption" ink="faint" centered>
-        {t('location.credit')}
-      </Text>
+      <Afterwards>
+        <PlatePicker ref={picker} plate={details.plate} onChange={choosePlate} lenient />
+        <NoteField form={form} room={message.noteRoom} />
+        <DirectionChoice control={control} fix={details.fix} />
+        <PeopleChoice control={control} />
+        <MessagePreview number={numbers.smsNumber} message={message}>
+          <KnownFacts control={control} member={known.member} car={known.car} />
+        </MessagePreview>
+        {!isAccident && <EmergencyNumbers territory={territory} />}
+        {!isQuestionRecent && question}
+        <Text variant="small" ink="soft" centered selectable>
+          {t('help.centerPhone', {number: center.phoneNumber})}
+        </Text>
+        {center.abroadNumber && (
+          <Button
+            label={t('help.fromAbroad', {number: center.abroadNumber})}
+            look="plain"
+            compact
+            onPress={() => onCall(center.abroadNumber)}
+            testID="help-call-abroad"
+          />
+        )}
+        <Text variant="caption" ink="faint" centered>
+          {t('location.credit')}
+        </Text>
+      </Afterwards>
     </Screen>
   )
 }
