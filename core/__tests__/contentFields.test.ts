@@ -5,7 +5,7 @@ import {chargingHours, describeHours} from '../src/content/fields/chargingHours'
 import {Refusal} from '../src/content/fields/field'
 import {formFieldsOf} from '../src/content/fields/input'
 import {fee, latitude, longitude, minutes} from '../src/content/fields/numbers'
-import {line} from '../src/content/fields/texts'
+import {fewLines, line} from '../src/content/fields/texts'
 import {documents} from '../src/content/kinds/documents'
 
 const wait = minutes(0, 10_080)
@@ -69,9 +69,13 @@ test.each([`44°61'`, `44°48'36"S`, `20°27'36"E`])('the latitude %s is refused
   expect(latitude.read(written)).toBeInstanceOf(Refusal)
 )
 
-test.each(['A\u0007', 'A\u001b[31m', '\u202eA'])('the title %j is refused', (title) =>
-  expect(line.read(title)).toBeInstanceOf(Refusal)
+test.each(['A\u0007', 'A\u001b[31m', '\u202eA', 'A\nB', 'A\tB'])(
+  'the title %j is refused',
+  (title) => expect(line.read(title)).toBeInstanceOf(Refusal)
 )
+
+test('opening hours may take two lines', () =>
+  expect(fewLines.read('pon\t8-16\r\nsub\t8-12')).toEqual({sr: 'pon\t8-16\nsub\t8-12'}))
 
 test('a form can be built from a catalogue, down into its lists', () => {
   expect(formFieldsOf(documents.stored)).toMatchObject({

@@ -11,6 +11,7 @@ import {
   removeItems,
   setFields,
 } from '../../src/catalogues/edits'
+import {exportCsv} from '../../src/catalogues/exportFile'
 import {readHistory, undoChange} from '../../src/catalogues/history'
 import {KEPT_HISTORY} from '../../src/catalogues/pruneHistory'
 import {readRows} from '../../src/catalogues/store'
@@ -88,6 +89,49 @@ test('undo refuses, whole, once a row has changed again', async () => {
   await save(await row('b'), {title: 'B3'})
   await expect(undoChange(db, id, by('ana'))).rejects.toMatchObject(problem('changed-since'))
   expect((await row('a')).fields.title).toEqual({sr: 'A2'})
+})
+
+test('undo takes back a wait that was since confirmed, and keeps what others did to other fields', async () => {
+  const {waitCarAt} = (await row('a')).fields
+  await save(await row('a'), {waitCarMin: 400, title: 'Slip'})
+  const [{id}] = await history()
+  app.clock.advance(MINUTE_MS)
+  await update('road-events', [{id: 'a', waitCarMin: 400, waitTruckMin: 90}])
+
+  await undoChange(db, id, by('ana'))
+  const {fields} = await row('a')
+  expect(fields).toMatchObject({title: {sr: 'A'}, waitCarMin: 40, waitCarAt, waitTruckMin: 90})
+  expect(fields.waitTruckAt).not.toBe(waitCarAt)
+})
+
+test('undo refuses to leave a row that breaks a rule, or to remove one that was edited', async () => {
+  await save(await row('b'), {kind: 'border'})
+  await addItem(db, roadEvents, {...(await row('a')).fields, id: 'd'}, by('ana'))
+  const changes = await history()
+  await update(
+    'road-events',
+    ['b', 'd'].map((id) => ({id, waitCarMin: 5}))
+  )
+  for (const {id} of changes) {
+    await expect(undoChange(db, id, by('ana'))).rejects.toMatchObject(problem('changed-since'))
+  }
+})
+
+test('a person’s confirmation of a wait is recorded, and can be taken back', async () => {
+  const seen = await row('a')
+  await setFields(db, roadEvents, [{...seen, fields: {waitCarMin: 40}}], by('ana'))
+  expect(await history()).toMatchObject([{author: {name: 'ana'}, changed: 1}])
+  await undoLast()
+  expect(await row('a')).toEqual(seen)
+})
+
+test('a title stored with a line break stops neither a feed nor its own export', async () => {
+  await db.execute(sql`update catalogue_items
+    set item = jsonb_set(item, '{title,sr}', to_jsonb(E'Horgoš\\nizlaz'::text)) where id = 'a'`)
+  const file = await exportCsv(db, roadEvents)
+  expect((await update('road-events', [{id: 'a', waitCarMin: 5}])).status).toBe(200)
+  expect((await replace('road-events', file)).status).toBe(200)
+  expect((await row('a')).fields).toMatchObject({title: {sr: 'Horgoš izlaz'}, waitCarMin: 5})
 })
 
 test('two editors keep each other’s fields, and the second to change one field is stopped', async () => {

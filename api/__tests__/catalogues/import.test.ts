@@ -166,7 +166,7 @@ test('any text survives an export, in which no cell starts a formula', async () 
   const texts = fc.sample(fc.string({unit, minLength: 1, maxLength: 8}), {seed: 7, numRuns: 1500})
   const items = texts
     .filter((text) => text.trim())
-    .map((title, id) => ({id, title, linkUrl: 'https://example.com'}))
+    .map((body, id) => ({id, title: 'Oglas', body, linkUrl: 'https://example.com'}))
   await replace('ads', items)
 
   const file = await exportCsv(app.db, ads)

@@ -1,9 +1,12 @@
 // version-1.json holds the rows of a database in the first format, and what the API answered from
 // them. Every later release must give the same answers.
+import {CATALOGUES} from '@roadside/core/content/registry'
 import {readMigrationFiles} from 'drizzle-orm/migrator'
 import {sql} from 'drizzle-orm'
 import {expect, test} from 'vitest'
 
+import {exportJson} from '../../src/catalogues/exportFile'
+import {importFile} from '../../src/catalogues/importFile'
 import {migrate} from '../../src/db/migrate'
 import {packagedPath} from '../../src/paths'
 import {appForFile} from '../support/app'
@@ -47,6 +50,19 @@ test('the sample has rows in every table of the first format', () => {
 
 test.each(Object.entries(sample.answers))('%s answers as it did', async (path, answer) => {
   expect((await member.get(path)).body).toMatchObject(answer)
+})
+
+const stocked = CATALOGUES.filter(({name}) =>
+  sample.tables.catalogue_items.some(({catalogue}) => catalogue === name)
+)
+test.each(stocked)('importing $name as it was stored changes nothing', async (catalogue) => {
+  const rows = JSON.parse(await exportJson(app.db, catalogue))
+  const unmarked = rows.map((row) => ({...row, exportMark: undefined}))
+  const options = {author: {kind: 'import', name: null}, now: app.services.now(), dryRun: true}
+  for (const file of [rows, unmarked]) {
+    const report = await importFile(app.db, catalogue, Buffer.from(JSON.stringify(file)), options)
+    expect(report).toMatchObject({preview: [], unchanged: rows.length})
+  }
 })
 
 test('the waiting mail is sent', async () => {

@@ -1,15 +1,15 @@
-import {isDeepStrictEqual} from 'node:util'
-
 import type {Author, Change, ItemChange} from '@roadside/core/content/changes'
 import type {Catalogue, Item} from '@roadside/core/content/definition'
 import {CATALOGUES} from '@roadside/core/content/registry'
+import {WAIT_TIMES} from '@roadside/core/content/roads/waitTimes'
 import {and, desc, eq, gt, inArray, type SQL} from 'drizzle-orm'
+import * as z from 'zod/mini'
 
 import type {Db} from '../db/database'
 import {notFound, problem} from '../http/problem'
 import {readRowsById} from './store'
 import {changedItems, contentChanges} from './tables'
-import {fieldsOf} from './versions'
+import {differingFields, fieldsOf} from './versions'
 import {changeCatalogue, type Signature} from './writer'
 
 const ITEMS_SHOWN = 40
@@ -98,8 +98,33 @@ export async function readHistory(
 }
 
 /**
+ * The item as it was before a change, but for the fields that others have changed since. Undefined
+ * if they changed what it had changed. A reading that was only confirmed has not changed.
+ */
+function withoutChange(
+  catalogue: Catalogue,
+  [before, after, current]: (Item | null)[]
+): Item | null | undefined {
+  if (!after || !current) return after === current ? before : undefined
+  const since = differingFields(after, current)
+  const own = before ? differingFields(before, after) : since
+  if (since.some((field) => own.includes(field) && !WAIT_TIMES[field])) return undefined
+  if (!before) return null
+
+  const kept = since.filter((field) => !own.includes(WAIT_TIMES[field] ?? field))
+  const item = {
+    ...before,
+    ...Object.fromEntries(kept.map((field) => [field, Object(current)[field]])),
+  }
+  // Each change kept to the rules between fields, but what is left of the two may not.
+  return kept.length === 0 || z.safeParse(catalogue.stored, fieldsOf(catalogue, item)).success
+    ? item
+    : undefined
+}
+
+/**
  * Puts every item of the change back, in its old place and with its old time, as a new change. If
- * one of them is no longer as the change left it, nothing is undone.
+ * that cannot be done for one of them, nothing is undone.
  */
 export async function undoChange(db: Db, changeId: number, by: Signature): Promise<void> {
   const isTheChange = eq(contentChanges.id, changeId)
@@ -129,12 +154,13 @@ export async function undoChange(db: Db, changeId: number, by: Signature): Promi
         )
         for (const {itemId, before, positionBefore, updatedAtBefore, after} of items) {
           const current = stored.get(itemId)
-          if (!isDeepStrictEqual(current?.item ?? null, after))
-            throw changedSince({members: {itemId}})
-          if (positionBefore === null || updatedAtBefore === null) writer.remove(itemId)
+          const states = [before, after, current?.item ?? null] as (Item | null)[]
+          const item = withoutChange(catalogue, states)
+          if (item === undefined) throw changedSince({members: {itemId}})
+          if (!item || positionBefore === null || updatedAtBefore === null) writer.remove(itemId)
           else {
             const row = {position: positionBefore, sample: false, updatedAt: updatedAtBefore}
-            writer.put({item: before as Item, ...row}, current)
+            writer.put({item, ...row}, current)
           }
           lastId = itemId
         }

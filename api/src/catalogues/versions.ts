@@ -1,4 +1,5 @@
 import {hash} from 'node:crypto'
+import {isDeepStrictEqual} from 'node:util'
 
 import type {Fields} from '@roadside/core/content/changes'
 import type {Catalogue, Item} from '@roadside/core/content/definition'
@@ -68,6 +69,12 @@ export function conflictsWith(
     return success && !agree && !heldIn(version, field, stored)
   })
 }
+
+/** A row stored before an optional field existed lacks its key, which is the same as a blank. */
+export const differingFields = (a: Item, b: Item): string[] =>
+  Object.keys({...a, ...b}).filter(
+    (field) => !isDeepStrictEqual(Object(a)[field] ?? null, Object(b)[field] ?? null)
+  )
 
 /** Field by field, so that an item which a rule between fields would now refuse can still be mended. */
 export const fieldsOf = ({stored}: Catalogue, item: Item): Fields =>

@@ -9,6 +9,7 @@ import {tooManyRows} from '../files/limits'
 import {pruneHistory} from './pruneHistory'
 import {applyEdit, MAX_ITEMS, readExtent, withCatalogueLocked, type Extent, type Row} from './store'
 import {contentChanges} from './tables'
+import {differingFields} from './versions'
 
 export interface Signature {
   author: Author
@@ -32,12 +33,6 @@ interface Draft {
 
 export type Outcome = 'added' | 'changed' | 'unchanged'
 
-/** A row stored before an optional field existed lacks its key, which is the same as a blank. */
-const sayTheSame = (a: Item, b: Item): boolean =>
-  Object.keys({...a, ...b}).every((field) =>
-    isDeepStrictEqual(Object(a)[field] ?? null, Object(b)[field] ?? null)
-  )
-
 /** The one way in which content changes: it gathers rows, and saves them with their history. */
 export class Writer {
   private readonly counts = {added: 0, changed: 0, removed: 0}
@@ -57,10 +52,11 @@ export class Writer {
   }
 
   save({item: given, old, named = [], position}: Draft): {outcome: Outcome; item: Item} {
-    const {now} = this.occasion
+    const {now, author} = this.occasion
     const item = this.catalogue.settle?.(given, {old, named, now}) ?? given
-    // Repeating a wait confirms it: that moves its time, and is no change to report or undo.
-    const isSame = old && [given, item].some((each) => sayTheSame(old.item, each))
+    // Repeating a wait moves its time. That is a change when a person does it; a feed does it all day.
+    const forms = author.kind === 'staff' && named.length > 0 ? [item] : [given, item]
+    const isSame = old && forms.some((each) => differingFields(old.item, each).length === 0)
     const row = {
       item,
       position: position ?? old?.position ?? this.nextPosition++,

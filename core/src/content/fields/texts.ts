@@ -29,23 +29,25 @@ const LOST_LETTERS = cellRefusal('texts.lostLetters', {
   en: 'Letters were replaced by question marks. Save the sheet again, as "CSV UTF-8".',
 })
 const CONTROL_CHARACTER = cellRefusal('texts.controlCharacter', {
-  sr: 'Текст садржи невидљив управљачки знак. Откуцајте га поново.',
-  en: 'The text holds an invisible control character. Type it again.',
+  sr: 'Текст садржи управљачки знак, као што је нови ред или табулатор у наслову. Откуцајте га поново.',
+  en: 'The text holds a control character, such as a line break or a tab in a title. Type it again.',
 })
-// Tabs and line breaks are ordinary in a cell. The last ranges turn the direction of writing.
-const CONTROL = /(?![\t\n])[\p{Cc}\u202a-\u202e\u2066-\u2069]/u
+// The last ranges turn the direction of writing.
+const CONTROLS = /[\p{Cc}\u202a-\u202e\u2066-\u2069]/gu
 // What is left of a Cyrillic word once a spreadsheet has saved it in a Western code page.
 const LOST_WORD = /\ufffd|(^|\s)\?{3}/
 
 function textOf(maxLength: number, multiline: boolean): FieldFormat<Text> {
   const wording = typedText(maxLength)
+  const withoutControls = (text: string): string =>
+    text.replace(CONTROLS, (sign) => (multiline && '\t\n'.includes(sign) ? sign : ' '))
 
   function readWording(value: unknown): string | Refusal {
     if (isBlank(value)) return ''
     if (typeof value !== 'string') return NOT_TEXT
     if (LOST_WORD.test(value)) return LOST_LETTERS
     const {data, error} = wording.safeParse(value.replace(/\r\n?/g, '\n').normalize('NFC'))
-    if (data && CONTROL.test(data)) return CONTROL_CHARACTER
+    if (data && withoutControls(data) !== data) return CONTROL_CHARACTER
     return data ?? new Refusal(error?.issues[0]?.message ?? NOT_TEXT.message)
   }
 
@@ -60,9 +62,12 @@ function textOf(maxLength: number, multiline: boolean): FieldFormat<Text> {
       if (!sr) return new Refusal((en ? ONLY_ENGLISH : MISSING).message, 'sr')
       return en ? {sr, en} : {sr}
     },
+    // A stored text may predate the rule, and must not keep its row from being saved or exported.
+    write: ({sr, en}) => ({sr: withoutControls(sr), ...(en && {en: withoutControls(en)})}),
   }
 }
 
 export const line = textOf(200, false)
+export const fewLines = textOf(200, true)
 export const paragraph = textOf(2000, true)
 export const article = textOf(20_000, true)

@@ -3,14 +3,14 @@ import type * as z from 'zod/mini'
 import {adSchema, type Ad} from '../../contract/ads'
 import type {Catalogue} from '../definition'
 import {optional, record, required} from '../fields/field'
-import {line, say} from '../fields/texts'
+import {fewLines, line, say} from '../fields/texts'
 import {endsAfterStart, validity} from '../fields/validity'
 import {httpsLink, identifier} from '../fields/words'
 
 const stored = record({
   id: required(identifier),
   title: required(line),
-  body: optional(line),
+  body: optional(fewLines),
   linkUrl: required(httpsLink),
   ...validity,
 }).check(endsAfterStart)

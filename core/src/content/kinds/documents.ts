@@ -5,15 +5,15 @@ import {toDinars} from '../../money'
 import type {Catalogue} from '../definition'
 import {listOf, optional, record, required} from '../fields/field'
 import {fee, latitude, longitude} from '../fields/numbers'
-import {article, line, paragraph, say} from '../fields/texts'
+import {article, fewLines, line, paragraph, say} from '../fields/texts'
 import {identifier} from '../fields/words'
 
 const office = record({
   name: required(line),
-  address: optional(line),
+  address: optional(fewLines),
   lat: required(latitude),
   lon: required(longitude),
-  hours: optional(line),
+  hours: optional(fewLines),
 })
 
 const stored = record({

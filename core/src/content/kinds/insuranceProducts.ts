@@ -12,11 +12,15 @@ import type {Catalogue} from '../definition'
 import {dayCount} from '../fields/days'
 import {listOf, optional, record, required} from '../fields/field'
 import {price} from '../fields/numbers'
-import {article, line, paragraph, say} from '../fields/texts'
+import {article, fewLines, line, paragraph, say} from '../fields/texts'
 import {identifier, oneOf} from '../fields/words'
 import {coverOf, termsVersionOf} from '../soldCover'
 
-const tier = record({name: required(line), description: optional(line), priceRsd: required(price)})
+const tier = record({
+  name: required(line),
+  description: optional(fewLines),
+  priceRsd: required(price),
+})
 
 /** A purchase names its tier in the buyer's language, so no name may fit two tiers. */
 function haveDistinctNames(tiers: z.output<typeof tier>[]): boolean {

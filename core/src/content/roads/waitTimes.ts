@@ -7,7 +7,11 @@ interface Waits {
   waitTruckAt: string | null
 }
 
-const WAIT_NAMES: string[] = Object.values(WAIT_FIELDS).flatMap(({minutes, at}) => [minutes, at])
+/** The fields that only say when a wait was read, each with the field of its figure. */
+export const WAIT_TIMES = Object.fromEntries(
+  Object.values(WAIT_FIELDS).map(({minutes, at}) => [at, minutes])
+)
+const WAIT_NAMES: string[] = Object.entries(WAIT_TIMES).flat()
 
 // The database returns a text's two languages in its own order.
 const spelt = (value: unknown): string => JSON.stringify(value ?? null, ['sr', 'en'])

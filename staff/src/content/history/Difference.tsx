@@ -1,6 +1,6 @@
 import {Box} from '@mui/material'
 import type {Fields, ItemChange} from '@roadside/core/content/changes'
-import {WAIT_FIELDS} from '@roadside/core/roads/waits'
+import {WAIT_TIMES} from '@roadside/core/content/roads/waitTimes'
 import type {ReactElement} from 'react'
 
 import {showCount} from '../../lib/format'
@@ -26,8 +26,6 @@ export function Counts(counts: Record<keyof typeof OUTCOMES, number>): ReactElem
     })
 }
 
-/** They change with every reading, and say what the change's own time says. */
-const READING_TIMES: string[] = Object.values(WAIT_FIELDS).map(({at}) => at)
 const SHOWN_LENGTH = 300
 
 /** Of two long texts, the stretch in which they start to differ. */
@@ -77,10 +75,9 @@ export function ItemDifference({
   change: ItemChange
 }): ReactElement {
   const {before, after} = change
+  // A reading's time says what the change's own time says.
   const names = Object.keys(catalogue.form).filter(
-    (name) =>
-      !READING_TIMES.includes(name) &&
-      JSON.stringify(before?.[name]) !== JSON.stringify(after?.[name])
+    (name) => !WAIT_TIMES[name] && JSON.stringify(before?.[name]) !== JSON.stringify(after?.[name])
   )
   return (
     <>

@@ -8,6 +8,7 @@ import {showMoment} from '../../lib/format'
 import {say} from '../../lib/language'
 import {SECTION_TITLES} from '../../lib/titles'
 import {useAction} from '../../lib/useAction'
+import {ConfirmButton} from '../../ui/ConfirmButton'
 import {Line, Page, Row, Soft} from '../../ui/Page'
 import {ChoiceFilter, PagedList} from '../../ui/PagedList'
 import {catalogueNamed, SHOWN_CATALOGUES} from '../catalogue'
@@ -31,6 +32,10 @@ const TEXT = {
   empty: {sr: 'Још ништа није мењано.', en: 'Nothing has been changed yet.'},
   undo: {sr: 'Поништи', en: 'Undo'},
   undoAll: {sr: 'Поништи све', en: 'Undo all'},
+  undoAllMeans: {
+    sr: 'Све ставке ове измене одмах се враћају на старо, а оне које је додала нестају из апликације.',
+    en: 'Every item of this change goes back at once, and those that it added leave the app.',
+  },
   undone: {sr: 'Измена је поништена.', en: 'The change is undone.'},
   more: {sr: 'Прикажи још', en: 'Show more'},
 }
@@ -42,9 +47,17 @@ function ChangeLine({change}: {change: Change}): ReactElement {
   const [isOpen, setOpen] = useState(false)
   const undo = useAction(() => call('POST', '/history/undo', {id}), TEXT.undone)
   const isOfMany = added + changed + removed > 1
-  const undoButton = (
+  // One click on an import's line could empty the map.
+  const undoButton = isOfMany ? (
+    <ConfirmButton
+      label={TEXT.undoAll}
+      subject={say(catalogue.title)}
+      consequence={TEXT.undoAllMeans}
+      act={() => undo.mutateAsync()}
+    />
+  ) : (
     <Button size="small" variant="outlined" loading={undo.isPending} onClick={() => undo.mutate()}>
-      {say(isOfMany ? TEXT.undoAll : TEXT.undo)}
+      {say(TEXT.undo)}
     </Button>
   )
   return (
