@@ -70,14 +70,14 @@ test('repeating a wait renews it', async () => {
 test('an upload removes only what its preview showed', async () => {
   const staff = await newStaff(app)
   const file = Buffer.from(JSON.stringify([{id: 'only', kind: 'toll', title: 'Врчин', ...PLACE}]))
-  const upload = (options: object) =>
-    staff.post(`${EVENTS}/file`, {file: file.toString('base64'), update: false, ...options})
-  const {removed} = (await upload({dryRun: true, remove: []})).body
+  const upload = (approval = '') =>
+    staff.post(`${EVENTS}/file?mode=replace${approval && `&approval=${approval}`}`, file)
+  const {removed, approval} = (await upload()).body
   expect(await servedIds()).toEqual(expect.arrayContaining(removed))
 
   await add(staff, {id: 'meanwhile'})
-  expect((await upload({dryRun: false, remove: removed})).status).toBe(422)
-  expect((await upload({dryRun: false, remove: [...removed, 'meanwhile']})).status).toBe(200)
+  expect((await upload(approval)).body.type).toBe('/problems/preview-outdated')
+  expect((await upload((await upload()).body.approval)).status).toBe(200)
   expect(await servedIds()).toEqual(['only'])
 })
 

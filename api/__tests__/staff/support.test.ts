@@ -125,3 +125,13 @@ test('a card is shown, linked to one account only, and unlinked', async () => {
     activity: [{action: 'unlinkCard', detail: '0054321'}, {action: 'linkCard'}],
   })
 })
+
+test('a member of the register who has no account is found by number', async () => {
+  const card = {memberNumber: '0077/12', name: 'Mira Ilić', tier: 'plus', validTo: '2028-01-31'}
+  await shop.db.insert(memberRegister).values({...card, email: 'mira@example.org'})
+  expect(await search('0077 / 12')).toEqual({
+    buyers: [],
+    hasMore: false,
+    unlinkedCard: {...card, birthDate: null},
+  })
+})

@@ -28,8 +28,8 @@ const PREVIEWED_ITEMS = 200
 export interface ImportOptions extends Signature {
   /** Changes only the rows and fields that the file names, where the default replaces everything. */
   update?: boolean
-  /** Allows a replacing import to remove rows: any, or only these, such as a preview has shown. */
-  remove?: boolean | string[]
+  /** Allows a replacing import to remove rows: any, or only a list that the function accepts. */
+  remove?: boolean | ((ids: string[]) => boolean)
   dryRun?: boolean
   onProgress?: (row: number) => void
 }
@@ -157,10 +157,10 @@ class Import {
         report.removed.slice(0, PREVIEWED_ITEMS)
       )
       for (const [id, {item}] of shown) this.preview(id, item)
-    } else if (options.remove !== true) {
-      const allowed = new Set(options.remove || [])
-      const others = report.removed.filter((id) => !allowed.has(id))
-      if (others.length > 0) throw new RefusedFile([wouldRemove(others)])
+    } else if (report.removed.length > 0) {
+      const {remove} = options
+      const isAllowed = typeof remove === 'function' ? remove(report.removed) : remove
+      if (!isAllowed) throw new RefusedFile([wouldRemove(report.removed)])
     }
     for await (const ids of inBatches(report.removed)) {
       for (const id of ids) writer.remove(id)

@@ -2,18 +2,14 @@ import {timingSafeEqual} from 'node:crypto'
 
 import {reportSchema} from '@roadside/core/content/changes'
 import {CATALOGUES} from '@roadside/core/content/registry'
-import type {FastifyRequest} from 'fastify'
 import * as z from 'zod/mini'
 
 import {bearerToken} from '../accounts/guard'
 import {hashToken} from '../accounts/tokens'
+import {acceptUploads, withUpload} from '../files/upload'
 import type {Api} from '../http/api'
-import {languageOf} from '../http/language'
-import {problem, tooLarge} from '../http/problem'
+import {problem} from '../http/problem'
 import type {Services} from '../services'
-import {throwAsProblem} from '../files/problem'
-import {MAX_FILE_BYTES} from '../files/limits'
-import {withWholeFile} from '../files/wholeFile'
 import {importFile} from './importFile'
 import type {SnapshotCache} from './snapshotCache'
 
@@ -35,16 +31,6 @@ const METHODS = [
   },
 ] as const
 
-async function withUpload<Result>(
-  {raw, headers}: FastifyRequest,
-  use: (bytes: Uint8Array) => Promise<Result>
-): Promise<Result> {
-  const refuse = (): Error => tooLarge({headers: {connection: 'close'}})
-  if (Number(headers['content-length']) > MAX_FILE_BYTES) throw refuse()
-  // The connection must outlive a refusal, to carry it.
-  return withWholeFile(raw.iterator({destroyOnReturn: false}), refuse, use)
-}
-
 /** The import of the command line, over HTTP. Without a staff token these routes do not exist. */
 export function addStaffRoutes(
   api: Api,
@@ -59,8 +45,7 @@ export function addStaffRoutes(
   api.addHook('onRequest', async (request) => {
     if (!timingSafeEqual(digest(bearerToken(request)), expected)) throw notStaff()
   })
-  api.removeAllContentTypeParsers()
-  api.addContentTypeParser('*', (_request, _unread, done) => done(null))
+  acceptUploads(api)
 
   for (const catalogue of CATALOGUES) {
     for (const {method, update, summary} of METHODS) {
@@ -78,7 +63,7 @@ export function addStaffRoutes(
               author: {kind: 'feed', name: null},
               now: now(),
             })
-          ).catch(throwAsProblem(languageOf(request)))
+          )
           await snapshots.refresh()
           return report
         },

@@ -13,12 +13,12 @@ import {
   Stack,
 } from '@mui/material'
 import type {Report} from '@roadside/core/content/changes'
-import type {Upload} from '@roadside/core/contract/staff/content'
+import type {UploadQuery, UploadReport} from '@roadside/core/contract/staff/content'
 import {skipToken, useQuery} from '@tanstack/react-query'
 import {useId, useState, type ReactElement} from 'react'
 import {useTranslate} from 'react-admin'
 
-import {ApiFailure, call} from '../lib/api'
+import {ApiFailure, call, withQuery} from '../lib/api'
 import {showCount} from '../lib/format'
 import {say} from '../lib/language'
 import {useAction} from '../lib/useAction'
@@ -49,15 +49,6 @@ const TEXT = {
   apply: {sr: 'Примени', en: 'Apply'},
   applyAndRemove: {sr: 'Примени и уклони', en: 'Apply and remove'},
   applied: {sr: 'Датотека је увезена.', en: 'The file is imported.'},
-}
-
-function inBase64(file: File): Promise<string> {
-  return new Promise((resolve, reject) => {
-    const reader = new FileReader()
-    reader.onload = () => resolve(String(reader.result).split(',')[1] ?? '')
-    reader.onerror = () => reject(reader.error)
-    reader.readAsDataURL(file)
-  })
 }
 
 function Refusals({error}: {error: Error}): ReactElement {
@@ -117,25 +108,27 @@ export function UploadDialog({onClose}: {onClose(): void}): ReactElement {
   const {name} = useCatalogue()
   const translate = useTranslate()
   const titleId = useId()
-  const [chosen, setChosen] = useState<{file: string; name: string; at: number}>()
-  const [update, setUpdate] = useState(true)
-  const send = (options: Pick<Upload, 'dryRun' | 'remove'>): Promise<Report> =>
-    call('POST', `/content/${name}/file`, {file: chosen?.file, update, ...options})
+  const [chosen, setChosen] = useState<{file: Blob; name: string; at: number}>()
+  const [mode, setMode] = useState<UploadQuery['mode']>('update')
+  const send = (approval?: string): Promise<UploadReport> =>
+    call('POST', withQuery(`/content/${name}/file`, {mode, approval}), chosen?.file)
   const {
     data: report,
     error,
     isFetching,
   } = useQuery({
-    queryKey: ['preview', chosen?.at, update],
-    queryFn: chosen ? () => send({dryRun: true, remove: []}) : skipToken,
+    queryKey: ['preview', chosen?.at, mode],
+    queryFn: chosen ? () => send() : skipToken,
     gcTime: 0,
   })
   const remove = report?.removed ?? []
-  const apply = useAction(() => send({dryRun: false, remove}).then(onClose), TEXT.applied)
+  const apply = useAction(() => send(report?.approval).then(onClose), TEXT.applied)
 
   async function choose(input: HTMLInputElement): Promise<void> {
     const file = input.files?.[0]
-    if (file) setChosen({file: await inBase64(file), name: file.name, at: Date.now()})
+    // A copy, so that what is applied is what was previewed, even if the file is saved again.
+    if (file)
+      setChosen({file: new Blob([await file.arrayBuffer()]), name: file.name, at: Date.now()})
     // Otherwise the same file, mended and chosen again, would not count as a change.
     input.value = ''
   }
@@ -167,9 +160,9 @@ export function UploadDialog({onClose}: {onClose(): void}): ReactElement {
               sx={{position: 'absolute', inset: 0, width: '100%', opacity: 0, cursor: 'pointer'}}
             />
           </Box>
-          <RadioGroup value={update} onChange={(_, value) => setUpdate(value === 'true')}>
-            <FormControlLabel value={true} control={<Radio />} label={say(TEXT.update)} />
-            <FormControlLabel value={false} control={<Radio />} label={say(TEXT.replace)} />
+          <RadioGroup value={mode} onChange={(_, value) => setMode(value as typeof mode)}>
+            <FormControlLabel value="update" control={<Radio />} label={say(TEXT.update)} />
+            <FormControlLabel value="replace" control={<Radio />} label={say(TEXT.replace)} />
           </RadioGroup>
           {isFetching && <Alert severity="info">{say(TEXT.checking)}</Alert>}
           {!isFetching && (error ? <Refusals error={error} /> : report && <Preview {...report} />)}

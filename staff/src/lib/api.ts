@@ -38,10 +38,12 @@ export async function call<Answer = void>(
   path: string,
   body?: object
 ): Promise<Answer> {
+  const isFile = body instanceof Blob
+  const type = isFile ? 'application/octet-stream' : 'application/json'
   const response = await fetch(staffUrl(path), {
     method,
-    headers: {'accept-language': language(), ...(body && {'content-type': 'application/json'})},
-    body: JSON.stringify(body),
+    headers: {'accept-language': language(), ...(body && {'content-type': type})},
+    body: isFile ? body : JSON.stringify(body),
   }).catch(() => {
     throw new ApiFailure(0)
   })

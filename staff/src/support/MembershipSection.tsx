@@ -10,16 +10,16 @@ import {showDay} from '../lib/format'
 import {say} from '../lib/language'
 import {useAction} from '../lib/useAction'
 import {ConfirmButton} from '../ui/ConfirmButton'
-import {Row, Section, Soft} from '../ui/Page'
+import {Row, Section} from '../ui/Page'
 import {FormDialog} from '../ui/SchemaForm'
 import {Code, Tag} from '../ui/Tag'
+import {CardHolder, UNTIL} from './CardHolder'
 
 const TEXT = {
   title: {sr: 'Чланство', en: 'Membership'},
   none: {sr: 'Није члан.', en: 'Not a member.'},
   active: {sr: 'Важи', en: 'Active'},
   expired: {sr: 'Истекло', en: 'Expired'},
-  until: {sr: 'до', en: 'until'},
   linked: {sr: 'Картица из регистра', en: 'Card from the register'},
   link: {sr: 'Повежи картицу', en: 'Link a card'},
   linkedNow: {sr: 'Картица је повезана.', en: 'The card is linked.'},
@@ -29,7 +29,6 @@ const TEXT = {
     sr: 'Повежите је само ако је купац особа из регистра.',
     en: 'Link it only if the buyer is the person in the register.',
   },
-  born: {sr: 'датум рођења', en: 'born'},
   unlink: {sr: 'Одвоји картицу', en: 'Unlink the card'},
   unlinkMeans: {
     sr: 'Налог губи чланство из регистра, а задржава оно што је плаћено у апликацији.',
@@ -70,11 +69,7 @@ function LinkCardButton({buyerId}: {buyerId: string}): ReactElement {
           send={() => link.mutateAsync()}
           onClose={() => setCard(undefined)}
         >
-          <b>{card.name}</b>
-          <Soft>
-            {choiceLabel(card.tier)} {say(TEXT.until)} {showDay(card.validTo)}
-            {card.birthDate && ` · ${say(TEXT.born)} ${showDay(card.birthDate)}`}
-          </Soft>
+          <CardHolder {...card} />
           <p>{say(TEXT.check)}</p>
         </FormDialog>
       )}
@@ -88,7 +83,7 @@ export function MembershipSection({buyer}: {buyer: Buyer}): ReactElement {
   const standing = membership && (
     <Row>
       <Code>{account?.memberNumber}</Code>
-      {choiceLabel(membership.tier)} {say(TEXT.until)} {showDay(membership.validTo)}
+      {choiceLabel(membership.tier)} {say(UNTIL)} {showDay(membership.validTo)}
       {membership.isActive ? (
         <Tag tone="good" {...TEXT.active} />
       ) : (

@@ -17,6 +17,7 @@ import {Line, Page, Soft} from '../ui/Page'
 import {SchemaForm, SubmitButton} from '../ui/SchemaForm'
 import {Code, Tag} from '../ui/Tag'
 import {BuyerPage, DELETED_ACCOUNT} from './BuyerPage'
+import {CardHolder} from './CardHolder'
 
 const FIELDS: Record<SearchedField, Bilingual> = {
   order: {sr: 'Наруџбина', en: 'Order'},
@@ -39,6 +40,7 @@ const TEXT = {
     sr: 'Нико није пронађен. Питајте за број наруџбине из потврде или за таблице.',
     en: 'No one was found. Ask for the order number on the receipt, or for the plate.',
   },
+  noAccount: {sr: 'У регистру, без налога', en: 'In the register, with no account'},
   more: {
     sr: 'Има их још. Додајте презиме, или тражите по е-пошти или броју.',
     en: 'There are more. Add the surname, or search by e-mail or a number.',
@@ -74,7 +76,7 @@ function SearchPage({last, onFound}: {last?: Search; onFound(search: Search): vo
     const found = await call<FoundBuyers>('POST', '/buyers/search', {text})
     onFound({...found, text})
     const [only, second] = found.buyers
-    if (only && !second) await navigate(only.id)
+    if (only && !second && !found.unlinkedCard) await navigate(only.id)
   }
   return (
     <Page title={say(SECTION_TITLES.buyers)} caption={say(TEXT.caption)}>
@@ -90,7 +92,16 @@ function SearchPage({last, onFound}: {last?: Search; onFound(search: Search): vo
           <SubmitButton label={say(TEXT.submit)} />
         </Box>
       </SchemaForm>
-      {last?.buyers.length === 0 && <Alert severity="info">{say(TEXT.none)}</Alert>}
+      {last?.unlinkedCard && (
+        <Card>
+          <Line end={<Tag tone="gold" {...TEXT.noAccount} />}>
+            <CardHolder {...last.unlinkedCard} />
+          </Line>
+        </Card>
+      )}
+      {last?.buyers.length === 0 && !last.unlinkedCard && (
+        <Alert severity="info">{say(TEXT.none)}</Alert>
+      )}
       {last?.hasMore && <Alert severity="info">{say(TEXT.more)}</Alert>}
       {!!last?.buyers.length && (
         <Card>

@@ -1,4 +1,4 @@
-import {editableRowSchema, reportSchema, type EditableRow} from '@roadside/core/content/changes'
+import {editableRowSchema, type EditableRow} from '@roadside/core/content/changes'
 import type {Catalogue} from '@roadside/core/content/definition'
 import {pageOf} from '@roadside/core/contract/staff/activity'
 import {
@@ -7,9 +7,7 @@ import {
   listedItemSchema,
   newItemSchema,
   seenItemSchema,
-  uploadSchema,
 } from '@roadside/core/contract/staff/content'
-import {CATALOGUES} from '@roadside/core/content/registry'
 import * as z from 'zod/mini'
 
 import {
@@ -20,30 +18,19 @@ import {
   removeItems,
   setFields,
 } from '../../catalogues/edits'
-import {exportCsv, exportJson} from '../../catalogues/exportFile'
-import {importFile} from '../../catalogues/importFile'
 import {readRows, type Row} from '../../catalogues/store'
-import {fitsCsv} from '../../files/columns'
-import {MAX_FILE_BYTES} from '../../files/limits'
-import {throwAsProblem} from '../../files/problem'
 import {NO_CONTENT, type Feature} from '../../http/api'
-import {languageOf} from '../../http/language'
 import {notFound} from '../../http/problem'
 import {hasEnded} from './concerns'
 import {listItems} from './lists'
+import {named, params} from './params'
 import {signedBy} from './signature'
 
 /** A product's terms in two languages are far past the usual limit. */
 const ITEM_BYTES = 2 * 1024 * 1024
-/** The file in base 64, and the ids to remove. */
-const UPLOAD_BYTES = 1.5 * MAX_FILE_BYTES
 
-const params = z.object({catalogue: z.enum(CATALOGUES.map(({name}) => name))})
 const itemParams = z.extend(params, {id: seenItemSchema.shape.id})
 const response = {200: editableRowSchema}
-
-const named = ({params}: {params: {catalogue: string}}): Catalogue =>
-  CATALOGUES.find(({name}) => name === params.catalogue) as Catalogue
 
 export const itemRoutes: Feature = (api, services) => {
   const {db, now} = services
@@ -122,42 +109,6 @@ export const itemRoutes: Feature = (api, services) => {
     async (request, reply) => {
       await emptyCatalogue(db, named(request), signedBy(request, services))
       return reply.code(204).send()
-    }
-  )
-
-  api.post(
-    '/content/:catalogue/file',
-    {
-      bodyLimit: UPLOAD_BYTES,
-      schema: {
-        summary: 'Preview or import a file',
-        params,
-        body: uploadSchema,
-        response: {200: reportSchema},
-      },
-    },
-    (request) => {
-      const {file, ...options} = request.body
-      return importFile(db, named(request), Buffer.from(file, 'base64'), {
-        ...options,
-        ...signedBy(request, services),
-      }).catch(throwAsProblem(languageOf(request)))
-    }
-  )
-
-  api.get(
-    '/content/:catalogue/file',
-    {schema: {summary: 'A catalogue as CSV, or as JSON if it holds lists', params}},
-    async (request, reply) => {
-      const catalogue = named(request)
-      const [extension, type, render] = fitsCsv(catalogue.stored)
-        ? ['csv', 'text/csv', exportCsv]
-        : ['json', 'application/json', exportJson]
-      const text = await render(db, catalogue)
-      return reply
-        .type(`${type}; charset=utf-8`)
-        .header('content-disposition', `attachment; filename="${catalogue.name}.${extension}"`)
-        .send(text)
     }
   )
 }

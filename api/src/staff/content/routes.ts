@@ -15,6 +15,7 @@ import {readHistory, undoChange} from '../../catalogues/history'
 import {loadStarterContent} from '../../catalogues/starter/starterContent'
 import {NO_CONTENT, type Feature} from '../../http/api'
 import {languageOf} from '../../http/language'
+import {fileRoutes} from './fileRoutes'
 import {itemRoutes} from './itemRoutes'
 import {listWaits, stateOf} from './lists'
 import {signedBy} from './signature'
@@ -36,6 +37,7 @@ export const contentRoutes: Feature = async (api, services) => {
     for (const step of services.afterContentChange) await step()
   })
   await itemRoutes(api, services)
+  api.register(async (scope) => fileRoutes(scope, services))
 
   api.get(
     '/content',

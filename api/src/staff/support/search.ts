@@ -9,9 +9,12 @@ import {inArray, sql, type SQL} from 'drizzle-orm'
 
 import {users} from '../../accounts/tables'
 import type {Db} from '../../db/database'
+import {findCard} from '../../members/cards'
 import {presentAccount} from './buyer'
 
 type Match = {id: string; field: SearchedField; value: string}
+
+const asPrinted = (text: string): string => toLatin(text).replace(/\s/g, '').toUpperCase()
 
 /** One more than is shown tells whether there are more. */
 const LIMIT = MAX_FOUND_BUYERS + 1
@@ -21,13 +24,14 @@ const LIMIT = MAX_FOUND_BUYERS + 1
  * are in the staff console's migration. What outlived its account is found by its payment's id.
  */
 function lookups(text: string): [SearchedField, SQL][] {
-  const latin = toLatin(text)
   const code = normalisePlate(text)
   const orderId = code.replace(/^(.{4})(.{4})(.{4})$/, '$1-$2-$3')
-  const email = latin.toLowerCase().replace(/[\\%_]/g, '\\$&')
-  const asPrinted = latin.replace(/\s/g, '').toUpperCase()
+  const email = toLatin(text)
+    .toLowerCase()
+    .replace(/[\\%_]/g, '\\$&')
+  const printed = asPrinted(text)
   // P-2027-1234567890 however it is spaced, or only its last ten digits.
-  const policyNumbers = sql`array[${asPrinted}, ${code.replace(/^P?(\d{4})/, 'P-$1-')}]::text[] ||
+  const policyNumbers = sql`array[${printed}, ${code.replace(/^P?(\d{4})/, 'P-$1-')}]::text[] ||
     array(select concat('P-', year, '-', ${code}::text) from generate_series(2020, 2100) year)`
   const holder = sql`coalesce(user_id, payment_id)`
 
@@ -42,7 +46,7 @@ function lookups(text: string): [SearchedField, SQL][] {
     ],
     [
       'memberNumber',
-      sql`id, member_number from users where member_number in (${code}, ${asPrinted})`,
+      sql`id, member_number from users where member_number in (${code}, ${printed})`,
     ],
     ['email', sql`id, email from users where email like ${`${email}%`} order by email using ~<~`],
     [
@@ -89,8 +93,10 @@ export async function searchBuyers(db: Db, text: string): Promise<FoundBuyers> {
   const ids = shown.map(({id}) => id)
   const rows = await db.select().from(users).where(inArray(users.id, ids))
   const accounts = new Map(rows.map((user) => [user.id, presentAccount(user)]))
+  const card = await findCard(db, asPrinted(text))
   return {
     buyers: shown.map((match) => ({...match, account: accounts.get(match.id) ?? null})),
     hasMore: matches.length > shown.length,
+    unlinkedCard: card?.userId ? undefined : card,
   }
 }

@@ -1,6 +1,6 @@
 import * as z from 'zod/mini'
 
-import {editableRowSchema} from '../../content/changes'
+import {editableRowSchema, reportSchema} from '../../content/changes'
 import {typedText} from '../fields'
 import {roadEventSchema} from '../roadEvents'
 import {pagingSchema} from './activity'
@@ -40,12 +40,13 @@ export const seenItemSchema = z.object({id: typedText(100), version: typedText(1
 export const itemEditSchema = z.extend(seenItemSchema, newItemSchema.shape)
 export type ItemEdit = z.infer<typeof itemEditSchema>
 
-export const uploadSchema = z.object({
-  /** In base 64. */
-  file: z.string(),
-  update: z.boolean(),
-  dryRun: z.boolean(),
-  /** The items that the preview showed as removed. No others will be. */
-  remove: z.array(z.string()),
+export const uploadQuerySchema = z.object({
+  mode: z.enum(['update', 'replace']),
+  /** From the preview. Without it nothing is applied, and the answer is the preview. */
+  approval: z.optional(typedText(100)),
 })
-export type Upload = z.infer<typeof uploadSchema>
+export type UploadQuery = z.infer<typeof uploadQuerySchema>
+
+/** `approval` stands for the list of removed items, so no others can go. */
+export const uploadReportSchema = z.extend(reportSchema, {approval: z.string()})
+export type UploadReport = z.infer<typeof uploadReportSchema>

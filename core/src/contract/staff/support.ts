@@ -50,7 +50,21 @@ export const foundBuyerSchema = z.object({
 })
 export type FoundBuyer = z.infer<typeof foundBuyerSchema>
 
-export const foundBuyersSchema = z.object({buyers: z.array(foundBuyerSchema), hasMore: z.boolean()})
+export const registerCardSchema = z.object({
+  memberNumber: z.string(),
+  name: z.string(),
+  tier: z.enum(MEMBERSHIP_TIERS),
+  validTo: dayField,
+  birthDate: z.nullable(z.string()),
+})
+export type RegisterCard = z.infer<typeof registerCardSchema>
+
+export const foundBuyersSchema = z.object({
+  buyers: z.array(foundBuyerSchema),
+  hasMore: z.boolean(),
+  /** The register's card of that number, if no account is linked to it. */
+  unlinkedCard: z.optional(registerCardSchema),
+})
 export type FoundBuyers = z.infer<typeof foundBuyersSchema>
 
 export const buyerPaymentSchema = z.object({
@@ -102,12 +116,3 @@ export const refundSchema = z.object({
 })
 
 export const cardSchema = z.object({memberNumber: memberNumberField})
-
-export const registerCardSchema = z.object({
-  memberNumber: z.string(),
-  name: z.string(),
-  tier: z.enum(MEMBERSHIP_TIERS),
-  validTo: dayField,
-  birthDate: z.nullable(z.string()),
-})
-export type RegisterCard = z.infer<typeof registerCardSchema>
