@@ -12,6 +12,8 @@ export const MONO = {
   fontVariantLigatures: 'none',
 }
 
+const ON_TOUCH = '@media (pointer: coarse)'
+
 export const usePalette = (): Palette => PALETTES[useTheme().palette.mode]
 
 function themeOf(mode: 'light' | 'dark'): Theme {
@@ -20,7 +22,7 @@ function themeOf(mode: 'light' | 'dark'): Theme {
   // Material uses `main` both as text and as a fill, so it is the shade that reads on a card.
   const tone = ({text}: ToneColors): PaletteColorOptions => ({main: text, contrastText: card})
   const bordered = {border: `1px solid ${line}`, borderRadius: 12}
-  const forThumbs = {'@media (pointer: coarse)': {minHeight: 48, minWidth: 48}}
+  const forThumbs = {[ON_TOUCH]: {minHeight: 48, minWidth: 48}}
   const heading = (fontSize: string): TypographyStyle => ({
     fontSize,
     fontWeight: 700,
@@ -80,9 +82,15 @@ function themeOf(mode: 'light' | 'dark'): Theme {
       MuiTextField: {
         defaultProps: {variant: 'outlined', size: 'small', fullWidth: true, margin: 'dense'},
       },
+      // A field is 48 points high under a thumb, and its label stays in the middle.
+      MuiInputLabel: {
+        styleOverrides: {root: {[ON_TOUCH]: {'&:not(.MuiInputLabel-shrink)': {top: 4}}}},
+      },
       MuiOutlinedInput: {
         styleOverrides: {
           root: {backgroundColor: card},
+          input: {[ON_TOUCH]: {'&:not(textarea)': {paddingBlock: 12.5}}},
+          multiline: {[ON_TOUCH]: {paddingBlock: 12.5}},
           notchedOutline: {borderColor: fieldOutline},
         },
       },

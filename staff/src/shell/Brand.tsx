@@ -6,6 +6,7 @@ import {useSetLocale} from 'react-admin'
 
 import {language, LANGUAGE_NAMES, say} from '../lib/language'
 import {usePalette} from '../lib/theme'
+import {mayDiscard} from '../lib/unsaved'
 import {Soft} from '../ui/Page'
 
 export function Brand(): ReactElement {
@@ -31,7 +32,7 @@ export function LanguageChoice(): ReactElement {
       fullWidth={false}
       margin="none"
       value={language()}
-      onChange={({target}) => setLocale(target.value)}
+      onChange={({target}) => mayDiscard() && setLocale(target.value)}
       slotProps={{
         select: {native: true},
         htmlInput: {'aria-label': say({sr: 'Језик', en: 'Language'})},

@@ -11,6 +11,7 @@ import {
 import {useRef, useState, type ReactElement, type ReactNode} from 'react'
 
 import {say} from '../lib/language'
+import {LeavingGuard} from '../lib/unsaved'
 import {Brand} from './Brand'
 import {Menu} from './Menu'
 import {SessionLock} from './SignIn'
@@ -87,6 +88,7 @@ export function Layout({children}: {children: ReactNode}): ReactElement {
         {children}
       </Box>
       <SessionLock />
+      <LeavingGuard />
     </Box>
   )
 }

@@ -10,6 +10,7 @@ import {say} from '../lib/language'
 import {roleFor, useSignedIn} from '../lib/roles'
 import {usePalette} from '../lib/theme'
 import {ROLE_TITLES, SECTION_TITLES} from '../lib/titles'
+import {mayDiscard} from '../lib/unsaved'
 import {Row, Soft} from '../ui/Page'
 import {LanguageChoice} from './Brand'
 import {SECTIONS, type MenuEntry} from './sections'
@@ -76,7 +77,7 @@ export function Menu({onChoose}: {onChoose?: () => void}): ReactElement {
         <Soft>{person?.email}</Soft>
         <Row>
           <LanguageChoice />
-          <Button size="small" onClick={signOut}>
+          <Button size="small" onClick={() => mayDiscard() && signOut()}>
             {say({sr: 'Одјави се', en: 'Sign out'})}
           </Button>
         </Row>

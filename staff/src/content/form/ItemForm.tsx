@@ -8,6 +8,7 @@ import {Link as RouterLink} from 'react-router-dom'
 
 import {refusalsOf} from '../../lib/forms'
 import {say} from '../../lib/language'
+import {useUnsaved} from '../../lib/unsaved'
 import {Row} from '../../ui/Page'
 import {SubmitButton} from '../../ui/SchemaForm'
 import {useCatalogue} from '../catalogue'
@@ -17,10 +18,11 @@ import {inventId, tidy} from './values'
 
 const PUBLISH = {sr: 'Објави', en: 'Publish'}
 
-function Inputs({isNew}: {isNew: boolean}): ReactElement {
+function Inputs({isNew, startsEdited}: {isNew: boolean; startsEdited: boolean}): ReactElement {
   const {form, unasked, hides} = useCatalogue()
   const fields: Fields = useWatch({name: 'fields'})
-  const {errors} = useFormState()
+  const {errors, dirtyFields, isSubmitting} = useFormState()
+  useUnsaved((startsEdited || !!dirtyFields.fields) && !isSubmitting)
 
   function isAsked(name: string): boolean {
     if (unasked?.includes(name)) return false
@@ -52,6 +54,7 @@ interface Props {
   /** A new item's have no `id`. */
   fields: Fields
   save(fields: Fields): Promise<void>
+  /** Why the form starts with edits that are not saved. */
   notice?: ReactNode
 }
 
@@ -75,20 +78,18 @@ export function ItemForm({fields, save, notice}: Props): ReactElement {
     return Object.keys(refusals).length > 0 ? {fields: refusals} : {}
   }
 
-  async function submit(values: FieldValues): Promise<FieldValues | undefined> {
+  async function submit(values: FieldValues): Promise<void> {
     setFailure(undefined)
     try {
       await save(completed(values))
     } catch (error) {
       setFailure((error as Error).message)
-      // Any error keeps the form counted as unsaved.
-      return {unsaved: true}
     }
   }
 
   return (
-    <Form noValidate record={record} validate={validate} onSubmit={submit} warnWhenUnsavedChanges>
-      <Inputs isNew={!fields.id} />
+    <Form noValidate record={record} validate={validate} onSubmit={submit}>
+      <Inputs isNew={!fields.id} startsEdited={!!notice} />
       <Box
         sx={{
           position: 'sticky',

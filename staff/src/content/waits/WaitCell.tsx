@@ -1,4 +1,4 @@
-import {Box, OutlinedInput} from '@mui/material'
+import {Box, Button, OutlinedInput} from '@mui/material'
 import {roadEvents} from '@roadside/core/content/kinds/roadEvents'
 import type {WaitRow} from '@roadside/core/contract/staff/content'
 import {WAIT_FIELDS, waitOf, type Lane} from '@roadside/core/roads/waits'
@@ -11,17 +11,19 @@ import {showAge} from '../../lib/format'
 import {explain} from '../../lib/forms'
 import {say} from '../../lib/language'
 import {MONO, usePalette} from '../../lib/theme'
+import {useUnsaved} from '../../lib/unsaved'
 import {useReportWaits} from './useWaits'
 
 const TEXT = {
   unknown: {sr: 'непознато', en: 'unknown'},
   old: {sr: 'Старо', en: 'Old'},
+  save: {sr: 'Сачувај', en: 'Save'},
   saving: {sr: 'чува се…', en: 'saving…'},
 }
 const changedMeanwhile = (minutes: string): string =>
   say({
-    sr: `Неко је управо уписао ${minutes}. Притисните поново да сачувате своје.`,
-    en: `Someone has just entered ${minutes}. Press Enter again to save yours.`,
+    sr: `Неко је управо уписао ${minutes}. Сачувајте поново да важи ваше.`,
+    en: `Someone has just entered ${minutes}. Save again to replace it with yours.`,
   })
 
 /** Enter walks along each row, and the arrows along a column. */
@@ -37,11 +39,9 @@ interface Props {
   lane: Lane
   label: string
   now: number
-  /** Tells the page that this cell holds something that is not saved. */
-  onDraft(hasDraft: boolean): void
 }
 
-export function WaitCell({row: {event, version}, lane, label, now, onDraft}: Props): ReactElement {
+export function WaitCell({row: {event, version}, lane, label, now}: Props): ReactElement {
   const field = WAIT_FIELDS[lane].minutes
   const stored = String(event[field] ?? '')
   // `version` is the one on the screen when typing began, so a reading that came since is noticed.
@@ -51,19 +51,19 @@ export function WaitCell({row: {event, version}, lane, label, now, onDraft}: Pro
   const noteId = useId()
   const {caution, danger, good, ink} = usePalette()
 
-  function hold(next: typeof draft): void {
-    setDraft(next)
-    onDraft(!!next)
-  }
+  useUnsaved(!!draft)
 
   const save = useMutation({
     // A row's two cells save in turn, so that the older answer cannot arrive last.
     scope: {id: `wait ${event.id}`},
     mutationFn: (text: string) =>
       report([{id: event.id, version: draft?.version ?? version, fields: {[field]: text}}]),
-    onSuccess: () => hold(undefined),
+    onSuccess: () => setDraft(undefined),
     onError(error, text) {
-      if (isProblem(error, 'edit-conflict')) hold({text})
+      setDraft({
+        text,
+        version: isProblem(error, 'edit-conflict') ? undefined : (draft?.version ?? version),
+      })
     },
   })
 
@@ -73,13 +73,13 @@ export function WaitCell({row: {event, version}, lane, label, now, onDraft}: Pro
     const {error} = z.safeParse(roadEvents.stored.shape[field] as z.ZodMiniType, text)
     setRefusal(error?.issues.map(({message}) => explain(message))[0])
     if (error) return false
-    if (!text && !stored) hold(undefined)
+    if (!text && !stored) setDraft(undefined)
     else if (!save.isPending) save.mutate(text)
     return true
   }
 
   function discard(): void {
-    hold(undefined)
+    setDraft(undefined)
     setRefusal(undefined)
     save.reset()
   }
@@ -119,7 +119,10 @@ export function WaitCell({row: {event, version}, lane, label, now, onDraft}: Pro
         value={draft?.text ?? stored}
         error={!!failure}
         readOnly={save.isPending}
-        onChange={({target}) => hold({text: target.value, version: draft?.version ?? version})}
+        onChange={({target}) => {
+          setDraft({text: target.value, version: draft?.version ?? version})
+          save.reset()
+        }}
         onFocus={({target}) => target.select()}
         // A phone's number pad has no Enter, so leaving a changed cell saves it too.
         onBlur={({target}) =>
@@ -152,6 +155,11 @@ export function WaitCell({row: {event, version}, lane, label, now, onDraft}: Pro
       >
         {failure ?? (save.isPending ? say(TEXT.saving) : age)}
       </Box>
+      {save.isError && (
+        <Button size="small" aria-label={`${say(TEXT.save)}: ${label}`} onClick={submit}>
+          {say(TEXT.save)}
+        </Button>
+      )}
     </Box>
   )
 }

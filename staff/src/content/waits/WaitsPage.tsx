@@ -16,11 +16,12 @@ import type {ItemEdit, WaitRow} from '@roadside/core/contract/staff/content'
 import {isClosure} from '@roadside/core/roadEvents'
 import {crossingsOf} from '@roadside/core/roads/crossings'
 import {WAIT_FIELDS} from '@roadside/core/roads/waits'
-import {useEffect, useState, type ReactElement} from 'react'
+import {memo, useEffect, useState, type ReactElement} from 'react'
 import {Link as RouterLink} from 'react-router-dom'
 
 import {say} from '../../lib/language'
 import {SECTION_TITLES} from '../../lib/titles'
+import {useIsAnyUnsaved} from '../../lib/unsaved'
 import {useAction} from '../../lib/useAction'
 import {Loaded} from '../../ui/Loaded'
 import {Page} from '../../ui/Page'
@@ -75,13 +76,32 @@ function asTheyStand(rows: WaitRow[]): ItemEdit[] {
   })
 }
 
-function Grid({
-  rows,
-  onDraft,
-}: {
-  rows: WaitRow[]
-  onDraft(cell: string, hasDraft: boolean): void
-}): ReactElement {
+// Each saved reading gives a new list, in which only one row differs.
+const CrossingRow = memo(function CrossingRow({row, now}: {row: WaitRow; now: number}) {
+  return (
+    <TableRow>
+      <TableCell component="th" scope="row" sx={{overflowWrap: 'anywhere'}}>
+        <Link
+          component={RouterLink}
+          to={itemPath('road-events', row.event.id)}
+          tabIndex={-1}
+          color="textPrimary"
+          sx={{fontWeight: 600}}
+        >
+          {row.event.title}
+        </Link>{' '}
+        {isClosure(row.event) && <Tag tone="danger" {...TEXT.closed} />}
+      </TableCell>
+      {LANES.map((lane) => (
+        <TableCell key={lane}>
+          <WaitCell {...{row, lane, now}} label={`${row.event.title}: ${say(TEXT[lane])}`} />
+        </TableCell>
+      ))}
+    </TableRow>
+  )
+})
+
+function Grid({rows}: {rows: WaitRow[]}): ReactElement {
   const now = useNow()
   const cells = {'& th, & td': {px: {xs: 1, sm: 2}}, '& tbody th, & td': {py: 0.5}}
   return (
@@ -105,29 +125,7 @@ function Grid({
         </TableHead>
         <TableBody>
           {inFixedOrder(rows).map((row) => (
-            <TableRow key={row.event.id}>
-              <TableCell component="th" scope="row" sx={{overflowWrap: 'anywhere'}}>
-                <Link
-                  component={RouterLink}
-                  to={itemPath('road-events', row.event.id)}
-                  tabIndex={-1}
-                  color="textPrimary"
-                  sx={{fontWeight: 600}}
-                >
-                  {row.event.title}
-                </Link>{' '}
-                {isClosure(row.event) && <Tag tone="danger" {...TEXT.closed} />}
-              </TableCell>
-              {LANES.map((lane) => (
-                <TableCell key={lane}>
-                  <WaitCell
-                    {...{row, lane, now}}
-                    label={`${row.event.title}: ${say(TEXT[lane])}`}
-                    onDraft={(hasDraft) => onDraft(`${lane} ${row.event.id}`, hasDraft)}
-                  />
-                </TableCell>
-              ))}
-            </TableRow>
+            <CrossingRow key={row.event.id} row={row} now={now} />
           ))}
         </TableBody>
       </Table>
@@ -135,15 +133,14 @@ function Grid({
   )
 }
 
-export function WaitsPage(): ReactElement {
-  const waits = useWaits()
+function ConfirmAll({rows}: {rows: WaitRow[]}): ReactElement {
   const report = useReportWaits()
-  const [drafts, setDrafts] = useState<Record<string, boolean>>({})
-  const readings = asTheyStand(waits.data ?? [])
+  const hasDraft = useIsAnyUnsaved()
+  const readings = asTheyStand(rows)
   const confirm = useAction(() => report(readings), TEXT.confirmed)
   // A figure that was typed and not saved is a change, so the old one must not be confirmed.
-  const canConfirm = readings.length > 0 && !Object.values(drafts).includes(true)
-  const action = (
+  const canConfirm = readings.length > 0 && !hasDraft
+  return (
     <Button
       variant="contained"
       startIcon={<DoneAll />}
@@ -154,22 +151,16 @@ export function WaitsPage(): ReactElement {
       {say(TEXT.confirm)}
     </Button>
   )
+}
+
+export function WaitsPage(): ReactElement {
+  const waits = useWaits()
+  const action = <ConfirmAll rows={waits.data ?? []} />
   return (
     <Page title={say(SECTION_TITLES.waits)} caption={say(TEXT.caption)} actions={action}>
       <Loaded query={waits}>
         {(rows) =>
-          rows.length === 0 ? (
-            <Alert severity="info">{say(TEXT.none)}</Alert>
-          ) : (
-            <Grid
-              rows={rows}
-              onDraft={(cell, hasDraft) =>
-                setDrafts((held) =>
-                  !held[cell] === !hasDraft ? held : {...held, [cell]: hasDraft}
-                )
-              }
-            />
-          )
+          rows.length === 0 ? <Alert severity="info">{say(TEXT.none)}</Alert> : <Grid rows={rows} />
         }
       </Loaded>
     </Page>
