@@ -5,15 +5,21 @@ const feed = (request, kind, data) =>
   request.patch(`/api/staff/${kind}`, {data, headers: {authorization: `Bearer ${FEED_TOKEN}`}})
 const served = async (request, kind) => (await request.get(`/api/${kind}`)).json()
 
+// In one worker, since each worker starts a server.
+test.describe.configure({mode: 'default'})
+
 test('thirty waits are typed with Enter, a feed’s is not overwritten unseen, and a driver sees them', async ({
   desk,
   page,
   request,
 }) => {
   const refresh = await keepOpen(page, '/info')
-  await link(desk.getByRole('navigation'), 'Border waits').click()
+  await desk.goto('/staff/#/waits')
   await field(desk, 'Batrovci, exit: Cars').focus()
-  for (let reading = 0; reading < 30; reading++) await desk.keyboard.type(`${301 + reading}\n`)
+  for (let minutes = 301; minutes <= 330; minutes++) {
+    await desk.keyboard.insertText(String(minutes))
+    await desk.keyboard.press('Enter')
+  }
   const typed = async () =>
     (await served(request, 'road-events'))
       .flatMap((event) => [event.waitCarMin, event.waitTruckMin])
@@ -50,6 +56,7 @@ test('an event is placed by a tap, published, ended and brought back, as a drive
   await page.getByText('Radovi', {exact: true}).click()
   const card = shown(page, 'event-card').filter({hasText: 'Aaa <b>most</b>'})
 
+  await desk.goto('/staff')
   await link(desk, 'New event').click()
   await button(desk, 'Publish').click()
   await expect(field(desk, 'Title, Serbian')).toHaveAccessibleDescription('A value is missing.')
@@ -94,6 +101,10 @@ test('two edits of one product are merged, and a clash is shown before it is ove
   await button(desk, 'Publish').click()
   await expect(desk.getByText(/Name: Туђа стакла → Моја стакла/)).toBeVisible()
   await expectAccessible(desk)
+  await Promise.all([
+    desk.waitForEvent('dialog').then((question) => question.dismiss()),
+    link(desk, 'Cancel').click(),
+  ])
   await button(desk, 'Publish').click()
   await expect(desk.getByText('Published.')).toBeVisible()
 
@@ -101,6 +112,35 @@ test('two edits of one product are merged, and a clash is shown before it is ove
   for (const text of ['Moja stakla', 'Tuđi sažetak', 'Retrovizori']) {
     await expect(page.getByText(text).filter({visible: true}).first()).toBeVisible()
   }
+})
+
+test('what is typed and not saved is given up only after a question', async ({desk}) => {
+  const answers = []
+  desk.on('dialog', (question) => (answers.shift() ? question.accept() : question.dismiss()))
+  const asked = (action) => Promise.all([desk.waitForEvent('dialog'), action])
+  const menu = (name) => link(desk.getByRole('navigation'), name)
+
+  await desk.goto('/staff/#/waits')
+  const cell = field(desk, 'Batrovci, exit: Trucks')
+  await desk.context().setOffline(true)
+  await cell.fill('77')
+  await asked(menu('Ads').click())
+  await desk.context().setOffline(false)
+  await expect(cell).toHaveValue('77')
+  await button(desk, 'Save: Batrovci, exit: Trucks').click()
+  await expect(button(desk, 'Nothing has changed')).toBeEnabled()
+  await cell.fill('78')
+  await menu('Ads').click()
+
+  await link(desk, 'Add').click()
+  const title = field(desk, 'Title, Serbian')
+  await title.fill('Гуме')
+  await asked(desk.getByRole('combobox', {name: 'Language'}).selectOption('sr-Cyrl'))
+  await asked(button(desk, 'Sign out').click())
+  await expect(title).toHaveValue('Гуме')
+  answers.push(true)
+  await asked(menu('Border waits').click())
+  await expect(cell).toHaveValue('78')
 })
 
 test('an upload is previewed before it applies, and a catalogue can be emptied', async ({
@@ -114,7 +154,7 @@ test('an upload is previewed before it applies, and a catalogue can be emptied',
       .setInputFiles({name: 'oglasi.csv', mimeType: 'text/csv', buffer: Buffer.from(csv)})
   const csv =
     'id;titleSr;titleEn;bodySr;bodyEn;linkUrl;validFrom;validTo\nnew;Зимске гуме;;;;https://example.org;;'
-  await link(desk.getByRole('navigation'), 'Ads').click()
+  await desk.goto('/staff/#/ads')
   await button(desk, 'Upload a file').click()
   await choose(csv.replace('https', 'ftp'))
   await expect(desk.getByRole('dialog').getByText(/linkUrl/)).toBeVisible()
@@ -138,9 +178,24 @@ test('an upload is previewed before it applies, and a catalogue can be emptied',
   await expect(page.getByText('Zimske gume')).toHaveCount(0)
 })
 
+test('an emptied catalogue is filled with the starter content, whose undoing asks first', async ({
+  desk,
+  request,
+}) => {
+  await desk.request.delete('/api/staff/content/parking-zones/items')
+  await desk.goto('/staff')
+  await button(desk, 'Load').click()
+  await expect(button(desk, 'Load')).toHaveCount(0)
+  await link(desk, 'History').click()
+  await button(desk, 'Undo all: Parking zones').first().click()
+  await expect(desk.getByRole('dialog')).toContainText('leave the app')
+  expect(await served(request, 'parking-zones')).not.toEqual([])
+})
+
 test('on a small phone, in Cyrillic and dark, every catalogue’s form fits and saves unchanged', async ({
   desk,
 }) => {
+  await desk.goto('/staff')
   await desk.getByRole('combobox', {name: 'Language'}).selectOption('sr-Cyrl')
   await desk.setViewportSize({width: 320, height: 640})
   await desk.emulateMedia({colorScheme: 'dark'})

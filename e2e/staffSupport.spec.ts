@@ -3,9 +3,12 @@ import {readFile} from 'node:fs/promises'
 import {authenticatorOf} from '../api/src/staff/people/secondFactor'
 import {storeSession} from './support/accounts'
 import {salesOf} from './support/sales'
-import {button, field, link, openDesk, test} from './support/staff'
+import {button, DEMO_STAFF, field, link, openDesk, test} from './support/staff'
 import {expect, expectAccessible} from './support/test'
 import {newEmail, PASSWORD, usersOf} from './support/users'
+
+// In one worker, since each worker starts a server.
+test.describe.configure({mode: 'default'})
 
 test('a buyer is found by name in the other script, gets a card and a refund, and the accounts show it', async ({
   desk,
@@ -17,7 +20,7 @@ test('a buyer is found by name in the other script, gets a card and a refund, an
   const session = await users.register({displayName: 'Ђурђа Шарић'})
   await salesOf(users.callAs, send).buy(session, 'approved')
 
-  await link(desk, 'Buyers').click()
+  await desk.goto('/staff/#/buyers')
   await desk.getByRole('searchbox').fill('saric djurdja')
   await desk.keyboard.press('Enter')
   await expect(desk.getByRole('heading', {name: 'Ђурђа Шарић'})).toBeVisible()
@@ -66,13 +69,13 @@ test('an invited person sets up a second factor, sees only their role, and is re
   baseURL,
 }) => {
   const email = newEmail()
-  await link(desk, 'Staff').click()
+  await desk.goto('/staff/#/people')
   await button(desk, 'Invite a person').click()
   await field(desk, 'E-mail').fill(email)
   await desk.getByRole('checkbox', {name: 'Support'}).check()
   await button(desk, 'Make the link').click()
 
-  const colleague = await openDesk(browser, baseURL)
+  const colleague = await (await openDesk(browser, baseURL)).newPage()
   await colleague.goto(await desk.getByTestId('invitation-link').innerText())
   await field(colleague, 'Your name').fill('Ime Prezime')
   await field(colleague, 'New password').fill(PASSWORD)
@@ -98,7 +101,7 @@ test('a form outlasts the end of its session, and signing out ends everything', 
   await field(desk, 'Name, English').fill('Typed before lunch')
   await desk.context().clearCookies()
   await button(desk, 'Publish').click()
-  await field(desk, 'Password').fill('demo-password')
+  await field(desk, 'Password').fill(DEMO_STAFF.password)
   await expectAccessible(desk)
   await desk.keyboard.press('Enter')
   await button(desk, 'Publish').click()
@@ -108,6 +111,10 @@ test('a form outlasts the end of its session, and signing out ends everything', 
   await expect(desk.getByRole('heading', {name: 'Sign in'})).toBeVisible()
   await expectAccessible(desk)
   expect((await desk.request.get('/api/staff/session')).status()).toBe(401)
+  await field(desk, 'E-mail').fill(DEMO_STAFF.email)
+  await field(desk, 'Password').fill(DEMO_STAFF.password)
+  await desk.keyboard.press('Enter')
+  await expect(desk.getByRole('heading', {name: 'Overview'})).toBeVisible()
 })
 
 test.describe(() => {

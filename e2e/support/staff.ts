@@ -7,6 +7,8 @@ export const button = (scope, name) => scope.getByRole('button', {name, exact: t
 export const field = (scope, name) => scope.getByRole('textbox', {name, exact: true})
 export const link = (scope, name) => scope.getByRole('link', {name, exact: true})
 
+export const DEMO_STAFF = {email: 'staff@example.com', password: 'demo-password'}
+
 /** A second browser at a desk, with the console in English. */
 export async function openDesk(browser, baseURL) {
   const context = await browser.newContext({
@@ -14,16 +16,8 @@ export async function openDesk(browser, baseURL) {
     viewport: {width: 1280, height: 800},
     reducedMotion: 'reduce',
   })
-  await context.addInitScript(() => (localStorage['staff-language'] ??= 'en'))
-  return context.newPage()
-}
-
-export async function signIn(desk) {
-  await desk.goto('/staff')
-  await field(desk, 'E-mail').fill('staff@example.com')
-  await field(desk, 'Password').fill('demo-password')
-  await desk.keyboard.press('Enter')
-  await expect(desk.getByRole('heading', {name: 'Overview'})).toBeVisible()
+  await context.addInitScript(() => (localStorage['staff-language'] = 'en'))
+  return context
 }
 
 /** `page` is a driver's phone, and `desk` is the console, signed in with every role. */
@@ -38,14 +32,24 @@ export const test = base.extend({
     {scope: 'worker'},
   ],
 
-  desk: async ({browser, baseURL}, use) => {
-    const desk = await openDesk(browser, baseURL)
+  // One for all tests, so that the console's script is fetched and compiled once.
+  office: [
+    async ({browser, server}, use) => {
+      const office = await openDesk(browser, server.url)
+      await use(office)
+      await office.close()
+    },
+    {scope: 'worker'},
+  ],
+
+  desk: async ({office, baseURL}, use) => {
+    await expect(await office.request.post('/api/staff/session', {data: DEMO_STAFF})).toBeOK()
+    const desk = await office.newPage()
     const [crashes, origins] = [[], new Set()]
     desk.on('pageerror', (error) => crashes.push(error.message))
     desk.on('request', (request) => origins.add(new URL(request.url()).origin))
-    await signIn(desk)
     await use(desk)
-    await desk.context().close()
+    await desk.close()
     expect(crashes).toEqual([])
     expect([...origins]).toEqual([baseURL])
   },

@@ -75,7 +75,9 @@ export async function doubleTextSize(page) {
 }
 
 export async function expectAccessible(page) {
-  const {violations} = await new AxeBuilder({page}).analyze()
+  // Otherwise axe opens a second page for its results, and describes every element that passed.
+  const axe = new AxeBuilder({page}).setLegacyMode().options({resultTypes: ['violations']})
+  const {violations} = await axe.analyze()
   expect(violations.map(({id, nodes}) => [id, nodes.map(({html}) => html)])).toEqual([])
 }
 
