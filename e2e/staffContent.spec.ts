@@ -122,8 +122,8 @@ test('what is typed and not saved is given up only after a question', async ({de
 
   await desk.goto('/staff/#/waits')
   const cell = field(desk, 'Batrovci, exit: Trucks')
-  await desk.context().setOffline(true)
   await cell.fill('77')
+  await desk.context().setOffline(true)
   await asked(menu('Ads').click())
   await desk.context().setOffline(false)
   await expect(cell).toHaveValue('77')

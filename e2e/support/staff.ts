@@ -16,7 +16,10 @@ export async function openDesk(browser, baseURL) {
     viewport: {width: 1280, height: 800},
     reducedMotion: 'reduce',
   })
-  await context.addInitScript(() => (localStorage['staff-language'] = 'en'))
+  await context.addInitScript(() => {
+    localStorage.clear()
+    localStorage['staff-language'] = 'en'
+  })
   return context
 }
 

@@ -88,7 +88,7 @@ function themeOf(mode: 'light' | 'dark'): Theme {
       },
       MuiOutlinedInput: {
         styleOverrides: {
-          root: {backgroundColor: card},
+          root: {backgroundColor: card, ...forThumbs},
           input: {[ON_TOUCH]: {'&:not(textarea)': {paddingBlock: 12.5}}},
           multiline: {[ON_TOUCH]: {paddingBlock: 12.5}},
           notchedOutline: {borderColor: fieldOutline},
