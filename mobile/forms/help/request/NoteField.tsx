@@ -9,7 +9,7 @@ import {TextField} from '@/components/ui/TextField'
 import {SPACE} from '@/styles/metrics'
 
 import type {HelpValues} from './schema'
-import {Unsendable} from './Unsendable'
+import {Unsendable} from '@/components/sms/Unsendable'
 
 const COMMON_CAUSES = ['battery', 'tyre', 'fuel', 'keys'] as const
 

@@ -3,11 +3,11 @@ import {memo, useState, type ReactElement} from 'react'
 import {useController} from 'react-hook-form'
 import {useTranslation} from 'react-i18next'
 
+import {Unsendable} from '@/components/sms/Unsendable'
 import {Stack} from '@/components/ui/Stack'
 import {TextField} from '@/components/ui/TextField'
 
 import type {HelpFieldProps} from './schema'
-import {Unsendable} from './Unsendable'
 
 export const PlaceField = memo(function PlaceField({
   control,

@@ -4,8 +4,10 @@ import {
   type Vehicle,
 } from '@roadside/core/contract/vehicles'
 import {useState, type ReactElement} from 'react'
+import {useWatch} from 'react-hook-form'
 import {useTranslation} from 'react-i18next'
 
+import {Unsendable} from '@/components/sms/Unsendable'
 import {Button} from '@/components/ui/Button'
 import {Confirm} from '@/components/ui/Confirm'
 import {Screen} from '@/components/ui/Screen'
@@ -26,6 +28,7 @@ export function VehicleForm({vehicle, onDone}: Props): ReactElement {
   const {t} = useTranslation()
   const [deleting, setDeleting] = useState(false)
   const form = useVehicleForm(onDone, vehicle)
+  const description = useWatch({control: form.control, name: 'description'})
 
   return (
     <Screen
@@ -58,6 +61,7 @@ export function VehicleForm({vehicle, onDone}: Props): ReactElement {
         onSubmitEditing={form.submit}
         testID="vehicle-description"
       />
+      <Unsendable text={description ?? ''} />
       {vehicle && (
         <Button
           label={t('common.delete')}
