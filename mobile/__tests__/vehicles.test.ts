@@ -56,3 +56,12 @@ test('a vehicle is edited and deleted, and Back asks before dropping an edit', a
   expect(await screen.findByText('Još nema vozila')).toBeVisible()
   expect(savedPlates()).toEqual([])
 })
+
+test('a description names what its help SMS cannot carry', async () => {
+  await launch('vehicles')
+  await tap('vehicle-add')
+  await type('vehicle-description', 'сиви Golf 7')
+  expect(screen.queryByTestId('help-unsendable')).toBeNull()
+  await type('vehicle-description', 'сиви Golf 7 🚗')
+  expect(screen.getByTestId('help-unsendable')).toHaveTextContent('Ovo ne može u SMS: 🚗')
+})
