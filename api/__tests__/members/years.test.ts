@@ -32,11 +32,33 @@ test('Renew extends the register’s date, which then neither undoes nor doubles
     ['2027-09-01', '2028-09-01'],
     ['2028-09-01', '2028-09-01'],
     ['2029-09-01', '2029-09-01'],
+    ['2028-09-01', '2028-09-01'],
     ['2027-01-01', '2028-09-01'],
   ]) {
     await put(number, inRegister)
     expect(await membershipOf(member)).toMatchObject({memberNumber: number, validTo: inApp})
   }
+})
+
+test('a Plus card renewed as Basic stays Plus once the register has that year', async () => {
+  const [member, number] = [await shop.newUser(), await newCard('2027-09-01')]
+  await put(number, '2027-09-01', 'plus')
+  await link(member, number)
+  await buy(member, 'basic')
+  await put(number, '2028-09-01', 'basic')
+  expect((await membershipOf(member)).periods).toEqual([
+    {tier: 'plus', validFrom: '2027-03-05', validTo: '2027-09-01'},
+    {tier: 'basic', validFrom: '2027-09-02', validTo: '2028-09-01'},
+  ])
+})
+
+test('a refunded year is taken back, although the register had it before the next', async () => {
+  const {member, number} = await linked('2027-09-01')
+  const first = await buy(member)
+  await put(number, '2028-09-01')
+  await buy(member)
+  await withdrawMembershipYear(shop.db, member.user.id, first)
+  expect(await lastDay(member)).toBe('2028-09-01')
 })
 
 test('a lapsed card is renewed from today, here or at a counter', async () => {

@@ -5,13 +5,19 @@ import type {Db} from '../db/database'
 
 /** Shows in the app what was renewed at a counter. Years bought in the app keep their own dates. */
 export async function followRegister(tx: Db, today: Day): Promise<void> {
+  // A row that only repeats a bought year is not followed, or the card's own months would lose their tier.
   await tx.execute(sql`
     update membership_years linked set tier = card.tier, valid_to = card.valid_to,
-      valid_from = least(card.valid_to,
-        case when linked.valid_to < ${today}::date then ${today}::date else linked.valid_from end)
+      valid_from = least(card.valid_to, (
+        select case when valid_to < ${today}::date then ${today}::date else valid_from end
+        from membership_years where user_id = linked.user_id order by valid_to desc limit 1))
     from member_register card
     where card.member_number = linked.card_number
-      and (card.tier, card.valid_to) <> (linked.tier, linked.valid_to)`)
+      and (card.tier, card.valid_to) <> (linked.tier, linked.valid_to)
+      and not exists (
+        select from membership_years
+        where user_id = linked.user_id and card_number is null
+          and valid_to = card.valid_to and valid_to > linked.valid_to)`)
 
   // Someone who joined in the app is in the register under the app's number, and needs no link of
   // their own. The name or address must agree, in case an older card has that number by chance.
