@@ -2,11 +2,11 @@ import {screen, waitFor} from '@testing-library/react-native'
 import {Platform} from 'react-native'
 
 import {launchSignedIn, register} from './support/accounts'
-import {launch, tap} from './support/launch'
+import {launch, tap, type} from './support/launch'
 import {files} from './support/phone/files'
 import {network} from './support/phone/network'
 import {system} from './support/phone/system'
-import {buy, stored, see} from './support/sales'
+import {buy, inDays, stored, see} from './support/sales'
 
 beforeEach(files.reset)
 
@@ -63,4 +63,21 @@ test('a claim is reported with no connection, and a withdrawal removes the certi
   await tap('confirm-yes')
   await see('payment-refunded')
   await waitFor(() => expect(files.kept.size).toBe(0))
+})
+
+test('another traveller is asked only for a name', async () => {
+  const session = await register()
+  const dates = {startDate: inDays(5), endDate: inDays(9)}
+  const trip = {productId: 'travel-plus', tierName: 'Standard', priceRsd: 4900, ...dates}
+  const {paymentId} = await buy(session, 'approved', trip)
+  await launchSignedIn(`payment/${paymentId}`, session)
+  await tap('policy-another')
+  await type('purchase-name', 'Ana Ilić')
+  await tap('purchase-submit')
+  await tap('card-approve')
+  await see('payment-paid')
+  expect(await stored(session, '/policies')).toMatchObject([
+    {insuredName: 'Ana Ilić', priceRsd: 4900, status: 'paid', ...dates},
+    {status: 'paid'},
+  ])
 })

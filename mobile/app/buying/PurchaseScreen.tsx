@@ -1,3 +1,5 @@
+import {policySchema, type Policy} from '@roadside/core/contract/policies'
+import {skipToken, useQuery, type UseQueryResult} from '@tanstack/react-query'
 import type {ReactElement} from 'react'
 import {useTranslation} from 'react-i18next'
 
@@ -5,10 +7,24 @@ import {kindOf} from '@/components/buying/insurance/categories'
 import {Missing} from '@/components/buying/insurance/Missing'
 import {Outcome} from '@/components/ui/Outcome'
 import {Screen} from '@/components/ui/Screen'
+import {Skeleton} from '@/components/ui/Skeleton'
 import {PurchaseForm} from '@/forms/buying/purchase/PurchaseForm'
 import {useResource} from '@/hooks/useResource'
+import {request} from '@/lib/api/client'
+import {PERSONAL} from '@/lib/api/resource'
 import {MY_POLICIES, PRODUCTS} from '@/lib/api/resources'
 import {useParams} from '@/lib/navigation/navigate'
+import {useUser} from '@/stores/account/session'
+
+/** The list leaves out which version of the terms was accepted. */
+function useWholePolicy(id: string | undefined): UseQueryResult<Policy> {
+  const userId = useUser((user) => user?.id)
+  return useQuery({
+    queryKey: [PERSONAL, userId, 'policy', id],
+    queryFn:
+      id && userId ? () => request(`/policies/${encodeURIComponent(id)}`, policySchema) : skipToken,
+  })
+}
 
 /** With a `policyId`, the form renews that policy. With a `likeId`, it buys the same for another person. */
 export function PurchaseScreen(): ReactElement {
@@ -17,9 +33,17 @@ export function PurchaseScreen(): ReactElement {
   const products = useResource(PRODUCTS)
   const policies = useResource(MY_POLICIES).data
   const renewed = policies?.find(({id}) => id === policyId)
-  const like = policies?.find(({id}) => id === likeId)
+  const whole = useWholePolicy(likeId)
+  const like = whole.data ?? policies?.find(({id}) => id === likeId)
   const product = products.data?.find(({id}) => id === productId)
   if (!product) return <Missing from={products} />
+  if (whole.isLoading && !whole.isFetched) {
+    return (
+      <Screen>
+        <Skeleton />
+      </Screen>
+    )
+  }
   if (kindOf(product.category) === 'other') {
     return (
       <Screen>
