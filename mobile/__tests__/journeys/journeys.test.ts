@@ -20,7 +20,8 @@ import {followPerson, newWorld, pick, pickUp, reconnect, settle} from './world'
 
 // Two people share two phones, and use the real screens against the real server.
 
-const {RUNS = '1', SEED = '15'} = process.env
+const RUNS = process.env.RUNS ?? '1'
+const SEED = process.env.SEED ?? '15'
 
 const STEPS = {
   ...account,

@@ -3,13 +3,13 @@ import {memo, type ReactElement} from 'react'
 import {useController, type UseFormReturn} from 'react-hook-form'
 import {useTranslation} from 'react-i18next'
 
+import {Unsendable} from '@/components/sms/Unsendable'
 import {Chip} from '@/components/ui/Chip'
 import {Inline, Stack} from '@/components/ui/Stack'
 import {TextField} from '@/components/ui/TextField'
 import {SPACE} from '@/styles/metrics'
 
 import type {HelpValues} from './schema'
-import {Unsendable} from '@/components/sms/Unsendable'
 
 const COMMON_CAUSES = ['battery', 'tyre', 'fuel', 'keys'] as const
 
