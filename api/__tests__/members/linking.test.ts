@@ -58,7 +58,10 @@ test('a day allows five guesses at a number, known or not, and ten by an account
   const [guesser, owner, number] = [await shop.newUser(), await shop.newUser(), await newCard()]
   for (const tried of [number, '0088888']) {
     for (let count = 0; count < 5; count++) await link(guesser, tried, '1970-01-01')
-    expect((await link(owner, tried)).status).toBe(429)
+    expect(await link(owner, tried)).toMatchObject({
+      status: 429,
+      body: {detail: expect.stringMatching(/ 24 [hčч]/)},
+    })
   }
   expect((await link(guesser, await newCard())).status).toBe(429)
   expect((await owner.post('/me/membership/link/mail', {memberNumber: number})).status).toBe(204)

@@ -1,3 +1,4 @@
+import {parse} from 'csv-parse/sync'
 import {beforeEach, expect, test} from 'vitest'
 
 import {unlinkCard} from '../../src/members/cards'
@@ -113,22 +114,57 @@ test('one who joined in the app and renews at a counter sees it without linking'
   expect(await lastDay(member)).toBe('2029-03-05')
 })
 
+async function exportedOn(day) {
+  let text = ''
+  for await (const part of membersCsv(shop.db, {from: day, to: day})) text += part
+  return parse(text, {bom: true, delimiter: ';', columns: true})
+}
+
 test('the export lists who joined or renewed in a range, once each', async () => {
   shop.clock.set('2027-04-10T10:00:00Z')
   const [joiner, renewer] = [await shop.newUser({displayName: '=1+1'}), await linked('2027-09-01')]
   await linked('2027-09-01')
   for (const member of [joiner, renewer.member, renewer.member]) await buy(member)
-  let text = ''
-  for await (const part of membersCsv(shop.db, {from: '2027-04-10', to: '2027-04-10'})) text += part
   const {memberNumber} = await membershipOf(joiner)
-  expect(
-    text
-      .trim()
-      .split('\r\n')
-      .map((row) => row.split(';').slice(0, -1).join())
-  ).toEqual([
-    'memberNumber,name,tier,validTo,email,kind,paidOn',
+  const rows = await exportedOn('2027-04-10')
+  expect(Object.keys(rows[0]).slice(0, 7).join()).toBe(
+    'memberNumber,name,tier,validTo,email,kind,paidOn'
+  )
+  expect(rows.map((row) => Object.values(row).slice(0, 7).join())).toEqual([
     `'${renewer.number},Ime Prezime,plus,2029-09-01,c${renewer.number}@example.com,renewed,2027-04-10`,
     `${memberNumber},'=1+1,plus,2028-04-10,${joiner.user.email},joined,2027-04-10`,
+  ])
+})
+
+test('a later export tells of a refunded year, and of a number that has changed', async () => {
+  const [regrets, findsCard] = [await shop.newUser(), await shop.newUser()]
+  const checkout = await shop.join(regrets)
+  await shop.pay(checkout)
+  await buy(findsCard)
+  const [first, second] = [await membershipOf(regrets), await membershipOf(findsCard)]
+
+  shop.clock.set('2027-04-20T10:00:00Z')
+  await shop.pay(checkout, 'refund')
+  const number = await newCard('2027-09-01')
+  await link(findsCard, number)
+  expect(await exportedOn('2027-04-20')).toMatchObject([
+    {
+      memberNumber: `'${number}`,
+      kind: 'renumbered',
+      formerNumber: second.memberNumber,
+      validTo: '2028-09-01',
+    },
+    {
+      memberNumber: first.memberNumber,
+      kind: 'refunded',
+      refundedOrders: shop.orderOf(checkout).orderId,
+      validTo: '',
+    },
+  ])
+
+  shop.clock.set('2027-04-21T10:00:00Z')
+  await asBuyer(shop.services, findsCard.user.id, unlinkCard)
+  expect(await exportedOn('2027-04-21')).toMatchObject([
+    {kind: 'renumbered', formerNumber: `'${number}`},
   ])
 })

@@ -1,4 +1,4 @@
-import {MINUTE_MS} from '@roadside/core/calendar'
+import {HOUR_MS, MINUTE_MS} from '@roadside/core/calendar'
 import {eq, sql} from 'drizzle-orm'
 import ipaddr from 'ipaddr.js'
 
@@ -9,10 +9,11 @@ import {attempts} from './tables'
 import {hashToken} from './tokens'
 
 function tooMany(waitMs: number): Error {
-  const minutes = Math.ceil(waitMs / MINUTE_MS)
+  const [unitMs, sr, en] = waitMs > HOUR_MS ? [HOUR_MS, 'ч', 'h'] : [MINUTE_MS, 'мин', 'min']
+  const count = Math.ceil(waitMs / unitMs)
   return problem(429, 'too-many-attempts', {
-    sr: `Превише покушаја. Покушајте поново за ${minutes} мин.`,
-    en: `Too many attempts. Try again in ${minutes} min.`,
+    sr: `Превише покушаја. Покушајте поново за ${count} ${sr}.`,
+    en: `Too many attempts. Try again in ${count} ${en}.`,
   })({headers: {'retry-after': String(Math.ceil(waitMs / 1000))}})
 }
 

@@ -7,7 +7,7 @@ import {mailedLinks, passwordResets, sessions, type UserRow} from './tables'
 import {hashToken, newToken} from './tokens'
 import {presentUser} from './users'
 
-/** Over a year, because some members open the app only for the yearly renewal. */
+/** Over a year, so that a member who uses the app signs in at most once between renewals. */
 const SESSION_LIFE_MS = 400 * DAY_MS
 /** A lost or sold phone stops being a key to the account after this long. */
 const IDLE_LIFE_MS = 180 * DAY_MS

@@ -2,6 +2,7 @@ import {LANGUAGES} from '@roadside/core/language'
 import type {NotNull} from 'drizzle-orm'
 import {
   boolean,
+  date,
   index,
   integer,
   pgTable,
@@ -22,6 +23,9 @@ export const users = pgTable('users', {
   displayName: text().notNull(),
   /** Given with the first paid membership. */
   memberNumber: text().unique('users_member_number_unique'),
+  /** The number under which the association last heard of the years bought here, if it changed. */
+  formerNumber: text(),
+  renumberedOn: date(),
   language: text({enum: LANGUAGES}).notNull(),
   /** Null for someone who signs in only through the provider. */
   passwordHash: text(),

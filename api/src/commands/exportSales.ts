@@ -30,7 +30,7 @@ function byDayRange(name: string, render: typeof policiesCsv): Command {
 }
 
 export const salesExports = [
-  byDayRange('members', membersCsv).description('those who joined or renewed in the app, as CSV'),
+  byDayRange('members', membersCsv).description('what the register must hear from the app, as CSV'),
   byDayRange('policies', policiesCsv).description('those issued or refunded in a range, as CSV'),
   byDayRange('payments', paymentsCsv).description(
     'those started, paid or refunded in a range, as CSV'

@@ -22,6 +22,12 @@ export async function findCard(db: Db, memberNumber: string): Promise<Card | und
   return found && {...found.card, userId: found.userId}
 }
 
+/** For the export. `buyer` is as the sale found them, with the number that they had then. */
+async function noteNewNumber({tx, buyer, now}: OwnSale): Promise<void> {
+  const formerNumber = buyer.memberNumber
+  if (formerNumber) await updateUser(tx, buyer.id, {formerNumber, renumberedOn: belgradeDay(now)})
+}
+
 export type LinkOutcome = 'linked' | 'no-such-card' | 'card-taken' | 'has-another-card'
 
 /** The caller has made sure that the card is the buyer's. Linking it again changes nothing. */
@@ -45,18 +51,25 @@ export async function linkCard(sale: OwnSale, memberNumber: string): Promise<Lin
     .insert(membershipYears)
     .values({userId: buyer.id, cardNumber: memberNumber, tier, validFrom, validTo, paidOn: today})
   // A row under the number that the app gave out was made from the export, and holds those years.
-  if (buyer.memberNumber !== memberNumber) await putYearsAfterCard(tx, buyer.id, today)
-  await updateUser(tx, buyer.id, {memberNumber})
+  if (buyer.memberNumber !== memberNumber) {
+    await putYearsAfterCard(tx, buyer.id, today)
+    await updateUser(tx, buyer.id, {memberNumber})
+    await noteNewNumber(sale)
+  }
   if (card.email) await mail.queue(tx, cardLinkedMail(card.email, buyer, memberNumber))
   return 'linked'
 }
 
 /** False if no card is linked. Years bought in the app keep their dates, under a new number. */
-export async function unlinkCard({tx, buyer}: OwnSale): Promise<boolean> {
+export async function unlinkCard(sale: OwnSale): Promise<boolean> {
+  const {tx, buyer} = sale
   const held = await linkedCardOf(tx, buyer.id)
   if (!held) return false
   await tx.delete(membershipYears).where(eq(membershipYears.id, held.id))
   await updateUser(tx, buyer.id, {memberNumber: null})
-  if ((await yearsOf(tx, buyer.id)).length > 0) await memberNumberOf(tx, buyer.id)
+  if ((await yearsOf(tx, buyer.id)).length > 0) {
+    await memberNumberOf(tx, buyer.id)
+    await noteNewNumber(sale)
+  }
   return true
 }

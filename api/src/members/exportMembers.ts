@@ -1,47 +1,73 @@
+import type {Day} from '@roadside/core/calendar'
 import type {DayRange} from '@roadside/core/contract/staff/accounting'
-import {and, between, desc, eq, gt, sql} from 'drizzle-orm'
-import {alias} from 'drizzle-orm/pg-core'
+import {sql} from 'drizzle-orm'
 
-import {users} from '../accounts/tables'
 import {asCode, streamCsv} from '../csv'
 import type {Db} from '../db/database'
-import {membershipYears, payments} from '../sales/tables'
-import {memberRegister} from './tables'
+import {payments} from '../sales/tables'
+import {isWithin} from '../sales/totals'
 
 const BATCH_ROWS = 1000
 
-const other = alias(membershipYears, 'other')
-
-/** Each member's latest purchase in the range, in the order of their numbers. */
-function readBatch(db: Db, {from, to}: DayRange, after: string) {
-  const ofUser = sql`from ${membershipYears} ${other} where ${other.userId} = ${users.id}`
-  const {tier, paidOn} = membershipYears
-  return db
-    .selectDistinctOn([users.memberNumber], {
-      memberNumber: users.memberNumber,
-      // The register's own details stand, so that entering the export there overwrites none.
-      name: sql<string>`coalesce(${memberRegister.name}, ${users.displayName})`,
-      email: sql<string>`coalesce(${memberRegister.email}, ${users.email})`,
-      validTo: sql<string>`(select max(${other.validTo})::text ${ofUser})`,
-      isRenewal: sql<boolean>`(select count(*) > 1 ${ofUser})`,
-      ...{tier, paidOn},
-      orderId: payments.orderId,
-    })
-    .from(membershipYears)
-    .innerJoin(users, eq(users.id, membershipYears.userId))
-    .innerJoin(payments, eq(payments.id, membershipYears.paymentId))
-    .leftJoin(memberRegister, eq(memberRegister.memberNumber, users.memberNumber))
-    .where(and(between(paidOn, from, to), gt(users.memberNumber, after)))
-    .orderBy(users.memberNumber, desc(membershipYears.validTo))
-    .limit(BATCH_ROWS)
+type MemberRow = {
+  memberNumber: string
+  name: string
+  email: string
+  /** Null for one whose only year was refunded. */
+  tier: string | null
+  validTo: Day | null
+  years: number
+  /** Of the latest purchase in the range. */
+  paidOn: Day | null
+  orderId: string | null
+  refundedOrders: string | null
+  formerNumber: string | null
 }
 
-/** Those who joined or renewed in the app, under the register's own column names. */
+/** The register's own name and address stand, so that entering the export there overwrites none. */
+async function readBatch(db: Db, range: DayRange, after: string): Promise<MemberRow[]> {
+  const days = sql`between ${range.from}::date and ${range.to}::date`
+  const {rows} = await db.execute<MemberRow>(sql`
+    select users.member_number as "memberNumber", coalesce(card.name, display_name) as name,
+      coalesce(card.email, users.email) as email, coalesce(bought.tier, held.tier) as tier,
+      held.valid_to::text as "validTo", held.years, bought.paid_on::text as "paidOn",
+      bought.order_id as "orderId", refunded.orders as "refundedOrders",
+      case when renumbered_on ${days} then former_number end as "formerNumber"
+    from users
+    left join member_register card using (member_number)
+    left join lateral (
+      select membership_years.tier, paid_on, order_id
+      from membership_years join payments on payments.id = payment_id
+      where membership_years.user_id = users.id and paid_on ${days}
+      order by valid_to desc limit 1
+    ) bought on true
+    cross join lateral (
+      select string_agg(order_id, ' ' order by serial) as orders from payments
+      where user_id = users.id and purpose = 'membership' and captured_at is not null and failed_at is null
+        and ${isWithin(range, payments.refundedAt)}
+    ) refunded
+    cross join lateral (
+      select max(valid_to) as valid_to, count(*)::int as years,
+        (array_agg(tier order by valid_to desc))[1] as tier
+      from membership_years where user_id = users.id
+    ) held
+    where users.member_number > ${after}
+      and (bought.paid_on is not null or refunded.orders is not null or renumbered_on ${days})
+    order by users.member_number limit ${BATCH_ROWS}`)
+  return rows
+}
+
+function kindOf({paidOn, years, refundedOrders}: MemberRow): string {
+  if (paidOn) return years > 1 ? 'renewed' : 'joined'
+  return refundedOrders ? 'refunded' : 'renumbered'
+}
+
+/** Each member of whom the register must hear, under its own column names. */
 export function membersCsv(db: Db, range: DayRange): AsyncIterable<string> {
-  async function* batches(): AsyncGenerator<Awaited<ReturnType<typeof readBatch>>> {
-    let after: string | null | undefined = ''
-    while (typeof after === 'string') {
-      const rows: Awaited<ReturnType<typeof readBatch>> = await readBatch(db, range, after)
+  async function* batches(): AsyncGenerator<MemberRow[]> {
+    let after: string | undefined = ''
+    while (after !== undefined) {
+      const rows: MemberRow[] = await readBatch(db, range, after)
       yield rows
       after = rows[BATCH_ROWS - 1]?.memberNumber
     }
@@ -52,8 +78,10 @@ export function membersCsv(db: Db, range: DayRange): AsyncIterable<string> {
     tier: (row) => row.tier,
     validTo: (row) => row.validTo,
     email: (row) => row.email,
-    kind: (row) => (row.isRenewal ? 'renewed' : 'joined'),
+    kind: kindOf,
     paidOn: (row) => row.paidOn,
     orderId: (row) => row.orderId,
+    refundedOrders: (row) => row.refundedOrders,
+    formerNumber: (row) => asCode(row.formerNumber),
   })
 }
