@@ -95,7 +95,7 @@ test('every refusal is named with its spreadsheet row, column and cause', async 
   const file = [
     'Izveštaj',
     'ID;Kind;Title;Lat;Lon;Valid from;Valid to',
-    'a;toll;"Two\nlines";44;20;;',
+    'a;toll;"Two lines\n";44;20;;',
     '',
     'b;bridge;B;20,4;44,8;;',
     'a;toll;Again;44;20;;',
