@@ -132,4 +132,3 @@ export type PasswordReset = z.infer<typeof passwordResetSchema>
 export const profileChangeSchema = z.partial(
   z.object({displayName: displayNameField, language: languageField})
 )
-export type ProfileChange = z.infer<typeof profileChangeSchema>

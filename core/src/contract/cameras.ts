@@ -3,7 +3,6 @@ import * as z from 'zod/mini'
 import {latField, lonField, openEnum} from './fields'
 
 export const CAMERA_GROUPS = ['belgrade', 'border'] as const
-export type CameraGroup = (typeof CAMERA_GROUPS)[number]
 
 export const cameraSchema = z.object({
   id: z.string(),

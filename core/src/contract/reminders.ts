@@ -2,7 +2,6 @@ import * as z from 'zod/mini'
 
 /** `GET` and `PUT /me/reminders`: whether renewal reminders go to the account's address. */
 export const reminderChoiceSchema = z.object({byMail: z.boolean()})
-export type ReminderChoice = z.infer<typeof reminderChoiceSchema>
 
 /** `POST /reminders/stop`, with the token from a reminder's link. It needs no account. */
 export const reminderStopSchema = z.object({token: z.string().check(z.regex(/^[\w-]{1,100}$/))})

@@ -44,9 +44,6 @@ export function readBorderTitle(title: string): TitleParts {
   }
 }
 
-export const crossingIdOf = (event: RoadEvent): string =>
-  event.crossing ?? readBorderTitle(event.title).crossing
-
 const ORDER = [null, 'exit', 'entry']
 
 /** The border events among these, gathered by crossing. */

@@ -42,7 +42,6 @@ export const pagingSchema = z.object({
   page: z._default(countUpTo(1_000_000), 1),
   perPage: z._default(countUpTo(MAX_PER_PAGE), 25),
 })
-export type Paging = z.infer<typeof pagingSchema>
 
 export function pageOf<Row extends z.ZodMiniType>(
   row: Row
