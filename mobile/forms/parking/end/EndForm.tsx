@@ -1,8 +1,6 @@
-import {standardSchemaResolver} from '@hookform/resolvers/standard-schema'
 import type {ParkingSession} from '@roadside/core/parking'
 import {possibleEndDays} from '@roadside/core/parkingHours'
 import type {ReactElement} from 'react'
-import {useForm, useWatch} from 'react-hook-form'
 import {useTranslation} from 'react-i18next'
 
 import {SessionSummary} from '@/components/parking/SessionSummary'
@@ -14,9 +12,8 @@ import {Grid} from '@/components/ui/Grid'
 import {Screen} from '@/components/ui/Screen'
 import {FormTextField} from '@/forms/FormTextField'
 import {useFormat} from '@/hooks/useFormat'
-import {setParkingEnd} from '@/stores/parking/sessions'
 
-import {endDayOf, endOf, endSchema, type EndValues} from './schema'
+import {useEndForm} from './useEndForm'
 
 interface Props {
   session: ParkingSession
@@ -26,20 +23,9 @@ interface Props {
 export function EndForm({session, onSaved}: Props): ReactElement {
   const {t} = useTranslation()
   const format = useFormat()
-  const {id, startedAt} = session
-  const {control, handleSubmit, setValue} = useForm<EndValues>({
-    resolver: standardSchemaResolver(endSchema(startedAt)),
-    defaultValues: {time: '', day: null},
-  })
-  const [time, day] = useWatch({control, name: ['time', 'day']})
-  const chosenDay = endDayOf({time, day}, startedAt)
-  const save = (): void =>
-    void handleSubmit((values) => {
-      void setParkingEnd(id, endOf(values, startedAt))
-      onSaved()
-    })()
+  const {control, setValue, chosenDay, submit} = useEndForm(session, onSaved)
   return (
-    <Screen footer={<Button label={t('common.save')} onPress={save} testID="parking-end-save" />}>
+    <Screen footer={<Button label={t('common.save')} onPress={submit} testID="parking-end-save" />}>
       <Card stripe="brand">
         <SessionSummary session={session} />
       </Card>
@@ -52,12 +38,12 @@ export function EndForm({session, onSaved}: Props): ReactElement {
         inputMode="decimal"
         autoComplete="off"
         maxLength={10}
-        onSubmitEditing={save}
+        onSubmitEditing={submit}
         testID="parking-end-time"
       />
       <Field label={t('parking.endDay')}>
         <Grid role="radiogroup" aria-label={t('parking.endDay')}>
-          {possibleEndDays(startedAt).map((possible) => (
+          {possibleEndDays(session.startedAt).map((possible) => (
             <Chip
               key={possible}
               label={format.day(possible)}
