@@ -88,37 +88,6 @@ test('a plate added in place and a fault chip go into the text, and the plate is
   expect(screen.getByTestId('plate-ŠA045KL')).toBeChecked()
 })
 
-describe('a plate typed in place and not saved', () => {
-  async function typeOverUsualPlate(text) {
-    await openHelp()
-    await tap('plate-add')
-    await type('vehicle-plate', 'NS001AA')
-    await tap('vehicle-save')
-    await tap('plate-add')
-    await type('vehicle-plate', text)
-  }
-
-  test.each([
-    ['bg 123-ab', ' BG123AB'],
-    ['M-XY 1234', ' MXY1234'],
-    ['?', ''],
-  ])('goes into the text in place of the usual one: %s', async (typed, ending) => {
-    await typeOverUsualPlate(typed)
-    await tap('help-send')
-    expect(composer.opened[0].text).toBe(`HELP BREAKDOWN ${HERE}${ending}`)
-  })
-
-  test.each([
-    ['Cancel', () => tapText('Odustani')],
-    ['a saved plate', () => tap('plate-NS001AA')],
-  ])('gives way to %s', async (_name, press) => {
-    await typeOverUsualPlate('BG123AB')
-    await press()
-    expect(screen.queryByTestId('vehicle-plate')).toBeNull()
-    expect(screen.getByTestId('help-sms-text')).toHaveTextContent(`HELP BREAKDOWN ${HERE} NS001AA`)
-  })
-})
-
 describe('a message that is still unanswered', () => {
   async function sendAndReturnAfter(ms) {
     controlTime()

@@ -4,7 +4,7 @@ import {removeVehicle, saveVehicle, useVehicles} from '@/stores/vehicles/vehicle
 
 import {register, signIn} from './support/accounts'
 import {expectText, HERE, openHelpAt, saveVehicles, sendHelp} from './support/help'
-import {launch, tap, type} from './support/launch'
+import {launch, tap, tapText, type} from './support/launch'
 import {open, zone} from './support/parking'
 import {composer} from './support/phone/composer'
 import {submitPurchase} from './support/sales'
@@ -120,4 +120,33 @@ test('Parking refuses an invalid plate with its cause, saves a valid one, and fo
   await correct('BG132AB', 'BG123AB')
   expect(screen.getByTestId('parking-offer')).toHaveTextContent(/^BG123AB/)
   expect(composer.opened.map(({text}) => text)).toEqual(['BG132AB'])
+})
+
+describe('a plate typed in place and not saved', () => {
+  async function typeOverUsualPlate(text) {
+    await openHelpAt()
+    await typePlate('NS001AA')
+    await tap('vehicle-save')
+    await typePlate(text)
+  }
+
+  test.each([
+    ['bg 123-ab', ' BG123AB'],
+    ['M-XY 1234', ' MXY1234'],
+    ['?', ''],
+  ])('goes into the text in place of the usual one: %s', async (typed, ending) => {
+    await typeOverUsualPlate(typed)
+    await tap('help-send')
+    expect(composer.opened[0].text).toBe(`HELP BREAKDOWN ${HERE}${ending}`)
+  })
+
+  test.each([
+    ['Cancel', () => tapText('Odustani')],
+    ['a saved plate', () => tap('plate-NS001AA')],
+  ])('gives way to %s', async (_name, press) => {
+    await typeOverUsualPlate('BG123AB')
+    await press()
+    expect(screen.queryByTestId('vehicle-plate')).toBeNull()
+    expect(screen.getByTestId('help-sms-text')).toHaveTextContent(`HELP BREAKDOWN ${HERE} NS001AA`)
+  })
 })
