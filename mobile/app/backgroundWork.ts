@@ -13,8 +13,8 @@ import {
   resumeSession,
   signedInId,
 } from '@/stores/account/session'
-import {restoreShelved} from '@/stores/account/shelved'
 import {userDataSteps} from '@/stores/account/userData'
+import {restoreVersion1Lists} from '@/stores/account/version1Lists'
 import {keepCertificates} from '@/stores/buying/certificate'
 import {startPaymentWatcher} from '@/stores/buying/paymentWatcher'
 import {keepTerms} from '@/stores/buying/terms'
@@ -32,7 +32,7 @@ export function startBackgroundWork(): () => void {
     language: useLanguageStore.getState,
     onUnauthorized: expireSession,
   })
-  void restoreShelved()
+  void restoreVersion1Lists()
   resumeSession(userDataSteps)
   const config = {queryKey: ['config'], queryFn: refreshConfig, staleTime: 5 * MINUTE_MS}
   const stops = [

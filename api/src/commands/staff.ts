@@ -52,7 +52,7 @@ async function existing({db}: Administrator, email: string): Promise<StaffRow> {
   return person
 }
 
-function handOver({email, link}: Invitation): string {
+function invitationText({email, link}: Invitation): string {
   const what = link.startsWith('/') ? 'this path, after the server’s address' : 'this link'
   return `Give ${email} ${what}. It works once, within two days:\n${link}`
 }
@@ -63,13 +63,13 @@ const add = subcommand('add', async (admin, email, {role: roles = STAFF_ROLES}) 
       `${email} has a staff account. "roadside staff reset" gives a new link.`
     )
   }
-  return handOver(await invitePerson(admin, newStaffSchema.parse({email, roles})))
+  return invitationText(await invitePerson(admin, newStaffSchema.parse({email, roles})))
 })
   .description('invite a person to the console')
   .addOption(new Option('--role <roles...>', 'their roles (default: all)').choices(STAFF_ROLES))
 
 const reset = subcommand('reset', async (admin, email) =>
-  handOver(await resetPerson(admin, (await existing(admin, email)).id))
+  invitationText(await resetPerson(admin, (await existing(admin, email)).id))
 ).description('void a person’s password and second factor, and invite them again')
 
 const remove = subcommand('remove', async (admin, email) => {

@@ -26,7 +26,7 @@ export interface Entry {
   fields: unknown
 }
 
-/** What the CSV and the JSON reader both are. */
+/** Reads a file's records. CSV and JSON each have one. */
 export interface Reader {
   /** A few hundred entries at a time. The server answers requests between two batches. */
   batches(refuse: (refusal: FileRefusal) => void): AsyncIterable<Entry[]>

@@ -5,7 +5,7 @@ import {ELSEWHERE_KM, freshFixOf, isStillWaiting} from './request'
 
 /** The calls and messages about one mishap. It is read from the history, and never stored. */
 export interface Incident {
-  /** That of its first request. */
+  /** The id of its first request. */
   id: string
   /** What the last message asked for; with calls alone, what the driver chose, if anything. */
   type: HelpType | null

@@ -9,7 +9,7 @@ export interface Listing extends Position {
   id: string
   kind: RoadEventKind
   title: string
-  /** Of a crossing, the first. */
+  /** For a crossing, the first of its events. */
   event: RoadEvent
   crossing?: Crossing
 }

@@ -11,12 +11,12 @@ import {gps, reading} from '../support/phone/gps'
 import {expectHelpTextToMatch} from './checks'
 import {firstOf, open, pick, settle} from './world'
 
-const garageOf = ({phone}) => (signedInId() ? phone.user : phone.guest)
+const ownerOf = ({phone}) => (signedInId() ? phone.user : phone.guest)
 const anyVehicle = (n) => pick(useVehicles.getState(), n >> 2)
 
 export async function addVehicle(world, n) {
   await open(n, 'Vehicle', {id: 'new'})
-  const [owner, plate] = [garageOf(world), world.plate()]
+  const [owner, plate] = [ownerOf(world), world.plate()]
   await type('vehicle-plate', plate)
   const known = new Set(useVehicles.getState().map(({id}) => id))
   // The save may meet a 401, which hides the vehicle again.
@@ -33,7 +33,7 @@ async function openVehicle(world, n) {
   const id = anyVehicle(n)?.id
   if (id) await open(n, 'Vehicle', {id})
   const isShown = useVehicles.getState().some((vehicle) => vehicle.id === id)
-  return isShown ? garageOf(world).vehicles.get(id) : undefined
+  return isShown ? ownerOf(world).vehicles.get(id) : undefined
 }
 
 export async function editVehicle(world, n) {
@@ -41,7 +41,7 @@ export async function editVehicle(world, n) {
   if (!vehicle) return
   const {edits} = world.phone
   vehicle[edits] = edits === 'plate' ? world.plate() : world.word()
-  garageOf(world).marks.add(vehicle[edits])
+  ownerOf(world).marks.add(vehicle[edits])
   await type(`vehicle-${edits}`, vehicle[edits])
   await tap('vehicle-save')
 }

@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native'
 import type {Policy} from '@roadside/core/contract/policies'
 import {isUnpaid} from '@roadside/core/policy'
-import {policiesOnShelf, SHELVES, type Shelf} from '@roadside/core/policyShelves'
+import {policiesInSection, POLICY_SECTIONS, type PolicySection} from '@roadside/core/policySections'
 import type {ReactElement} from 'react'
 import {useTranslation} from 'react-i18next'
 
@@ -39,12 +39,12 @@ export function PoliciesScreen(): ReactElement {
     </PolicySummary>
   )
 
-  function section(shelf: Shelf, held: Policy[]): ReactElement | null {
-    const groups = policiesOnShelf(shelf, held, today)
+  function listOf(section: PolicySection, held: Policy[]): ReactElement | null {
+    const groups = policiesInSection(section, held, today)
     if (groups.length === 0) return null
     return (
-      <Section key={shelf} title={t(`policies.${shelf}Shelf`)}>
-        <Stack testID={`policies-${shelf}`}>
+      <Section key={section} title={t(`policies.${section}Section`)}>
+        <Stack testID={`policies-${section}`}>
           {groups.map((group) =>
             group.length === 1 ? (
               summary(group[0])
@@ -72,7 +72,7 @@ export function PoliciesScreen(): ReactElement {
               <Button label={t('policies.browse')} onPress={() => openTab('Insurance')} />
             </Outcome>
           ) : (
-            SHELVES.map((shelf) => section(shelf, held))
+            POLICY_SECTIONS.map((section) => listOf(section, held))
           )
         }
       </Loaded>

@@ -27,7 +27,7 @@ export function HeadlineWords({title, details}: Words): ReactElement {
 
 interface Props extends Words {
   stripe: Tone
-  /** A figure. */
+  /** A figure to show with the words, such as a wait. */
   children?: ReactNode
   onPress?: () => void
   testID: string

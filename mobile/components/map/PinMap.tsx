@@ -22,7 +22,7 @@ interface Props<Item> {
   chosen?: Pin & {look: Look; onPress?: () => void}
   /** The view goes there whenever it changes. */
   target?: Position
-  /** A new one sends the view to the same target again. */
+  /** Pass a new object to send the view to an unchanged target again. */
   request?: object
 }
 

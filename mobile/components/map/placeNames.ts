@@ -36,7 +36,7 @@ export function placeNames<Name extends Box>(
     if (placed.length === MOST_NAMES) break
     const {x, y, width, height} = name
     const dot = {x, y, width: 6, height: 6}
-    // Such as a district of a city that is already named.
+    // A place under an earlier name or dot is skipped, such as a district of a named city.
     if (placed.some((earlier) => overlap(earlier.name, dot) || overlap(earlier.at, dot))) continue
     const isCovered = markers.some((marker) => overlap(marker, dot))
     const offsets =

@@ -5,7 +5,7 @@ import {adoptGuestRecords, useGuestIsSomeoneElse} from '@/stores/sync/ownRecords
 import {syncNow} from '@/stores/sync/schedule'
 
 import type {UserDataSteps} from './session'
-import {restoreShelved} from './shelved'
+import {restoreVersion1Lists} from './version1Lists'
 
 export const userDataSteps: UserDataSteps = {
   beingReplaced: syncNow,
@@ -14,7 +14,10 @@ export const userDataSteps: UserDataSteps = {
     Promise.all([useGuestIsSomeoneElse.save(true), useLanguageIsUnsent.save(false)]),
 
   started: (userId) =>
-    Promise.all([useGuestIsSomeoneElse.getState() || adoptGuestRecords(userId), restoreShelved()]),
+    Promise.all([
+      useGuestIsSomeoneElse.getState() || adoptGuestRecords(userId),
+      restoreVersion1Lists(),
+    ]),
 
   // The driver did not ask for this, so only what the server can send again goes.
   expired: (userId) => Promise.all([keepOnlyAwaitedHelp(userId), forgetPersonalResources()]),

@@ -15,7 +15,7 @@ import {call, download, withQuery} from '../lib/api'
 import {refusalsOf} from '../lib/forms'
 import {say} from '../lib/language'
 import {SECTION_TITLES} from '../lib/titles'
-import {useAction} from '../lib/useAction'
+import {useNotifyingMutation} from '../lib/useNotifyingMutation'
 import {Loaded} from '../ui/Loaded'
 import {Page, Row} from '../ui/Page'
 import {Totals} from './Totals'
@@ -59,7 +59,9 @@ export function AccountsPage(): ReactElement {
     queryFn: () => call<DayTotal[]>('GET', withQuery('/totals', range)),
     enabled: isValid,
   })
-  const save = useAction((name: string) => download(withQuery(`/exports/${name}`, range)))
+  const save = useNotifyingMutation((name: string) =>
+    download(withQuery(`/exports/${name}`, range))
+  )
 
   const exports = SALES_EXPORTS.map((name) => (
     <Button

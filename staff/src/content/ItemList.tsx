@@ -7,7 +7,7 @@ import {Link as RouterLink} from 'react-router-dom'
 import {call, download} from '../lib/api'
 import {showMoment} from '../lib/format'
 import {say} from '../lib/language'
-import {useAction} from '../lib/useAction'
+import {useNotifyingMutation} from '../lib/useNotifyingMutation'
 import {ConfirmButton} from '../ui/ConfirmButton'
 import {Line, Page, Row, Soft} from '../ui/Page'
 import {ChoiceFilter, PagedList, SearchFilter} from '../ui/PagedList'
@@ -44,7 +44,10 @@ function ItemLine({item}: {item: ListedItem}): ReactElement {
   const catalogue = useCatalogue()
   const {name, form, summary = []} = catalogue
   const {id, version, fields, hasEnded, concerns, updatedAt} = item
-  const end = useAction(() => call('POST', `/content/${name}/end`, {id, version}), TEXT.endedNow)
+  const end = useNotifyingMutation(
+    () => call('POST', `/content/${name}/end`, {id, version}),
+    TEXT.endedNow
+  )
   const title = nameOf(catalogue, fields)
   // A crossing or a toll station is a place, and one click must not take it off the map.
   const canEnd =
@@ -92,8 +95,8 @@ function ItemLine({item}: {item: ListedItem}): ReactElement {
 export function ItemList(): ReactElement {
   const {name, title, form, isUploadedOnly, ownConcerns = []} = useCatalogue()
   const [isUploading, setUploading] = useState(false)
-  const save = useAction(() => download(`/content/${name}/file`))
-  const removeAll = useAction(() => call('DELETE', `/content/${name}/items`))
+  const save = useNotifyingMutation(() => download(`/content/${name}/file`))
+  const removeAll = useNotifyingMutation(() => call('DELETE', `/content/${name}/items`))
   const concerns: Concern[] = [...ownConcerns, 'untranslated']
   const states = 'validTo' in form ? (['current', 'ended'] as const) : []
 

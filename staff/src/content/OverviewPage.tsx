@@ -10,7 +10,7 @@ import {showCount} from '../lib/format'
 import {say} from '../lib/language'
 import {MONO, usePalette} from '../lib/theme'
 import {SECTION_TITLES} from '../lib/titles'
-import {useAction} from '../lib/useAction'
+import {useNotifyingMutation} from '../lib/useNotifyingMutation'
 import {Loaded} from '../ui/Loaded'
 import {Line, Page, Section, Soft} from '../ui/Page'
 import {Tag, type TagLook} from '../ui/Tag'
@@ -82,7 +82,7 @@ function Findings({states}: {states: CatalogueState[]}): ReactElement {
 const HAVE_A_STARTER = ['road-events', 'parking-zones', 'privacy-notice']
 
 function StarterOffer(): ReactElement {
-  const load = useAction(() => call('POST', '/content/starter'), TEXT.loaded)
+  const load = useNotifyingMutation(() => call('POST', '/content/starter'), TEXT.loaded)
   const action = (
     <Button variant="outlined" loading={load.isPending} onClick={() => load.mutate()}>
       {say(TEXT.load)}

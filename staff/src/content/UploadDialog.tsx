@@ -21,7 +21,7 @@ import {useTranslate} from 'react-admin'
 import {ApiFailure, call, withQuery} from '../lib/api'
 import {showCount} from '../lib/format'
 import {say} from '../lib/language'
-import {useAction} from '../lib/useAction'
+import {useNotifyingMutation} from '../lib/useNotifyingMutation'
 import {Line, Row, Soft} from '../ui/Page'
 import {Tag} from '../ui/Tag'
 import {useCatalogue} from './catalogue'
@@ -122,7 +122,7 @@ export function UploadDialog({onClose}: {onClose(): void}): ReactElement {
     gcTime: 0,
   })
   const remove = report?.removed ?? []
-  const apply = useAction(() => send(report?.approval).then(onClose), TEXT.applied)
+  const apply = useNotifyingMutation(() => send(report?.approval).then(onClose), TEXT.applied)
 
   async function choose(input: HTMLInputElement): Promise<void> {
     const file = input.files?.[0]

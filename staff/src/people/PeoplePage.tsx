@@ -16,7 +16,7 @@ import {showMoment} from '../lib/format'
 import {say} from '../lib/language'
 import {useSignedIn} from '../lib/roles'
 import {ROLE_TITLES, SECTION_TITLES} from '../lib/titles'
-import {useAction} from '../lib/useAction'
+import {useNotifyingMutation} from '../lib/useNotifyingMutation'
 import {ConfirmButton} from '../ui/ConfirmButton'
 import {Loaded} from '../ui/Loaded'
 import {Line, Page, Row, Soft} from '../ui/Page'
@@ -86,9 +86,11 @@ function PersonLine({
   const {id, name, email, roles, isInvited, signedInAt} = person
   const [isEditing, setEditing] = useState(false)
   const isOther = useSignedIn()?.id !== id
-  const change = useAction((body: object) => call('PATCH', `/people/${id}`, body))
-  const reset = useAction(() => call<Invitation>('POST', `/people/${id}/reset`).then(onInvited))
-  const remove = useAction(() => call('DELETE', `/people/${id}`))
+  const change = useNotifyingMutation((body: object) => call('PATCH', `/people/${id}`, body))
+  const reset = useNotifyingMutation(() =>
+    call<Invitation>('POST', `/people/${id}/reset`).then(onInvited)
+  )
+  const remove = useNotifyingMutation(() => call('DELETE', `/people/${id}`))
   const rolesTitle = `${say(TEXT.roles)}: ${email}`
   const actions = isOther && (
     <>
@@ -145,7 +147,7 @@ export function PeoplePage(): ReactElement {
   })
   const [isInviting, setInviting] = useState(false)
   const [invitation, setInvitation] = useState<Invitation>()
-  const invite = useAction((person: NewStaff) =>
+  const invite = useNotifyingMutation((person: NewStaff) =>
     call<Invitation>('POST', '/people', person).then(setInvitation)
   )
   return (

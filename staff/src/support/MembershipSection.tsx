@@ -8,7 +8,7 @@ import {choiceLabel} from '../content/labels'
 import {call} from '../lib/api'
 import {showDay} from '../lib/format'
 import {say} from '../lib/language'
-import {useAction} from '../lib/useAction'
+import {useNotifyingMutation} from '../lib/useNotifyingMutation'
 import {ConfirmButton} from '../ui/ConfirmButton'
 import {Row, Section} from '../ui/Page'
 import {FormDialog} from '../ui/SchemaForm'
@@ -41,7 +41,7 @@ function LinkCardButton({buyerId}: {buyerId: string}): ReactElement {
   const [isAsking, setAsking] = useState(false)
   const [card, setCard] = useState<RegisterCard>()
   const path = `/buyers/${buyerId}/card`
-  const link = useAction(
+  const link = useNotifyingMutation(
     () => call('PUT', path, {memberNumber: card?.memberNumber}),
     TEXT.linkedNow
   )
@@ -79,7 +79,7 @@ function LinkCardButton({buyerId}: {buyerId: string}): ReactElement {
 
 export function MembershipSection({buyer}: {buyer: Buyer}): ReactElement {
   const {id, account, membership, linkedCard} = buyer
-  const unlink = useAction(() => call('DELETE', `/buyers/${id}/card`))
+  const unlink = useNotifyingMutation(() => call('DELETE', `/buyers/${id}/card`))
   const standing = membership && (
     <Row>
       <Code>{account?.memberNumber}</Code>

@@ -6,7 +6,7 @@ import {TextInput} from 'react-admin'
 import {call} from '../lib/api'
 import {showMoment, showMoney} from '../lib/format'
 import {say} from '../lib/language'
-import {useAction} from '../lib/useAction'
+import {useNotifyingMutation} from '../lib/useNotifyingMutation'
 import {Line, Row, Soft} from '../ui/Page'
 import {FormDialog} from '../ui/SchemaForm'
 import {Code, Tag, type TagLook} from '../ui/Tag'
@@ -53,9 +53,9 @@ export function PaymentLine({
   const [isRefunding, setRefunding] = useState(false)
   const post = (action: string, body?: object): Promise<BuyerPayment> =>
     call('POST', `/payments/${id}/${action}`, body)
-  const recheck = useAction(() => post('recheck'), outcome)
-  const resend = useAction(() => post('receipt'), TEXT.resent)
-  const refund = useAction((body: object) => post('refund', body), outcome)
+  const recheck = useNotifyingMutation(() => post('recheck'), outcome)
+  const resend = useNotifyingMutation(() => post('receipt'), TEXT.resent)
+  const refund = useNotifyingMutation((body: object) => post('refund', body), outcome)
   const isPaid = stateOf(payment) === 'captured'
 
   const actions = (

@@ -19,7 +19,7 @@ export async function ownPayment(db: Db, userId: string, id: string): Promise<Pa
   return payment
 }
 
-/** Whoever's it is. */
+/** Does not check whose payment it is. */
 export async function findPayment(db: Db, id: string): Promise<PaymentRow> {
   const [payment] = await db.select().from(payments).where(eq(payments.id, id))
   if (!payment) throw notFound()

@@ -7,7 +7,7 @@ import {call} from '../../lib/api'
 import {showMoment} from '../../lib/format'
 import {say} from '../../lib/language'
 import {SECTION_TITLES} from '../../lib/titles'
-import {useAction} from '../../lib/useAction'
+import {useNotifyingMutation} from '../../lib/useNotifyingMutation'
 import {ConfirmButton} from '../../ui/ConfirmButton'
 import {Line, Page, Row, Soft} from '../../ui/Page'
 import {ChoiceFilter, PagedList} from '../../ui/PagedList'
@@ -45,7 +45,7 @@ function ChangeLine({change}: {change: Change}): ReactElement {
   const {id, author, action, at, added, changed, removed, items} = change
   const catalogue = catalogueNamed(change.catalogue)
   const [isOpen, setOpen] = useState(false)
-  const undo = useAction(() => call('POST', '/history/undo', {id}), TEXT.undone)
+  const undo = useNotifyingMutation(() => call('POST', '/history/undo', {id}), TEXT.undone)
   const isOfMany = added + changed + removed > 1
   // One click on an import's line could empty the map.
   const undoButton = isOfMany ? (

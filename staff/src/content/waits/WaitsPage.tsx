@@ -22,7 +22,7 @@ import {Link as RouterLink} from 'react-router-dom'
 import {say} from '../../lib/language'
 import {SECTION_TITLES} from '../../lib/titles'
 import {useIsAnyUnsaved} from '../../lib/unsaved'
-import {useAction} from '../../lib/useAction'
+import {useNotifyingMutation} from '../../lib/useNotifyingMutation'
 import {Loaded} from '../../ui/Loaded'
 import {Page} from '../../ui/Page'
 import {Tag} from '../../ui/Tag'
@@ -137,7 +137,7 @@ function ConfirmAll({rows}: {rows: WaitRow[]}): ReactElement {
   const report = useReportWaits()
   const hasDraft = useIsAnyUnsaved()
   const readings = asTheyStand(rows)
-  const confirm = useAction(() => report(readings), TEXT.confirmed)
+  const confirm = useNotifyingMutation(() => report(readings), TEXT.confirmed)
   // A figure that was typed and not saved is a change, so the old one must not be confirmed.
   const canConfirm = readings.length > 0 && !hasDraft
   return (

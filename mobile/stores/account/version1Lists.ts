@@ -6,14 +6,14 @@ import {parkingSms, useParkingSessions} from '@/stores/parking/sessions'
 
 import {personId} from './session'
 
-// At a 401, version 1 moved these lists to a shelf, under their user's id.
-const SHELVES = Object.entries({
+// At a 401, version 1 moved these lists to records of their own, under their user's id.
+const LISTS = Object.entries({
   parking: useParkingSessions,
   'parking-sms': parkingSms.useAttempts,
   'help-sms': helpSms.useAttempts,
 }).map(([name, list]) => ({
   list,
-  shelf: storedRecord(`shelved/${name}`, {
+  byUser: storedRecord(`shelved/${name}`, {
     owner: 'phone',
     schema: z.record(z.string(), z.unknown()),
     empty: {},
@@ -21,12 +21,12 @@ const SHELVES = Object.entries({
 }))
 
 /** Puts the person's items back. The list is written first, so a crash loses none. */
-export function restoreShelved(): Promise<unknown> {
+export function restoreVersion1Lists(): Promise<unknown> {
   const userId = personId() ?? ''
   return Promise.all(
-    SHELVES.flatMap(({list, shelf}) => {
-      const {[userId]: value, ...others} = shelf.getState()
-      return value ? [list.takeIn({version: 1, value}), shelf.save(others)] : []
+    LISTS.flatMap(({list, byUser}) => {
+      const {[userId]: value, ...others} = byUser.getState()
+      return value ? [list.takeIn({version: 1, value}), byUser.save(others)] : []
     })
   )
 }

@@ -1,6 +1,6 @@
 import {expect, test} from 'vitest'
 
-import {policiesOnShelf, SHELVES} from '../src/policyShelves'
+import {policiesInSection, POLICY_SECTIONS} from '../src/policySections'
 
 const policy = (id, startDate, endDate, status = 'paid', category = 'travel') => ({
   id,
@@ -10,7 +10,7 @@ const policy = (id, startDate, endDate, status = 'paid', category = 'travel') =>
   endDate,
 })
 
-test('every policy stands on one shelf, and a trip’s travellers together', () => {
+test('every policy stands in one section, and a trip’s travellers together', () => {
   const held = [
     policy('marko', '2027-07-01', '2027-07-09'),
     policy('spring', '2027-04-01', '2027-04-03'),
@@ -21,9 +21,9 @@ test('every policy stands on one shelf, and a trip’s travellers together', () 
     policy('van', '2027-03-05', '2028-03-05', 'suspended', 'vehicle'),
     policy('winter', '2027-03-01', '2027-03-04'),
   ]
-  const ids = (shelf) =>
-    policiesOnShelf(shelf, held, '2027-03-05').map((group) => group.map(({id}) => id).join('+'))
-  expect(SHELVES.map(ids)).toEqual([
+  const ids = (section) =>
+    policiesInSection(section, held, '2027-03-05').map((group) => group.map(({id}) => id).join('+'))
+  expect(POLICY_SECTIONS.map(ids)).toEqual([
     ['refused'],
     ['car', 'van'],
     ['spring', 'ana+marko'],

@@ -3,29 +3,29 @@ import type {Policy} from './contract/policies'
 import {isUnpaid} from './policy'
 import {coversTrip} from './policyPeriod'
 
-export const SHELVES = ['unpaid', 'current', 'future', 'past'] as const
-export type Shelf = (typeof SHELVES)[number]
+export const POLICY_SECTIONS = ['unpaid', 'current', 'future', 'past'] as const
+export type PolicySection = (typeof POLICY_SECTIONS)[number]
 
-type Shelved = Pick<Policy, 'id' | 'status' | 'category' | 'startDate' | 'endDate'>
+type ListedPolicy = Pick<Policy, 'id' | 'status' | 'category' | 'startDate' | 'endDate'>
 
 /** A status that this version does not know goes by its dates, so that nothing is hidden. */
-function shelfOf(policy: Shelved, today: Day): Shelf {
+function sectionOf(policy: ListedPolicy, today: Day): PolicySection {
   if (isUnpaid(policy)) return 'unpaid'
   if (policy.status === 'cancelled' || policy.endDate < today) return 'past'
   return policy.startDate > today ? 'future' : 'current'
 }
 
 /**
- * One shelf of My policies, as groups: the travellers of a trip together, and any other policy
+ * One section of My policies, as groups: the travellers of a trip together, and any other policy
  * alone. Future ones come soonest first, and the rest keep their order.
  */
-export function policiesOnShelf<P extends Shelved>(
-  shelf: Shelf,
+export function policiesInSection<P extends ListedPolicy>(
+  section: PolicySection,
   policies: readonly P[],
   today: Day
 ): [P, ...P[]][] {
-  const found = policies.filter((policy) => shelfOf(policy, today) === shelf)
-  if (shelf === 'future') {
+  const found = policies.filter((policy) => sectionOf(policy, today) === section)
+  if (section === 'future') {
     found.sort((one, other) => Date.parse(one.startDate) - Date.parse(other.startDate))
   }
   const groups = new Map<string, [P, ...P[]]>()

@@ -5,7 +5,7 @@ import {useNotify} from 'react-admin'
 import {say} from './language'
 
 /** Says how a change went, and then reads whatever is on the screen again. */
-export function useAction<Input = void, Answer = unknown>(
+export function useNotifyingMutation<Input = void, Answer = unknown>(
   mutationFn: (input: Input) => Promise<Answer>,
   done?: Bilingual | ((answer: Answer) => Bilingual)
 ): UseMutationResult<Answer, Error, Input> {
