@@ -1,5 +1,6 @@
 import {DEMO_CENTER} from '@roadside/core/contract/config'
 import {spawnSync} from 'node:child_process'
+import {tmpdir} from 'node:os'
 
 import {readBuildSettings, readReleaseSettings} from '@/config/buildSettings'
 
@@ -24,8 +25,16 @@ test('a release build refuses the demo’s number', () => {
 })
 
 test('only development, or a build that asks for it, is a demo', () => {
-  const builds = [{}, {NODE_ENV: 'production', ROADSIDE_DEMO: '1'}, RELEASE]
+  const builds = [{NODE_ENV: 'development'}, {NODE_ENV: 'production', ROADSIDE_DEMO: '1'}, RELEASE]
   expect(builds.map((env) => readBuildSettings(env).demo)).toEqual([true, true, false])
+})
+
+test('Gradle, run in a shell without the settings, embeds no demo in a store build', () => {
+  const script = 'node_modules/expo-constants/scripts/getAppConfig.js'
+  const env = {EXPO_NO_DOTENV: '1'}
+  const {status, stderr} = spawnSync(process.execPath, [script, process.cwd(), tmpdir()], {env})
+  expect(String(stderr)).toContain('API_URL is missing')
+  expect(status).toBe(1)
 })
 
 test('a demo never carries the center’s numbers, nor an address that Android blocks', () => {

@@ -18,7 +18,7 @@ export interface BuildSettings {
   mapsKeys: {android: string | undefined; ios: string | undefined}
 }
 
-const CENTER_NUMBERS = ['CENTER_SMS_NUMBER', 'CENTER_PHONE_NUMBER']
+export const CENTER_NUMBERS = ['CENTER_SMS_NUMBER', 'CENTER_PHONE_NUMBER']
 export const SETTING_NAMES = [
   'ROADSIDE_DEMO',
   'API_URL',
@@ -81,12 +81,13 @@ function readAs(kind: Kind, read: Reader): BuildSettings {
 }
 
 /**
- * Every release build bundles with NODE_ENV=production, and so fails here without real settings.
+ * Only Expo's development commands set NODE_ENV=development. Gradle and Xcode embed these settings
+ * with it unset, also around a bundle kept from an earlier build, and must fail without real ones.
  * ROADSIDE_DEMO=1 always gives the demo's numbers, and that app says so in its name and on Help.
  */
 export function readBuildSettings(env: Environment): BuildSettings {
   const kind =
-    env.ROADSIDE_DEMO === '1' ? 'demo' : env.NODE_ENV === 'production' ? 'release' : 'development'
+    env.ROADSIDE_DEMO === '1' ? 'demo' : env.NODE_ENV === 'development' ? 'development' : 'release'
   return readEnvironment(env, (read) => readAs(kind, read))
 }
 
