@@ -59,6 +59,16 @@ test('preparing a release accepts whole settings, for the stores or for a demo',
   expect([RELEASE, DEMO].map((env) => readReleaseSettings(env).demo)).toEqual([false, true])
 })
 
+test.each([
+  ['runOnPhone', 'Name the phone'],
+  ['prepareRelease', 'API_URL is missing'],
+])('the script %s starts, and says what it lacks', (name, advice) => {
+  const command = ['--import', 'tsx', `scripts/${name}.mts`]
+  const {status, stderr} = spawnSync(process.execPath, command, {env: {EXPO_NO_DOTENV: '1'}})
+  expect(String(stderr)).toContain(advice)
+  expect(status).toBe(1)
+})
+
 test('the native projects get these settings and exactly these permissions', () => {
   const env = {
     ...process.env,

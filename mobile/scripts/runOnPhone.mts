@@ -1,8 +1,11 @@
 // Installs a development build on a connected phone, aimed at the demo that `pnpm dev` serves.
-import {lanNetwork} from 'lan-network'
 import {execSync} from 'node:child_process'
+import {createRequire} from 'node:module'
 
 import {CENTER_NUMBERS} from '@/config/buildSettings'
+
+// The package cannot be imported: it exports only to `require`.
+const {lanNetwork}: typeof import('lan-network') = createRequire(import.meta.url)('lan-network')
 
 const platform = process.argv[2]
 if (platform !== 'android' && platform !== 'ios') {
