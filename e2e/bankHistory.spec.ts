@@ -8,7 +8,9 @@ test.use({launchOptions: {...CHROMIUM, ignoreDefaultArgs: ['--disable-back-forwa
 
 test.beforeEach(async ({page, users}) => storeSession(page, await users.register()))
 
-const step = (page, steps) => page.evaluate((count) => history.go(count), steps)
+// A moment later, or the page could be gone before the call has answered.
+const step = (page, steps) =>
+  page.evaluate((count) => void setTimeout(() => history.go(count), 100), steps)
 
 test('Back from the bank shows the unfinished payment, and Back again the product', async ({
   page,

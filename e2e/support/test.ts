@@ -37,6 +37,8 @@ export const test = base.extend({
     page.on('pageerror', (error) => crashes.push(error.message))
     await recordLinks(page)
     await use(page)
+    // The app may still be asking, and a handler that outlives the page would fail the test.
+    if (!page.isClosed()) await page.unrouteAll({behavior: 'ignoreErrors'})
     expect(crashes).toEqual([])
   },
 })
