@@ -8,6 +8,7 @@ import {
   type GoogleViewport,
   type Region,
 } from '@/lib/device/googleMaps'
+import {usePalette} from '@/styles/theme'
 
 import {project, TILE_SIZE, unproject, ZOOM_RANGE, type Viewport} from './viewport'
 import {MarkerFace} from './MarkerFace'
@@ -22,6 +23,7 @@ function forGoogle(viewport: Viewport): GoogleViewport {
 }
 
 export function GoogleMap({viewport, size, markers, onMove}: SurfaceProps): ReactElement {
+  const palette = usePalette()
   const map = useRef<MapView>(null)
   const [isReady, setReady] = useState(false)
   const [firstViewport] = useState(viewport)
@@ -59,7 +61,7 @@ export function GoogleMap({viewport, size, markers, onMove}: SurfaceProps): Reac
       {markers.map(({key, lat, lon, label, look, count, isChosen, onPress}) => (
         // Each is drawn once into a picture, so a new face needs a new key.
         <Marker
-          key={[key, count, look?.icon, isChosen].join()}
+          key={[key, count, look?.icon, look?.tone, isChosen, palette.card].join()}
           coordinate={{latitude: lat, longitude: lon}}
           anchor={MIDDLE}
           zIndex={Number(isChosen)}
