@@ -6,6 +6,6 @@ export default defineConfig({
     globalSetup: '__tests__/support/globalSetup.ts',
     testTimeout: 60_000,
     hookTimeout: 60_000,
-    maxWorkers: 2,
+    maxWorkers: '75%',
   },
 })
