@@ -69,6 +69,7 @@ class Import {
       )
       for (const [index, entry] of batch.entries()) {
         const id = ids[index]
+        if (id !== undefined && this.named.has(id)) file.refuseRepeat(entry.row, id)
         this.named.add(id)
         this.take(entry, id ?? '', stored.get(id ?? ''))
       }

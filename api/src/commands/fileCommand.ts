@@ -54,7 +54,7 @@ export async function withFile<Result>(
 }
 
 /** A line of a report, or none for an empty list. */
-export function listIds(label: string, ids: string[]): string[] {
-  const more = ids.length > MAX_LISTED_IDS ? ` and ${ids.length - MAX_LISTED_IDS} more` : ''
+export function listIds(label: string, ids: string[], count = ids.length): string[] {
+  const more = count > MAX_LISTED_IDS ? ` and ${count - MAX_LISTED_IDS} more` : ''
   return ids.length > 0 ? [`  ${label}: ${ids.slice(0, MAX_LISTED_IDS).join(', ')}${more}`] : []
 }

@@ -12,12 +12,13 @@ interface Options extends DatabaseChoice {
 }
 
 function describeReport(report: RegisterReport, {remove, dryRun}: Options): string {
-  const {added, changed, unchanged, absent, absentButLinked, ignoredColumns} = report
-  const changes = Object.entries({added, changed, removed: remove ? absent : []})
-  const counts = changes.map(([change, {length}]) => `${length} ${change}`).join(', ')
+  const {added, changed, counts, unchanged, absent, absentButLinked, ignoredColumns} = report
+  const removed = remove ? absent : []
   return [
-    `members: ${counts}, ${unchanged} unchanged`,
-    ...changes.flatMap(([change, numbers]) => listIds(change, numbers)),
+    `members: ${counts.added} added, ${counts.changed} changed, ${removed.length} removed, ${unchanged} unchanged`,
+    ...listIds('added', added, counts.added),
+    ...listIds('changed', changed, counts.changed),
+    ...listIds('removed', removed),
     ...listIds('not in the file, and kept without --remove', remove ? [] : absent),
     ...listIds('not in the file, and kept as they are linked', absentButLinked),
     ...listIds('ignored columns', ignoredColumns.map(printable)),

@@ -55,7 +55,6 @@ function readerOf(bytes: Uint8Array, layout: Layout): Reader {
  */
 export class RecordFile<Item> {
   private readonly reader: Reader
-  private readonly keys = new Set<unknown>()
   private readonly refusals: FileRefusal[] = []
   private refusalCount = 0
 
@@ -94,9 +93,8 @@ export class RecordFile<Item> {
 
   /** The entry as the schema decodes it, or undefined if it is refused. */
   check({row, fields}: Entry): Item | undefined {
-    const {schema, key} = this.layout
-    const {data, error} = z.safeParse(schema, fields, {reportInput: true})
-    if (!error) return this.isFirstWith(Object(data)[key], row) ? data : undefined
+    const {data, error} = z.safeParse(this.layout.schema, fields, {reportInput: true})
+    if (!error) return data
     for (const issue of error.issues) {
       const ends = issue.code === 'unrecognized_keys' ? issue.keys.map((name) => [name]) : [[]]
       for (const end of ends)
@@ -110,12 +108,10 @@ export class RecordFile<Item> {
     this.keep({...refused, column: this.reader.columnAt(path)})
   }
 
-  private isFirstWith(value: unknown, row: number): boolean {
+  /** The caller finds repeats, since it tracks the file's keys anyway to learn what is absent. */
+  refuseRepeat(row: number, value: string): void {
     const {key} = this.layout
-    const isFirst = !this.keys.has(value)
-    if (isFirst) this.keys.add(value)
-    else this.refuse([key], {row, value, cause: repeatedKey(key)})
-    return isFirst
+    this.refuse([key], {row, value, cause: repeatedKey(key)})
   }
 
   private keep(refused: FileRefusal): void {

@@ -29,8 +29,10 @@ export interface RegisterOptions {
 }
 
 export interface RegisterReport {
+  /** The first of their numbers. A whole register's would stay in memory to the end. */
   added: string[]
   changed: string[]
+  counts: {added: number; changed: number}
   unchanged: number
   /** Stored, not in the file, and linked to no account. */
   absent: string[]
@@ -50,22 +52,28 @@ async function save(tx: Db, rows: RegisterRow[]): Promise<void> {
       valid_to = excluded.valid_to, email = excluded.email, birth_date = excluded.birth_date`)
 }
 
-/** Counts the batch in the report, notes its numbers in `in_file`, and gives the rows that differ. */
-async function compare(
-  tx: Db,
-  checked: (Entry & {member: RegisterRow})[],
-  report: RegisterReport
-): Promise<RegisterRow[]> {
+type Checked = Entry & {member: RegisterRow}
+
+/** Notes the batch in `in_file`, not in memory, and gives the entries whose number was there already. */
+async function noteNumbers(tx: Db, checked: Checked[]): Promise<Checked[]> {
+  const numbers = sql.param(checked.map(({member}) => member.memberNumber))
+  const {rows: noted} = await tx.execute<{file_row: number}>(sql`
+    insert into in_file
+    select number, file_row, (select true from member_register where member_number = number)
+    from unnest(${numbers}::text[], ${sql.param(checked.map(({row}) => row))}::int[]) as given (number, file_row)
+    order by file_row on conflict do nothing returning file_row`)
+  const firsts = new Set(noted.map(({file_row}) => file_row))
+  return checked.filter(({row}) => !firsts.has(row))
+}
+
+/** Counts the batch in the report, and gives the rows that differ. */
+async function compare(tx: Db, checked: Checked[], report: RegisterReport): Promise<RegisterRow[]> {
   const numbers = sql.param(checked.map(({member}) => member.memberNumber))
   const rows = await tx
     .select()
     .from(memberRegister)
     .where(sql`${memberRegister.memberNumber} = any(${numbers}::text[])`)
   const stored = new Map(rows.map((row) => [row.memberNumber, row]))
-  const newAt = checked.map(({row, member}) => (stored.has(member.memberNumber) ? null : row))
-  await tx.execute(
-    sql`insert into in_file select * from unnest(${numbers}::text[], ${sql.param(newAt)}::int[])`
-  )
 
   return checked.flatMap(({fields, member}) => {
     const old = stored.get(member.memberNumber)
@@ -77,7 +85,8 @@ async function compare(
       report.unchanged++
       return []
     }
-    report[old ? 'changed' : 'added'].push(member.memberNumber)
+    const outcome = old ? 'changed' : 'added'
+    if (report.counts[outcome]++ < MAX_LISTED) report[outcome].push(member.memberNumber)
     return [member]
   })
 }
@@ -87,10 +96,10 @@ const IS_LINKED = sql`exists (select from membership_years where card_number = m
 
 async function refuseLostZeros(tx: Db): Promise<void> {
   const {rows} = await tx.execute<{row: number; value: string; hint: string; count: number}>(sql`
-    select new_at as row, number as value, member_number as hint, (count(*) over ())::int as count
+    select file_row as row, number as value, member_number as hint, (count(*) over ())::int as count
     from (select member_number from member_register where member_number like '0%' and ${IS_ABSENT}) stored
-    join in_file on number = ltrim(member_number, '0') and new_at is not null
-    order by new_at limit ${MAX_LISTED}`)
+    join in_file on number = ltrim(member_number, '0') and was_stored is null
+    order by file_row limit ${MAX_LISTED}`)
   if (!rows[0]) return
   const column = REGISTER_LAYOUT.key
   const refusals = rows.map(({row, value, hint}) => ({row, column, value, hint, cause: LOST_ZEROS}))
@@ -107,6 +116,7 @@ export async function importRegister(
   const report: RegisterReport = {
     added: [],
     changed: [],
+    counts: {added: 0, changed: 0},
     unchanged: 0,
     absent: [],
     absentButLinked: [],
@@ -116,12 +126,16 @@ export async function importRegister(
   return db.transaction(async (tx) => {
     await tx.execute(sql`set local statement_timeout = 0`)
     await tx.execute(sql`select pg_advisory_xact_lock(${IMPORT_LOCK})`)
-    await tx.execute(sql`create temporary table in_file (number text, new_at int) on commit drop`)
+    await tx.execute(sql`
+      create temporary table in_file (number text primary key, file_row int, was_stored boolean)
+      on commit drop`)
     for await (const batch of file.batches(tx)) {
       const checked = batch.flatMap((entry) => {
         const member = file.check(entry)
         return member ? [{...entry, member}] : []
       })
+      for (const {row, member} of await noteNumbers(tx, checked))
+        file.refuseRepeat(row, member.memberNumber)
       onProgress?.(batch.at(-1)?.row ?? 0)
       if (file.isRefused) continue
       const differing = await compare(tx, checked, report)
