@@ -9,10 +9,22 @@ import {boot, helpRequest, onPhone} from './support/headless'
 import {launch, tap} from './support/launch'
 import {network} from './support/phone/network'
 import {storage} from './support/phone/storage'
-import {buy, stored} from './support/sales'
+import {buy, see, stored, submitPurchase} from './support/sales'
 
 const termsCalls = () => network.requests.filter((call) => call.endsWith('/terms'))
 const hasTerms = () => [...storage.values.keys()].some((key) => key.includes(':terms-'))
+
+/** Collects the status of each GET of that path from now on. */
+function statusesOf(watched) {
+  const statuses = []
+  network.intercept = async (path, init) => {
+    if (path !== watched.split('?')[0] || init.method !== 'GET') return null
+    const answer = await network.fetch(watched, init)
+    statuses.push(answer.status)
+    return answer
+  }
+  return statuses
+}
 
 test('terms that policies share are fetched once, and open offline after only a visit to Home', async () => {
   const session = await register()
@@ -43,21 +55,28 @@ test('terms that have not arrived say so, and come with Retry', async () => {
   await screen.findByTestId('terms-text')
 })
 
-test('adding a vehicle does not fetch the help history again, but a change elsewhere does', async () => {
+test('an order does not fetch again the policies that the phone has', async () => {
+  const session = await register()
+  await buy(session, 'approved', {insuredName: 'Drugo Ime'})
+  await launchSignedIn('insurance/buy/driver-accident', session)
+  await waitFor(() => expect(hasTerms()).toBe(true))
+  const statuses = statusesOf('/api/policies?terms=false')
+  await submitPurchase()
+  await see('card-approve')
+  expect(statuses[0]).toBe(304)
+})
+
+test('a new vehicle or a restart does not fetch the help history again, but a change elsewhere does', async () => {
   const session = await register()
   await callAs(session, 'POST', '/help-requests', helpRequest('guma'))
   await boot()
   await startSession(session)
   await syncNow()
 
-  const statuses = []
-  network.intercept = async (path, init) => {
-    if (path !== '/api/help-requests') return null
-    const answer = await network.fetch(path, init)
-    statuses.push(answer.status)
-    return answer
-  }
+  const statuses = statusesOf('/api/help-requests')
   await saveVehicle({plate: 'BG111AA'})
+  await syncNow()
+  await boot()
   await syncNow()
   expect(new Set(statuses)).toEqual(new Set([304]))
   expect(onPhone()).toEqual({vehicles: ['BG111AA'], notes: ['guma']})

@@ -1,4 +1,4 @@
-import type {UseQueryOptions} from '@tanstack/react-query'
+import type {QueryKey, UseQueryOptions} from '@tanstack/react-query'
 import type * as z from 'zod/mini'
 
 import {parseJson} from '@/lib/parse'
@@ -31,38 +31,60 @@ function remember<Data>(data: Data, body = ''): Data {
   return data
 }
 
+const isReadFrom = (body: string, data: unknown): boolean =>
+  data instanceof Object && parsedFrom.get(data) === body
+
+/** Undefined for a copy that is missing, damaged or outdated in shape. */
+const read = <Data>(body: string | undefined, schema: z.ZodMiniType<Data>): Data | undefined =>
+  remember(parseJson(body, schema), body)
+
+const keyOf = ({path, name = path, personal}: Resource<unknown>, userId?: string): QueryKey =>
+  personal ? [PERSONAL, userId, name] : ['public', name]
+
+const copyName = (resource: Resource<unknown>, userId?: string): string =>
+  keyOf(resource, userId).join(':')
+
+/**
+ * Asks the server now, and renews the stored copy. While that copy holds no body is sent, and the
+ * answer is `shown` itself if that was read from it. No screen hears of it.
+ */
+export function fetchResource<Data>(
+  resource: Resource<Data>,
+  shown: Data | undefined,
+  userId = caller().userId()
+): Promise<Data> {
+  const {path, schema, personal} = resource
+  const name = copyName(resource, userId)
+  const copy = readCopy(name)
+  const held = copy && (isReadFrom(copy.body, shown) ? shown : read(copy.body, schema))
+  const headers = held !== undefined && copy?.etag ? {'If-None-Match': copy.etag} : undefined
+  return exchange(path, {headers, as: personal ? userId : undefined}, async (response) => {
+    const body = response.status === 304 && copy ? copy.body : await response.text()
+    const known = [shown, held].find((value) => isReadFrom(body, value))
+    const data = known ?? remember(schema.parse(JSON.parse(body)), body)
+    // An answer that arrives after sign-out must not stay on the phone.
+    if (!personal || userId === caller().userId()) {
+      const etag = response.headers.get('ETag') ?? (body === copy?.body ? copy.etag : null)
+      keepCopy(name, {body, etag, updatedAt: Date.now()})
+    }
+    return data
+  })
+}
+
 export function resourceQuery<Data>(
-  {path, name: keptAs = path, schema, personal}: Resource<Data>,
+  resource: Resource<Data>,
   userId = caller().userId()
 ): UseQueryOptions<Data> {
-  const queryKey = personal ? [PERSONAL, userId, keptAs] : ['public', keptAs]
-  const name = queryKey.join(':')
+  const queryKey = keyOf(resource, userId)
+  const name = copyName(resource, userId)
   return {
     queryKey,
-    enabled: !personal || userId !== undefined,
-    initialData: () => {
-      const body = readCopy(name)?.body
-      return remember(parseJson(body, schema) as Data, body)
-    },
+    enabled: !resource.personal || userId !== undefined,
+    initialData: () => read(readCopy(name)?.body, resource.schema) as Data,
     initialDataUpdatedAt: () => readCopy(name)?.updatedAt,
     // Comparing thousands of events costs more than it saves; an unchanged answer is a 304.
     structuralSharing: false,
-    queryFn: () => {
-      const shown = queryClient.getQueryData<Data>(queryKey)
-      const copy = shown === undefined ? undefined : readCopy(name)
-      const headers = copy?.etag ? {'If-None-Match': copy.etag} : undefined
-      return exchange(path, {headers}, async (response) => {
-        const body = response.status === 304 && copy ? copy.body : await response.text()
-        const unchanged = shown instanceof Object && parsedFrom.get(shown) === body
-        const data = unchanged ? shown : remember(schema.parse(JSON.parse(body)), body)
-        // An answer that arrives after sign-out must not stay on the phone.
-        if (!personal || userId === caller().userId()) {
-          const etag = response.headers.get('ETag') ?? (body === copy?.body ? copy.etag : null)
-          keepCopy(name, {body, etag, updatedAt: Date.now()})
-        }
-        return data
-      })
-    },
+    queryFn: () => fetchResource(resource, queryClient.getQueryData<Data>(queryKey), userId),
   }
 }
 
@@ -81,7 +103,7 @@ export function knownCopy<Data>(resource: Resource<Data>): Data | undefined {
 }
 
 export function hasCopy<Data>(resource: Resource<Data>): boolean {
-  return readCopy(resourceQuery(resource).queryKey.join(':')) !== undefined
+  return readCopy(copyName(resource, caller().userId())) !== undefined
 }
 
 export async function forgetPersonalResources(): Promise<void> {

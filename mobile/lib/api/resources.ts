@@ -2,6 +2,7 @@ import {adSchema, type Ad} from '@roadside/core/contract/ads'
 import {cameraSchema, type Camera} from '@roadside/core/contract/cameras'
 import {companySchema, type Company} from '@roadside/core/contract/companies'
 import {documentGuideSchema, type DocumentGuide} from '@roadside/core/contract/documents'
+import {helpRequestSchema, type HelpRequest} from '@roadside/core/contract/helpRequests'
 import {
   insuranceProductSchema,
   type InsuranceProduct,
@@ -13,6 +14,7 @@ import {paymentSchema, type Payment} from '@roadside/core/contract/payments'
 import {policySchema, type Policy} from '@roadside/core/contract/policies'
 import {roadEventSchema, type RoadEvent} from '@roadside/core/contract/roadEvents'
 import {roadSchema, type Road} from '@roadside/core/contract/roads'
+import {vehicleSchema, type Vehicle} from '@roadside/core/contract/vehicles'
 import * as z from 'zod/mini'
 
 import {listOf, withFallbacks} from '@/lib/parse'
@@ -40,6 +42,12 @@ export const MY_PAYMENTS = {...list<Payment>('/payments', paymentSchema), person
 export const MY_POLICIES = {
   ...list<Policy>('/policies?terms=false', policySchema),
   name: '/policies',
+  personal: true,
+}
+// Only sync reads these two. Screens show its records, with the unsent changes on top.
+export const MY_VEHICLES = {...list<Vehicle>('/vehicles', vehicleSchema), personal: true}
+export const MY_HELP_REQUESTS = {
+  ...list<HelpRequest>('/help-requests', withFallbacks(helpRequestSchema, {type: null})),
   personal: true,
 }
 export const MY_MEMBERSHIP: Resource<Membership | null> = {

@@ -6,6 +6,7 @@ import {unpaidAttempt} from '@roadside/core/policy'
 import {policyPeriod} from '@roadside/core/policyPeriod'
 
 import {command, request} from '@/lib/api/client'
+import {fetchResource, knownCopy} from '@/lib/api/resource'
 import {MY_POLICIES} from '@/lib/api/resources'
 import {newId} from '@/lib/device/id'
 
@@ -74,7 +75,7 @@ export function newPolicyOrder(
       const {priceRsd = input.priceRsd, startDate = input.startDate, secondPolicy = false} = since
       const {tierName, termsVersion} = since.cover ?? cover
       // Asked afresh, because another phone may have paid, cancelled or tried the same.
-      const held = await request(MY_POLICIES.path, MY_POLICIES.schema)
+      const held = await fetchResource(MY_POLICIES, knownCopy(MY_POLICIES))
       const wanted = {...input, category, ...policyPeriod(category, {...input, startDate})}
       const earlier =
         unpaidAttempt(wanted, held) ??

@@ -1,6 +1,4 @@
 import {userSchema} from '@roadside/core/contract/account'
-import {helpRequestSchema} from '@roadside/core/contract/helpRequests'
-import {vehicleSchema} from '@roadside/core/contract/vehicles'
 import {refusesChange, withChange, type OutboxEntry} from '@roadside/core/outbox'
 
 import {copyOf, useAccountCopy} from './accountCopy'
@@ -13,8 +11,8 @@ import {countFailure, nextToSend, removeEntry, setRefusal} from './outbox'
 import {signedInId, updateUser, useUser} from '@/stores/account/session'
 
 import {ApiFailure, problemOf, request} from '@/lib/api/client'
-import {revalidate} from '@/lib/api/revalidate'
-import {listOf, withFallbacks} from '@/lib/parse'
+import {fetchResource} from '@/lib/api/resource'
+import {MY_HELP_REQUESTS, MY_VEHICLES} from '@/lib/api/resources'
 
 import {sendChange} from './sendChange'
 
@@ -45,11 +43,8 @@ async function deliver(entry: OutboxEntry): Promise<void> {
 async function pullRecords(as: string): Promise<void> {
   const held = copyOf(as)
   const [vehicles, history] = await Promise.all([
-    revalidate('/vehicles', listOf(vehicleSchema), {as, held: held.vehicles}),
-    revalidate('/help-requests', listOf(withFallbacks(helpRequestSchema, {type: null})), {
-      as,
-      held: held.history,
-    }),
+    fetchResource(MY_VEHICLES, held.vehicles, as),
+    fetchResource(MY_HELP_REQUESTS, held.history, as),
   ])
   if (signedInId() !== as) return
   await useAccountCopy.save({userId: as, vehicles, history, pulledAt: Date.now()})
