@@ -1,4 +1,4 @@
-import {markRelease, startBalancer, startRelease} from './support/release'
+import {markRelease, SILENCE, startBalancer, startRelease} from './support/release'
 import {
   test as base,
   expect,
@@ -30,6 +30,11 @@ test.use({...LOCATION_ALLOWED, serviceWorkers: 'allow'})
 
 const isFirstScript = (path) => path.includes('/index-')
 const isSecondScript = (path) => path.includes('/later')
+
+const hasIcons = (page) =>
+  page.evaluate(() =>
+    [...document.fonts].some(({family, status}) => family === 'Icons' && status === 'loaded')
+  )
 
 async function visitOnce(page) {
   await page.goto('/')
@@ -67,12 +72,12 @@ test.describe('with no script', () => {
   })
 })
 
-test('a dropped script is fetched again, and the numbers stand in meanwhile', async ({
+test('dropped scripts and fonts are fetched again, and the numbers stand in meanwhile', async ({
   page,
   link,
   server,
 }) => {
-  link.route = (path) => (isFirstScript(path) ? null : server)
+  link.route = (path) => (path === '/vehicles' ? server : null)
   await page.goto('/vehicles')
   await expect(page.getByRole('link', {name: 'Pozovi'})).toBeVisible()
   await expectAccessible(page)
@@ -83,6 +88,28 @@ test('a dropped script is fetched again, and the numbers stand in meanwhile', as
   await expect(page.locator('#numbers')).toHaveCount(0)
   link.route = () => server
   await expect(shown(page, 'vehicle-add')).toBeVisible({timeout: 15_000})
+  await expect.poll(() => hasIcons(page), {timeout: 15_000}).toBe(true)
+})
+
+test('a download that goes silent is given up, and fetched again', async ({page, link, server}) => {
+  const silenced = []
+  link.route = (path) =>
+    /\.(js|ttf)$/.test(path) && !silenced.includes(path) ? (silenced.push(path), SILENCE) : server
+  await page.addInitScript('stops = 0; stop = ((real) => () => (stops++, real()))(stop)')
+  await page.clock.install()
+  await page.goto('/vehicles', {waitUntil: 'commit'})
+  await page.waitForFunction(() => document.readyState !== 'loading')
+  for (const isScript of [isFirstScript, isSecondScript]) {
+    await expect.poll(() => silenced.some(isScript), {timeout: 15_000}).toBe(true)
+    await page.clock.fastForward('01:00')
+    await page.clock.fastForward('01:00')
+  }
+  await expect(shown(page, 'vehicle-add')).toBeVisible({timeout: 15_000})
+  await expect.poll(() => hasIcons(page), {timeout: 15_000}).toBe(true)
+  // Giving up cancels every request, so it must not befall a page whose scripts are here.
+  await page.clock.fastForward('10:00')
+  await page.clock.fastForward('10:00')
+  expect(await page.evaluate('stops')).toBe(2)
 })
 
 test('one visit fetches each file once, and then Help opens with the server gone', async ({
@@ -141,21 +168,47 @@ test('between the install and the restart, the running release stays whole', asy
   }
 })
 
-test('a worker that holds a page whose script is gone gives way', async ({page, link, server}) => {
-  const page404 = '<script src="/_expo/static/js/web/index-gone.js"></script>'
-  const script = `addEventListener('fetch', (event) => event.request.mode === 'navigate' &&
-    event.respondWith(new Response('${page404}', {headers: {'content-type': 'text/html'}})))`
+test('a page that the first release’s worker left blank opens by itself', async ({
+  page,
+  link,
+  server,
+}) => {
+  const blank = '<script src="/_expo/static/js/web/index-gone.js" defer></script>'
+  const script = `
+    const blank = () => new Response('${blank}', {headers: {'content-type': 'text/html'}})
+    oninstall = (event) => event.waitUntil(caches.open('workbox-precache-v2')
+      .then((cache) => cache.put('/index.html?__WB_REVISION__=1', blank())))
+    onfetch = (event) => event.request.mode === 'navigate' && event.respondWith(blank())`
   link.route = (path) => (path === '/sw.js' ? {script} : server)
   await page.goto('/')
   await page.evaluate(() => navigator.serviceWorker.ready)
-  await page.goto('/')
+  await page.goto('/help')
   await expect(page.locator('#root')).toHaveCount(0)
 
   link.route = () => server
-  await expect(async () => {
-    await page.goto('/')
-    await expect(shown(page, 'tile-help')).toBeVisible({timeout: 3000})
-  }).toPass()
+  await page.evaluate(() => void navigator.serviceWorker.ready.then((found) => found.update()))
+  await expect(shown(page, 'help-send')).toBeVisible({timeout: 15_000})
+})
+
+test('upgrades leave the driver’s certificates alone, and keep one earlier release', async ({
+  page,
+  link,
+  next,
+}) => {
+  await page.goto('/api/openapi.json')
+  await page.evaluate(() => caches.open('certificates').then(() => caches.open('release-oldest')))
+  await visitOnce(page)
+  link.route = () => next
+  expect(await updateWorker(page)).toBe('activated')
+  const [certificates, ...releases] = await page.evaluate(() => caches.keys())
+  expect([certificates, releases]).toEqual(['certificates', [releases[0], `${releases[0]}next`]])
+})
+
+test('two servers that take turns still give a whole app', async ({page, link, server, next}) => {
+  let turn = 0
+  link.route = (path) => ((path === '/' || isFirstScript(path)) && turn++ % 2 === 1 ? next : server)
+  await page.goto('/')
+  await expect(shown(page, 'tile-help')).toBeVisible({timeout: 15_000})
 })
 
 test('a page whose first script went with the old release loads the new one', async ({
@@ -190,16 +243,29 @@ test('a page left open without its second script moves on, and keeps what was ty
   await expect(shown(page, 'help-note')).toHaveValue('Pukla guma')
 })
 
-test('the stored page follows the server’s content policy', async ({page, link}) => {
+test('a new provider is offered only by a page whose content policy allows it', async ({
+  page,
+  link,
+  server,
+}) => {
   await visitOnce(page)
   const env = {OIDC_ISSUER: 'http://127.0.0.1:9', OIDC_CLIENT_ID: 'app', OIDC_NAME: 'Moj ID'}
   const withProvider = await startRelease({env})
-  const policy = async () => (await page.goto('/')).headers()['content-security-policy']
+  const policy = async () =>
+    (await page.goto('/account/sign-in')).headers()['content-security-policy']
   try {
+    link.route = (path) => (path === '/api/config' ? withProvider : server)
+    const told = page.waitForResponse('**/api/config')
+    expect(await policy()).not.toContain(env.OIDC_ISSUER)
+    expect(await (await told).text()).toContain(env.OIDC_NAME)
+    await shown(page, 'account-email').fill('ime@example.com')
+    await expect(shown(page, 'sign-in-provider')).toHaveCount(0)
+
     link.route = () => withProvider
     await expect.poll(policy).toContain(env.OIDC_ISSUER)
     link.route = () => null
     expect(await policy()).toContain(env.OIDC_ISSUER)
+    await expect(shown(page, 'sign-in-provider')).toBeVisible()
   } finally {
     await withProvider.stop()
   }

@@ -25,14 +25,18 @@ export async function markRelease(web, version) {
 export const startRelease = ({version = '', env = {}} = {}) =>
   startChangedDemo(CLI, async (web) => version && markRelease(web, version), env)
 
+/** A request that is neither answered nor refused. */
+export const SILENCE = {}
+
 /**
  * One address in front of several servers. `route(path)` gives a server, a script to answer with,
- * or null to cut the connection. It sees what the browser's cache and the worker let through.
+ * `SILENCE`, or null to cut the connection. It sees what the browser's cache and the worker let through.
  */
 export async function startBalancer(route) {
   const server = createServer((asked, answer) => {
     const target = balancer.route(asked.url)
     if (!target) return void asked.socket.destroy()
+    if (target === SILENCE) return
     if (target.script) {
       return void answer.writeHead(200, {'content-type': 'text/javascript'}).end(target.script)
     }

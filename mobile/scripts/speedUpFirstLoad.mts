@@ -20,7 +20,7 @@ const faces = fonts.map(
     `@font-face{font-family:"${file.split('.')[0]}";src:url("/${FONTS}/${file}");font-display:swap}`
 )
 const {outputFiles} = await build({
-  entryPoints: ['web/retryFirstScript.ts'],
+  entryPoints: ['web/retryDownloads.ts'],
   bundle: true,
   minify: true,
   write: false,

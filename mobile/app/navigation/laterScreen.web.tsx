@@ -7,7 +7,12 @@ import {Loaded} from '@/components/ui/Loaded'
 import {Screen} from '@/components/ui/Screen'
 import {ApiFailure} from '@/lib/api/client'
 import {queryClient} from '@/lib/api/queryClient'
-import {isPageOutdated, keepForOffline, waitAfterFailures} from '@/lib/device/release.web'
+import {
+  isPageOutdated,
+  keepForOffline,
+  TRIES_PER_CHECK,
+  waitAfterFailures,
+} from '@/lib/device/release.web'
 
 import type {LaterRoute} from './laterScreens'
 
@@ -41,12 +46,13 @@ export function preloadLaterScreens(): void {
  */
 function useNewPageAfter(failures: number): void {
   const isFocused = useIsFocused()
+  const checks = Math.floor(failures / TRIES_PER_CHECK)
   useEffect(() => {
-    if (failures === 0 || !isFocused) return
+    if (checks === 0 || !isFocused) return
     let isWanted = true
     void isPageOutdated().then((isOutdated) => isOutdated && isWanted && location.reload())
     return () => void (isWanted = false)
-  }, [failures, isFocused])
+  }, [checks, isFocused])
 }
 
 function LaterScreen(): ReactElement {
