@@ -55,11 +55,10 @@ function useNewPageAfter(failures: number): void {
   }, [checks, isFocused])
 }
 
-function LaterScreen(): ReactElement {
-  const name = useRoute().name as LaterRoute
-  const {data, errorUpdateCount, refetch} = useQuery(download)
-  useNewPageAfter(data ? 0 : errorUpdateCount)
-  if (data) return createElement(data.LATER_SCREENS[name]())
+/** Apart from `LaterScreen`, so that a screen which has arrived does not redraw with the focus. */
+function AwaitedScreen(): ReactElement {
+  const {errorUpdateCount, refetch} = useQuery(download)
+  useNewPageAfter(errorUpdateCount)
   const failure = errorUpdateCount > 0 ? new ApiFailure('unreachable') : null
   return (
     <Screen>
@@ -68,6 +67,12 @@ function LaterScreen(): ReactElement {
       </Loaded>
     </Screen>
   )
+}
+
+function LaterScreen(): ReactElement {
+  const name = useRoute().name as LaterRoute
+  const {data} = useQuery(download)
+  return data ? createElement(data.LATER_SCREENS[name]()) : <AwaitedScreen />
 }
 
 export const laterScreen = (): ComponentType => LaterScreen
