@@ -10,6 +10,7 @@ import {
   shown,
   storeRecord,
   test,
+  tapInHelp,
 } from './support/test'
 
 const HERE = 'LAT 44.81250 LON 20.46120 ACC 12m'
@@ -22,7 +23,7 @@ test.describe('with location allowed', () => {
   }) => {
     await page.goto('/')
     await shown(page, 'tile-help').click()
-    await shown(page, 'help-type-towing').click()
+    await tapInHelp(page, 'help-type-towing')
     await expect(shown(page, 'location-good')).toBeVisible()
     await expect(shown(page, 'demo-notice')).toBeVisible()
     await expectAccessible(page)
@@ -60,7 +61,7 @@ test.describe('with location allowed', () => {
   test('No saves nothing, keeps the form and offers the text to copy', async ({page, context}) => {
     await context.grantPermissions(['geolocation', 'clipboard-read', 'clipboard-write'])
     await page.goto('/help')
-    await shown(page, 'help-fault-battery').click()
+    await tapInHelp(page, 'help-fault-battery')
     await expect(shown(page, 'location-good')).toBeVisible()
     await shown(page, 'help-send').click()
     await shown(page, 'sms-not-sent').click()
@@ -147,7 +148,7 @@ test('at 200% text, the history breaks no word in two', async ({page}) => {
   await storeRecord(page, 'language', 'en')
   await doubleTextSize(page)
   await page.goto('/help')
-  await shown(page, 'help-type-breakdown').click()
+  await tapInHelp(page, 'help-type-breakdown')
   await shown(page, 'help-call').click()
   await shown(page, 'help-history').click()
   const title = shown(page, 'help-entry').getByText('Breakdown')

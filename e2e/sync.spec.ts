@@ -1,6 +1,6 @@
 import {submitSignIn} from './support/accounts'
 import {addVehicle, expectPlates, signOut, test} from './support/devices'
-import {expect, expectAccessible, shown} from './support/test'
+import {expect, expectAccessible, shown, tapInHelp} from './support/test'
 
 const expectStored = (users, session, plates) =>
   expect
@@ -34,7 +34,7 @@ test('a guest’s records join the account once, and a second phone follows, del
   await addVehicle(page, 'bg 111 aa')
   await addVehicle(page, 'NS222BB')
   await page.goto('/help')
-  await shown(page, 'help-type-towing').click()
+  await tapInHelp(page, 'help-type-towing')
   await shown(page, 'help-call').click()
   await signIn(page, member)
   await expect.poll(() => users.callAs(member, 'GET', '/help-requests')).toHaveLength(1)
