@@ -1,21 +1,11 @@
-import {useFocusEffect, useNavigation} from '@react-navigation/native'
-import {onlineManager, useQuery} from '@tanstack/react-query'
-import {startTransition, useCallback, useEffect, useState} from 'react'
+import {useFocusEffect} from '@react-navigation/native'
+import {onlineManager} from '@tanstack/react-query'
+import {useCallback, useMemo} from 'react'
 
 import {resourceQuery, type Resource} from '@/lib/api/resource'
 import {useUser} from '@/stores/account/session'
 
-/** Like `useIsFocused`, but a screen that was left redraws only after the next one has shown. */
-function useIsInView(): boolean {
-  const [isInView, setIsInView] = useState(useNavigation().isFocused)
-  useFocusEffect(
-    useCallback(() => {
-      setIsInView(true)
-      return () => startTransition(() => setIsInView(false))
-    }, [])
-  )
-  return isInView
-}
+import {useQueryInView} from './useQueryInView'
 
 export interface ResourceState<Data> {
   /** The newest copy, from the first frame on. Undefined with none, or for a guest. */
@@ -29,25 +19,29 @@ export interface ResourceState<Data> {
 /**
  * Server data for a screen. It is asked for whenever the screen comes into view or the connection
  * drops or returns, and never on a timer while the screen is hidden or in the background.
+ * `resource` must keep its identity between renders.
  */
 export function useResource<Data>(
   resource: Resource<Data>,
   {refreshEveryMs}: {refreshEveryMs?: number} = {}
 ): ResourceState<Data> {
-  const userId = useUser((user) => user?.id)
-  const options = resourceQuery(resource, userId)
-  const isInView = useIsInView()
-  const query = useQuery({...options, subscribed: isInView, refetchInterval: refreshEveryMs})
-  const {refetch} = query
-  const isWatched = isInView && options.enabled
+  const userId = useUser((user) => (resource.personal ? user?.id : undefined))
+  const options = useMemo(
+    () => ({...resourceQuery(resource, userId), refetchInterval: refreshEveryMs}),
+    [resource, userId, refreshEveryMs]
+  )
+  const {data, dataUpdatedAt, error, refetch} = useQueryInView(options)
+  const {enabled} = options
   // Only a failed request shows the banner, so the phone's word that it is offline is put to the test.
-  useEffect(() => {
-    if (isWatched) return onlineManager.subscribe((isOnline) => isOnline || void refetch())
-  }, [isWatched, refetch])
+  useFocusEffect(
+    useCallback(() => {
+      if (enabled) return onlineManager.subscribe((isOnline) => isOnline || void refetch())
+    }, [enabled, refetch])
+  )
   return {
-    data: query.data,
-    updatedAt: query.data === undefined ? null : query.dataUpdatedAt,
-    failure: query.error,
-    refresh: async () => options.enabled && query.refetch({cancelRefetch: false}),
+    data,
+    updatedAt: data === undefined ? null : dataUpdatedAt,
+    failure: error,
+    refresh: async () => enabled && refetch({cancelRefetch: false}),
   }
 }

@@ -1,6 +1,6 @@
-import {useIsFocused} from '@react-navigation/native'
-import {useQuery} from '@tanstack/react-query'
+import {useMemo} from 'react'
 
+import {useQueryInView} from '@/hooks/useQueryInView'
 import type {ResourceState} from '@/hooks/useResource'
 import {useUser} from '@/stores/account/session'
 import {copyOf, useAccountCopy} from '@/stores/sync/accountCopy'
@@ -15,7 +15,7 @@ export interface SyncState extends Omit<ResourceState<never>, 'data'> {
 export function useSync(): SyncState {
   const userId = useUser((user) => user?.id)
   const updatedAt = useAccountCopy((copy) => (userId ? copyOf(userId, copy).pulledAt : null))
-  const {error, refetch} = useQuery({...syncQuery(userId), subscribed: useIsFocused()})
+  const {error, refetch} = useQueryInView(useMemo(() => syncQuery(userId), [userId]))
   return {
     updatedAt,
     failure: error,

@@ -1,7 +1,8 @@
 import * as z from 'zod/mini'
 
+import {parseJson} from '@/lib/parse'
+
 import {disk, eraseDisk, keysUnder, writeDisk} from './disk'
-import {openEnvelope} from './envelope'
 
 // Android reads back at most 2 MB a value and holds 6 MB in all. Serbian takes up to two bytes a
 // character, so a long answer is stored in parts, and one too long to leave room is not stored.
@@ -9,6 +10,7 @@ const PART_LENGTH = 600_000
 const MAX_PARTS = 4
 
 const labelSchema = z.object({updatedAt: z.number(), etag: z.nullable(z.string())})
+const storedLabelSchema = z.object({value: labelSchema})
 type Label = z.infer<typeof labelSchema>
 
 /** The server's last answer to one GET, as it came. */
@@ -20,7 +22,7 @@ const keyOf = (name: string, part: number | 'label'): string => `copy/${name}/${
 const PARTS = Array.from({length: MAX_PARTS}, (_, part) => part)
 
 export function readCopy(name: string): Copy | undefined {
-  const label = labelSchema.safeParse(openEnvelope(disk.get(keyOf(name, 'label')) ?? '').value).data
+  const label = parseJson(disk.get(keyOf(name, 'label')), storedLabelSchema)?.value
   return label && {...label, body: PARTS.map((part) => disk.get(keyOf(name, part))).join('')}
 }
 

@@ -1,5 +1,5 @@
 import type {Policy} from '@roadside/core/contract/policies'
-import type {ReactElement} from 'react'
+import {useMemo, type ReactElement} from 'react'
 
 import {Loaded} from '@/components/ui/Loaded'
 import {useResource} from '@/hooks/useResource'
@@ -8,7 +8,7 @@ import {termsResource} from '@/stores/buying/terms'
 import {Terms} from './Terms'
 
 function SeparateTerms({policy}: {policy: Policy}): ReactElement {
-  const kept = useResource(termsResource(policy))
+  const kept = useResource(useMemo(() => termsResource(policy), [policy]))
   const terms = kept.data?.terms ?? <Loaded resource={kept}>{() => null}</Loaded>
   return <Terms terms={terms} withdrawalDays={policy.withdrawalDays} />
 }
