@@ -29,7 +29,8 @@ const Tabs = createBottomTabNavigator()
 const Stack = createNativeStackNavigator<Routes>()
 
 const INNER_ROUTES = (Object.keys(PATHS) as RouteName[]).filter((name) => !isTabRoot(name))
-const NO_HEADER = {headerShown: false}
+// Without `header`, the library's own would be loaded even though it is not shown.
+const NO_HEADER = {headerShown: false, header: () => null}
 
 const TabStack = memo(function TabStack({root}: {root: TabRoot}): ReactElement {
   return (

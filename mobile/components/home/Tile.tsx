@@ -1,30 +1,47 @@
-import type {ReactElement} from 'react'
+import {useNavigation} from '@react-navigation/native'
+import {memo, type ReactElement} from 'react'
+import {useTranslation} from 'react-i18next'
 import {StyleSheet} from 'react-native'
 
 import {Card} from '@/components/ui/Card'
 import {IconSquare, type IconName} from '@/components/ui/Icon'
 import {Stack} from '@/components/ui/Stack'
 import {Text} from '@/components/ui/Text'
+import {openTab} from '@/lib/navigation/navigate'
+import {isTabRoot} from '@/lib/navigation/routes'
 import {SPACE} from '@/styles/metrics'
 import type {Tone} from '@/styles/palette'
 
+export type TileScreen =
+  'Map' | 'Cameras' | 'Parking' | 'Insurance' | 'Membership' | 'Documents' | 'Info'
+
 interface Props {
+  screen: TileScreen
   icon: IconName
   tone: Tone
-  title: string
   caption: string
   /** Puts the icon above the words, for a cell too narrow for both. */
   stacked: boolean
-  onPress: () => void
-  testID: string
 }
 
-export function Tile({icon, tone, title, caption, stacked, ...card}: Props): ReactElement {
+export const Tile = memo(function Tile({
+  screen,
+  icon,
+  tone,
+  caption,
+  stacked,
+}: Props): ReactElement {
+  const {t} = useTranslation()
+  const navigation = useNavigation()
   return (
-    <Card {...card} style={[styles.tile, !stacked && styles.sideBySide]}>
+    <Card
+      onPress={() => (isTabRoot(screen) ? openTab(screen) : navigation.navigate(screen))}
+      testID={`tile-${screen.toLowerCase()}`}
+      style={[styles.tile, !stacked && styles.sideBySide]}
+    >
       <IconSquare name={icon} tone={tone} size={stacked ? 32 : 40} />
       <Stack gap="none" fill={!stacked}>
-        <Text variant="smallStrong">{title}</Text>
+        <Text variant="smallStrong">{t(`screens.${screen}`)}</Text>
         {/* One line, so that a live caption never changes the grid's height. */}
         <Text variant="caption" ink="faint" numberOfLines={1}>
           {caption}
@@ -32,7 +49,7 @@ export function Tile({icon, tone, title, caption, stacked, ...card}: Props): Rea
       </Stack>
     </Card>
   )
-}
+})
 
 const styles = StyleSheet.create({
   tile: {flexGrow: 1, padding: SPACE.sm + 2},

@@ -1,15 +1,12 @@
-import {useNavigation} from '@react-navigation/native'
 import type {ReactElement} from 'react'
 import {useTranslation} from 'react-i18next'
 
 import {Grid} from '@/components/ui/Grid'
 import type {Home} from '@/hooks/home/useHome'
 import {useIsCramped} from '@/hooks/useIsCramped'
-import {openTab} from '@/lib/navigation/navigate'
-import {isTabRoot} from '@/lib/navigation/routes'
 import {useTextScale} from '@/styles/typography'
 
-import {Tile} from './Tile'
+import {Tile, type TileScreen} from './Tile'
 
 const TILES = [
   {screen: 'Map', icon: 'map-outline', tone: 'brand'},
@@ -30,7 +27,6 @@ const NEXT_STEP = {
 
 export function Tiles({home}: {home: Home}): ReactElement {
   const {t} = useTranslation()
-  const navigation = useNavigation()
   const isCramped = useIsCramped()
   // With much larger text the grid has one column, and so room again.
   const stacked = useTextScale() < 1.3 && isCramped
@@ -38,7 +34,7 @@ export function Tiles({home}: {home: Home}): ReactElement {
   const {valid = 0, upcoming = 0} = policyCounts ?? {}
   const online = cameras?.filter((camera) => camera.online).length ?? 0
   const closures = road.data?.closures
-  const live: Partial<Record<(typeof TILES)[number]['screen'], string | 0>> = {
+  const live: Partial<Record<TileScreen, string | 0>> = {
     Map: closures && t('home.closures', {count: closures}),
     Cameras: cameras?.length && t('home.camerasOnline', {online, total: cameras.length}),
     Insurance: valid
@@ -51,12 +47,10 @@ export function Tiles({home}: {home: Home}): ReactElement {
       {TILES.map(({screen, ...look}) => (
         <Tile
           key={screen}
+          screen={screen}
           {...look}
-          title={t(`screens.${screen}`)}
           caption={live[screen] || t(`home.${screen}Caption`)}
           stacked={stacked && screen !== 'Info'}
-          onPress={() => (isTabRoot(screen) ? openTab(screen) : navigation.navigate(screen))}
-          testID={`tile-${screen.toLowerCase()}`}
         />
       ))}
     </Grid>

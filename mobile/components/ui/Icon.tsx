@@ -27,18 +27,20 @@ export const Icon = memo(function Icon({
 }: IconProps): ReactElement {
   const palette = usePalette()
   return (
-    <View aria-hidden style={{width: size, height: size}}>
-      <Text
-        allowFontScaling={false}
-        style={[styles.glyph, {fontSize: size, color: color ?? inkColor(palette, ink)}]}
-      >
-        {String.fromCodePoint(glyphs[name])}
-      </Text>
-    </View>
+    <Text
+      aria-hidden
+      allowFontScaling={false}
+      style={[
+        styles.glyph,
+        {width: size, height: size, fontSize: size, color: color ?? inkColor(palette, ink)},
+      ]}
+    >
+      {String.fromCodePoint(glyphs[name])}
+    </Text>
   )
 })
 
-const styles = StyleSheet.create({glyph: {fontFamily: 'Icons', userSelect: 'none'}})
+const styles = StyleSheet.create({glyph: {fontFamily: 'Icons', flexShrink: 0, userSelect: 'none'}})
 
 interface SquareProps {
   name: IconName

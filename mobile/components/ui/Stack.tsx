@@ -36,14 +36,9 @@ interface InlineProps extends StackProps {
 
 /** Children side by side. */
 export function Inline({wrap, spread, style, ...props}: InlineProps): ReactElement {
-  return (
-    <Stack
-      gap="sm"
-      align="center"
-      {...props}
-      style={[styles.row, wrap && styles.wrap, spread && styles.spread, style]}
-    />
-  )
+  const row = [styles.row, wrap && styles.wrap, spread && styles.spread, style]
+  // Called, not rendered: a screen has hundreds of rows, and each would be one more component.
+  return Stack({gap: 'sm', align: 'center', ...props, style: row})
 }
 
 const styles = StyleSheet.create({

@@ -20,7 +20,9 @@ export const linking: LinkingOptions<ReactNavigation.RootParamList> = {
   getStateFromPath(path) {
     // A mailed link's token is in the fragment, which React Navigation would take for the path.
     const withQuery = path.replace('#token=', '?token=')
-    const {name = 'Home', params} = getStateFromPath(withQuery, FLAT)?.routes[0] ?? {}
+    // The first lookup compiles every address, which a launch on Home need not wait for.
+    const found = path === '/' ? undefined : getStateFromPath(withQuery, FLAT)
+    const {name = 'Home', params} = found?.routes[0] ?? {}
     const section = PATHS[name as RouteName].split('/')[0]
     const root = TAB_ROOTS.find((candidate) => PATHS[candidate] === section) ?? 'Home'
     const routes = isTabRoot(name) ? [{name, params}] : [{name: root}, {name, params}]

@@ -6,7 +6,10 @@ export const navigator = createNavigationContainerRef()
 
 /** Switches to a tab's first screen. Other screens open with `useNavigation().navigate`. */
 export function openTab<Root extends TabRoot>(root: Root, params?: Routes[Root]): void {
-  navigator.navigate(tabOf(root), {screen: root, params, pop: true})
+  const stack = navigator.getRootState()?.routes.find(({name}) => name === tabOf(root))?.state
+  // Naming the screen redraws it twice, which a tab that already stands there is spared.
+  const isThere = !params && stack?.routes.length === 1 && !stack.routes[0]?.params
+  navigator.navigate(tabOf(root), isThere ? undefined : {screen: root, params, pop: true})
 }
 
 /** The current screen's parameters. They come from a URL, so check them before use. */
