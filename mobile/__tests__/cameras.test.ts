@@ -27,8 +27,8 @@ test('the 18 cameras stand in two groups, each with its snapshot', async () => {
     within(await screen.findByTestId(`cameras-${group}`)).getAllByTestId('snapshot', {
       includeHiddenElements: true,
     })
-  expect(await snapshots('belgrade')).toHaveLength(10)
   expect(await snapshots('border')).toHaveLength(8)
+  expect(await snapshots('belgrade')).toHaveLength(10)
   expect(screen.getByTestId('camera-takovska')).toHaveTextContent(/Van mreže/)
 })
 

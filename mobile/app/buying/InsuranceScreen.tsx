@@ -7,6 +7,7 @@ import {CategoryFilter, type Filter} from '@/components/buying/insurance/Categor
 import {MyPoliciesRow} from '@/components/buying/insurance/MyPoliciesRow'
 import {ProductCard} from '@/components/buying/insurance/ProductCard'
 import {OpenPaymentNotice} from '@/components/buying/payment/OpenPaymentNotice'
+import {useScreenfulFirst} from '@/components/ui/Afterwards'
 import {Button, IconButton} from '@/components/ui/Button'
 import {Loaded} from '@/components/ui/Loaded'
 import {Notice} from '@/components/ui/Notice'
@@ -26,7 +27,10 @@ export function InsuranceScreen(): ReactElement {
   const [filter, setFilter] = useState<Filter>('all')
   const [compared, setCompared] = useState<string[]>([])
   const [overLimit, setOverLimit] = useState(false)
-  const shown = products.data?.filter(({category}) => filter === 'all' || category === filter) ?? []
+  const shown = useScreenfulFirst(
+    products.data?.filter(({category}) => filter === 'all' || category === filter) ?? [],
+    3
+  )
 
   function compare(ids: string[]): void {
     setOverLimit(ids.length > MAX_COMPARED)

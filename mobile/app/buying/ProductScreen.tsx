@@ -10,6 +10,7 @@ import {Missing} from '@/components/buying/insurance/Missing'
 import {ProductHeading} from '@/components/buying/insurance/ProductHeading'
 import {TierChoice} from '@/components/buying/insurance/TierChoice'
 import {IfPoliciesOnSale} from '@/components/buying/payment/IfOnSale'
+import {Afterwards} from '@/components/ui/Afterwards'
 import {Button} from '@/components/ui/Button'
 import {Card} from '@/components/ui/Card'
 import {SampleNotice} from '@/components/ui/SampleNotice'
@@ -59,18 +60,20 @@ export function ProductScreen(): ReactElement {
         hint={tier.description}
       />
       <Cover of={product} />
-      <Terms terms={product.terms} withdrawalDays={product.withdrawalDays} />
-      {alike.length > 1 && (
-        <Button
-          label={t('insurance.compareSimilar')}
-          icon="compare-horizontal"
-          look="outlined"
-          onPress={() => navigation.navigate('Compare', {ids: alike.join(',')})}
-          testID="product-compare"
-        />
-      )}
-      <Companies purpose="insurance" />
-      <SampleNotice />
+      <Afterwards>
+        <Terms terms={product.terms} withdrawalDays={product.withdrawalDays} />
+        {alike.length > 1 && (
+          <Button
+            label={t('insurance.compareSimilar')}
+            icon="compare-horizontal"
+            look="outlined"
+            onPress={() => navigation.navigate('Compare', {ids: alike.join(',')})}
+            testID="product-compare"
+          />
+        )}
+        <Companies purpose="insurance" />
+        <SampleNotice />
+      </Afterwards>
     </Screen>
   )
 }

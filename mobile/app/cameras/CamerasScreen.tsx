@@ -4,6 +4,7 @@ import type {ReactElement} from 'react'
 import {useTranslation} from 'react-i18next'
 
 import {CameraTile} from '@/components/cameras/CameraTile'
+import {useScreenfulFirst} from '@/components/ui/Afterwards'
 import {Grid} from '@/components/ui/Grid'
 import {Loaded} from '@/components/ui/Loaded'
 import {Outcome} from '@/components/ui/Outcome'
@@ -19,14 +20,16 @@ const groupOf = ({group}: Camera): string => (isKnown(CAMERA_GROUPS, group) ? gr
 
 function Groups({cameras}: {cameras: Camera[]}): ReactElement {
   const {t} = useTranslation()
+  const inOrder = GROUPS.flatMap((group) => cameras.filter((camera) => groupOf(camera) === group))
+  const drawn = useScreenfulFirst(inOrder, 8)
   if (cameras.length === 0) return <Outcome icon="cctv" tone="neutral" title={t('cameras.none')} />
-  const groups = GROUPS.filter((group) => cameras.some((camera) => groupOf(camera) === group))
+  const groups = GROUPS.filter((group) => drawn.some((camera) => groupOf(camera) === group))
   return (
     <>
       {groups.map((group) => (
         <Section key={group} title={t(`cameras.${group}`)}>
           <Grid testID={`cameras-${group}`}>
-            {cameras
+            {drawn
               .filter((camera) => groupOf(camera) === group)
               .map((camera) => (
                 <CameraTile key={camera.id} camera={camera} />

@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native'
 import type {Camera} from '@roadside/core/contract/cameras'
-import type {ReactElement} from 'react'
+import {memo, type ReactElement} from 'react'
 import {useTranslation} from 'react-i18next'
 import {StyleSheet, View} from 'react-native'
 
@@ -11,7 +11,7 @@ import {SPACE} from '@/styles/metrics'
 
 import {Snapshot} from './Snapshot'
 
-export function CameraTile({camera}: {camera: Camera}): ReactElement {
+export const CameraTile = memo(function CameraTile({camera}: {camera: Camera}): ReactElement {
   const {t} = useTranslation()
   const navigation = useNavigation()
   return (
@@ -33,7 +33,7 @@ export function CameraTile({camera}: {camera: Camera}): ReactElement {
       )}
     </Card>
   )
-}
+})
 
 const styles = StyleSheet.create({
   tile: {flexGrow: 1, justifyContent: 'flex-start', padding: 0, gap: 0},

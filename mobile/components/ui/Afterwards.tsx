@@ -4,3 +4,8 @@ import {useDeferredValue, type ReactNode} from 'react'
 export function Afterwards({children}: {children: ReactNode}): ReactNode {
   return useDeferredValue(true, false) && children
 }
+
+/** The items to draw now: no more than `screenful` in the first frame, and all of them afterwards. */
+export function useScreenfulFirst<Item>(items: Item[], screenful: number): Item[] {
+  return items.slice(0, useDeferredValue(Infinity, screenful))
+}

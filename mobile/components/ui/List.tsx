@@ -1,15 +1,20 @@
 import {FlashList, type FlashListProps} from '@shopify/flash-list'
-import type {ReactElement} from 'react'
+import {useDeferredValue, type ReactElement} from 'react'
 import {View} from 'react-native'
 
 import {SPACE} from '@/styles/metrics'
+
+const DRAW_DISTANCE = 250
 
 const Gap = (): ReactElement => <View style={{height: SPACE.md}} />
 
 /** A long list of cards with the page's margins, for `<Screen scrolls={false}>`. */
 export function List<Item extends {id: string}>(props: FlashListProps<Item>): ReactElement {
+  // What lies beyond the screen is drawn after its first frame.
+  const drawDistance = useDeferredValue(DRAW_DISTANCE, 0)
   return (
     <FlashList
+      drawDistance={drawDistance}
       keyExtractor={({id}) => id}
       ItemSeparatorComponent={Gap}
       contentContainerStyle={{padding: SPACE.lg}}

@@ -15,6 +15,7 @@ import {TierChoice} from '@/components/buying/insurance/TierChoice'
 import {CheckoutObstacle} from '@/components/buying/payment/CheckoutObstacle'
 import {IfPoliciesOnSale} from '@/components/buying/payment/IfOnSale'
 import {Total} from '@/components/buying/payment/Total'
+import {Afterwards} from '@/components/ui/Afterwards'
 import {Button} from '@/components/ui/Button'
 import {Card} from '@/components/ui/Card'
 import {Screen} from '@/components/ui/Screen'
@@ -143,11 +144,15 @@ export function PurchaseForm(prefill: Prefill): ReactElement {
             )}
           />
         )}
-        <PeriodFields control={control} today={today} refusal={refusal} />
-        <TermsField control={control} product={product} />
+        <Afterwards>
+          <PeriodFields control={control} today={today} refusal={refusal} />
+          <TermsField control={control} product={product} />
+        </Afterwards>
       </Stack>
-      <ReceiptAddress />
-      <Companies purpose="insurance" />
+      <Afterwards>
+        <ReceiptAddress />
+        <Companies purpose="insurance" />
+      </Afterwards>
       <DiscardGuard hasChanges={formState.isDirty} />
     </Screen>
   )

@@ -3,13 +3,11 @@ import {useCallback, useRef, useState, type ReactElement} from 'react'
 import {useTranslation} from 'react-i18next'
 import {Keyboard, type ScrollView} from 'react-native'
 
-import {AccidentChecklist} from '@/components/help/AccidentChecklist'
 import {CallNotice} from '@/components/help/CallNotice'
 import {EmergencyNumbers} from '@/components/help/EmergencyNumbers'
 import {HelpActions} from '@/components/help/HelpActions'
 import {HelpQuestion} from '@/components/help/HelpQuestion'
 import {LocationCard} from '@/components/help/LocationCard'
-import {MessagePreview} from '@/components/help/MessagePreview'
 import {ReadAloud} from '@/components/help/ReadAloud'
 import {SendByHand, type ByHandReason} from '@/components/sms/SendByHand'
 import {Afterwards} from '@/components/ui/Afterwards'
@@ -18,28 +16,24 @@ import {Button} from '@/components/ui/Button'
 import {Screen} from '@/components/ui/Screen'
 import {Stack} from '@/components/ui/Stack'
 import {Text} from '@/components/ui/Text'
-import {PlatePicker, type PlatePickerHandle} from '@/forms/vehicles/PlatePicker'
+import type {PlatePickerHandle} from '@/forms/vehicles/PlatePicker'
 import {helpSms, isInForm} from '@/stores/help/draft'
 import {useConfig} from '@/stores/settings/config'
 
-import {AccidentChip, DirectionChoice, KnownFacts, PeopleChoice} from './additionFields'
-import {NoteField} from './NoteField'
-import {PlaceField} from './PlaceField'
-import {TypeChoice} from './TypeChoice'
-import {choosePlate, useHelpForm} from './useHelpForm'
+import {HelpFields} from './HelpFields'
+import {useHelpForm} from './useHelpForm'
 
 interface Props {
   headerAccessory: ReactElement
   onSent: () => void
 }
 
-/** It redraws on every key and every second, so its parts are memoised and get steady props. */
+/** The position, Send and Call. They work from the stored draft, and so need not wait for its fields. */
 export function HelpForm({headerAccessory, onSent}: Props): ReactElement {
   const {t} = useTranslation()
   const {demo, center: numbers} = useConfig()
   const help = useHelpForm()
-  const {form, details, message, known, location, territory, center} = help
-  const {control} = form
+  const {details, message, known, location, territory, center} = help
   const [unanswered] = helpSms.useUnanswered()
   const [byHand, setByHand] = useState<ByHandReason | null>(null)
   const page = useRef<ScrollView>(null)
@@ -81,10 +75,6 @@ export function HelpForm({headerAccessory, onSent}: Props): ReactElement {
   )
   // A question from another day waits below the form, out of this emergency's way.
   const isQuestionRecent = unanswered && isStillWaiting(unanswered.kept, help.now)
-  // A search usually ends in a moment, and must not move the types under the thumb.
-  const isObstructed = location.state !== 'searching' && location.state !== 'good'
-  const types = <TypeChoice key="types" control={control} />
-  const place = <PlaceField key="place" control={control} needed={location.state !== 'good'} />
 
   return (
     <Screen
@@ -135,21 +125,13 @@ export function HelpForm({headerAccessory, onSent}: Props): ReactElement {
         </Stack>
       )}
       <LocationCard {...location} />
-      {isObstructed ? [place, types] : [types, place]}
-      <AccidentChip control={control} onOpen={showTop} />
-      {isAccident && (
-        <Stack onLayout={({nativeEvent}) => (checklistTop.current = nativeEvent.layout.y)}>
-          <AccidentChecklist plate={details.plate} />
-        </Stack>
-      )}
       <Afterwards>
-        <PlatePicker ref={picker} plate={details.plate} onChange={choosePlate} lenient />
-        <NoteField form={form} room={message.noteRoom} />
-        <DirectionChoice control={control} fix={details.fix} />
-        <PeopleChoice control={control} />
-        <MessagePreview number={numbers.smsNumber} message={message}>
-          <KnownFacts control={control} member={known.member} car={known.car} />
-        </MessagePreview>
+        <HelpFields
+          help={help}
+          picker={picker}
+          onAccident={showTop}
+          onChecklistAt={(top) => (checklistTop.current = top)}
+        />
         {!isAccident && <EmergencyNumbers territory={territory} />}
         {!isQuestionRecent && question}
         <Text variant="small" ink="soft" centered selectable>

@@ -10,7 +10,6 @@ import {
 import type {Territory} from '@roadside/core/places/territory'
 import {plateOf, refTo} from '@roadside/core/vehicleRef'
 import {useEffect} from 'react'
-import type {UseFormReturn} from 'react-hook-form'
 
 import type {LocationProps} from '@/components/help/LocationCard'
 import {useCallFrom, type CallCenter} from '@/hooks/help/useCallCenter'
@@ -23,11 +22,7 @@ import {useConfig} from '@/stores/settings/config'
 import type {SmsAttempt} from '@/stores/sms/smsFlow'
 import {rememberVehicle, useUsualPlate, useVehicles} from '@/stores/vehicles/vehicles'
 
-import type {HelpValues} from './schema'
-import {useDraftForm} from './useDraftForm'
-
 export interface HelpFormState {
-  form: UseFormReturn<HelpValues>
   now: number
   details: HelpDetails
   message: HelpMessage
@@ -55,7 +50,6 @@ function usePlate({vehicle}: HelpDraft): string | null {
 
 /** The draft, the position and the time, as the one message that is both shown and sent. */
 export function useHelpForm(): HelpFormState {
-  const form = useDraftForm()
   const {smsNumber} = useConfig().center
   const {retry, ...locating} = useLocating()
   const {fix} = locating
@@ -90,7 +84,6 @@ export function useHelpForm(): HelpFormState {
   const attempt = (): SmsAttempt<HelpRequest> => attemptFromForm(details, message.text, smsNumber)
 
   return {
-    form,
     now,
     details,
     message,
