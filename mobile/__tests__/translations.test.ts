@@ -1,6 +1,6 @@
 import {i18n} from '@/lib/i18n'
 import {useLanguageStore} from '@/stores/settings/language'
-import {TEXTS} from '@/translations'
+import * as TEXTS from '@/translations'
 
 const forms = (text) => (typeof text === 'string' ? [text] : Object.values(text))
 const entries = Object.entries(TEXTS).flatMap(([area, texts]) =>

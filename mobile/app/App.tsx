@@ -4,6 +4,7 @@ import {I18nextProvider} from 'react-i18next'
 import {StyleSheet, useColorScheme, View} from 'react-native'
 import {initialWindowMetrics, SafeAreaProvider} from 'react-native-safe-area-context'
 
+import {Afterwards} from '@/components/ui/Afterwards'
 import {ICON_FONT_FILE} from '@/components/ui/Icon'
 import {queryClient} from '@/lib/api/queryClient'
 import {useFonts} from '@/lib/device/fonts'
@@ -15,9 +16,14 @@ import {PALETTES} from '@/styles/palette'
 import {PaletteContext} from '@/styles/theme'
 import {FONT_FILES} from '@/styles/typography'
 
-import {startBackgroundWork} from './backgroundWork'
+import {connectApp, startBackgroundWork} from './backgroundWork'
 import {CrashGuard} from './CrashGuard'
 import {Navigation} from './navigation/Navigation'
+
+function BackgroundWork(): null {
+  useEffect(() => startBackgroundWork(), [])
+  return null
+}
 
 export function App(): ReactElement {
   const palette = useColorScheme() === 'dark' ? PALETTES.dark : PALETTES.light
@@ -25,7 +31,7 @@ export function App(): ReactElement {
   const [storageOpen, setStorageOpen] = useState(false)
   useEffect(() => {
     const started = openStorage().then(() => {
-      const stop = startBackgroundWork()
+      const stop = connectApp()
       setStorageOpen(true)
       return stop
     })
@@ -51,6 +57,9 @@ export function App(): ReactElement {
               </QueryClientProvider>
             </I18nextProvider>
           </PaletteContext>
+          <Afterwards>
+            <BackgroundWork />
+          </Afterwards>
         </View>
       )}
     </SafeAreaProvider>

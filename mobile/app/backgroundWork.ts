@@ -23,8 +23,10 @@ import {refreshConfig} from '@/stores/settings/config'
 import {followLanguage, useLanguageStore} from '@/stores/settings/language'
 import {startSync} from '@/stores/sync/schedule'
 
-/** Starts the work that belongs to no screen, and returns a function that stops it. */
-export function startBackgroundWork(): () => void {
+const stopping = (stops: (() => void)[]) => (): void => stops.forEach((stop) => stop())
+
+/** Starts what must be in place before the first screen, and returns a function that stops it. */
+export function connectApp(): () => void {
   connectPlatform(() => void followOtherTab())
   setCaller({
     userId: signedInId,
@@ -34,17 +36,19 @@ export function startBackgroundWork(): () => void {
   })
   void restoreVersion1Lists()
   resumeSession(userDataSteps)
+  // The last two must not miss the answers to Home's first requests.
+  return stopping([followLanguage(), keepCertificates(), keepTerms()])
+}
+
+/** The same for the work that belongs to no screen. Each piece starts from what is stored. */
+export function startBackgroundWork(): () => void {
   const config = {queryKey: ['config'], queryFn: refreshConfig, staleTime: 5 * MINUTE_MS}
-  const stops = [
-    followLanguage(),
-    keepCertificates(),
-    keepTerms(),
+  return stopping([
     startPaymentWatcher(),
     new QueryObserver(queryClient, config).subscribe(() => {}),
     new QueryObserver(queryClient, REVOCATION).subscribe(() => {}),
     watchForDeletion(),
     startSync(),
     keepReminders(),
-  ]
-  return () => stops.forEach((stop) => stop())
+  ])
 }

@@ -8,7 +8,7 @@ import {
 import {createInstance} from 'i18next'
 import {initReactI18next} from 'react-i18next'
 
-import {TEXTS} from '@/translations'
+import * as TEXTS from '@/translations'
 import type {Counted} from '@/translations/define'
 
 type Texts = typeof TEXTS
@@ -37,14 +37,15 @@ function formsOf(key: string, text: Bilingual | Counted, language: Language): [s
 }
 
 // Latin is derived from the texts, not from finished sentences, so a name keeps its own script.
-// An area is worked out when it is first read, so launch pays only for Home's.
+// An area is loaded and worked out when it is first read, so launch pays only for Home's.
 function bundleFor(language: Language): object {
   const bundle = {}
-  for (const [area, texts] of Object.entries<Record<string, Bilingual | Counted>>(TEXTS)) {
+  const areas: Record<string, Record<string, Bilingual | Counted>> = TEXTS
+  for (const area of Object.keys(areas)) {
     let forms: object | undefined
     const get = (): object =>
       (forms ??= Object.fromEntries(
-        Object.entries(texts).flatMap(([key, text]) => formsOf(key, text, language))
+        Object.entries(areas[area] ?? {}).flatMap(([key, text]) => formsOf(key, text, language))
       ))
     Object.defineProperty(bundle, area, {get})
   }

@@ -1,6 +1,6 @@
 import {describeHelpRequest} from '@roadside/core/help/request'
 
-import {startBackgroundWork} from '@/app/backgroundWork'
+import {connectApp, startBackgroundWork} from '@/app/backgroundWork'
 import {queryClient} from '@/lib/api/queryClient'
 import {newId} from '@/lib/device/id'
 import {openStorage} from '@/lib/storage/records'
@@ -10,10 +10,10 @@ import {useVehicles} from '@/stores/vehicles/vehicles'
 import {callAs} from './accounts'
 import {wipeMemory} from './phone/memory'
 
-let stop = () => {}
+let stops = []
 
 function kill() {
-  stop()
+  stops.forEach((stop) => stop())
   queryClient.clear()
   wipeMemory()
 }
@@ -24,7 +24,7 @@ afterEach(kill)
 export async function boot() {
   kill()
   await openStorage()
-  stop = startBackgroundWork()
+  stops = [connectApp(), startBackgroundWork()]
 }
 
 export const helpRequest = (note) =>
