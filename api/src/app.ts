@@ -14,6 +14,7 @@ import {addCommonHeaders} from './http/headers'
 import {loggedError, logStream, RequestLog} from './http/logging'
 import {describeRoutes} from './http/openapi'
 import {notFound} from './http/problem'
+import {afterOtherRequests} from './http/turns'
 import {serializeWithZod, validateWithZod} from './http/validation'
 import {Jobs} from './jobs/jobs'
 import {createMail, type Deliver} from './mail/mail'
@@ -86,6 +87,7 @@ export function createApp(parts: AppParts): App {
   server.setValidatorCompiler(validateWithZod)
   server.setSerializerCompiler(serializeWithZod)
   server.setErrorHandler(sendProblem)
+  server.addHook('onRequest', afterOtherRequests)
   addCommonHeaders(server, settings)
   if (webRoot) server.register((scope) => serveWebApp(scope, webRoot, settings))
   if (consoleRoot) server.register((scope) => serveConsole(scope, consoleRoot))

@@ -5,6 +5,7 @@ import type {FastifyReply, FastifyRequest} from 'fastify'
 import type {Api} from '../http/api'
 import {sendLittle} from '../http/conditional'
 import {unauthorized} from '../http/problem'
+import {afterOtherQueries} from '../http/turns'
 import type {Services} from '../services'
 import {idleLimit} from './sessions'
 import {sessions} from './tables'
@@ -48,7 +49,7 @@ export function requireSessions(api: Api, {db, now}: Services): void {
   api.addHook('onRoute', (route) => {
     if (route.config?.public) return
     route.onRequest = [keepPrivate, authenticate, ...[route.onRequest ?? []].flat()]
-    route.onSend = [...[route.onSend ?? []].flat(), sendLittle]
+    route.onSend = [...[route.onSend ?? []].flat(), afterOtherQueries, sendLittle]
   })
 }
 
