@@ -29,7 +29,11 @@ export async function bundleServer(folder: string): Promise<void> {
     target: 'node20.19',
     // These load native code, WebAssembly or data files from beside themselves.
     external: Object.keys(dependencies),
-    define: {'process.env.ROADSIDE_BUNDLED': '"true"'},
+    define: {
+      'process.env.ROADSIDE_BUNDLED': '"true"',
+      // As Node has it from version 21. Without it `pg` loads all of `fetch` to learn where it runs.
+      navigator: '{"userAgent": "Node.js"}',
+    },
     // The bundled CommonJS libraries require Node's own modules.
     banner: {
       js: `const require = process.getBuiltinModule('module').createRequire(import.meta.url);`,

@@ -1,6 +1,7 @@
 import {createHash} from 'node:crypto'
 import {constants, createBrotliCompress, createGzip} from 'node:zlib'
 
+import {withWholeFile} from '../files/wholeFile'
 import {etagOf} from '../http/conditional'
 
 /** One language's list, ready to send in each encoding. */
@@ -14,6 +15,14 @@ export interface Answer {
 
 // The defaults take seconds and tens of megabytes on a large catalogue.
 const BROTLI = {params: {[constants.BROTLI_PARAM_QUALITY]: 5, [constants.BROTLI_PARAM_LGWIN]: 18}}
+
+/** Gathered as a list, the chunks would outlast the build and double its memory. */
+const outputOf = (compressor: AsyncIterable<Uint8Array>): Promise<Buffer> =>
+  withWholeFile(
+    compressor,
+    () => new Error('A catalogue is too large to serve'),
+    async (bytes) => Buffer.from(bytes)
+  )
 
 function* partsOfList(groups: Iterable<string[]>): Generator<string> {
   yield '['
@@ -33,7 +42,7 @@ export async function answerWith(groups: () => Iterable<string[]>): Promise<Answ
     createGzip(),
     createBrotliCompress(BROTLI),
   ]
-  const compressed = Promise.all([gzipping.toArray(), brotli.toArray()])
+  const compressed = Promise.all([outputOf(gzipping), outputOf(brotli)])
   for (const text of partsOfList(groups())) {
     const part = Buffer.from(text)
     hash.update(part)
@@ -47,8 +56,8 @@ export async function answerWith(groups: () => Iterable<string[]>): Promise<Answ
   let identity: Buffer | undefined
   return {
     etag: etagOf(hash.digest('base64url')),
-    gzip: Buffer.concat(gzip),
-    br: Buffer.concat(br),
+    gzip,
+    br,
     // Built on demand: it is ten times the size, and phones and browsers all accept compression.
     get identity() {
       return (identity ??= Buffer.concat(

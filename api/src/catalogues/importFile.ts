@@ -148,8 +148,10 @@ class Import {
 
   private async removeUnnamed(): Promise<void> {
     const {catalogue, writer, report, options} = this
-    for (const {id, arrival} of await readArrivals(writer.tx, catalogue)) {
-      if (!this.named.has(id)) report[arrival > this.exportedUpTo ? 'newer' : 'removed'].push(id)
+    for await (const arrivals of readArrivals(writer.tx, catalogue)) {
+      for (const [id, arrival] of arrivals) {
+        if (!this.named.has(id)) report[arrival > this.exportedUpTo ? 'newer' : 'removed'].push(id)
+      }
     }
     if (report.dryRun) {
       const shown = await readRowsById(

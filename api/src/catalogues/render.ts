@@ -2,7 +2,7 @@ import {deflateRawSync, inflateRawSync} from 'node:zlib'
 
 import type {Catalogue} from '@roadside/core/content/definition'
 import type {Language} from '@roadside/core/language'
-import type {Validity} from '@roadside/core/validity'
+import {endOf, startOf, type Validity} from '@roadside/core/validity'
 
 import type {Db} from '../db/database'
 import {readBlocks, readRows, type Row} from './store'
@@ -11,16 +11,19 @@ import {readBlocks, readRows, type Row} from './store'
 export interface Block {
   /** Changes whenever one of them is written. */
   version: string
-  /** When each item is listed. */
-  listed: Validity[]
+  /** From when and until when each item is listed, in milliseconds. */
+  starts: Float64Array
+  ends: Float64Array
   /** A line of JSON for each item. Deflated, since a large catalogue would take most of the memory. */
   packed: Record<Language, Buffer>
 }
 
-export const linesOf = ({packed}: Block, language: Language): string[] =>
+/** The items that are listed at that time. */
+export const linesAt = ({packed, starts, ends}: Block, language: Language, now: number): string[] =>
   inflateRawSync(packed[language], {chunkSize: 64 * 1024})
     .toString()
     .split('\n')
+    .filter((_, index) => Number(starts[index]) <= now && now < Number(ends[index]))
 
 /** For an item that cannot be served, which only SQL can make. */
 type OnBroken = (id: string, error: unknown) => void
@@ -32,8 +35,7 @@ function render(catalogue: Catalogue, rows: Row[], version: string, onBroken: On
     const json = (language: Language): string =>
       JSON.stringify(catalogue.serve(item, language, updatedAt))
     try {
-      const {validFrom, validTo} = catalogue.listed?.(item) ?? ALWAYS
-      const listed = validFrom || validTo ? {validFrom, validTo} : ALWAYS
+      const listed = catalogue.listed?.(item) ?? ALWAYS
       return {listed, 'sr-Latn': json('sr-Latn'), 'sr-Cyrl': json('sr-Cyrl'), en: json('en')}
     } catch (error) {
       onBroken(item.id, error)
@@ -45,7 +47,8 @@ function render(catalogue: Catalogue, rows: Row[], version: string, onBroken: On
     Buffer.from(deflateRawSync(items.map((item) => item[language]).join('\n'), {level: 1}))
   return {
     version,
-    listed: items.map(({listed}) => listed),
+    starts: Float64Array.from(items, ({listed}) => startOf(listed)),
+    ends: Float64Array.from(items, ({listed}) => endOf(listed)),
     packed: {'sr-Latn': pack('sr-Latn'), 'sr-Cyrl': pack('sr-Cyrl'), en: pack('en')},
   }
 }

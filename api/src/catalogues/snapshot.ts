@@ -1,8 +1,7 @@
 import type {Language} from '@roadside/core/language'
-import {endOf, isInForce, startOf} from '@roadside/core/validity'
 
 import {answerWith, type Answer} from './answer'
-import {linesOf, type Block} from './render'
+import {linesAt, type Block} from './render'
 
 export type Answers = Record<Language, Answer>
 
@@ -31,18 +30,15 @@ export class Snapshot {
     this.from = -Infinity
     this.until = Infinity
     const {blocks} = this
-    for (const item of blocks.flatMap(({listed}) => listed)) {
-      for (const edge of [startOf(item), endOf(item)]) {
+    for (const {starts, ends} of blocks) {
+      for (const edge of [...starts, ...ends]) {
         if (edge <= now) this.from = Math.max(this.from, edge)
         else this.until = Math.min(this.until, edge)
       }
     }
     const answerIn = (language: Language): Promise<Answer> =>
       answerWith(function* () {
-        for (const block of blocks) {
-          const inForce = block.listed.map((item) => isInForce(item, now))
-          yield linesOf(block, language).filter((_, index) => inForce[index])
-        }
+        for (const block of blocks) yield linesAt(block, language, now)
       })
     return {
       'sr-Latn': await answerIn('sr-Latn'),

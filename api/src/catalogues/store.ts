@@ -39,22 +39,30 @@ export async function readRowsById(
 
 const BLOCK_SIZE = '100'
 
-/** `ids` is a JSON list, so that a large catalogue's ids are not all parsed at once. */
+/** A row for each block. Lists go in it as JSON, so that a large catalogue's are not all parsed at once. */
+const byBlock = ({name}: Catalogue, aggregates: SQL): SQL => sql`
+  select ${aggregates}
+  from (
+    select id, arrival, updated_at, xmin as writer,
+      row_number() over (order by position, arrival) as place
+    from catalogue_items where catalogue = ${name}
+  ) as items
+  group by (place - 1) / ${sql.raw(BLOCK_SIZE)} order by min(place)`
+
 type BlockVersion = {ids: string; version: string}
 
 /**
  * The catalogue in blocks, in order. A version changes whenever one of the block's rows is written:
  * it covers the writing transaction, and the row's time in case a restored database counts anew.
  */
-export async function readBlocks(db: Db, {name}: Catalogue): Promise<BlockVersion[]> {
-  const {rows} = await db.execute<BlockVersion>(sql`
-    select json_agg(id)::text as ids, md5(string_agg(mark, ' ' order by place)) as version
-    from (
-      select id, concat_ws(' ', id, xmin, extract(epoch from updated_at)) as mark,
-        row_number() over (order by position, arrival) as place
-      from catalogue_items where catalogue = ${name}
-    ) as items
-    group by (place - 1) / ${sql.raw(BLOCK_SIZE)} order by min(place)`)
+export async function readBlocks(db: Db, catalogue: Catalogue): Promise<BlockVersion[]> {
+  const mark = sql`concat_ws(' ', id, writer, extract(epoch from updated_at))`
+  const {rows} = await db.execute<BlockVersion>(
+    byBlock(
+      catalogue,
+      sql`json_agg(id)::text as ids, md5(string_agg(${mark}, ' ' order by place)) as version`
+    )
+  )
   return rows
 }
 
@@ -88,14 +96,18 @@ export async function readExtent(db: Db, {name}: Catalogue): Promise<Extent> {
   }
 }
 
-/** Every id in order, with the item's place among all arrivals. */
-export function readArrivals(db: Db, {name}: Catalogue): Promise<{id: string; arrival: number}[]> {
-  const {id, arrival, position} = catalogueItems
-  return db
-    .select({id, arrival})
-    .from(catalogueItems)
-    .where(eq(catalogueItems.catalogue, name))
-    .orderBy(position, arrival)
+/** Every id in order, with the item's place among all arrivals, a block at a time. */
+export async function* readArrivals(
+  db: Db,
+  catalogue: Catalogue
+): AsyncGenerator<[id: string, arrival: number][]> {
+  const {rows} = await db.execute<{arrivals: string}>(
+    byBlock(
+      catalogue,
+      sql`json_agg(json_build_array(id, arrival) order by place)::text as arrivals`
+    )
+  )
+  for (const {arrivals} of rows) yield JSON.parse(arrivals)
 }
 
 export interface Edit {

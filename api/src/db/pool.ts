@@ -1,4 +1,5 @@
 import {Socket} from 'node:net'
+import {promisify} from 'node:util'
 
 import {drizzle} from 'drizzle-orm/node-postgres'
 import pg from 'pg'
@@ -28,8 +29,24 @@ function watchedSocket(open: Set<Socket>, silenceMs: number): Socket {
   })
 }
 
-const over = (client: pg.Pool | pg.PoolClient): Db =>
-  drizzle(client, DRIZZLE_OPTIONS) as unknown as Db
+const over = (client: object): Db =>
+  drizzle({client: client as pg.Client, ...DRIZZLE_OPTIONS}) as unknown as Db
+
+/**
+ * Asks through a callback, as the pool does. V8 puts the closure of `pg`'s own promise in the old
+ * heap, where it keeps every statement and answer of an import until the next full collection.
+ */
+function sparing(client: pg.PoolClient): object {
+  const query = promisify<pg.QueryConfig, unknown[], pg.QueryResult>(client.query.bind(client))
+  return {
+    query: (config: pg.QueryConfig, values: unknown[]) =>
+      query(config, values).catch((error: Error) => {
+        // It would otherwise lead to the socket, and not to the caller.
+        Error.captureStackTrace(error)
+        throw error
+      }),
+  }
+}
 
 /** Pools that are given the same `sockets` give up on a silent database together. */
 export function openPool(url: string, limits: Limits, sockets = new Set<Socket>()): Database {
@@ -57,7 +74,7 @@ export function openPool(url: string, limits: Limits, sockets = new Set<Socket>(
   db.transaction = async (work, config) => {
     const client = await pool.connect()
     try {
-      const result = await over(client).transaction(work, config)
+      const result = await over(sparing(client)).transaction(work, config)
       client.release()
       return result
     } catch (error) {

@@ -103,8 +103,9 @@ export class CsvReader implements Reader {
       record_delimiter: ['\r\n', '\n', '\r'],
       relax_column_count: true,
       trim: true,
-      on_record: (cells: string[]) => void parsed.push(cells),
     })
+    // Not `on_record`, whose context leaves a hidden class in the old heap for every row.
+    parser.on('data', (cells: string[]) => parsed.push(cells))
     // An error also reaches the callback of the write that caused it.
     parser.on('error', () => {})
 
