@@ -9,13 +9,14 @@ const line = (coordinates, properties = {ref: 'A1'}) => ({
   properties,
   geometry: {type: 'LineString', coordinates},
 })
-const read = (...features) => roadsFromGeoJson({type: 'FeatureCollection', features})
+const read = (...features) =>
+  roadsFromGeoJson({parts: () => [...features, {type: 'FeatureCollection'}], pause: async () => {}})
 // prettier-ignore
 const SHORT = [[20, 44], [20.1, 44.1]]
 
-test('pieces of one road are joined whichever way they run, and keep only their bends', () => {
+test('pieces of one road are joined whichever way they run, and keep only their bends', async () => {
   // prettier-ignore
-  const [road, ...others] = read(
+  const [road, ...others] = await read(
     line([[20.1, 44], [20.2, 44.0001, 85]]),
     line([[20.3, 44.2], [20.3, 44], [20.2, 44.0001]]),
     line([[20, 44], [20.1, 44]]),
@@ -40,8 +41,8 @@ test.each([
   [{ref: 121}, 'regional', '121', null],
   [{ref: null, class: 'link'}, 'regional', null, null],
   [null, 'regional', null, null],
-])('%j is a %s road', (properties, roadClass, ref, eRoad) => {
-  expect(read(line(SHORT, properties))).toMatchObject([{class: roadClass, ref, eRoad}])
+])('%j is a %s road', async (properties, roadClass, ref, eRoad) => {
+  expect(await read(line(SHORT, properties))).toMatchObject([{class: roadClass, ref, eRoad}])
 })
 
 // prettier-ignore
@@ -49,16 +50,16 @@ test.each([
   [[[2_226_000, 5_465_000], [2_227_000, 5_466_000]], /WGS 84/],
   [[[20, 44], null], /WGS 84/],
   [[[2, 48], [3, 48]], /far from Serbia/],
-])('the line %j is refused', (coordinates, cause) => {
-  expect(read(line(SHORT), line(coordinates))).toMatchObject({
+])('the line %j is refused', async (coordinates, cause) => {
+  expect(await read(line(SHORT), line(coordinates))).toMatchObject({
     key: 'features.2',
     message: expect.stringMatching(cause),
   })
 })
 
-test('a document without lines is refused', () => {
-  for (const document of [null, {}, {features: []}, {features: [null]}]) {
-    expect(roadsFromGeoJson(document).message).toMatch(/LineString/)
+test('a document without lines is refused', async () => {
+  for (const features of [[], [null], [{}]]) {
+    expect((await read(...features)).message).toMatch(/LineString/)
   }
 })
 
@@ -70,9 +71,9 @@ const zigzags = (degrees) =>
     )
   )
 
-test('a dense network is simplified further, and one that cannot fit is refused', () => {
-  const roads = read(...zigzags(0.001))
+test('a dense network is simplified further, and one that cannot fit is refused', async () => {
+  const roads = await read(...zigzags(0.001))
   expect(roads).toHaveLength(600)
   expect(JSON.stringify(roads).length).toBeLessThan(MAX_LINES_LENGTH)
-  expect(read(...zigzags(0.02)).message).toMatch(/too many roads/)
+  expect((await read(...zigzags(0.02))).message).toMatch(/too many roads/)
 })

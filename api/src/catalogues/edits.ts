@@ -3,7 +3,6 @@ import type {Catalogue, Item} from '@roadside/core/content/definition'
 import * as z from 'zod/mini'
 
 import type {Db} from '../db/database'
-import {inBatches} from '../files/batches'
 import {notFound, problem, type ProblemError} from '../http/problem'
 import {readArrivals, readRows, readRowsById, type Row} from './store'
 import {conflictsWith, editedSince, fieldsOf, versionOf} from './versions'

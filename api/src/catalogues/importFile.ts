@@ -179,7 +179,7 @@ export async function importFile(
   bytes: Uint8Array,
   options: ImportOptions
 ): Promise<Report> {
-  const file = new RecordFile(bytes, {
+  const file = await RecordFile.open(bytes, {
     schema: catalogue.stored,
     key: 'id',
     extras: catalogue.extras,

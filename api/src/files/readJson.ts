@@ -2,7 +2,7 @@ import {setImmediate as nextTurn} from 'node:timers/promises'
 
 import {Refusal} from '@roadside/core/content/fields/field'
 import {refusal} from '@roadside/core/refusal'
-import {JSONParser} from '@streamparser/json'
+import {JSONParser, type ParsedElementInfo} from '@streamparser/json'
 
 import {inBatches, readThrough} from './batches'
 import type {Entry, Layout, Reader} from './layout'
@@ -24,41 +24,51 @@ function malformed(bytes: Uint8Array, offset: number, {message}: Error): Refused
   return new RefusedFile([{cause: NOT_JSON, hint}])
 }
 
-/** The list's entries, a chunk of the file at a time. */
-async function* entriesOf(bytes: Uint8Array, maxRows: number): AsyncGenerator<Entry[]> {
-  const parser = new JSONParser({paths: ['$.*'], keepStack: false})
-  const entries: Entry[] = []
-  let row = 0
+/** What `pick` makes of each value at those paths, a chunk of the file at a time. */
+async function* valuesOf<Value>(
+  bytes: Uint8Array,
+  paths: string[],
+  pick: (found: ParsedElementInfo) => Value
+): AsyncGenerator<Value[]> {
+  const parser = new JSONParser({paths, keepStack: false})
+  const values: Value[] = []
   let lastToken = 0
   parser.onToken = ({offset}) => void (lastToken = offset)
-  parser.onValue = ({key, value}) => {
-    if (typeof key !== 'number') throw new RefusedFile([{cause: NOT_A_LIST}])
-    if (++row > maxRows) throw tooManyRows(maxRows)
-    entries.push({row, fields: value})
-  }
+  parser.onValue = (found) => void values.push(pick(found))
   parser.onError = (error) => {
     throw error instanceof RefusedFile ? error : malformed(bytes, lastToken, error)
   }
   for (let start = 0; start < bytes.length; start += CHUNK_BYTES) {
     await nextTurn()
     parser.write(bytes.subarray(start, start + CHUNK_BYTES))
-    if (entries.length > 0) yield entries.splice(0)
+    if (values.length > 0) yield values.splice(0)
   }
   if (!parser.isEnded) parser.end()
 }
 
-/** Unlike a list, a document is held whole: its records are made from all of it. */
-export function documentReader(
+function entriesOf(bytes: Uint8Array, maxRows: number): AsyncGenerator<Entry[]> {
+  return valuesOf(bytes, ['$.*'], ({key, value}) => {
+    if (typeof key !== 'number') throw new RefusedFile([{cause: NOT_A_LIST}])
+    if (key >= maxRows) throw tooManyRows(maxRows)
+    return {row: key + 1, fields: value}
+  })
+}
+
+async function* partsOf(bytes: Uint8Array, key: string): AsyncGenerator<unknown> {
+  const takeOut = ({value, parent}: ParsedElementInfo): unknown => {
+    // The parser would keep each entry for the document, which is asked for too.
+    if (Array.isArray(parent)) parent.pop()
+    return value
+  }
+  for await (const parts of valuesOf(bytes, [`$.${key}.*`, '$'], takeOut)) yield* parts
+}
+
+/** Unlike a list's, a document's records are made from all of it, so it is read before any is saved. */
+export async function documentReader(
   bytes: Uint8Array,
   read: NonNullable<Layout['fromDocument']>
-): Reader {
-  let document: unknown
-  try {
-    document = JSON.parse(new TextDecoder().decode(bytes))
-  } catch {
-    throw new RefusedFile([{cause: NOT_JSON}])
-  }
-  const records = read(document)
+): Promise<Reader> {
+  const records = await read({parts: (key) => partsOf(bytes, key), pause: () => nextTurn()})
   if (records instanceof Refusal)
     throw new RefusedFile([{cause: records.message, column: records.key}])
   return {

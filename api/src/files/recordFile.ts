@@ -37,7 +37,7 @@ const START_BYTES = 128 * 1024
 
 const MAX_KEPT_REFUSALS = 10_000
 
-function readerOf(bytes: Uint8Array, layout: Layout): Reader {
+async function readerOf(bytes: Uint8Array, layout: Layout): Promise<Reader> {
   if (!isUtf8(bytes)) throw new RefusedFile([{cause: NOT_UTF8}])
   // Unlike TextDecoder, this keeps a BOM, so that the header's offset counts it.
   const start = Buffer.from(bytes.subarray(0, START_BYTES)).toString()
@@ -54,15 +54,16 @@ function readerOf(bytes: Uint8Array, layout: Layout): Reader {
  * `RefusedFile` that lists them.
  */
 export class RecordFile<Item> {
-  private readonly reader: Reader
   private readonly refusals: FileRefusal[] = []
   private refusalCount = 0
 
-  constructor(
-    bytes: Uint8Array,
+  private constructor(
+    private readonly reader: Reader,
     private readonly layout: Layout<Item>
-  ) {
-    this.reader = readerOf(bytes, layout)
+  ) {}
+
+  static async open<Item>(bytes: Uint8Array, layout: Layout<Item>): Promise<RecordFile<Item>> {
+    return new RecordFile(await readerOf(bytes, layout), layout)
   }
 
   get ignoredColumns(): string[] {

@@ -112,7 +112,7 @@ export async function importRegister(
   bytes: Uint8Array,
   {remove, dryRun, today, onProgress}: RegisterOptions
 ): Promise<RegisterReport> {
-  const file = new RecordFile(bytes, REGISTER_LAYOUT)
+  const file = await RecordFile.open(bytes, REGISTER_LAYOUT)
   const report: RegisterReport = {
     added: [],
     changed: [],

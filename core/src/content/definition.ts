@@ -8,6 +8,14 @@ export interface Item {
   id: string
 }
 
+/** A JSON document that can take seconds to read, during which a server has others to answer. */
+export interface LargeDocument {
+  /** Each entry of the list under that key, and last the document itself without them. */
+  parts(key: string): AsyncIterable<unknown>
+  /** Lets other work run. */
+  pause(): Promise<void>
+}
+
 /** Everything that sets one catalogue apart. Storage, serving, import and export are shared. */
 export interface Catalogue<Stored extends Item = Item, Served = unknown> {
   /** Its path under /api, and its name on the command line. */
@@ -20,7 +28,7 @@ export interface Catalogue<Stored extends Item = Item, Served = unknown> {
   /** Optional fields that a file may leave out, all together, and still count as complete. */
   extras?: string[]
   /** Makes records of a JSON file that is one document, such as GeoJSON, and not a list. */
-  fromDocument?(document: unknown): unknown[] | Refusal
+  fromDocument?(document: LargeDocument): Promise<unknown[] | Refusal>
   served: z.ZodMiniType<Served>
   /**
    * Completes an item before it is saved. `named` are the fields that an update or an edit gave a

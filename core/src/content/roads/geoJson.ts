@@ -1,6 +1,7 @@
 import type {Road, RoadClass} from '../../contract/roads'
 import type {Position} from '../../position'
 import {encodeLines} from '../../roads/lines'
+import type {LargeDocument} from '../definition'
 import {cellRefusal, Refusal} from '../fields/field'
 import {MAX_LINES_LENGTH, refusalOfPoint, roadNumber} from '../fields/roads'
 import {wordKey} from '../fields/words'
@@ -21,6 +22,8 @@ const TOO_DENSE = cellRefusal('geoJson.tooDense', {
 
 /** The finest that keeps the download small is used. */
 const TOLERANCES_M = [40, 80, 160, 320]
+/** Of that, what each piece gives up as it is read, so that a survey's points are never all held. */
+const THINNING_M = 5
 
 // Serbia's classes, and OpenStreetMap's.
 const CLASSES = new Map<string, RoadClass>([
@@ -66,31 +69,43 @@ function linesOf(geometry: unknown): Position[][] | Refusal {
   return lines.filter((line) => line.length > 1)
 }
 
-/** One simplified road for each number and class, or the first thing wrong with the document. */
-export function roadsFromGeoJson(document: unknown): Road[] | Refusal {
-  const {type, features: listed} = Object(document)
-  const features: unknown = type === 'Feature' ? [document] : listed
-  if (!Array.isArray(features)) return NO_LINES
+type Pieces = Name & {id: string; lines: Position[][]}
 
-  const pieces = new Map<string, Name & {lines: Position[][]}>()
-  for (const [index, feature] of features.entries()) {
-    const lines = linesOf(feature?.geometry)
-    if (lines instanceof Refusal) return new Refusal(lines.message, `features.${index + 1}`)
+/** The lines of each number and class, or the first thing wrong with them. */
+async function gather(document: LargeDocument): Promise<Pieces[] | Refusal> {
+  const roads = new Map<string, Pieces>()
+  let count = 0
+  // The last part is the document, which may be a single feature.
+  for await (const feature of document.parts('features')) {
+    count++
+    const {geometry, properties} = Object(feature)
+    const lines = linesOf(geometry)
+    if (lines instanceof Refusal) return new Refusal(lines.message, `features.${count}`)
     if (lines.length === 0) continue
-    const name = nameOf(feature.properties)
+    const name = nameOf(properties)
     const id = [name.class, name.ref, name.eRoad].filter(Boolean).join('-')
-    const road = pieces.get(id) ?? {...name, lines: []}
-    for (const line of lines) road.lines.push(line)
-    pieces.set(id, road)
+    const road = roads.get(id) ?? {id, ...name, lines: []}
+    for (const line of lines) road.lines.push(simplifyLine(line, THINNING_M))
+    roads.set(id, road)
   }
-  if (pieces.size === 0) return NO_LINES
+  return roads.size > 0 ? [...roads.values()] : NO_LINES
+}
 
-  const joined = [...pieces].map(([id, road]) => ({id, ...road, lines: joinLines(road.lines)}))
+/** One simplified road for each number and class, or the first thing wrong with the document. */
+export async function roadsFromGeoJson(document: LargeDocument): Promise<Road[] | Refusal> {
+  const gathered = await gather(document)
+  if (gathered instanceof Refusal) return gathered
+  for (const road of gathered) {
+    await document.pause()
+    road.lines = joinLines(road.lines)
+  }
   for (const metres of TOLERANCES_M) {
-    const roads = joined.map(({lines, ...road}) => ({
-      ...road,
-      lines: encodeLines(lines.map((line) => simplifyLine(line, metres))),
-    }))
+    const roads: Road[] = []
+    for (const {lines, ...road} of gathered) {
+      await document.pause()
+      const simplified = lines.map((line) => simplifyLine(line, metres - THINNING_M))
+      roads.push({...road, lines: encodeLines(simplified)})
+    }
     if (JSON.stringify(roads).length <= MAX_LINES_LENGTH) return roads
   }
   return TOO_DENSE
