@@ -3,6 +3,8 @@ import {createElement, memo, startTransition, useMemo, useState, type ReactEleme
 import {useTranslation} from 'react-i18next'
 import {View, type LayoutChangeEvent} from 'react-native'
 
+import {Afterwards} from '@/components/ui/Afterwards'
+
 import {boundsOf, zoomed, type Size} from './viewport'
 import {clusterPins} from './clusters'
 import {MapControls} from './MapControls'
@@ -80,11 +82,13 @@ function MeasuredMap<Item extends Pin>({
   return (
     <>
       {createElement(googleMap ?? OutlineMap, {viewport, size, markers, onMove: move})}
-      <MapControls
-        onZoom={(levels) => startTransition(() => move((from) => zoomed(from, levels, MIDDLE)))}
-        onReset={() => show(null)}
-      />
-      <MapCredit isOutline={!googleMap} />
+      <Afterwards>
+        <MapControls
+          onZoom={(levels) => startTransition(() => move((from) => zoomed(from, levels, MIDDLE)))}
+          onReset={() => show(null)}
+        />
+        <MapCredit isOutline={!googleMap} />
+      </Afterwards>
     </>
   )
 }

@@ -21,37 +21,40 @@ import {listOf, withFallbacks} from '@/lib/parse'
 
 import type {Resource} from './resource'
 
-function list<Item>(path: string, item: z.ZodMiniType<Item>): Resource<Item[]> {
-  return {path, schema: listOf(item)}
+// A schema is built when there is first something to read with it, and so most are not at launch.
+function list<Item>(path: string, item: () => z.ZodMiniType<Item>): Resource<Item[]> {
+  return {path, schema: z.lazy(() => listOf(item()))}
 }
 
-export const ADS = list<Ad>('/ads', adSchema)
-export const CAMERAS = list<Camera>('/cameras', cameraSchema)
-export const COMPANIES = list<Company>('/companies', companySchema)
-export const DOCUMENTS = list<DocumentGuide>('/documents', documentGuideSchema)
-export const MEMBERSHIP_OFFERS = list<MembershipTier>('/membership-tiers', membershipTierSchema)
-export const PARKING_ZONES = list<ParkingZone>('/parking-zones', parkingZoneSchema)
-export const PRODUCTS = list<InsuranceProduct>('/insurance-products', insuranceProductSchema)
-export const ROAD_EVENTS = list<RoadEvent>(
-  '/road-events',
+export const ADS = list<Ad>('/ads', () => adSchema)
+export const CAMERAS = list<Camera>('/cameras', () => cameraSchema)
+export const COMPANIES = list<Company>('/companies', () => companySchema)
+export const DOCUMENTS = list<DocumentGuide>('/documents', () => documentGuideSchema)
+export const MEMBERSHIP_OFFERS = list<MembershipTier>(
+  '/membership-tiers',
+  () => membershipTierSchema
+)
+export const PARKING_ZONES = list<ParkingZone>('/parking-zones', () => parkingZoneSchema)
+export const PRODUCTS = list<InsuranceProduct>('/insurance-products', () => insuranceProductSchema)
+export const ROAD_EVENTS = list<RoadEvent>('/road-events', () =>
   withFallbacks(roadEventSchema, {kind: 'condition', direction: null, country: null})
 )
-export const ROADS = list<Road>('/roads', withFallbacks(roadSchema, {class: 'regional'}))
+export const ROADS = list<Road>('/roads', () => withFallbacks(roadSchema, {class: 'regional'}))
 
-export const MY_PAYMENTS = {...list<Payment>('/payments', paymentSchema), personal: true}
+export const MY_PAYMENTS = {...list<Payment>('/payments', () => paymentSchema), personal: true}
 export const MY_POLICIES = {
-  ...list<Policy>('/policies?terms=false', policySchema),
+  ...list<Policy>('/policies?terms=false', () => policySchema),
   name: '/policies',
   personal: true,
 }
 // Only sync reads these two. Screens show its records, with the unsent changes on top.
-export const MY_VEHICLES = {...list<Vehicle>('/vehicles', vehicleSchema), personal: true}
+export const MY_VEHICLES = {...list<Vehicle>('/vehicles', () => vehicleSchema), personal: true}
 export const MY_HELP_REQUESTS = {
-  ...list<HelpRequest>('/help-requests', withFallbacks(helpRequestSchema, {type: null})),
+  ...list<HelpRequest>('/help-requests', () => withFallbacks(helpRequestSchema, {type: null})),
   personal: true,
 }
 export const MY_MEMBERSHIP: Resource<Membership | null> = {
   path: '/me/membership',
-  schema: z.nullable(membershipSchema),
+  schema: z.lazy(() => z.nullable(membershipSchema)),
   personal: true,
 }
