@@ -144,7 +144,7 @@ export async function removeItems(
 export async function emptyCatalogue(db: Db, catalogue: Catalogue, by: Signature): Promise<void> {
   await edit(db, catalogue, by, async (writer) => {
     for await (const batch of readArrivals(writer.tx, catalogue)) {
-      for (const [id] of batch) writer.remove(id)
+      for (const {id} of batch) writer.remove(id)
       await writer.flush()
     }
     return []

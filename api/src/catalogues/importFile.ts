@@ -149,7 +149,7 @@ class Import {
   private async removeUnnamed(): Promise<void> {
     const {catalogue, writer, report, options} = this
     for await (const arrivals of readArrivals(writer.tx, catalogue)) {
-      for (const [id, arrival] of arrivals) {
+      for (const {id, arrival} of arrivals) {
         if (!this.named.has(id)) report[arrival > this.exportedUpTo ? 'newer' : 'removed'].push(id)
       }
     }

@@ -39,30 +39,22 @@ export async function readRowsById(
 
 const BLOCK_SIZE = '100'
 
-/** A row for each block. Lists go in it as JSON, so that a large catalogue's are not all parsed at once. */
-const byBlock = ({name}: Catalogue, aggregates: SQL): SQL => sql`
-  select ${aggregates}
-  from (
-    select id, arrival, updated_at, xmin as writer,
-      row_number() over (order by position, arrival) as place
-    from catalogue_items where catalogue = ${name}
-  ) as items
-  group by (place - 1) / ${sql.raw(BLOCK_SIZE)} order by min(place)`
-
+/** `ids` is a JSON list, so that a large catalogue's ids are not all parsed at once. */
 type BlockVersion = {ids: string; version: string}
 
 /**
  * The catalogue in blocks, in order. A version changes whenever one of the block's rows is written:
  * it covers the writing transaction, and the row's time in case a restored database counts anew.
  */
-export async function readBlocks(db: Db, catalogue: Catalogue): Promise<BlockVersion[]> {
-  const mark = sql`concat_ws(' ', id, writer, extract(epoch from updated_at))`
-  const {rows} = await db.execute<BlockVersion>(
-    byBlock(
-      catalogue,
-      sql`json_agg(id)::text as ids, md5(string_agg(${mark}, ' ' order by place)) as version`
-    )
-  )
+export async function readBlocks(db: Db, {name}: Catalogue): Promise<BlockVersion[]> {
+  const {rows} = await db.execute<BlockVersion>(sql`
+    select json_agg(id)::text as ids, md5(string_agg(mark, ' ' order by place)) as version
+    from (
+      select id, concat_ws(' ', id, xmin, extract(epoch from updated_at)) as mark,
+        row_number() over (order by position, arrival) as place
+      from catalogue_items where catalogue = ${name}
+    ) as items
+    group by (place - 1) / ${sql.raw(BLOCK_SIZE)} order by min(place)`)
   return rows
 }
 
@@ -96,18 +88,22 @@ export async function readExtent(db: Db, {name}: Catalogue): Promise<Extent> {
   }
 }
 
-/** Every id in order, with the item's place among all arrivals, a block at a time. */
-export async function* readArrivals(
-  db: Db,
-  catalogue: Catalogue
-): AsyncGenerator<[id: string, arrival: number][]> {
-  const {rows} = await db.execute<{arrivals: string}>(
-    byBlock(
-      catalogue,
-      sql`json_agg(json_build_array(id, arrival) order by place)::text as arrivals`
-    )
-  )
-  for (const {arrivals} of rows) yield JSON.parse(arrivals)
+type Arrival = {id: string; arrival: number}
+
+/**
+ * Every id in order, with the item's place among all arrivals. A block at a time, because no limit
+ * ends a transaction while PostgreSQL waits to send a long answer to a suspended command.
+ */
+export async function* readArrivals(tx: Db, {name}: Catalogue): AsyncGenerator<Arrival[]> {
+  await tx.execute(sql`
+    declare arrivals cursor for select id, arrival::float8 from catalogue_items
+    where catalogue = ${name} order by position, catalogue_items.arrival`)
+  for (;;) {
+    const {rows} = await tx.execute<Arrival>(sql`fetch ${sql.raw(BLOCK_SIZE)} from arrivals`)
+    if (rows.length === 0) break
+    yield rows
+  }
+  await tx.execute(sql`close arrivals`)
 }
 
 export interface Edit {
