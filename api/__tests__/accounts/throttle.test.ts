@@ -1,7 +1,12 @@
+import {randomUUID} from 'node:crypto'
+
 import {MINUTE_MS} from '@roadside/core/calendar'
+import {eq} from 'drizzle-orm'
 import {expect, test, vi} from 'vitest'
 
 import * as passwords from '../../src/accounts/passwords'
+import {attempts} from '../../src/accounts/tables'
+import {hashToken} from '../../src/accounts/tokens'
 import {unavailable} from '../../src/http/problem'
 import {appForFile, startApp} from '../support/app'
 import {PASSWORD} from '../support/client'
@@ -42,6 +47,23 @@ test('tries that the server was too busy to check cost no guess', async () => {
   }
   busy.mockRestore()
   expect(await guesses(12, user.email, () => '192.0.2.5')).toBe(10)
+})
+
+test('a network’s registrations are limited, and those that found the server too busy are not among them', async () => {
+  const register = async () => {
+    const newcomer = {email: `${randomUUID()}@example.com`, password: PASSWORD, displayName: 'Ime'}
+    return (await app.guest.post('/auth/register', newcomer, {'x-forwarded-for': '192.0.2.6'}))
+      .status
+  }
+  await register()
+  await app.db
+    .update(attempts)
+    .set({count: 1999})
+    .where(eq(attempts.key, hashToken('register 192.0.2.6')))
+  const busy = vi.spyOn(passwords, 'hashPassword').mockRejectedValue(unavailable())
+  expect([await register(), await register()]).toEqual([503, 503])
+  busy.mockRestore()
+  expect((await Promise.all([register(), register()])).sort()).toEqual([201, 429])
 })
 
 test('an unknown address is throttled alike, and an IPv6 /64 counts as one network', async () => {

@@ -1,17 +1,24 @@
 import {HOUR_MS} from '@roadside/core/calendar'
 
 import type {Services} from '../services'
-import {countAttempt, networkOf, requireWithin} from './attempts'
+import {countAttempt, networkOf, nextAttempt, requireWithin} from './attempts'
+import {hashPassword} from './passwords'
 
 /** High, because a mobile carrier puts thousands of phones behind one address. */
 const HOURLY_PER_NETWORK = 2000
 const HOURLY_MAILS = 5
 
-export async function countRegistration(services: Services, ip: string): Promise<void> {
-  requireWithin(
-    HOURLY_PER_NETWORK,
-    await countAttempt(services, `register ${networkOf(ip)}`, HOUR_MS)
-  )
+/** The registration counts once its password is hashed, so that a try which found this server too busy costs nothing. */
+export async function hashForRegistration(
+  services: Services,
+  ip: string,
+  password: string
+): Promise<string> {
+  const subject = `register ${networkOf(ip)}`
+  requireWithin(HOURLY_PER_NETWORK, await nextAttempt(services, subject))
+  const hashed = await hashPassword(password)
+  requireWithin(HOURLY_PER_NETWORK, await countAttempt(services, subject, HOUR_MS))
+  return hashed
 }
 
 /** The limit per address locks no one out: the links that a stranger asked for reach the owner. */

@@ -12,11 +12,10 @@ import {languageOf} from '../http/language'
 import {problem} from '../http/problem'
 import type {Services} from '../services'
 import {presentedTokenHash} from './guard'
-import {countRegistration} from './hourlyLimits'
+import {hashForRegistration} from './hourlyLimits'
 import {idTokenVerifier} from './idToken'
 import type {MailedLinks} from './mailedLinks'
 import {tryPassword} from './passwordGuesses'
-import {hashPassword} from './passwords'
 import {emailTaken} from './problems'
 import {providerAccount} from './providerAccount'
 import {startSession} from './sessions'
@@ -53,8 +52,7 @@ export function signInRoutes(api: Api, services: Services, emailLinks: MailedLin
     },
     async (request, reply) => {
       const {password, language = languageOf(request), ...profile} = request.body
-      await countRegistration(services, request.ip)
-      const passwordHash = await hashPassword(password)
+      const passwordHash = await hashForRegistration(services, request.ip, password)
       const session = await db.transaction(async (tx) => {
         const [user] = await tx
           .insert(users)
