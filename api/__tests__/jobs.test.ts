@@ -1,4 +1,5 @@
 import {DAY_MS, HOUR_MS, MINUTE_MS} from '@roadside/core/calendar'
+import {sql} from 'drizzle-orm'
 import {afterAll, beforeEach, expect, test, vi} from 'vitest'
 
 import {Jobs} from '../src/jobs/jobs'
@@ -68,17 +69,33 @@ test('two servers run each job once, and a recurring one once a period', async (
   expect(tick).toHaveBeenCalledTimes(2)
 })
 
-test("another server takes over a dead server's job", async () => {
+test.each([
+  ['receipts', 2 * MINUTE_MS],
+  ['payments', 10_000],
+])("another server takes over a dead server's job among the %s", async (lane, leaseMs) => {
   const [dead, alive] = [newServer(), newServer()]
   const hang = vi.fn(() => new Promise(() => {}))
   const run = vi.fn()
-  alive.define('work', 'receipts', run)
-  await dead.define('work', 'receipts', hang)(db, {})
-  void dead.runNext()
+  alive.define('work', lane, run)
+  await dead.define('work', lane, hang)(db, {})
+  void dead.runNext(lane)
   await vi.waitFor(() => expect(hang).toHaveBeenCalled(), 20_000)
 
+  time += leaseMs - 1
   expect(await alive.runNext()).toBe(false)
-  time += 2 * MINUTE_MS
+  time += 1
   await drain(alive)
+  expect(run).toHaveBeenCalledOnce()
+})
+
+test('a job that ends while the database is away does not run again', async () => {
+  const jobs = newServer()
+  const rename = (from, to) => db.execute(sql.raw(`alter table ${from} rename to ${to}`))
+  const run = vi.fn(() => rename('jobs', 'away'))
+  await jobs.define('send', 'receipts', run)(db, {})
+  await expect(jobs.runNext()).rejects.toThrow()
+  await rename('away', 'jobs')
+  time += HOUR_MS
+  await drain(jobs)
   expect(run).toHaveBeenCalledOnce()
 })

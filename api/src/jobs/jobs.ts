@@ -20,7 +20,11 @@ interface Kind {
 }
 type Job = typeof jobs.$inferSelect
 
-const LEASE_MS = 2 * MINUTE_MS
+/**
+ * After this long a job is taken over, from a server that died or never heard that it had it. A
+ * mail would then go twice, while two sweeps of the payments do no harm and buyers wait for one.
+ */
+const leaseMs = (lane?: Lane): number => (lane === 'payments' ? 10_000 : 2 * MINUTE_MS)
 const FIRST_RETRY_MS = 5000
 /** With retries doubling up to an hour apart, this is about three days. */
 const MAX_ATTEMPTS = 80
@@ -34,6 +38,8 @@ const MAX_ATTEMPTS = 80
  */
 export class Jobs {
   private readonly kinds = new Map<string, Kind>()
+  /** Jobs that ended while the database was away, each with its wait. Untold, it would run them again. */
+  private readonly unreleased = new Map<Job, number | undefined>()
   private scheduled = false
 
   constructor(
@@ -66,6 +72,7 @@ export class Jobs {
   /** Runs the job that has been due longest, in that lane or in any. False if none is due. */
   async runNext(lane?: Lane): Promise<boolean> {
     await this.scheduleRecurring()
+    for (const [job, waitMs] of this.unreleased) await this.release(job, waitMs)
     const job = await this.claim(lane)
     const kind = job && this.kinds.get(job.name)
     if (!kind) return false
@@ -79,7 +86,10 @@ export class Jobs {
       const outcome = waitMs === undefined ? 'job failed for the last time' : 'job failed'
       this.log.error({err, job: job.name, attempts: job.attempts}, outcome)
     }
-    await this.release(job, waitMs)
+    await this.release(job, waitMs).catch((error: unknown) => {
+      this.unreleased.set(job, waitMs)
+      throw error
+    })
     return true
   }
 
@@ -106,7 +116,7 @@ export class Jobs {
       .for('update', {skipLocked: true})
     const [job] = await this.db
       .update(jobs)
-      .set({runAt: this.after(LEASE_MS), attempts: sql`${jobs.attempts} + 1`})
+      .set({runAt: this.after(leaseMs(lane)), attempts: sql`${jobs.attempts} + 1`})
       .where(eq(jobs.id, due))
       .returning()
     return job
@@ -120,6 +130,7 @@ export class Jobs {
         .update(jobs)
         .set({runAt: this.after(waitMs)})
         .where(stillOurs)
+    this.unreleased.delete(job)
   }
 
   private after(ms: number): SQL {

@@ -8,7 +8,8 @@ import {changesNothing, nextCheck, settle} from './settle'
 
 export const SWEEP_EVERY_MS = 500
 const MAX_PER_SWEEP = 5000
-const CALLS_AT_ONCE = 50
+/** Enough to ask about 2,000 card pages within one sweep, of a gateway that takes 250 ms. */
+const CALLS_AT_ONCE = 100
 /** No check starts later, so a sweep ends before a shutdown's limit even if every call times out. */
 const SWEEP_LIMIT_MS = 5000
 
