@@ -11,6 +11,7 @@ import {TierPeriods} from '@/components/buying/membership/TierPeriods'
 import {OpenPaymentNotice} from '@/components/buying/payment/OpenPaymentNotice'
 import {PayButton} from '@/components/buying/payment/PayButton'
 import {Total} from '@/components/buying/payment/Total'
+import {Afterwards} from '@/components/ui/Afterwards'
 import {Bullet} from '@/components/ui/Bullet'
 import {Button} from '@/components/ui/Button'
 import {Card} from '@/components/ui/Card'
@@ -96,6 +97,12 @@ export function MembershipScreen(): ReactElement {
   ) : (
     <Outcome icon="card-account-details-outline" tone="neutral" title={t('insurance.noProducts')} />
   )
+  // One banner about the connection is enough.
+  const offer = membership.failure ? (
+    tier && choice
+  ) : (
+    <Loaded resource={offers}>{() => choice}</Loaded>
+  )
 
   return (
     <Screen footer={footer} onPull={() => Promise.all([membership.refresh(), offers.refresh()])}>
@@ -130,8 +137,7 @@ export function MembershipScreen(): ReactElement {
           />
         </RowList>
       )}
-      {/* One banner about the connection is enough. */}
-      {membership.failure ? tier && choice : <Loaded resource={offers}>{() => choice}</Loaded>}
+      {held ? <Afterwards>{offer}</Afterwards> : offer}
     </Screen>
   )
 }

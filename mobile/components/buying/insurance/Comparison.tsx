@@ -4,6 +4,7 @@ import type {ReactElement, ReactNode} from 'react'
 import {useTranslation} from 'react-i18next'
 import {ScrollView} from 'react-native'
 
+import {useScreenfulFirst} from '@/components/ui/Afterwards'
 import {Icon, IconSquare} from '@/components/ui/Icon'
 import {Section} from '@/components/ui/Section'
 import {Inline, Stack} from '@/components/ui/Stack'
@@ -43,6 +44,10 @@ export function Comparison({products, banner, children}: Props): ReactElement {
   const styles = useStyles()
   const format = useFormat()
   const rows = compareCoverage(products)
+  const groups = useScreenfulFirst(
+    (['different', 'shared'] as const).filter((group) => rows[group].length > 0),
+    1
+  )
 
   const facts = (
     label: string,
@@ -86,23 +91,21 @@ export function Comparison({products, banner, children}: Props): ReactElement {
           {facts(t('insurance.lasts'), 'caption', ({category}) => t(durationKey(category)))}
           {facts(t('insurance.topTier'), 'caption', ({tiers}) => tiers.at(-1)?.description ?? '')}
         </Stack>
-        {(['different', 'shared'] as const)
-          .filter((group) => rows[group].length > 0)
-          .map((group) => (
-            <Section key={group} title={t(`insurance.${group}`)}>
-              {rows[group].map(({text, covered}) => (
-                <ComparisonRow
-                  key={text}
-                  label={text}
-                  products={products}
-                  cell={(_, index) => {
-                    const spoken = t(covered[index] ? 'insurance.covered' : 'insurance.notCovered')
-                    return {spoken, shown: <Mark covered={!!covered[index]} text={spoken} />}
-                  }}
-                />
-              ))}
-            </Section>
-          ))}
+        {groups.map((group) => (
+          <Section key={group} title={t(`insurance.${group}`)}>
+            {rows[group].map(({text, covered}) => (
+              <ComparisonRow
+                key={text}
+                label={text}
+                products={products}
+                cell={(_, index) => {
+                  const spoken = t(covered[index] ? 'insurance.covered' : 'insurance.notCovered')
+                  return {spoken, shown: <Mark covered={!!covered[index]} text={spoken} />}
+                }}
+              />
+            ))}
+          </Section>
+        ))}
         {children}
       </ScrollView>
     </>
