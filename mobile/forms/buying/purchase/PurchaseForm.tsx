@@ -144,8 +144,8 @@ export function PurchaseForm(prefill: Prefill): ReactElement {
             )}
           />
         )}
+        <PeriodFields control={control} today={today} refusal={refusal} />
         <Afterwards>
-          <PeriodFields control={control} today={today} refusal={refusal} />
           <TermsField control={control} product={product} />
         </Afterwards>
       </Stack>
