@@ -6,6 +6,9 @@ export default defineConfig({
     globalSetup: '__tests__/support/globalSetup.ts',
     testTimeout: 60_000,
     hookTimeout: 60_000,
+    // Loading the server and compiling PGlite for each file would take half of the time.
+    isolate: false,
+    restoreMocks: true,
     maxWorkers: '75%',
   },
 })

@@ -2,22 +2,20 @@ import {spawnSync} from 'node:child_process'
 import {mkdtempSync, readFileSync, rmSync, truncateSync, writeFileSync} from 'node:fs'
 import {tmpdir} from 'node:os'
 import {join} from 'node:path'
-import {fileURLToPath} from 'node:url'
 
 import {afterAll, expect, test} from 'vitest'
 
 import {MAX_FILE_BYTES} from '../../src/files/limits'
 import {openEmbedded} from '../../src/db/embedded'
 import {createPostgresDatabase, onPostgres} from '../support/database'
-import {EMPTY_CLUSTER} from '../support/globalSetup'
+import {EMPTY_CLUSTER} from '../support/emptyCluster'
 
-const CLI = fileURLToPath(new URL('../../src/cli.ts', import.meta.url))
 const folder = mkdtempSync(join(tmpdir(), 'roadside-content-'))
 afterAll(() => rmSync(folder, {recursive: true}))
 
 function roadside(args, databaseUrl = '') {
   const env = {...process.env, DATABASE_URL: databaseUrl}
-  return spawnSync(process.execPath, ['--import', 'tsx', CLI, ...args], {env, encoding: 'utf8'})
+  return spawnSync(process.execPath, [process.env.TEST_CLI, ...args], {env, encoding: 'utf8'})
 }
 
 function saved(name, content) {

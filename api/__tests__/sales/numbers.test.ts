@@ -1,10 +1,8 @@
 import {MINUTE_MS} from '@roadside/core/calendar'
 import {expect, test, vi} from 'vitest'
 
-import {tenRandomDigits} from '../../src/sales/numbers'
+import * as randomNumbers from '../../src/sales/numbers'
 import {shopForFile} from './shop'
-
-vi.mock('../../src/sales/numbers', {spy: true})
 
 const [shop, restored] = [await shopForFile(), await shopForFile()]
 
@@ -23,7 +21,7 @@ test('a database that has lost its latest sales does not give out their numbers 
 test('a number that is taken is drawn again', async () => {
   const [taken] = await numbersSoldBy(shop)
   const {checkout, policy} = await shop.atCardPage()
-  vi.mocked(tenRandomDigits).mockReturnValueOnce(taken.slice(-10))
+  vi.spyOn(randomNumbers, 'tenRandomDigits').mockReturnValueOnce(taken.slice(-10))
   await shop.pay(checkout)
   expect((await policy()).status).toBe('pending')
   await shop.wait(MINUTE_MS)

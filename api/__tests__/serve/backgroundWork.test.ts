@@ -9,9 +9,8 @@ import {SIGNATURE_HEADER, signCallback} from '../../src/sales/gateway/signature'
 import {seedContent} from '../../src/stand-in/content/seedContent'
 import {startBank} from '../support/bank'
 import {onPostgres} from '../support/database'
+import {EVENTUALLY, stopwatch} from '../support/stopwatch'
 import {startSite} from './site'
-
-const WITHIN_10_S = {timeout: 10_000, interval: 100}
 
 const queueMails = (name: string, count: number, due = 'now()') => `
   insert into jobs (id, name, payload, run_at)
@@ -57,8 +56,10 @@ describe.runIf(onPostgres)('work in the background', () => {
       from payments, (values ${others}) as other (order_id, reference)`)
 
     await bank.press(checkout.redirectUrl, 'approved')
+    const elapsedMs = stopwatch(server)
     const status = async () => (await buyer.get(`/payments/${checkout.paymentId}`)).body.status
-    await expect.poll(status, WITHIN_10_S).toBe('captured')
+    await expect.poll(status, EVENTUALLY).toBe('captured')
+    expect(elapsedMs()).toBeLessThan(10_000)
     expect(await site.query(`select from payments where status = 'created'`)).toHaveLength(1900)
     expect(server.output()).not.toMatch(/payment left unsettled|"job":"sweep-payments"/)
   })
@@ -72,8 +73,10 @@ describe.runIf(onPostgres)('work in the background', () => {
       `${queueMails('send-mail', 5000)}; ${queueMails('send-renewal-reminder', 250)}`
     )
     await site.query('begin; lock table member_register, membership_years, policies')
+    const elapsedMs = stopwatch(server)
     await server.guest.post('/auth/password-reset', {email})
-    await expect.poll(() => site.smtp.to(email), WITHIN_10_S).toHaveLength(1)
+    await expect.poll(() => site.smtp.to(email), EVENTUALLY).toHaveLength(1)
+    expect(elapsedMs()).toBeLessThan(10_000)
     await site.query('rollback')
     const waiting = await site.query(`select distinct name from jobs where name like 'send-%'`)
     expect(waiting).toContainEqual({name: 'send-mail'})
@@ -93,7 +96,7 @@ describe.runIf(onPostgres)('work in the background', () => {
     await site.query(queueMails('send-mail', 1, `now() + interval '2 minutes'`))
     await site.query(queueMails('send-mail', 1))
     const leftOver = () => site.query(`select attempts from jobs where name = 'send-mail'`)
-    await expect.poll(leftOver, WITHIN_10_S).toEqual([{attempts: 0}])
+    await expect.poll(leftOver, EVENTUALLY).toEqual([{attempts: 0}])
     expect(site.smtp.received).toHaveLength(1)
 
     const signature = signCallback(bank.settings.callbackSecret, '{}', Date.now())

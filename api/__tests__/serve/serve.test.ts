@@ -8,6 +8,7 @@ import {newUser, PASSWORD, signedIn} from '../support/client'
 import {createPostgresDatabase, freshDatabase, onPostgres} from '../support/database'
 import {PRODUCTION_ENV, roadside, startProcess} from '../support/process'
 import {tokenIn, startSmtp} from '../support/smtp'
+import {EVENTUALLY} from '../support/stopwatch'
 import {startRelay} from './relay'
 
 const STAFF_TOKEN = 's'.repeat(32)
@@ -90,7 +91,7 @@ describe.runIf(onPostgres)('two production servers on one database', () => {
     )
     expect(imported.body).toMatchObject({added: ['toll-1']})
     const titles = async () => (await second.guest.get('/road-events')).body.map(({title}) => title)
-    await expect.poll(titles, {timeout: 5000}).toEqual(['Toll station'])
+    await expect.poll(titles, EVENTUALLY).toEqual(['Toll station'])
   })
 
   test('each job runs once', async () => {

@@ -4,11 +4,14 @@ import {join} from 'node:path'
 
 import {describe, test} from 'vitest'
 
+import {DRIVERS} from '../../src/db/limits'
 import {onPostgres} from '../support/database'
 import {roadside} from '../support/process'
+import {EVENTUALLY, stopwatch} from '../support/stopwatch'
 import {startSite} from './site'
 
-const WITHIN_15_S = {timeout: 15_000, interval: 100}
+const WAITING = `select from pg_locks where relation = 'vehicles'::regclass and not granted
+  and database = (select oid from pg_database where datname = current_database())`
 
 const events = (count: number, title = 'Toll') =>
   [
@@ -47,7 +50,7 @@ describe.runIf(onPostgres).concurrent('a sick database', () => {
     const updates = Array.from({length: 12}, () =>
       staff.patch('/staff/road-events', events(1, 'Fed'))
     )
-    await expect.poll(() => backends(`wait_event = 'advisory'`), WITHIN_15_S).toBe(4)
+    await expect.poll(() => backends(`wait_event = 'advisory'`), EVENTUALLY).toBe(4)
     expect((await member.post('/vehicles', {plate: 'BG123AB'})).status).toBe(201)
     expect(await backends(`wait_event = 'advisory'`)).toBe(4)
     expect((await Promise.all(updates)).map(({status}) => status)).toEqual(Array(12).fill(200))
@@ -61,29 +64,38 @@ describe.runIf(onPostgres).concurrent('a sick database', () => {
   test('after connections go silent, service and content are back within 15 s', async (context) => {
     const {expect} = context
     const site = await startSite(context)
-    const {staff, newUser} = await site.serve()
-    const member = await newUser()
+    const server = await site.serve()
+    const {staff} = server
+    const member = await server.newUser()
     await staff.put('/staff/road-events', events(1))
     const burst = (path) =>
       Promise.all(Array.from({length: 20}, async () => (await member.get(path)).status))
-    await burst('/vehicles')
+    // A moment's lock makes the server open every connection that it may, so none is made anew.
+    await site.query('begin; lock table vehicles')
+    const filling = burst('/vehicles')
+    await expect
+      .poll(async () => (await site.query(WAITING)).length, EVENTUALLY)
+      .toBe(DRIVERS.connections)
+    await site.query('rollback')
+    await filling
 
     site.relay.silence()
-    const since = performance.now()
+    const elapsedMs = stopwatch(server)
     await site.query(`update catalogue_items set item = jsonb_set(item, '{title,en}', '"New"')`)
     expect(await burst('/ready')).toContain(503)
     expect(await burst('/vehicles')).toEqual(Array(20).fill(200))
     await expect
-      .poll(async () => (await member.get('/road-events')).body, WITHIN_15_S)
+      .poll(async () => (await member.get('/road-events')).body, EVENTUALLY)
       .toMatchObject([{title: 'New'}])
     expect((await staff.patch('/staff/road-events', events(1))).status).toBe(200)
-    expect(performance.now() - since).toBeLessThan(15_000)
+    expect(elapsedMs()).toBeLessThan(15_000)
   })
 
   test('a lock, unreadable content and a read-only database each give 503', async (context) => {
     const {expect} = context
     const site = await startSite(context)
-    const member = await (await site.serve()).newUser()
+    const server = await site.serve()
+    const member = await server.newUser()
     const ready = async () => (await member.get('/ready')).status
     const addVehicle = async () => (await member.post('/vehicles', {plate: 'BG123AB'})).status
 
@@ -92,7 +104,7 @@ describe.runIf(onPostgres).concurrent('a sick database', () => {
     await site.query('rollback')
 
     await site.query('alter table catalogue_revisions rename to hidden')
-    await expect.poll(ready, WITHIN_15_S).toBe(503)
+    await expect.poll(ready, EVENTUALLY).toBe(503)
     await site.query('alter table hidden rename to catalogue_revisions')
     expect(await ready()).toBe(200)
 
@@ -100,10 +112,12 @@ describe.runIf(onPostgres).concurrent('a sick database', () => {
     await site.query(`alter database ${name} set default_transaction_read_only = on`)
     site.relay.down()
     await site.relay.up()
-    await expect.poll(async () => (await member.get('/me')).status, WITHIN_15_S).toBe(200)
+    await expect.poll(async () => (await member.get('/me')).status, EVENTUALLY).toBe(200)
     expect([await ready(), await addVehicle()]).toEqual([503, 503])
     await site.query(`alter database ${name} reset default_transaction_read_only`)
-    await expect.poll(ready, WITHIN_15_S).toBe(200)
-    await expect.poll(addVehicle, WITHIN_15_S).toBe(201)
+    const elapsedMs = stopwatch(server)
+    await expect.poll(ready, EVENTUALLY).toBe(200)
+    await expect.poll(addVehicle, EVENTUALLY).toBe(201)
+    expect(elapsedMs()).toBeLessThan(15_000)
   })
 })

@@ -6,7 +6,7 @@ import pg from 'pg'
 import type {Database, Db} from '../../src/db/database'
 import {openEmbedded} from '../../src/db/embedded'
 import {openPostgres} from '../../src/db/postgres'
-import {EMPTY_CLUSTER} from './globalSetup'
+import {EMPTY_CLUSTER} from './emptyCluster'
 
 const serverUrl = process.env.TEST_DATABASE_URL ?? ''
 

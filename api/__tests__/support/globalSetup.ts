@@ -1,19 +1,12 @@
-import {existsSync} from 'node:fs'
-import {mkdir, rename, writeFile} from 'node:fs/promises'
-import {dirname} from 'node:path'
-import {fileURLToPath} from 'node:url'
+import {symlink} from 'node:fs/promises'
+import {dirname, join} from 'node:path'
 
-import {dependencies} from '../../package.json'
-import {emptyCluster} from '../../src/db/embedded'
-
-const version = dependencies['@electric-sql/pglite']
-export const EMPTY_CLUSTER = fileURLToPath(
-  new URL(`../../node_modules/.cache/empty-cluster-${version}.tar`, import.meta.url)
-)
+import {buildServer} from '../drill/guards'
+import {EMPTY_CLUSTER, keepEmptyCluster} from './emptyCluster'
 
 export async function setup() {
-  if (existsSync(EMPTY_CLUSTER)) return
-  await mkdir(dirname(EMPTY_CLUSTER), {recursive: true})
-  await writeFile(`${EMPTY_CLUSTER}.${process.pid}`, await emptyCluster('none'))
-  await rename(`${EMPTY_CLUSTER}.${process.pid}`, EMPTY_CLUSTER)
+  const [build] = await Promise.all([buildServer(), keepEmptyCluster()])
+  await symlink(EMPTY_CLUSTER, join(dirname(build.cli), 'empty-cluster.tar.gz'))
+  process.env.TEST_CLI = build.cli
+  return build.close
 }

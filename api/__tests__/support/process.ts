@@ -1,10 +1,10 @@
 import {spawn} from 'node:child_process'
 import {once} from 'node:events'
-import {fileURLToPath} from 'node:url'
 
 import {apiClient} from './client'
 
-const FROM_SOURCE = ['--import=tsx', fileURLToPath(new URL('../../src/cli.ts', import.meta.url))]
+/** The production bundle, which globalSetup.ts builds. It starts several times faster than the source. */
+const BUILT = [process.env.TEST_CLI ?? '']
 
 /** All that `roadside serve` requires, except DATABASE_URL and SMTP_URL. */
 export const PRODUCTION_ENV = {
@@ -16,8 +16,8 @@ export const PRODUCTION_ENV = {
   CENTER_INTERNATIONAL_NUMBER: '+381110000002',
 }
 
-/** Runs the command line from source in a process of its own, with only the given environment. */
-export function roadside(args: string[], env: Record<string, string> = {}, entry = FROM_SOURCE) {
+/** Runs the command line in a process of its own, with only the given environment. */
+export function roadside(args: string[], env: Record<string, string> = {}, entry = BUILT) {
   const child = spawn(process.execPath, [...entry, ...args], {env})
   const leaveNoOrphan = () => child.kill('SIGKILL')
   process.once('exit', leaveNoOrphan)
