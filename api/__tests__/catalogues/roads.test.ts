@@ -55,7 +55,7 @@ const SHORT = JSON.parse(
 ).features[0]
 
 test('a single feature is read too, and a document that breaks off is refused', async () => {
-  await replace('roads', JSON.stringify({...SHORT, properties: {ref: 'A2'}}))
+  await replace('roads', `\ufeff${JSON.stringify({...SHORT, properties: {ref: 'A2'}})}\r\n`)
   expect(await list('roads')).toMatchObject([{ref: 'A2'}])
   const {body} = await replace('roads', JSON.stringify({features: [SHORT]}).slice(0, -2))
   expect(body.errors).toMatchObject([{detail: expect.stringMatching(/malformed/)}])
