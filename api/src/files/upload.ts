@@ -1,3 +1,5 @@
+import {MessageChannel} from 'node:worker_threads'
+
 import type {Language} from '@roadside/core/language'
 import type {FastifyRequest} from 'fastify'
 
@@ -24,6 +26,20 @@ function asProblem({refusals, count}: RefusedFile, language: Language): Error {
   return fileRefused({members: {faultCount: count, errors}})
 }
 
+/**
+ * Gives each chunk's memory back once it is read, by handing it to a closed port. Receiving makes
+ * too little other garbage to start the collector, so the chunks would double the file's memory.
+ */
+async function* freeingEach(chunks: AsyncIterable<Buffer<ArrayBuffer>>): AsyncGenerator<Buffer> {
+  const {port1: nowhere} = new MessageChannel()
+  nowhere.close()
+  for await (const chunk of chunks) {
+    yield chunk
+    const isItsOwn = chunk.byteLength === chunk.buffer.byteLength
+    if (isItsOwn) nowhere.postMessage(null, [chunk.buffer])
+  }
+}
+
 /** Leaves the bodies of the scope's requests unread, whatever their type, for `withUpload`. */
 export function acceptUploads(scope: Api): void {
   scope.removeAllContentTypeParsers()
@@ -37,7 +53,7 @@ export async function withUpload<Result>(
   const refuse = (): Error => tooLarge({headers: {connection: 'close'}})
   if (Number(request.headers['content-length']) > MAX_FILE_BYTES) throw refuse()
   // The connection must outlive a refusal, to carry it.
-  const chunks = request.raw.iterator({destroyOnReturn: false})
+  const chunks = freeingEach(request.raw.iterator({destroyOnReturn: false}))
   return withWholeFile(chunks, refuse, use).catch((error: unknown) => {
     throw error instanceof RefusedFile ? asProblem(error, languageOf(request)) : error
   })
