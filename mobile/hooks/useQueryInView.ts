@@ -1,15 +1,11 @@
-import {useFocusEffect} from '@react-navigation/native'
+import {useFocusEffect, useNavigation} from '@react-navigation/native'
 import {MINUTE_MS} from '@roadside/core/calendar'
-import {
-  QueryObserver,
-  type QueryObserverOptions,
-  type QueryObserverResult,
-} from '@tanstack/react-query'
+import {QueryObserver, type QueryObserverOptions, type QueryState} from '@tanstack/react-query'
 import {useCallback, useMemo, useState} from 'react'
 
 import {queryClient} from '@/lib/api/queryClient'
 
-type Shown<Data> = Pick<QueryObserverResult<Data>, 'data' | 'dataUpdatedAt' | 'error' | 'refetch'>
+type Shown<Data> = Pick<QueryState<Data>, 'data' | 'dataUpdatedAt' | 'error'>
 
 const looksTheSame = <Data>(a: Shown<Data>, b: Shown<Data>): boolean =>
   a.data === b.data &&
@@ -21,22 +17,30 @@ const looksTheSame = <Data>(a: Shown<Data>, b: Shown<Data>): boolean =>
  * by redrawing the screen that was just left, which holds up the next one. `options` must keep
  * their identity between renders, and `dataUpdatedAt` is true to the minute.
  */
-export function useQueryInView<Data>(options: QueryObserverOptions<Data>): Shown<Data> {
+export function useQueryInView<Data>(
+  options: QueryObserverOptions<Data>
+): Shown<Data> & Pick<QueryObserver<Data>, 'refetch'> {
+  const navigation = useNavigation()
   const observer = useMemo(() => new QueryObserver(queryClient, options), [options])
-  const [drawn, setDrawn] = useState({observer, result: observer.getCurrentResult()})
+  const newest = observer.getCurrentQuery().state
+  const [drawn, setDrawn] = useState({observer, state: newest})
   useFocusEffect(
     useCallback(() => {
-      const draw = (result: QueryObserverResult<Data>): void =>
+      function draw(): void {
+        const {state} = observer.getCurrentQuery()
         setDrawn((last) =>
-          last.observer === observer && looksTheSame(last.result, result)
-            ? last
-            : {observer, result}
+          last.observer === observer && looksTheSame(last.state, state) ? last : {observer, state}
         )
+      }
       const stop = observer.subscribe(draw)
       observer.updateResult()
-      draw(observer.getCurrentResult())
+      draw()
       return stop
     }, [observer])
   )
-  return drawn.observer === observer ? drawn.result : observer.getCurrentResult()
+  // A screen that is reopened on another item draws before it hears of the focus, and the list
+  // that it last drew may lack that item.
+  const isLeft = drawn.observer === observer && !navigation.isFocused()
+  const {data, dataUpdatedAt, error} = isLeft ? drawn.state : newest
+  return {data, dataUpdatedAt, error, refetch: observer.refetch}
 }
