@@ -1,6 +1,7 @@
 import {act, cleanupAsync, screen, waitFor} from '@testing-library/react-native'
 import {Platform} from 'react-native'
 
+import * as backgroundWork from '@/app/backgroundWork'
 import {navigator} from '@/lib/navigation/navigate'
 import {signOut} from '@/stores/account/actions'
 import {expireSession} from '@/stores/account/session'
@@ -41,6 +42,19 @@ describe('the parking reminder', () => {
     expect(await screen.findByTestId('parking-session')).toBeVisible()
     await launch()
     expect(navigator.getCurrentRoute().name).toBe('Home')
+  })
+
+  test('opens Parking when it is tapped between the first frame and the background work', async () => {
+    await open()
+    await pay('9112')
+    const {startBackgroundWork} = backgroundWork
+    jest.spyOn(backgroundWork, 'startBackgroundWork').mockImplementationOnce(() => () => {})
+    await launch()
+    notifications.tap([...notifications.scheduled.keys()][0])
+    let stop
+    await act(async () => void (stop = startBackgroundWork()))
+    stop()
+    expect(navigator.getCurrentRoute().name).toBe('Parking')
   })
 
   onAndroid('names no minute until exact alarms are allowed, and is then set again', async () => {

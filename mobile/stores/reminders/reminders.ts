@@ -98,5 +98,7 @@ export function keepReminders(): () => void {
     }),
   ]
   follow()
+  // A tap since the first screen had no listener.
+  openTappedReminder()
   return () => stops.forEach((stop) => stop())
 }
