@@ -21,8 +21,10 @@ async function retryFirstScript(failed: HTMLScriptElement): Promise<void> {
 /** A browser never asks twice for a font, and without one of them every icon is an empty box. */
 async function retryFont({family}: FontFace, failures = 0): Promise<void> {
   await pause(failures)
-  const preload = document.querySelector<HTMLLinkElement>(`link[href*="/${family}."]`)
-  const again = new FontFace(family, `url("${preload?.href}")`)
+  // Firefox gives the name as the style sheet has it, in quotes.
+  const name = family.replace(/"/g, '')
+  const preload = document.querySelector<HTMLLinkElement>(`link[href*="/${name}."]`)
+  const again = new FontFace(name, `url("${preload?.href}")`)
   await again.load().then(
     () => document.fonts.add(again),
     () => retryFont(again, failures + 1)
