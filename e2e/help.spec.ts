@@ -4,6 +4,7 @@ import {
   doubleTextSize,
   expect,
   expectAccessible,
+  helpField,
   lastSms,
   LOCATION_ALLOWED,
   openedLinks,
@@ -127,8 +128,9 @@ test('Send and Call stay on a small screen that a keyboard has halved', async ({
 
 test('the keyboard alone chooses the kind of help and ticks a box', async ({page}) => {
   await page.goto('/help')
-  await shown(page, 'help-type-towing').press('Space')
-  await expect(shown(page, 'help-type-towing')).toBeChecked()
+  const towing = await helpField(page, 'help-type-towing')
+  await towing.press('Space')
+  await expect(towing).toBeChecked()
   await shown(page, 'plate-add').press('Space')
   await shown(page, 'vehicle-foreign').press('Space')
   await expect(shown(page, 'vehicle-foreign')).toBeChecked()
@@ -169,7 +171,9 @@ test('a screen that crashes still offers Call, and recovers', async ({page}) => 
   await page.evaluate(() => {
     const {normalize} = String.prototype
     window.mend = () => Object.assign(String.prototype, {normalize})
-    Object.assign(String.prototype, {normalize: undefined})
+    // Not before the tap, or Help could crash as it is drawn behind Home, and take the tile along.
+    const spoil = () => Object.assign(String.prototype, {normalize: undefined})
+    addEventListener('click', spoil, {capture: true, once: true})
   })
   await shown(page, 'tile-help').click()
   await shown(page, 'crash-call').click()

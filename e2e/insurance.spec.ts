@@ -123,6 +123,8 @@ test('three products line up in columns at 320 points', async ({page}) => {
     cells.evaluateAll((all) => all.map((cell) => Math.round(cell.getBoundingClientRect().right)))
   const columns = await edges(shown(page, 'comparison-name'))
   expect(columns.at(-1)).toBeLessThan(320)
+  // What the products share is drawn after their differences.
+  await expect(page.getByRole('heading', {name: 'Zajedničko'})).toBeVisible()
   const rows = await shown(page, 'comparison-row').all()
   expect(rows.length).toBeGreaterThan(8)
   for (const row of rows) expect(await edges(row.getByRole('img'))).toEqual(columns)

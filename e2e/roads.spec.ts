@@ -46,7 +46,7 @@ test('check 7: offline, the cached markers show with the last-updated banner', a
   await context.setOffline(true)
   await shown(page, 'tab-map').click()
   await expect(shown(page, 'stale-banner')).toContainText(/Poslednje ažuriranje: .*\d\d:\d\d/)
-  expect(await markers(page).count()).toBeGreaterThan(5)
+  await expect.poll(() => markers(page).count()).toBeGreaterThan(5)
   await expectAccessible(page)
   await context.setOffline(false)
   await expect(shown(page, 'stale-banner')).toHaveCount(0)

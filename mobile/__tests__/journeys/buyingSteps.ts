@@ -35,8 +35,8 @@ export async function buyPolicy({phone: {user}}, n) {
   if (!signedInId() || !screen.queryByTestId('purchase-submit')) return
   const insured = pick(user.insured, n >> 2)
   await type('purchase-name', `Ime ${insured}`)
-  if (!screen.getByTestId('purchase-terms').props.accessibilityState.checked)
-    await tap('purchase-terms')
+  const terms = await screen.findByTestId('purchase-terms')
+  if (!terms.props.accessibilityState.checked) await tap(terms)
   await tap('purchase-submit')
   await answerBank(user, insured, n)
 }
