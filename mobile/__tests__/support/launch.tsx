@@ -27,7 +27,7 @@ export async function launch(path = '') {
   system.startWith(`roadside://${path}`)
   render(<App />)
   await screen.findAllByRole('heading')
-  const isWaiting = ({children}) => children.length === 0
+  const isWaiting = ({props, children}) => Boolean(props.children) && children.length === 0
   await waitFor(() => expect(screen.UNSAFE_queryAllByType(Afterwards).some(isWaiting)).toBe(false))
 }
 
