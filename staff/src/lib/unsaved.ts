@@ -1,4 +1,4 @@
-import {useIsMutating} from '@tanstack/react-query'
+import {useQueryClient} from '@tanstack/react-query'
 import {useEffect, useSyncExternalStore} from 'react'
 import {useBlocker} from 'react-router-dom'
 
@@ -48,13 +48,22 @@ export function mayDiscard(): boolean {
 /** Covers links, Back, and closing or reloading the tab. */
 export function LeavingGuard(): null {
   const blocker = useBlocker(isAnyUnsaved)
-  // The click that leaves a cell also saves it, and then there is nothing to ask.
-  const isSaving = useIsMutating() > 0
+  const client = useQueryClient()
+  // The click that leaves a cell also saves it, and then there is nothing to ask. The client is
+  // asked directly, since `useIsMutating` hears of that save only later.
   useEffect(() => {
-    if (blocker.state !== 'blocked' || isSaving) return
-    if (mayDiscard()) blocker.proceed()
-    else blocker.reset()
-  }, [blocker, isSaving])
+    if (blocker.state !== 'blocked') return
+    const {proceed, reset} = blocker
+    function decide(): void {
+      if (client.isMutating() > 0) return
+      stop()
+      if (mayDiscard()) proceed()
+      else reset()
+    }
+    const stop = client.getMutationCache().subscribe(decide)
+    decide()
+    return stop
+  }, [blocker, client])
 
   useEffect(() => {
     const ask = (event: Event): void => void (isAnyUnsaved() && event.preventDefault())

@@ -4,6 +4,7 @@ import type {WaitRow} from '@roadside/core/contract/staff/content'
 import {WAIT_FIELDS, waitOf, type Lane} from '@roadside/core/roads/waits'
 import {useMutation} from '@tanstack/react-query'
 import {useId, useState, type KeyboardEvent, type ReactElement} from 'react'
+import {flushSync} from 'react-dom'
 import * as z from 'zod/mini'
 
 import {isProblem} from '../../lib/api'
@@ -58,7 +59,8 @@ export function WaitCell({row: {event, version}, lane, label, now}: Props): Reac
     scope: {id: `wait ${event.id}`},
     mutationFn: (text: string) =>
       report([{id: event.id, version: draft?.version ?? version, fields: {[field]: text}}]),
-    onSuccess: () => setDraft(undefined),
+    // At once, or a link that waits for this save would still find the draft and ask about it.
+    onSuccess: () => flushSync(() => setDraft(undefined)),
     onError(error, text) {
       setDraft({
         text,
