@@ -1,7 +1,8 @@
-import type {ReactElement, Ref} from 'react'
+import type {ReactElement, ReactNode, Ref} from 'react'
 
 import {AccidentChecklist} from '@/components/help/AccidentChecklist'
 import {MessagePreview} from '@/components/help/MessagePreview'
+import {Afterwards} from '@/components/ui/Afterwards'
 import {Stack} from '@/components/ui/Stack'
 import {PlatePicker, type PlatePickerHandle} from '@/forms/vehicles/PlatePicker'
 import {useConfig} from '@/stores/settings/config'
@@ -19,10 +20,18 @@ interface Props {
   onAccident: () => void
   /** Told how far down the page the accident's checklist starts. */
   onChecklistAt: (top: number) => void
+  /** Stands below the last field. */
+  children: ReactNode
 }
 
 /** It redraws on every key and every second, so its parts are memoised and get steady props. */
-export function HelpFields({help, picker, onAccident, onChecklistAt}: Props): ReactElement {
+export function HelpFields({
+  help,
+  picker,
+  onAccident,
+  onChecklistAt,
+  children,
+}: Props): ReactElement {
   const {smsNumber} = useConfig().center
   const {details, message, known, location} = help
   const form = useDraftForm()
@@ -41,13 +50,16 @@ export function HelpFields({help, picker, onAccident, onChecklistAt}: Props): Re
           <AccidentChecklist plate={details.plate} />
         </Stack>
       )}
-      <PlatePicker ref={picker} plate={details.plate} onChange={choosePlate} lenient />
-      <NoteField form={form} room={message.noteRoom} />
-      <DirectionChoice control={control} fix={details.fix} />
-      <PeopleChoice control={control} />
-      <MessagePreview number={smsNumber} message={message}>
-        <KnownFacts control={control} member={known.member} car={known.car} />
-      </MessagePreview>
+      <Afterwards>
+        <PlatePicker ref={picker} plate={details.plate} onChange={choosePlate} lenient />
+        <NoteField form={form} room={message.noteRoom} />
+        <DirectionChoice control={control} fix={details.fix} />
+        <PeopleChoice control={control} />
+        <MessagePreview number={smsNumber} message={message}>
+          <KnownFacts control={control} member={known.member} car={known.car} />
+        </MessagePreview>
+        {children}
+      </Afterwards>
     </>
   )
 }

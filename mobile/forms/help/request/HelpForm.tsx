@@ -131,24 +131,25 @@ export function HelpForm({headerAccessory, onSent}: Props): ReactElement {
           picker={picker}
           onAccident={showTop}
           onChecklistAt={(top) => (checklistTop.current = top)}
-        />
-        {!isAccident && <EmergencyNumbers territory={territory} />}
-        {!isQuestionRecent && question}
-        <Text variant="small" ink="soft" centered selectable>
-          {t('help.centerPhone', {number: center.phoneNumber})}
-        </Text>
-        {center.abroadNumber && (
-          <Button
-            label={t('help.fromAbroad', {number: center.abroadNumber})}
-            look="plain"
-            compact
-            onPress={() => onCall(center.abroadNumber)}
-            testID="help-call-abroad"
-          />
-        )}
-        <Text variant="caption" ink="faint" centered>
-          {t('location.credit')}
-        </Text>
+        >
+          {!isAccident && <EmergencyNumbers territory={territory} />}
+          {!isQuestionRecent && question}
+          <Text variant="small" ink="soft" centered selectable>
+            {t('help.centerPhone', {number: center.phoneNumber})}
+          </Text>
+          {center.abroadNumber && (
+            <Button
+              label={t('help.fromAbroad', {number: center.abroadNumber})}
+              look="plain"
+              compact
+              onPress={() => onCall(center.abroadNumber)}
+              testID="help-call-abroad"
+            />
+          )}
+          <Text variant="caption" ink="faint" centered>
+            {t('location.credit')}
+          </Text>
+        </HelpFields>
       </Afterwards>
     </Screen>
   )
