@@ -1,6 +1,11 @@
 import {useFocusEffect, useNavigation} from '@react-navigation/native'
 import {MINUTE_MS} from '@roadside/core/calendar'
-import {QueryObserver, type QueryObserverOptions, type QueryState} from '@tanstack/react-query'
+import {
+  notifyManager,
+  QueryObserver,
+  type QueryObserverOptions,
+  type QueryState,
+} from '@tanstack/react-query'
 import {useCallback, useMemo, useState} from 'react'
 
 import {queryClient} from '@/lib/api/queryClient'
@@ -32,7 +37,8 @@ export function useQueryInView<Data>(
           last.observer === observer && looksTheSame(last.state, state) ? last : {observer, state}
         )
       }
-      const stop = observer.subscribe(draw)
+      // Later, because another component's first render can be what changed the query.
+      const stop = observer.subscribe(notifyManager.batchCalls(draw))
       observer.updateResult()
       draw()
       return stop
