@@ -1,11 +1,12 @@
 import {QueryClientProvider} from '@tanstack/react-query'
 import {useEffect, useState, type ReactElement} from 'react'
-import {I18nextProvider} from 'react-i18next'
+import {useTranslation} from 'react-i18next'
 import {StyleSheet, useColorScheme, View} from 'react-native'
 import {initialWindowMetrics, SafeAreaProvider} from 'react-native-safe-area-context'
 
 import {Afterwards} from '@/components/ui/Afterwards'
 import {ICON_FONT_FILE} from '@/components/ui/Icon'
+import {TranslateContext} from '@/hooks/useTranslate'
 import {queryClient} from '@/lib/api/queryClient'
 import {useFonts} from '@/lib/device/fonts'
 import {StatusBar} from '@/lib/device/shell'
@@ -27,6 +28,7 @@ function BackgroundWork(): null {
 
 export function App(): ReactElement {
   const palette = useColorScheme() === 'dark' ? PALETTES.dark : PALETTES.light
+  const {t} = useTranslation(undefined, {i18n})
   const [fontsLoaded, fontError] = useFonts({...FONT_FILES, ...ICON_FONT_FILE})
   const [storageOpen, setStorageOpen] = useState(false)
   useEffect(() => {
@@ -49,13 +51,13 @@ export function App(): ReactElement {
       {storageOpen && fontsSettled && (
         <View style={[styles.column, {backgroundColor: palette.page}]}>
           <PaletteContext value={palette}>
-            <I18nextProvider i18n={i18n}>
+            <TranslateContext value={t}>
               <QueryClientProvider client={queryClient}>
                 <CrashGuard>
                   <Navigation />
                 </CrashGuard>
               </QueryClientProvider>
-            </I18nextProvider>
+            </TranslateContext>
           </PaletteContext>
           <Afterwards>
             <BackgroundWork />

@@ -1,6 +1,5 @@
 import {centerNumbers} from '@roadside/core/help/center'
 import {Component, type ReactElement, type ReactNode} from 'react'
-import {useTranslation} from 'react-i18next'
 import {ScrollView} from 'react-native'
 import {SafeAreaView} from 'react-native-safe-area-context'
 
@@ -8,6 +7,7 @@ import {EmergencyNumbers} from '@/components/help/EmergencyNumbers'
 import {Button} from '@/components/ui/Button'
 import {Outcome} from '@/components/ui/Outcome'
 import {Text} from '@/components/ui/Text'
+import {useTranslate} from '@/hooks/useTranslate'
 import {queryClient} from '@/lib/api/queryClient'
 import {dial} from '@/lib/device/dialer'
 import {forgetCopies} from '@/lib/storage/copies'
@@ -15,7 +15,7 @@ import {useConfig} from '@/stores/settings/config'
 import {SPACE} from '@/styles/metrics'
 
 function Crashed({onRetry}: {onRetry: () => void}): ReactElement {
-  const {t} = useTranslation()
+  const t = useTranslate()
   const [phoneNumber, abroadNumber] = centerNumbers(useConfig().center, 'unsure')
   return (
     <SafeAreaView role="main" style={{flex: 1}}>

@@ -1,15 +1,15 @@
 import {useNavigation, usePreventRemove, type NavigationAction} from '@react-navigation/native'
 import {useState, type ReactElement} from 'react'
-import {useTranslation} from 'react-i18next'
 
 import {Confirm} from '@/components/ui/Confirm'
+import {useTranslate} from '@/hooks/useTranslate'
 
 /**
  * Asks before Back throws away what was typed. Only Back is held: a
  * saved form leaves by `popTo` or `replace`, and the Help tab must open without a question.
  */
 export function DiscardGuard({hasChanges}: {hasChanges: boolean}): ReactElement | null {
-  const {t} = useTranslation()
+  const t = useTranslate()
   const navigation = useNavigation()
   const [heldBack, setHeldBack] = useState<NavigationAction | null>(null)
   usePreventRemove(hasChanges, ({data: {action}}) => {

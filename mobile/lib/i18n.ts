@@ -6,7 +6,6 @@ import {
   type Language,
 } from '@roadside/core/language'
 import {createInstance} from 'i18next'
-import {initReactI18next} from 'react-i18next'
 
 import * as TEXTS from '@/translations'
 import type {Counted} from '@/translations/define'
@@ -52,7 +51,7 @@ function bundleFor(language: Language): object {
   return bundle
 }
 
-export const i18n = createInstance().use(initReactI18next)
+export const i18n = createInstance()
 
 void i18n.init({
   lng: DEFAULT_LANGUAGE,

@@ -1,6 +1,5 @@
 import {useNavigation} from '@react-navigation/native'
 import type {ReactElement} from 'react'
-import {useTranslation} from 'react-i18next'
 
 import {ConfirmEmailNotice} from '@/components/account/ConfirmEmailNotice'
 import {LanguageChoice} from '@/components/account/LanguageChoice'
@@ -13,6 +12,7 @@ import {Row, RowList} from '@/components/ui/Row'
 import {Screen} from '@/components/ui/Screen'
 import {Section} from '@/components/ui/Section'
 import {useSync} from '@/hooks/account/useSync'
+import {useTranslate} from '@/hooks/useTranslate'
 import {useExpiredUserId, useUser} from '@/stores/account/session'
 import type {Tone} from '@/styles/palette'
 
@@ -30,7 +30,7 @@ const LINKS = {
 } satisfies Record<string, {icon: IconName; tone?: Tone}>
 
 function Link({to}: {to: keyof typeof LINKS}): ReactElement {
-  const {t} = useTranslation()
+  const t = useTranslate()
   const navigation = useNavigation()
   return (
     <Row
@@ -43,7 +43,7 @@ function Link({to}: {to: keyof typeof LINKS}): ReactElement {
 }
 
 export function AccountScreen(): ReactElement {
-  const {t} = useTranslation()
+  const t = useTranslate()
   const user = useUser()
   // Someone whose session has ended must be able to leave too, before handing the phone on.
   const expiredId = useExpiredUserId()

@@ -1,14 +1,14 @@
 import {cardOfferSchema} from '@roadside/core/contract/memberCards'
 import type {ReactElement} from 'react'
-import {useTranslation} from 'react-i18next'
 
 import {LinkQuestion} from '@/components/account/LinkQuestion'
 import {MailedLink} from '@/components/account/MailedLink'
 import {ToAccountButton} from '@/components/account/ToAccountButton'
+import {useTranslate} from '@/hooks/useTranslate'
 import {confirmLink} from '@/stores/account/confirmations'
 
 export function ConfirmCardScreen(): ReactElement {
-  const {t} = useTranslation()
+  const t = useTranslate()
   return (
     <MailedLink kind="card" schema={cardOfferSchema} wayOn={<ToAccountButton />}>
       {(token, offer) => (

@@ -1,14 +1,14 @@
 import {linkAddressSchema} from '@roadside/core/contract/account'
 import type {ReactElement} from 'react'
-import {useTranslation} from 'react-i18next'
 
 import {LinkQuestion} from '@/components/account/LinkQuestion'
 import {MailedLink} from '@/components/account/MailedLink'
 import {ToAccountButton} from '@/components/account/ToAccountButton'
+import {useTranslate} from '@/hooks/useTranslate'
 import {confirmLink} from '@/stores/account/confirmations'
 
 export function ConfirmEmailScreen(): ReactElement {
-  const {t} = useTranslation()
+  const t = useTranslate()
   return (
     <MailedLink kind="email" schema={linkAddressSchema} wayOn={<ToAccountButton />}>
       {(token, {email}) => (

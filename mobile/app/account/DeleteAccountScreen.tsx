@@ -1,5 +1,4 @@
 import {useState, type ReactElement} from 'react'
-import {useTranslation} from 'react-i18next'
 
 import {Finished} from '@/components/account/Finished'
 import {SignInFirst} from '@/components/account/SignInFirst'
@@ -12,11 +11,12 @@ import {Outcome} from '@/components/ui/Outcome'
 import {Screen} from '@/components/ui/Screen'
 import {Section} from '@/components/ui/Section'
 import {useSingleMutation} from '@/hooks/useSingleMutation'
+import {useTranslate} from '@/hooks/useTranslate'
 import {deleteAccount} from '@/stores/account/credentials'
 import {useUser} from '@/stores/account/session'
 
 export function DeleteAccountScreen(): ReactElement {
-  const {t} = useTranslation()
+  const t = useTranslate()
   const user = useUser()
   const [asking, setAsking] = useState(false)
   const deletion = useSingleMutation({mutationFn: deleteAccount})

@@ -1,14 +1,14 @@
 import {StackActions, useNavigation} from '@react-navigation/native'
 import {linkAddressSchema} from '@roadside/core/contract/account'
 import type {ReactElement} from 'react'
-import {useTranslation} from 'react-i18next'
 
 import {MailedLink} from '@/components/account/MailedLink'
 import {Button} from '@/components/ui/Button'
 import {ResetPasswordForm} from '@/forms/account/resetPassword/ResetPasswordForm'
+import {useTranslate} from '@/hooks/useTranslate'
 
 export function ResetPasswordScreen(): ReactElement {
-  const {t} = useTranslation()
+  const t = useTranslate()
   const navigation = useNavigation()
   const askAgain = (): void => navigation.dispatch(StackActions.replace('ForgotPassword'))
   return (

@@ -1,5 +1,4 @@
 import type {ReactElement} from 'react'
-import {useTranslation} from 'react-i18next'
 
 import {Companies} from '@/components/buying/Companies'
 import {Loaded} from '@/components/ui/Loaded'
@@ -7,10 +6,11 @@ import {Outcome} from '@/components/ui/Outcome'
 import {SampleNotice} from '@/components/ui/SampleNotice'
 import {Screen} from '@/components/ui/Screen'
 import {useResource} from '@/hooks/useResource'
+import {useTranslate} from '@/hooks/useTranslate'
 import {COMPANIES} from '@/lib/api/resources'
 
 export function AboutScreen(): ReactElement {
-  const {t} = useTranslation()
+  const t = useTranslate()
   const companies = useResource(COMPANIES)
   return (
     <Screen onPull={companies.refresh}>

@@ -1,5 +1,4 @@
 import type {ReactElement} from 'react'
-import {useTranslation} from 'react-i18next'
 
 import {SignInFirst} from '@/components/account/SignInFirst'
 import {kindOf} from '@/components/buying/insurance/categories'
@@ -13,6 +12,7 @@ import {Section} from '@/components/ui/Section'
 import {Inline} from '@/components/ui/Stack'
 import {Text} from '@/components/ui/Text'
 import {useResource} from '@/hooks/useResource'
+import {useTranslate} from '@/hooks/useTranslate'
 import {MY_POLICIES} from '@/lib/api/resources'
 import {useParams} from '@/lib/navigation/navigate'
 import {useUser} from '@/stores/account/session'
@@ -25,7 +25,7 @@ const STEPS = {
 
 /** Drawn wholly from the phone's copies, so it needs no connection. */
 export function ClaimScreen(): ReactElement {
-  const {t} = useTranslation()
+  const t = useTranslate()
   const {id} = useParams<'Claim'>()
   const policies = useResource(MY_POLICIES)
   const policy = policies.data?.find((held) => held.id === id && held.policyNumber)

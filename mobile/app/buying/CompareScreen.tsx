@@ -1,7 +1,6 @@
 import {useNavigation} from '@react-navigation/native'
 import {MAX_COMPARED} from '@roadside/core/comparison'
 import type {ReactElement} from 'react'
-import {useTranslation} from 'react-i18next'
 
 import {Comparison} from '@/components/buying/insurance/Comparison'
 import {useColumnsFit} from '@/components/buying/insurance/ComparisonRow'
@@ -14,11 +13,12 @@ import {Screen} from '@/components/ui/Screen'
 import {Inline} from '@/components/ui/Stack'
 import {StaleBanner} from '@/components/ui/StaleBanner'
 import {useResource} from '@/hooks/useResource'
+import {useTranslate} from '@/hooks/useTranslate'
 import {PRODUCTS} from '@/lib/api/resources'
 import {openTab, useParams} from '@/lib/navigation/navigate'
 
 export function CompareScreen(): ReactElement {
-  const {t} = useTranslation()
+  const t = useTranslate()
   const navigation = useNavigation()
   const columnsFit = useColumnsFit()
   const {ids = ''} = useParams<'Compare'>()

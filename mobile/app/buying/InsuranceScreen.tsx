@@ -1,7 +1,6 @@
 import {useNavigation} from '@react-navigation/native'
 import {MAX_COMPARED} from '@roadside/core/comparison'
 import {useState, type ReactElement} from 'react'
-import {useTranslation} from 'react-i18next'
 
 import {CategoryFilter, type Filter} from '@/components/buying/insurance/CategoryFilter'
 import {MyPoliciesRow} from '@/components/buying/insurance/MyPoliciesRow'
@@ -16,11 +15,12 @@ import {SampleNotice} from '@/components/ui/SampleNotice'
 import {Screen} from '@/components/ui/Screen'
 import {Inline} from '@/components/ui/Stack'
 import {useResource} from '@/hooks/useResource'
+import {useTranslate} from '@/hooks/useTranslate'
 import {PRODUCTS} from '@/lib/api/resources'
 import {useUser} from '@/stores/account/session'
 
 export function InsuranceScreen(): ReactElement {
-  const {t} = useTranslation()
+  const t = useTranslate()
   const navigation = useNavigation()
   const products = useResource(PRODUCTS)
   const user = useUser()

@@ -1,7 +1,6 @@
 import {useNavigation} from '@react-navigation/native'
 import {cardPeriods, membershipStanding} from '@roadside/core/membership'
 import {useState, type ReactElement} from 'react'
-import {useTranslation} from 'react-i18next'
 
 import {ReceiptAddress} from '@/components/account/ReceiptAddress'
 import {Companies} from '@/components/buying/Companies'
@@ -26,12 +25,13 @@ import {useOpenPayment} from '@/hooks/buying/useOpenPayment'
 import {useServerToday} from '@/hooks/buying/useServerToday'
 import {useFormat} from '@/hooks/useFormat'
 import {useResource} from '@/hooks/useResource'
+import {useTranslate} from '@/hooks/useTranslate'
 import {MEMBERSHIP_OFFERS, MY_MEMBERSHIP} from '@/lib/api/resources'
 import {useUser} from '@/stores/account/session'
 import {membershipOrder} from '@/stores/buying/orders'
 
 export function MembershipScreen(): ReactElement {
-  const {t} = useTranslation()
+  const t = useTranslate()
   const format = useFormat()
   const navigation = useNavigation()
   const user = useUser()

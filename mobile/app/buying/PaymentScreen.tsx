@@ -1,6 +1,5 @@
 import {useNavigation} from '@react-navigation/native'
 import {useEffect, type ReactElement} from 'react'
-import {useTranslation} from 'react-i18next'
 
 import {SignInFirst} from '@/components/account/SignInFirst'
 import {Companies} from '@/components/buying/Companies'
@@ -18,13 +17,14 @@ import {usePayment} from '@/hooks/buying/usePayment'
 import {useServerToday} from '@/hooks/buying/useServerToday'
 import {useFailureText} from '@/hooks/useFailureText'
 import {useResource} from '@/hooks/useResource'
+import {useTranslate} from '@/hooks/useTranslate'
 import {MY_POLICIES} from '@/lib/api/resources'
 import {useParams} from '@/lib/navigation/navigate'
 import {useUser} from '@/stores/account/session'
 import {closeCardPage, useCardPage} from '@/stores/buying/cardPage'
 
 function OwnPayment({id}: {id: string}): ReactElement {
-  const {t} = useTranslation()
+  const t = useTranslate()
   const navigation = useNavigation()
   const failureText = useFailureText()
   const {payment, stage, failure, isMissing, recheck} = usePayment(id)

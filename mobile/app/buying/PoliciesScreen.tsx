@@ -3,7 +3,6 @@ import type {Policy} from '@roadside/core/contract/policies'
 import {isUnpaid} from '@roadside/core/policy'
 import {policiesInSection, POLICY_SECTIONS, type PolicySection} from '@roadside/core/policySections'
 import type {ReactElement} from 'react'
-import {useTranslation} from 'react-i18next'
 
 import {SignInFirst} from '@/components/account/SignInFirst'
 import {PayPolicyButton} from '@/components/buying/insurance/PayPolicyButton'
@@ -17,12 +16,13 @@ import {Section} from '@/components/ui/Section'
 import {Stack} from '@/components/ui/Stack'
 import {useServerToday} from '@/hooks/buying/useServerToday'
 import {useResource} from '@/hooks/useResource'
+import {useTranslate} from '@/hooks/useTranslate'
 import {MY_POLICIES} from '@/lib/api/resources'
 import {openTab} from '@/lib/navigation/navigate'
 import {useUser} from '@/stores/account/session'
 
 export function PoliciesScreen(): ReactElement {
-  const {t} = useTranslation()
+  const t = useTranslate()
   const navigation = useNavigation()
   const policies = useResource(MY_POLICIES)
   const today = useServerToday()

@@ -1,7 +1,6 @@
 import {useNavigation} from '@react-navigation/native'
 import {endingPolicies, isUnpaid} from '@roadside/core/policy'
 import type {ReactElement} from 'react'
-import {useTranslation} from 'react-i18next'
 
 import {SignInFirst} from '@/components/account/SignInFirst'
 import {Companies} from '@/components/buying/Companies'
@@ -18,12 +17,13 @@ import {Screen} from '@/components/ui/Screen'
 import {StaleBanner} from '@/components/ui/StaleBanner'
 import {useServerToday} from '@/hooks/buying/useServerToday'
 import {useResource} from '@/hooks/useResource'
+import {useTranslate} from '@/hooks/useTranslate'
 import {MY_POLICIES} from '@/lib/api/resources'
 import {useParams} from '@/lib/navigation/navigate'
 import {useUser} from '@/stores/account/session'
 
 export function PolicyScreen(): ReactElement {
-  const {t} = useTranslation()
+  const t = useTranslate()
   const navigation = useNavigation()
   const today = useServerToday()
   const {id} = useParams<'Policy'>()

@@ -1,7 +1,6 @@
 import {useNavigation} from '@react-navigation/native'
 import {closestProducts} from '@roadside/core/comparison'
 import {useState, type ReactElement} from 'react'
-import {useTranslation} from 'react-i18next'
 
 import {Companies} from '@/components/buying/Companies'
 import {Cover} from '@/components/buying/insurance/Cover'
@@ -19,11 +18,12 @@ import {StaleBanner} from '@/components/ui/StaleBanner'
 import {Text} from '@/components/ui/Text'
 import {useFormat} from '@/hooks/useFormat'
 import {useResource} from '@/hooks/useResource'
+import {useTranslate} from '@/hooks/useTranslate'
 import {PRODUCTS} from '@/lib/api/resources'
 import {useParams} from '@/lib/navigation/navigate'
 
 export function ProductScreen(): ReactElement {
-  const {t} = useTranslation()
+  const t = useTranslate()
   const format = useFormat()
   const navigation = useNavigation()
   const {id} = useParams<'Product'>()

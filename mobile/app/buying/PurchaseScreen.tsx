@@ -1,7 +1,6 @@
 import {policySchema, type Policy} from '@roadside/core/contract/policies'
 import {skipToken, useQuery, type UseQueryResult} from '@tanstack/react-query'
 import type {ReactElement} from 'react'
-import {useTranslation} from 'react-i18next'
 
 import {kindOf} from '@/components/buying/insurance/categories'
 import {Missing} from '@/components/buying/insurance/Missing'
@@ -10,6 +9,7 @@ import {Screen} from '@/components/ui/Screen'
 import {Skeleton} from '@/components/ui/Skeleton'
 import {PurchaseForm} from '@/forms/buying/purchase/PurchaseForm'
 import {useResource} from '@/hooks/useResource'
+import {useTranslate} from '@/hooks/useTranslate'
 import {request} from '@/lib/api/client'
 import {PERSONAL} from '@/lib/api/resource'
 import {MY_POLICIES, PRODUCTS} from '@/lib/api/resources'
@@ -28,7 +28,7 @@ function useWholePolicy(id: string | undefined): UseQueryResult<Policy> {
 
 /** With a `policyId`, the form renews that policy. With a `likeId`, it buys the same for another person. */
 export function PurchaseScreen(): ReactElement {
-  const {t} = useTranslation()
+  const t = useTranslate()
   const {productId, tierName, policyId, likeId} = useParams<'Purchase'>()
   const products = useResource(PRODUCTS)
   const policies = useResource(MY_POLICIES).data

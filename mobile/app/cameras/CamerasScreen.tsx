@@ -1,7 +1,6 @@
 import {CAMERA_GROUPS, type Camera} from '@roadside/core/contract/cameras'
 import {isKnown} from '@roadside/core/contract/fields'
 import type {ReactElement} from 'react'
-import {useTranslation} from 'react-i18next'
 
 import {CameraTile} from '@/components/cameras/CameraTile'
 import {useScreenfulFirst} from '@/components/ui/Afterwards'
@@ -13,13 +12,14 @@ import {Screen} from '@/components/ui/Screen'
 import {Section} from '@/components/ui/Section'
 import {retryCameras} from '@/hooks/cameras/useSnapshot'
 import {useResource} from '@/hooks/useResource'
+import {useTranslate} from '@/hooks/useTranslate'
 import {CAMERAS} from '@/lib/api/resources'
 
 const GROUPS = [...CAMERA_GROUPS, 'other'] as const
 const groupOf = ({group}: Camera): string => (isKnown(CAMERA_GROUPS, group) ? group : 'other')
 
 function Groups({cameras}: {cameras: Camera[]}): ReactElement {
-  const {t} = useTranslation()
+  const t = useTranslate()
   const inOrder = GROUPS.flatMap((group) => cameras.filter((camera) => groupOf(camera) === group))
   const drawn = useScreenfulFirst(inOrder, 8)
   if (cameras.length === 0) return <Outcome icon="cctv" tone="neutral" title={t('cameras.none')} />

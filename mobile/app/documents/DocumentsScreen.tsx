@@ -1,6 +1,5 @@
 import {useNavigation} from '@react-navigation/native'
 import type {ReactElement} from 'react'
-import {useTranslation} from 'react-i18next'
 
 import {Loaded} from '@/components/ui/Loaded'
 import {Outcome} from '@/components/ui/Outcome'
@@ -10,10 +9,11 @@ import {Screen} from '@/components/ui/Screen'
 import {Text} from '@/components/ui/Text'
 import {useFormat} from '@/hooks/useFormat'
 import {useResource} from '@/hooks/useResource'
+import {useTranslate} from '@/hooks/useTranslate'
 import {DOCUMENTS} from '@/lib/api/resources'
 
 export function DocumentsScreen(): ReactElement {
-  const {t} = useTranslation()
+  const t = useTranslate()
   const format = useFormat()
   const navigation = useNavigation()
   const documents = useResource(DOCUMENTS)

@@ -3,7 +3,6 @@ import {incidentsOf} from '@roadside/core/help/incident'
 import {fixOf} from '@roadside/core/help/request'
 import {formatPosition} from '@roadside/core/position'
 import type {ReactElement} from 'react'
-import {useTranslation} from 'react-i18next'
 
 import {CallNotice} from '@/components/help/CallNotice'
 import {HelpActions} from '@/components/help/HelpActions'
@@ -17,12 +16,13 @@ import {Text} from '@/components/ui/Text'
 import {useCallCenter} from '@/hooks/help/useCallCenter'
 import {useHelpWords, useWhereabouts} from '@/hooks/help/useHelpWords'
 import {useFormat} from '@/hooks/useFormat'
+import {useTranslate} from '@/hooks/useTranslate'
 import {openTab, useParams} from '@/lib/navigation/navigate'
 import {draftAgain} from '@/stores/help/draft'
 import {useHelpHistory} from '@/stores/help/history'
 
 export function HelpEntryScreen(): ReactElement {
-  const {t} = useTranslation()
+  const t = useTranslate()
   const format = useFormat()
   const center = useCallCenter()
   const {id} = useParams<'HelpEntry'>()

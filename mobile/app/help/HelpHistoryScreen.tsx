@@ -2,7 +2,6 @@ import {MINUTE_MS} from '@roadside/core/calendar'
 import {incidentsOf} from '@roadside/core/help/incident'
 import {isStillWaiting} from '@roadside/core/help/request'
 import {useMemo, type ReactElement} from 'react'
-import {useTranslation} from 'react-i18next'
 
 import {IfTrulyEmpty} from '@/components/account/IfTrulyEmpty'
 import {SyncNotices} from '@/components/account/SyncNotices'
@@ -17,11 +16,12 @@ import {Stack} from '@/components/ui/Stack'
 import {useSync} from '@/hooks/account/useSync'
 import {useCallCenter} from '@/hooks/help/useCallCenter'
 import {useNow} from '@/hooks/useNow'
+import {useTranslate} from '@/hooks/useTranslate'
 import {openTab} from '@/lib/navigation/navigate'
 import {useHelpHistory} from '@/stores/help/history'
 
 export function HelpHistoryScreen(): ReactElement {
-  const {t} = useTranslation()
+  const t = useTranslate()
   const history = useHelpHistory()
   const sync = useSync()
   const center = useCallCenter()

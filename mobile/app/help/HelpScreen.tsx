@@ -1,12 +1,12 @@
 import {useNavigation} from '@react-navigation/native'
 import type {ReactElement} from 'react'
-import {useTranslation} from 'react-i18next'
 
 import {Button} from '@/components/ui/Button'
 import {HelpForm} from '@/forms/help/request/HelpForm'
+import {useTranslate} from '@/hooks/useTranslate'
 
 export function HelpScreen(): ReactElement {
-  const {t} = useTranslation()
+  const t = useTranslate()
   const navigation = useNavigation()
   const openHistory = (): void => navigation.navigate('HelpHistory')
   return (

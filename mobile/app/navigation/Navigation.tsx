@@ -2,8 +2,8 @@ import {createBottomTabNavigator} from '@react-navigation/bottom-tabs'
 import {DarkTheme, DefaultTheme, NavigationContainer} from '@react-navigation/native'
 import {createNativeStackNavigator} from '@react-navigation/native-stack'
 import {memo, startTransition, useEffect, useMemo, useState, type ReactElement} from 'react'
-import {useTranslation} from 'react-i18next'
 
+import {useTranslate} from '@/hooks/useTranslate'
 import {linking} from '@/lib/navigation/linking'
 import {navigator} from '@/lib/navigation/navigate'
 import {
@@ -64,7 +64,7 @@ function useWarmUp(): boolean {
 export function Navigation(): ReactElement {
   const isWarm = useWarmUp()
   useEffect(() => onPersonEnd(closeOpenTasks), [])
-  const {t} = useTranslation()
+  const t = useTranslate()
   const palette = usePalette()
   const theme = useMemo(() => {
     const base = palette === PALETTES.dark ? DarkTheme : DefaultTheme

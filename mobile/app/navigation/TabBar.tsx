@@ -1,12 +1,12 @@
 import type {BottomTabBarProps} from '@react-navigation/bottom-tabs'
 import {findFocusedRoute} from '@react-navigation/native'
 import {memo, type ReactElement} from 'react'
-import {useTranslation} from 'react-i18next'
 import {View} from 'react-native'
 
 import {Icon, type IconName} from '@/components/ui/Icon'
 import {Text} from '@/components/ui/Text'
 import {Touchable} from '@/components/ui/Touchable'
+import {useTranslate} from '@/hooks/useTranslate'
 import {navigator, openTab} from '@/lib/navigation/navigate'
 import {TAB_ROOTS, tabOf, type TabRoot} from '@/lib/navigation/routes'
 import {themedStyles} from '@/styles/theme'
@@ -24,7 +24,7 @@ interface TabProps {
 }
 
 const Tab = memo(function Tab({root, isCurrent}: TabProps): ReactElement {
-  const {t} = useTranslation()
+  const t = useTranslate()
   const ink = isCurrent ? 'brand' : 'soft'
   // Help always opens on its form. The other tabs keep a half-done task where it was.
   const toRoot = isCurrent || root === 'Help'

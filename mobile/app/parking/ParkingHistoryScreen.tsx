@@ -3,18 +3,18 @@ import {MINUTE_MS} from '@roadside/core/calendar'
 import type {ParkingZone} from '@roadside/core/contract/parkingZones'
 import {newestFirst} from '@roadside/core/parking'
 import type {ReactElement} from 'react'
-import {useTranslation} from 'react-i18next'
 
 import {PastSession} from '@/components/parking/PastSession'
 import {List} from '@/components/ui/List'
 import {Screen} from '@/components/ui/Screen'
 import {Text} from '@/components/ui/Text'
 import {useNow} from '@/hooks/useNow'
+import {useTranslate} from '@/hooks/useTranslate'
 import {useParkingSessions, useSpotToRepeat} from '@/stores/parking/sessions'
 import {SPACE} from '@/styles/metrics'
 
 export function ParkingHistoryScreen(): ReactElement {
-  const {t} = useTranslation()
+  const t = useTranslate()
   const navigation = useNavigation()
   const sessions = newestFirst(useParkingSessions())
   const now = useNow(MINUTE_MS)

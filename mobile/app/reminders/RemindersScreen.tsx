@@ -1,5 +1,4 @@
 import type {ReactElement} from 'react'
-import {useTranslation} from 'react-i18next'
 
 import {MailChoice, StopMail} from '@/components/reminders/MailChoice'
 import {ReminderObstacle} from '@/components/reminders/ReminderObstacle'
@@ -7,12 +6,13 @@ import {Notice} from '@/components/ui/Notice'
 import {Screen} from '@/components/ui/Screen'
 import {Section} from '@/components/ui/Section'
 import {Text} from '@/components/ui/Text'
+import {useTranslate} from '@/hooks/useTranslate'
 import {useLinkToken} from '@/lib/device/linkToken'
 import {useUser} from '@/stores/account/session'
 import {useReminders} from '@/stores/reminders/reminders'
 
 export function RemindersScreen(): ReactElement {
-  const {t} = useTranslation()
+  const t = useTranslate()
   const token = useLinkToken()
   const user = useUser()
   const access = useReminders((reminders) => reminders.access)

@@ -1,6 +1,5 @@
 import type {RoadEventKind} from '@roadside/core/contract/roadEvents'
 import {useDeferredValue, useState, type ReactElement} from 'react'
-import {useTranslation} from 'react-i18next'
 
 import {KIND_ORDER} from '@/components/roads/eventKinds'
 import {EventList} from '@/components/roads/EventList'
@@ -15,12 +14,13 @@ import {Stack} from '@/components/ui/Stack'
 import {useListings} from '@/hooks/roads/useListings'
 import {useOpenEvent} from '@/hooks/roads/useOpenEvent'
 import {useResource} from '@/hooks/useResource'
+import {useTranslate} from '@/hooks/useTranslate'
 import {CAMERAS} from '@/lib/api/resources'
 import {openTab, useParams} from '@/lib/navigation/navigate'
 import {SPACE} from '@/styles/metrics'
 
 export function InfoScreen(): ReactElement {
-  const {t} = useTranslation()
+  const t = useTranslate()
   const {kind: asked} = useParams<'Info'>()
   const roads = useListings()
   const {now} = roads

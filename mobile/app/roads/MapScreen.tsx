@@ -1,7 +1,6 @@
 import {useNavigation, useRoute} from '@react-navigation/native'
 import type {Listing} from '@roadside/core/roads/listings'
 import {useCallback, useDeferredValue, useMemo, useState, type ReactElement} from 'react'
-import {useTranslation} from 'react-i18next'
 
 import {OFFICE_LOOK, officeSheet} from '@/components/documents/OfficeDetails'
 import {PinMap} from '@/components/map/PinMap'
@@ -20,11 +19,12 @@ import {useLayers} from '@/hooks/roads/useLayers'
 import {useLinkedOffice} from '@/hooks/roads/useLinkedOffice'
 import {useListings} from '@/hooks/roads/useListings'
 import {useOpenEvent} from '@/hooks/roads/useOpenEvent'
+import {useTranslate} from '@/hooks/useTranslate'
 
 const lookOf = ({kind}: Listing): Look => EVENT_KINDS[kind]
 
 export function MapScreen(): ReactElement {
-  const {t} = useTranslation()
+  const t = useTranslate()
   const navigation = useNavigation()
   const {params: request} = useRoute()
   const roads = useListings()

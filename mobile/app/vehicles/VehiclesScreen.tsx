@@ -1,6 +1,5 @@
 import {useNavigation} from '@react-navigation/native'
 import type {ReactElement} from 'react'
-import {useTranslation} from 'react-i18next'
 
 import {IfTrulyEmpty} from '@/components/account/IfTrulyEmpty'
 import {SyncNotices} from '@/components/account/SyncNotices'
@@ -9,10 +8,11 @@ import {Outcome} from '@/components/ui/Outcome'
 import {Row, RowList} from '@/components/ui/Row'
 import {Screen} from '@/components/ui/Screen'
 import {useSync} from '@/hooks/account/useSync'
+import {useTranslate} from '@/hooks/useTranslate'
 import {useVehicles} from '@/stores/vehicles/vehicles'
 
 export function VehiclesScreen(): ReactElement {
-  const {t} = useTranslation()
+  const t = useTranslate()
   const navigation = useNavigation()
   const vehicles = useVehicles()
   const sync = useSync()

@@ -1,11 +1,11 @@
 import {useNavigation} from '@react-navigation/native'
 import type {ReactElement} from 'react'
-import {useTranslation} from 'react-i18next'
 
 import {Button} from '@/components/ui/Button'
 import type {IconName} from '@/components/ui/Icon'
 import {Outcome} from '@/components/ui/Outcome'
 import {Screen} from '@/components/ui/Screen'
+import {useTranslate} from '@/hooks/useTranslate'
 
 interface Props {
   icon?: IconName
@@ -15,7 +15,7 @@ interface Props {
 
 /** Takes a form's place once the server has accepted it. */
 export function Finished({icon = 'check-circle-outline', ...words}: Props): ReactElement {
-  const {t} = useTranslation()
+  const t = useTranslate()
   const navigation = useNavigation()
   return (
     <Screen footer={<Button label={t('account.done')} onPress={navigation.goBack} testID="done" />}>

@@ -1,9 +1,9 @@
 import type {ReactElement} from 'react'
-import {useTranslation} from 'react-i18next'
 
 import {Outcome} from '@/components/ui/Outcome'
 import {Skeleton} from '@/components/ui/Skeleton'
 import type {SyncState} from '@/hooks/account/useSync'
+import {useTranslate} from '@/hooks/useTranslate'
 
 interface Props {
   sync: SyncState
@@ -12,7 +12,7 @@ interface Props {
 
 /** Shows a list's empty state only once the account is known to hold nothing. */
 export function IfTrulyEmpty({sync, children}: Props): ReactElement {
-  const {t} = useTranslation()
+  const t = useTranslate()
   if (!sync.unfetched) return children
   if (!sync.failure) return <Skeleton />
   return (

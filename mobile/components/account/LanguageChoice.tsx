@@ -1,10 +1,10 @@
 import {LANGUAGES, type Language} from '@roadside/core/language'
 import type {ReactElement} from 'react'
-import {useTranslation} from 'react-i18next'
 
 import {Chip} from '@/components/ui/Chip'
 import {Grid} from '@/components/ui/Grid'
 import {Section} from '@/components/ui/Section'
+import {useTranslate} from '@/hooks/useTranslate'
 import {chooseLanguage} from '@/stores/settings/chooseLanguage'
 import {useLanguageStore} from '@/stores/settings/language'
 
@@ -12,7 +12,7 @@ import {useLanguageStore} from '@/stores/settings/language'
 const NAMES: Record<Language, string> = {'sr-Latn': 'Srpski', 'sr-Cyrl': 'Српски', en: 'English'}
 
 export function LanguageChoice(): ReactElement {
-  const {t} = useTranslation()
+  const t = useTranslate()
   const chosen = useLanguageStore()
   return (
     <Section title={t('account.language')}>

@@ -1,7 +1,6 @@
 import {linkSchema} from '@roadside/core/contract/account'
 import {useQuery} from '@tanstack/react-query'
 import {Fragment, type ReactElement, type ReactNode} from 'react'
-import {useTranslation} from 'react-i18next'
 import type * as z from 'zod/mini'
 
 import {Button} from '@/components/ui/Button'
@@ -9,6 +8,7 @@ import {FailureNotice} from '@/components/ui/FailureNotice'
 import {Outcome} from '@/components/ui/Outcome'
 import {Screen} from '@/components/ui/Screen'
 import {Skeleton} from '@/components/ui/Skeleton'
+import {useTranslate} from '@/hooks/useTranslate'
 import {problemOf, request} from '@/lib/api/client'
 import {useLinkToken} from '@/lib/device/linkToken'
 
@@ -22,7 +22,7 @@ interface Props<Subject> {
 
 /** Asks the server what the link that opened this screen is about, before anything is typed or done. */
 export function MailedLink<Subject>({kind, schema, wayOn, children}: Props<Subject>): ReactElement {
-  const {t} = useTranslation()
+  const t = useTranslate()
   const token = linkSchema.shape.token.safeParse(useLinkToken()).data
   const {data, error, isFetching, refetch} = useQuery({
     queryKey: ['link', kind, token],

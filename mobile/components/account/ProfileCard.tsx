@@ -1,7 +1,6 @@
 import {useNavigation} from '@react-navigation/native'
 import type {User} from '@roadside/core/contract/account'
 import type {ReactElement} from 'react'
-import {useTranslation} from 'react-i18next'
 
 import {Button} from '@/components/ui/Button'
 import {Card} from '@/components/ui/Card'
@@ -9,11 +8,12 @@ import {Grid} from '@/components/ui/Grid'
 import {IconSquare} from '@/components/ui/Icon'
 import {Inline, Stack} from '@/components/ui/Stack'
 import {Text} from '@/components/ui/Text'
+import {useTranslate} from '@/hooks/useTranslate'
 import {useTextScale} from '@/styles/typography'
 
 /** Who is signed in, or Sign in and Register for a guest. */
 export function ProfileCard({user}: {user: User | null}): ReactElement {
-  const {t} = useTranslation()
+  const t = useTranslate()
   const navigation = useNavigation()
   return (
     <Card testID="profile">

@@ -1,9 +1,9 @@
 import {useEffect, type ReactElement} from 'react'
-import {useTranslation} from 'react-i18next'
 
 import {Button} from '@/components/ui/Button'
 import {Notice} from '@/components/ui/Notice'
 import {useSingleMutation} from '@/hooks/useSingleMutation'
+import {useTranslate} from '@/hooks/useTranslate'
 import {problemOf} from '@/lib/api/client'
 import {askProvider, prepareProvider, type SignInProvider} from '@/lib/device/provider'
 import {signIn} from '@/stores/account/actions'
@@ -14,7 +14,7 @@ async function signInThrough(provider: SignInProvider): Promise<void> {
 }
 
 export function ProviderButton({provider}: {provider: SignInProvider}): ReactElement {
-  const {t} = useTranslation()
+  const t = useTranslate()
   const {mutate, isPending, error} = useSingleMutation({mutationFn: signInThrough})
   useEffect(() => prepareProvider(provider), [provider])
   return (

@@ -1,13 +1,13 @@
 import {useNavigation} from '@react-navigation/native'
 import type {ReactElement} from 'react'
-import {useTranslation} from 'react-i18next'
 
 import {Notice} from '@/components/ui/Notice'
+import {useTranslate} from '@/hooks/useTranslate'
 import {useUser} from '@/stores/account/session'
 
 /** Where the receipt will go, while a mistyped address can still be changed. */
 export function ReceiptAddress(): ReactElement | null {
-  const {t} = useTranslation()
+  const t = useTranslate()
   const navigation = useNavigation()
   const user = useUser()
   if (!user) return null

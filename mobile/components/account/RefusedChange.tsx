@@ -1,13 +1,13 @@
 import type {Problem} from '@roadside/core/contract/problem'
 import type {Change} from '@roadside/core/outbox'
 import type {ReactElement} from 'react'
-import {useTranslation} from 'react-i18next'
 
 import {Button} from '@/components/ui/Button'
 import {Card} from '@/components/ui/Card'
 import {Grid} from '@/components/ui/Grid'
 import {Text} from '@/components/ui/Text'
 import {useFormat} from '@/hooks/useFormat'
+import {useTranslate} from '@/hooks/useTranslate'
 import {removeEntry, setRefusal} from '@/stores/sync/outbox'
 import {syncNow} from '@/stores/sync/schedule'
 
@@ -19,7 +19,7 @@ interface Props {
 
 /** A change that the server would not take, kept until the driver retries or discards it. */
 export function RefusedChange({id, change: {kind, record}, refusal}: Props): ReactElement {
-  const {t} = useTranslation()
+  const t = useTranslate()
   const format = useFormat()
   const subject = kind === 'addHelpRequest' ? format.dayAndTime(record.sentAt) : record.plate
   const deletedElsewhere = kind === 'saveVehicle' && refusal.type === '/problems/not-found'

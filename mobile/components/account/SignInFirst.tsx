@@ -1,10 +1,10 @@
 import {useNavigation} from '@react-navigation/native'
 import type {ReactElement} from 'react'
-import {useTranslation} from 'react-i18next'
 
 import {Button} from '@/components/ui/Button'
 import {Outcome} from '@/components/ui/Outcome'
 import {Screen} from '@/components/ui/Screen'
+import {useTranslate} from '@/hooks/useTranslate'
 
 interface Props {
   /** For a screen that people without an account come to: why they need one. It brings Register. */
@@ -13,7 +13,7 @@ interface Props {
 
 /** What a guest sees in place of a screen that needs an account. */
 export function SignInFirst({whyRegister}: Props): ReactElement {
-  const {t} = useTranslation()
+  const t = useTranslate()
   const navigation = useNavigation()
   return (
     <Screen

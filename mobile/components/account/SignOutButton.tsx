@@ -1,13 +1,13 @@
 import {useState, type ReactElement} from 'react'
-import {useTranslation} from 'react-i18next'
 
 import {Button} from '@/components/ui/Button'
 import {Confirm} from '@/components/ui/Confirm'
+import {useTranslate} from '@/hooks/useTranslate'
 import {signOut} from '@/stores/account/actions'
 import {useUnsent} from '@/stores/sync/outbox'
 
 export function SignOutButton({userId}: {userId: string}): ReactElement {
-  const {t} = useTranslation()
+  const t = useTranslate()
   const [asking, setAsking] = useState(false)
   const count = useUnsent(userId).length
   const warning = count > 0 ? `${t('account.signOutUnsent', {count})}\n\n` : ''

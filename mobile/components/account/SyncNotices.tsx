@@ -1,10 +1,10 @@
 import {useNavigation} from '@react-navigation/native'
 import type {ReactElement} from 'react'
-import {useTranslation} from 'react-i18next'
 
 import {Notice} from '@/components/ui/Notice'
 import {StaleBanner} from '@/components/ui/StaleBanner'
 import type {SyncState} from '@/hooks/account/useSync'
+import {useTranslate} from '@/hooks/useTranslate'
 import {useExpiredUserId, useUser} from '@/stores/account/session'
 import {useUnsent} from '@/stores/sync/outbox'
 import {
@@ -18,7 +18,7 @@ import {RefusedChange} from './RefusedChange'
 
 /** Where the phone and the account differ, and why. Nothing while all is well. */
 export function SyncNotices({sync}: {sync: SyncState}): ReactElement {
-  const {t} = useTranslation()
+  const t = useTranslate()
   const navigation = useNavigation()
   const userId = useUser((user) => user?.id)
   const unsent = useUnsent(userId)

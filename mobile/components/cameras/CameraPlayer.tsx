@@ -1,6 +1,5 @@
 import type {Camera} from '@roadside/core/contract/cameras'
 import {useCallback, useState, type ReactElement} from 'react'
-import {useTranslation} from 'react-i18next'
 import {View} from 'react-native'
 
 import {Badge} from '@/components/ui/Badge'
@@ -9,6 +8,7 @@ import {Card} from '@/components/ui/Card'
 import {Stack} from '@/components/ui/Stack'
 import {Text} from '@/components/ui/Text'
 import {retryCameras, useCameraRetries} from '@/hooks/cameras/useSnapshot'
+import {useTranslate} from '@/hooks/useTranslate'
 import {useWhileVisible} from '@/hooks/useWhileVisible'
 import {serverUrl} from '@/lib/api/client'
 import {canPlayStreams} from '@/lib/device/Stream'
@@ -21,7 +21,7 @@ type Status = keyof typeof TONES
 
 /** Why the snapshot stands in for the stream, and the way to ask for both again. */
 function Fallback({camera, reason}: {camera: Camera; reason: string}): ReactElement {
-  const {t} = useTranslation()
+  const t = useTranslate()
   return (
     <>
       <Text ink="soft">{camera.snapshotUrl ? `${reason} ${t('cameras.refreshed')}` : reason}</Text>
@@ -37,7 +37,7 @@ function Fallback({camera, reason}: {camera: Camera; reason: string}): ReactElem
 }
 
 function LivePlayer({camera}: {camera: Camera}): ReactElement {
-  const {t} = useTranslation()
+  const t = useTranslate()
   const opening = camera.online ? 'connecting' : 'offline'
   const [status, setStatus] = useState<Status>(opening)
   const [visible, setVisible] = useState(false)
@@ -79,7 +79,7 @@ function LivePlayer({camera}: {camera: Camera}): ReactElement {
 
 /** The stream while the screen is in view, and the snapshot until it plays or once it fails. */
 export function CameraPlayer({camera}: {camera: Camera}): ReactElement {
-  const {t} = useTranslation()
+  const t = useTranslate()
   if (canPlayStreams()) return <LivePlayer camera={camera} />
   return (
     <>

@@ -1,18 +1,18 @@
 import {useNavigation} from '@react-navigation/native'
 import type {Camera} from '@roadside/core/contract/cameras'
 import {memo, type ReactElement} from 'react'
-import {useTranslation} from 'react-i18next'
 import {StyleSheet, View} from 'react-native'
 
 import {Badge} from '@/components/ui/Badge'
 import {Card} from '@/components/ui/Card'
 import {Text} from '@/components/ui/Text'
+import {useTranslate} from '@/hooks/useTranslate'
 import {SPACE} from '@/styles/metrics'
 
 import {Snapshot} from './Snapshot'
 
 export const CameraTile = memo(function CameraTile({camera}: {camera: Camera}): ReactElement {
-  const {t} = useTranslation()
+  const t = useTranslate()
   const navigation = useNavigation()
   return (
     <Card

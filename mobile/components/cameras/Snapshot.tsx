@@ -1,12 +1,12 @@
 import type {Camera} from '@roadside/core/contract/cameras'
 import type {ReactElement} from 'react'
-import {useTranslation} from 'react-i18next'
 import {StyleSheet, View} from 'react-native'
 
 import {Icon, type IconName} from '@/components/ui/Icon'
 import {Text} from '@/components/ui/Text'
 import {useSnapshot} from '@/hooks/cameras/useSnapshot'
 import {useFormat} from '@/hooks/useFormat'
+import {useTranslate} from '@/hooks/useTranslate'
 import {Image} from '@/lib/device/image'
 import {CORNER, SPACE} from '@/styles/metrics'
 import {themedStyles} from '@/styles/theme'
@@ -25,7 +25,7 @@ function Blank({icon, text, testID}: {icon: IconName; text: string; testID: stri
 }
 
 function Picture({name, address}: {name: string; address: string}): ReactElement {
-  const {t} = useTranslation()
+  const t = useTranslate()
   const format = useFormat()
   const styles = useStyles()
   const {uri, fetchedAt, hasFailed, onLoad, onError} = useSnapshot(address)
@@ -65,7 +65,7 @@ function Picture({name, address}: {name: string; address: string}): ReactElement
 
 /** The camera's still picture with the time when it came, or the reason why there is none. */
 export function Snapshot({camera: {name, snapshotUrl}}: {camera: Camera}): ReactElement {
-  const {t} = useTranslation()
+  const t = useTranslate()
   return (
     <View style={useStyles().frame}>
       {snapshotUrl ? (

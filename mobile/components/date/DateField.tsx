@@ -1,5 +1,4 @@
 import {useState, type ReactElement} from 'react'
-import {useTranslation} from 'react-i18next'
 import {Keyboard, StyleSheet} from 'react-native'
 
 import {Button} from '@/components/ui/Button'
@@ -11,6 +10,7 @@ import {Text} from '@/components/ui/Text'
 import {useFieldStyles} from '@/components/ui/TextField'
 import {Touchable} from '@/components/ui/Touchable'
 import {useFormat} from '@/hooks/useFormat'
+import {useTranslate} from '@/hooks/useTranslate'
 import {Calendar, HAS_DATE_DIALOG, openDateDialog} from '@/lib/device/datePicker'
 import {useLanguageStore} from '@/stores/settings/language'
 import {SPACE} from '@/styles/metrics'
@@ -27,7 +27,7 @@ export function DateField({
   testID,
   ...field
 }: DateFieldProps): ReactElement {
-  const {t} = useTranslation()
+  const t = useTranslate()
   const box = useFieldStyles()
   const language = useLanguageStore()
   const accent = usePalette().brand.text

@@ -1,6 +1,5 @@
 import type {DocumentGuide} from '@roadside/core/contract/documents'
 import type {ReactElement} from 'react'
-import {useTranslation} from 'react-i18next'
 
 import {Bullet} from '@/components/ui/Bullet'
 import {Card} from '@/components/ui/Card'
@@ -11,12 +10,13 @@ import {Section} from '@/components/ui/Section'
 import {Stack} from '@/components/ui/Stack'
 import {Text} from '@/components/ui/Text'
 import {useFormat} from '@/hooks/useFormat'
+import {useTranslate} from '@/hooks/useTranslate'
 import {openTab} from '@/lib/navigation/navigate'
 
 import {OFFICE_LOOK} from './OfficeDetails'
 
 export function GuideArticle({guide}: {guide: DocumentGuide}): ReactElement {
-  const {t} = useTranslation()
+  const t = useTranslate()
   const format = useFormat()
   const {id, title, body, requiredItems, feeRsd, offices} = guide
   return (

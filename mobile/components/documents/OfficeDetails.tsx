@@ -1,11 +1,11 @@
 import type {Office} from '@roadside/core/contract/documents'
 import type {ReactElement} from 'react'
-import {useTranslation} from 'react-i18next'
 
 import {Button} from '@/components/ui/Button'
 import {Fact} from '@/components/ui/Fact'
 import {IconSquare} from '@/components/ui/Icon'
 import type {SheetContent} from '@/components/ui/Sheet'
+import {useTranslate} from '@/hooks/useTranslate'
 
 export const OFFICE_LOOK = {icon: 'office-building-outline', tone: 'neutral'} as const
 
@@ -15,7 +15,7 @@ interface Props {
 }
 
 function OfficeDetails({office, onShowGuide}: Props): ReactElement {
-  const {t} = useTranslation()
+  const t = useTranslate()
   return (
     <>
       <Fact label={t('documents.address')} value={office.address} />

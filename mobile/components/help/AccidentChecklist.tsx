@@ -1,9 +1,9 @@
 import {memo, type ReactElement} from 'react'
-import {useTranslation} from 'react-i18next'
 
 import {Card} from '@/components/ui/Card'
 import {Inline, Stack} from '@/components/ui/Stack'
 import {Text} from '@/components/ui/Text'
+import {useTranslate} from '@/hooks/useTranslate'
 
 import {OwnCover} from './OwnCover'
 
@@ -14,7 +14,7 @@ export const AccidentChecklist = memo(function AccidentChecklist({
 }: {
   plate: string | null
 }): ReactElement {
-  const {t} = useTranslation()
+  const t = useTranslate()
   return (
     <Card stripe="danger" testID="accident-checklist">
       <Text role="heading" variant="strong">

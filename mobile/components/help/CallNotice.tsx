@@ -1,12 +1,12 @@
 import type {ReactElement} from 'react'
-import {useTranslation} from 'react-i18next'
 
 import {Notice} from '@/components/ui/Notice'
 import type {CallCenter} from '@/hooks/help/useCallCenter'
+import {useTranslate} from '@/hooks/useTranslate'
 
 /** After a tap on Call: the number if no dialer opened, and the other one to try from abroad. */
 export function CallNotice({center}: {center: CallCenter}): ReactElement | null {
-  const {t} = useTranslation()
+  const t = useTranslate()
   const {lastCall, abroadNumber} = center
   if (!lastCall) return null
   return (

@@ -1,12 +1,12 @@
 import {EUROPEAN_EMERGENCY_NUMBER, SERBIAN_SERVICES} from '@roadside/core/help/emergency'
 import type {Territory} from '@roadside/core/places/territory'
 import {memo, type ReactElement} from 'react'
-import {useTranslation} from 'react-i18next'
 
 import {Chip} from '@/components/ui/Chip'
 import {Field} from '@/components/ui/Field'
 import {Grid} from '@/components/ui/Grid'
 import {Stack} from '@/components/ui/Stack'
+import {useTranslate} from '@/hooks/useTranslate'
 import {dial} from '@/lib/device/dialer'
 
 export const EmergencyNumbers = memo(function EmergencyNumbers({
@@ -14,7 +14,7 @@ export const EmergencyNumbers = memo(function EmergencyNumbers({
 }: {
   territory: Territory
 }): ReactElement {
-  const {t} = useTranslation()
+  const t = useTranslate()
   const chip = (number: string, detail: string): ReactElement => (
     <Chip
       key={number}

@@ -1,9 +1,9 @@
 import type {ReactElement} from 'react'
-import {useTranslation} from 'react-i18next'
 
 import {Button} from '@/components/ui/Button'
 import type {Action} from '@/components/ui/Notice'
 import {Inline} from '@/components/ui/Stack'
+import {useTranslate} from '@/hooks/useTranslate'
 
 interface Props {
   send: Action
@@ -12,7 +12,7 @@ interface Props {
 
 /** The footer's two buttons: the SMS in red, and Call beside it. */
 export function HelpActions({send, call}: Props): ReactElement {
-  const {t} = useTranslation()
+  const t = useTranslate()
   return (
     <Inline wrap align="stretch">
       <Button {...send} icon="message-text-outline" tone="danger" style={{flexGrow: 3}} />

@@ -5,7 +5,6 @@ import type {Incident} from '@roadside/core/help/incident'
 import {fixOf} from '@roadside/core/help/request'
 import {formatPosition} from '@roadside/core/position'
 import {memo, type ReactElement} from 'react'
-import {useTranslation} from 'react-i18next'
 
 import {Badge} from '@/components/ui/Badge'
 import {IconSquare} from '@/components/ui/Icon'
@@ -15,13 +14,14 @@ import {Text} from '@/components/ui/Text'
 import {Touchable} from '@/components/ui/Touchable'
 import {useHelpWords} from '@/hooks/help/useHelpWords'
 import {useFormat} from '@/hooks/useFormat'
+import {useTranslate} from '@/hooks/useTranslate'
 import {SPACE} from '@/styles/metrics'
 import {useTextScale} from '@/styles/typography'
 
 import {HELP_ICONS} from './helpIcons'
 
 function RequestRow({request, incident}: {request: HelpRequest; incident: Incident}): ReactElement {
-  const {t} = useTranslation()
+  const t = useTranslate()
   const format = useFormat()
   const words = useHelpWords()
   const navigation = useNavigation()

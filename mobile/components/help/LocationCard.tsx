@@ -1,7 +1,6 @@
 import type {Age, Fix, LocationAccess, LocationState} from '@roadside/core/help/fix'
 import {formatPosition} from '@roadside/core/position'
 import {memo, type ReactElement} from 'react'
-import {useTranslation} from 'react-i18next'
 
 import {Badge} from '@/components/ui/Badge'
 import {Button, IconButton} from '@/components/ui/Button'
@@ -10,6 +9,7 @@ import type {Action} from '@/components/ui/Notice'
 import {Inline, Stack} from '@/components/ui/Stack'
 import {Text} from '@/components/ui/Text'
 import {useHelpWords, useWhereabouts} from '@/hooks/help/useHelpWords'
+import {useTranslate} from '@/hooks/useTranslate'
 import {locator} from '@/lib/device/location'
 import {SPACE} from '@/styles/metrics'
 import type {Tone} from '@/styles/palette'
@@ -26,7 +26,7 @@ export interface LocationProps {
 
 /** What lifts the obstacle, where the driver can. Otherwise all that helps is to search again. */
 function useRemedy({state, onRetry}: LocationProps): Action | null {
-  const {t} = useTranslation()
+  const t = useTranslate()
   const {openSettings} = locator
   const obstacle = FIXED_IN_SETTINGS.find((access) => access === state)
   if (obstacle && openSettings) {
@@ -37,7 +37,7 @@ function useRemedy({state, onRetry}: LocationProps): Action | null {
 
 export const LocationCard = memo(function LocationCard(props: LocationProps): ReactElement {
   const {state, fix, age, onRetry} = props
-  const {t} = useTranslation()
+  const t = useTranslate()
   const words = useHelpWords()
   const whereabouts = useWhereabouts(fix)
   const remedy = useRemedy(props)

@@ -1,11 +1,11 @@
 import {SMS_SEPTETS} from '@roadside/core/contract/helpRequests'
 import type {HelpMessage} from '@roadside/core/help/message'
 import type {ReactElement, ReactNode} from 'react'
-import {useTranslation} from 'react-i18next'
 
 import {Card} from '@/components/ui/Card'
 import {Inline} from '@/components/ui/Stack'
 import {Text} from '@/components/ui/Text'
+import {useTranslate} from '@/hooks/useTranslate'
 import {SPACE} from '@/styles/metrics'
 import {usePalette} from '@/styles/theme'
 
@@ -17,7 +17,7 @@ interface Props {
 
 export function MessagePreview({number, message, children}: Props): ReactElement {
   const {text, septets, trimmed, leftOut} = message
-  const {t} = useTranslation()
+  const t = useTranslate()
   const {well} = usePalette()
   return (
     <Card style={{backgroundColor: well, gap: SPACE.xs, paddingVertical: SPACE.md}}>

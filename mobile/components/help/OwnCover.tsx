@@ -3,13 +3,13 @@ import type {Company} from '@roadside/core/contract/companies'
 import type {Policy} from '@roadside/core/contract/policies'
 import {validPolicies} from '@roadside/core/policy'
 import type {ReactElement} from 'react'
-import {useTranslation} from 'react-i18next'
 
 import {Button} from '@/components/ui/Button'
 import {Fact} from '@/components/ui/Fact'
 import {Stack} from '@/components/ui/Stack'
 import {useResource} from '@/hooks/useResource'
 import {useToday} from '@/hooks/useToday'
+import {useTranslate} from '@/hooks/useTranslate'
 import {COMPANIES, MY_POLICIES} from '@/lib/api/resources'
 import {dial} from '@/lib/device/dialer'
 
@@ -19,7 +19,7 @@ interface Insured {
 }
 
 function InsurersCover({companies, policies}: Insured): ReactElement {
-  const {t} = useTranslation()
+  const t = useTranslate()
   const claims = claimContacts(companies)
   const phones = [
     {label: 'accident.claims', number: claims.phone},

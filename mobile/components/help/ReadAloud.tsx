@@ -2,7 +2,6 @@ import type {Age} from '@roadside/core/help/fix'
 import type {HelpDetails} from '@roadside/core/help/message'
 import {formatDegrees} from '@roadside/core/position'
 import type {ReactElement} from 'react'
-import {useTranslation} from 'react-i18next'
 
 import {IconButton} from '@/components/ui/Button'
 import {Card} from '@/components/ui/Card'
@@ -10,6 +9,7 @@ import {Fact} from '@/components/ui/Fact'
 import {Inline} from '@/components/ui/Stack'
 import {Text} from '@/components/ui/Text'
 import {useHelpWords, useWhereabouts} from '@/hooks/help/useHelpWords'
+import {useTranslate} from '@/hooks/useTranslate'
 import {SPACE} from '@/styles/metrics'
 
 interface Props {
@@ -22,7 +22,7 @@ interface Props {
 
 /** What the operator will ask, in the order they ask it. */
 export function ReadAloud({details, age, car, memberNumber, onClose}: Props): ReactElement | null {
-  const {t} = useTranslation()
+  const t = useTranslate()
   const words = useHelpWords()
   const {fix, place, plate} = details
   const whereabouts = useWhereabouts(fix)

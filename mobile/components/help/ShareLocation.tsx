@@ -3,16 +3,16 @@ import {staleAge} from '@roadside/core/help/fix'
 import {fixOf} from '@roadside/core/help/request'
 import {formatDegrees, formatPosition} from '@roadside/core/position'
 import {useState, type ReactElement} from 'react'
-import {useTranslation} from 'react-i18next'
 
 import {Button} from '@/components/ui/Button'
 import {Notice} from '@/components/ui/Notice'
 import {useHelpWords, useWhereabouts} from '@/hooks/help/useHelpWords'
 import {useFormat} from '@/hooks/useFormat'
+import {useTranslate} from '@/hooks/useTranslate'
 import {shareText, type ShareResult} from '@/lib/device/share'
 
 export function ShareLocation({request}: {request: HelpRequest}): ReactElement | null {
-  const {t} = useTranslation()
+  const t = useTranslate()
   const format = useFormat()
   const words = useHelpWords()
   const [result, setResult] = useState<ShareResult | null>(null)

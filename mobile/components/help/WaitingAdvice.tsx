@@ -1,10 +1,10 @@
 import {awaitsPatrol, isAccident, type Incident} from '@roadside/core/help/incident'
 import type {ReactElement} from 'react'
-import {useTranslation} from 'react-i18next'
 
 import {Bullet} from '@/components/ui/Bullet'
 import {Card} from '@/components/ui/Card'
 import {Text} from '@/components/ui/Text'
+import {useTranslate} from '@/hooks/useTranslate'
 
 import {AccidentChecklist} from './AccidentChecklist'
 
@@ -18,7 +18,7 @@ const STEPS = [
 ] as const
 
 export function WaitingAdvice({incident}: {incident: Incident}): ReactElement | null {
-  const {t} = useTranslation()
+  const t = useTranslate()
   const wasTexted = incident.requests.some(({channel}) => channel === 'sms')
   const steps = STEPS.filter(([step]) =>
     step === 'noCallBack' ? wasTexted : awaitsPatrol(incident)

@@ -1,5 +1,4 @@
 import type {ReactElement} from 'react'
-import {useTranslation} from 'react-i18next'
 import {View} from 'react-native'
 
 import {Button} from '@/components/ui/Button'
@@ -8,13 +7,14 @@ import {Inline, Stack} from '@/components/ui/Stack'
 import {Text} from '@/components/ui/Text'
 import {Touchable} from '@/components/ui/Touchable'
 import {useIsCramped} from '@/hooks/useIsCramped'
+import {useTranslate} from '@/hooks/useTranslate'
 import {openTab} from '@/lib/navigation/navigate'
 import {CORNER, SPACE} from '@/styles/metrics'
 import {themedStyles, usePalette} from '@/styles/theme'
 import {useTextScale} from '@/styles/typography'
 
 export function HelpBlock({onCall}: {onCall: () => void}): ReactElement {
-  const {t} = useTranslation()
+  const t = useTranslate()
   const styles = useStyles()
   const color = usePalette().danger.onFill
   return (

@@ -1,11 +1,11 @@
 import {useNavigation} from '@react-navigation/native'
 import type {MembershipStanding} from '@roadside/core/membership'
 import type {ReactElement} from 'react'
-import {useTranslation} from 'react-i18next'
 
 import {STANDING_TONES} from '@/components/buying/membership/standingTones'
 import {Badge} from '@/components/ui/Badge'
 import {Touchable} from '@/components/ui/Touchable'
+import {useTranslate} from '@/hooks/useTranslate'
 import {useUser} from '@/stores/account/session'
 
 /** Until the standing is known it says only "Membership", so a member is never called a guest. */
@@ -14,7 +14,7 @@ export function MembershipChip({
 }: {
   standing: MembershipStanding | undefined
 }): ReactElement {
-  const {t} = useTranslation()
+  const t = useTranslate()
   const navigation = useNavigation()
   const isSignedIn = useUser((user) => user !== null)
 

@@ -1,12 +1,12 @@
 import {useNavigation} from '@react-navigation/native'
 import type {NowCard, PaymentNeed} from '@roadside/core/home/nowCards'
 import type {ReactElement} from 'react'
-import {useTranslation} from 'react-i18next'
 
 import type {CallCenter} from '@/hooks/help/useCallCenter'
 import type {ParkingPayment} from '@/hooks/parking/useParkingPayment'
 import {useHelpWords} from '@/hooks/help/useHelpWords'
 import {useFormat} from '@/hooks/useFormat'
+import {useTranslate} from '@/hooks/useTranslate'
 import {dismissCard} from '@/stores/home/dismissed'
 import {allowReminders} from '@/stores/reminders/reminders'
 import type {Tone} from '@/styles/palette'
@@ -37,7 +37,7 @@ interface Task extends Words {
 }
 
 export function NowCardView({card, center, parkingPayment}: Props): ReactElement {
-  const {t} = useTranslation()
+  const t = useTranslate()
   const format = useFormat()
   const words = useHelpWords()
   const navigation = useNavigation()

@@ -1,7 +1,6 @@
 import {useNavigation} from '@react-navigation/native'
 import {unfoldedCards, type NowCard} from '@roadside/core/home/nowCards'
 import {useState, type ReactElement} from 'react'
-import {useTranslation} from 'react-i18next'
 
 import {HelpQuestion} from '@/components/help/HelpQuestion'
 import {ParkingQuestions} from '@/components/parking/ParkingQuestions'
@@ -9,6 +8,7 @@ import {Button} from '@/components/ui/Button'
 import {Stack} from '@/components/ui/Stack'
 import type {CallCenter} from '@/hooks/help/useCallCenter'
 import {useParkingPayment} from '@/hooks/parking/useParkingPayment'
+import {useTranslate} from '@/hooks/useTranslate'
 import {openTab} from '@/lib/navigation/navigate'
 import {helpSms} from '@/stores/help/draft'
 import {SPACE} from '@/styles/metrics'
@@ -22,7 +22,7 @@ interface Props {
 
 /** Questions and whatever is running, then one task; the rest fold so that the tiles stay near. */
 export function NowCards({cards, center}: Props): ReactElement | null {
-  const {t} = useTranslation()
+  const t = useTranslate()
   const navigation = useNavigation()
   const [showsAll, setShowsAll] = useState(false)
   const helpAttempts = helpSms.useUnanswered()

@@ -3,7 +3,6 @@ import type {RoadEvent} from '@roadside/core/contract/roadEvents'
 import {distanceKm} from '@roadside/core/position'
 import {isClosure} from '@roadside/core/roadEvents'
 import type {ReactElement} from 'react'
-import {useTranslation} from 'react-i18next'
 
 import {EVENT_KINDS} from '@/components/roads/eventKinds'
 import {WaitFigure} from '@/components/roads/WaitFigure'
@@ -15,11 +14,12 @@ import {Text} from '@/components/ui/Text'
 import type {Home} from '@/hooks/home/useHome'
 import {useRoadWords} from '@/hooks/roads/useRoadWords'
 import {useFormat} from '@/hooks/useFormat'
+import {useTranslate} from '@/hooks/useTranslate'
 
 import {Headline} from './Headline'
 
 export function OnTheRoad({home: {road, position, now}}: {home: Home}): ReactElement {
-  const {t} = useTranslation()
+  const t = useTranslate()
   const format = useFormat()
   const words = useRoadWords()
   const navigation = useNavigation()

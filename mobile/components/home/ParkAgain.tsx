@@ -1,13 +1,13 @@
 import {useNavigation} from '@react-navigation/native'
 import type {ParkingSession} from '@roadside/core/parking'
 import type {ReactElement} from 'react'
-import {useTranslation} from 'react-i18next'
 
 import {DemoNumberNote} from '@/components/parking/DemoNumberNote'
 import {Text} from '@/components/ui/Text'
 import {useParkingOffer} from '@/hooks/parking/useParkingOffer'
 import type {ParkingPayment} from '@/hooks/parking/useParkingPayment'
 import {usePayableZone} from '@/hooks/parking/useZone'
+import {useTranslate} from '@/hooks/useTranslate'
 import {zoneTitle} from '@/stores/parking/zones'
 
 import {HeadlineWords} from './Headline'
@@ -21,7 +21,7 @@ interface Props {
 
 /** The last zone and car, one tap from the composer, with all that Parking would say first. */
 export function ParkAgain({session, payment, onDismiss}: Props): ReactElement | null {
-  const {t} = useTranslation()
+  const t = useTranslate()
   const navigation = useNavigation()
   const {plate} = session
   const zone = usePayableZone(session.zone)

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react'
-import {useTranslation} from 'react-i18next'
 
 import {IconButton} from '@/components/ui/Button'
+import {useTranslate} from '@/hooks/useTranslate'
 import {setPinned, useIsPinned, type Pin} from '@/stores/home/pins'
 
 interface Props extends Pin {
@@ -11,7 +11,7 @@ interface Props extends Pin {
 
 /** Pins a crossing or a camera to Home, or takes it off. It must not stand inside a control. */
 export function PinButton({name, ...pin}: Props): ReactElement {
-  const {t} = useTranslation()
+  const t = useTranslate()
   const isPinned = useIsPinned(pin)
   return (
     <IconButton

@@ -1,13 +1,13 @@
 import {useNavigation} from '@react-navigation/native'
 import {crossingsOf} from '@roadside/core/roads/crossings'
 import {useMemo, type ReactElement} from 'react'
-import {useTranslation} from 'react-i18next'
 
 import {CameraTile} from '@/components/cameras/CameraTile'
 import {CrossingCard} from '@/components/roads/CrossingCard'
 import {Grid} from '@/components/ui/Grid'
 import {Section} from '@/components/ui/Section'
 import type {Home} from '@/hooks/home/useHome'
+import {useTranslate} from '@/hooks/useTranslate'
 import type {Pin} from '@/stores/home/pins'
 
 interface Props {
@@ -20,7 +20,7 @@ export function Pinned({
   home: {events, cameras = [], position, now},
   pins,
 }: Props): ReactElement | null {
-  const {t} = useTranslation()
+  const t = useTranslate()
   const navigation = useNavigation()
   const crossings = useMemo(() => crossingsOf(events ?? []), [events])
   const pinnedOf = <Item extends {id: string}>(kind: Pin['kind'], items: Item[]): Item[] =>

@@ -1,18 +1,18 @@
 import {useNavigation} from '@react-navigation/native'
 import {sessionDoubt, type ParkingSession} from '@roadside/core/parking'
 import {useState, type ReactElement} from 'react'
-import {useTranslation} from 'react-i18next'
 
 import {EndQuestion} from '@/components/parking/EndQuestion'
 import {SessionSummary} from '@/components/parking/SessionSummary'
 import {Text} from '@/components/ui/Text'
 import {useFormat} from '@/hooks/useFormat'
+import {useTranslate} from '@/hooks/useTranslate'
 
 import {TaskCard} from './TaskCard'
 
 /** Closing it asks first, because the reminder goes with it. */
 export function RunningParking({session}: {session: ParkingSession}): ReactElement {
-  const {t} = useTranslation()
+  const t = useTranslate()
   const navigation = useNavigation()
   const [ending, setEnding] = useState(false)
   const format = useFormat()

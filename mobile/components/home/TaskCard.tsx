@@ -1,5 +1,4 @@
 import type {ReactElement, ReactNode} from 'react'
-import {useTranslation} from 'react-i18next'
 import {StyleSheet} from 'react-native'
 
 import {Button, IconButton} from '@/components/ui/Button'
@@ -7,6 +6,7 @@ import {Card} from '@/components/ui/Card'
 import type {Action} from '@/components/ui/Notice'
 import {Inline} from '@/components/ui/Stack'
 import {Touchable} from '@/components/ui/Touchable'
+import {useTranslate} from '@/hooks/useTranslate'
 import {SPACE} from '@/styles/metrics'
 import type {Tone} from '@/styles/palette'
 import {useTextScale} from '@/styles/typography'
@@ -32,7 +32,7 @@ export function TaskCard({
   onDismiss,
   testID,
 }: Props): ReactElement {
-  const {t} = useTranslation()
+  const t = useTranslate()
   const flexBasis = 120 * useTextScale()
   return (
     <Card stripe={stripe} style={styles.card} testID={testID}>

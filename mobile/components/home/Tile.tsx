@@ -1,12 +1,12 @@
 import {useNavigation} from '@react-navigation/native'
 import {memo, type ReactElement} from 'react'
-import {useTranslation} from 'react-i18next'
 import {StyleSheet} from 'react-native'
 
 import {Card} from '@/components/ui/Card'
 import {IconSquare, type IconName} from '@/components/ui/Icon'
 import {Stack} from '@/components/ui/Stack'
 import {Text} from '@/components/ui/Text'
+import {useTranslate} from '@/hooks/useTranslate'
 import {openTab} from '@/lib/navigation/navigate'
 import {isTabRoot} from '@/lib/navigation/routes'
 import {SPACE} from '@/styles/metrics'
@@ -31,7 +31,7 @@ export const Tile = memo(function Tile({
   caption,
   stacked,
 }: Props): ReactElement {
-  const {t} = useTranslation()
+  const t = useTranslate()
   const navigation = useNavigation()
   return (
     <Card

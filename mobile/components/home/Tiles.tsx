@@ -1,9 +1,9 @@
 import type {ReactElement} from 'react'
-import {useTranslation} from 'react-i18next'
 
 import {Grid} from '@/components/ui/Grid'
 import type {Home} from '@/hooks/home/useHome'
 import {useIsCramped} from '@/hooks/useIsCramped'
+import {useTranslate} from '@/hooks/useTranslate'
 import {useTextScale} from '@/styles/typography'
 
 import {Tile, type TileScreen} from './Tile'
@@ -26,7 +26,7 @@ const NEXT_STEP = {
 } as const
 
 export function Tiles({home}: {home: Home}): ReactElement {
-  const {t} = useTranslation()
+  const t = useTranslate()
   const isCramped = useIsCramped()
   // With much larger text the grid has one column, and so room again.
   const stacked = useTextScale() < 1.3 && isCramped

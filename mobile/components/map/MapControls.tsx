@@ -1,8 +1,8 @@
 import type {ReactElement} from 'react'
-import {useTranslation} from 'react-i18next'
 
 import {IconButton} from '@/components/ui/Button'
 import {Stack} from '@/components/ui/Stack'
+import {useTranslate} from '@/hooks/useTranslate'
 import {CORNER, SPACE} from '@/styles/metrics'
 import {themedStyles} from '@/styles/theme'
 
@@ -12,7 +12,7 @@ interface Props {
 }
 
 export function MapControls({onZoom, onReset}: Props): ReactElement {
-  const {t} = useTranslation()
+  const t = useTranslate()
   const styles = useStyles()
   return (
     <Stack gap="sm" style={styles.controls}>

@@ -1,16 +1,16 @@
 import {SKETCH_PREFIX} from '@roadside/core/contract/roads'
 import type {ReactElement} from 'react'
-import {useTranslation} from 'react-i18next'
 
 import {Text} from '@/components/ui/Text'
 import {useKnownCopy} from '@/hooks/useKnownCopy'
+import {useTranslate} from '@/hooks/useTranslate'
 import {ROADS} from '@/lib/api/resources'
 import {CORNER, SPACE} from '@/styles/metrics'
 import {themedStyles} from '@/styles/theme'
 
 /** At the right, because Google signs its own map at the left. */
 export function MapCredit({isOutline}: {isOutline: boolean}): ReactElement {
-  const {t} = useTranslation()
+  const t = useTranslate()
   const isSketch = useKnownCopy(ROADS)?.some(({id}) => id.startsWith(SKETCH_PREFIX))
   return (
     <Text ink="soft" variant="caption" maxFontSizeMultiplier={1} style={useStyles().credit}>

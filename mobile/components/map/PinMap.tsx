@@ -1,9 +1,9 @@
 import type {Position} from '@roadside/core/position'
 import {createElement, memo, startTransition, useMemo, useState, type ReactElement} from 'react'
-import {useTranslation} from 'react-i18next'
 import {View, type LayoutChangeEvent} from 'react-native'
 
 import {Afterwards} from '@/components/ui/Afterwards'
+import {useTranslate} from '@/hooks/useTranslate'
 
 import {boundsOf, zoomed, type Size} from './viewport'
 import {clusterPins} from './clusters'
@@ -58,7 +58,7 @@ function MeasuredMap<Item extends Pin>({
   request,
   size,
 }: Props<Item> & {size: Size}): ReactElement {
-  const {t} = useTranslation()
+  const t = useTranslate()
   const googleMap = useGoogleMap()
   const {targetZoom, margin} = googleMap ? GOOGLE : OUTLINE
   const {viewport, move, show} = useViewport(size, {target, request}, targetZoom)

@@ -1,10 +1,10 @@
 import {formatTimeLeft, reminderTime, shownUntil, type ParkingSession} from '@roadside/core/parking'
 import type {ReactElement} from 'react'
-import {useTranslation} from 'react-i18next'
 
 import {Badge} from '@/components/ui/Badge'
 import {Text} from '@/components/ui/Text'
 import {useNow} from '@/hooks/useNow'
+import {useTranslate} from '@/hooks/useTranslate'
 
 function TimeLeft({endsAt, urgentFrom}: {endsAt: number; urgentFrom: number}): ReactElement {
   const now = useNow(1000)
@@ -22,7 +22,7 @@ function TimeLeft({endsAt, urgentFrom}: {endsAt: number; urgentFrom: number}): R
 
 /** The time left, redrawn alone. A day ticket has no known end, and is only named. */
 export function Countdown({session}: {session: ParkingSession}): ReactElement {
-  const {t} = useTranslation()
+  const t = useTranslate()
   const urgentFrom = reminderTime(session)
   if (urgentFrom === null) return <Badge label={t('parking.dayTicket')} tone="brand" />
   return <TimeLeft endsAt={shownUntil(session)} urgentFrom={urgentFrom} />

@@ -1,8 +1,8 @@
 import type {ParkingSession} from '@roadside/core/parking'
 import type {ReactElement} from 'react'
-import {useTranslation} from 'react-i18next'
 
 import {Confirm} from '@/components/ui/Confirm'
+import {useTranslate} from '@/hooks/useTranslate'
 import {endParking} from '@/stores/parking/sessions'
 
 interface Props {
@@ -11,7 +11,7 @@ interface Props {
 }
 
 export function EndQuestion({session: {id, plate}, onCancel}: Props): ReactElement {
-  const {t} = useTranslation()
+  const t = useTranslate()
   return (
     <Confirm
       title={t('parking.endTitle', {plate})}

@@ -1,11 +1,11 @@
 import {useNavigation} from '@react-navigation/native'
 import type {ReactElement} from 'react'
-import {useTranslation} from 'react-i18next'
 
 import {Row, RowList} from '@/components/ui/Row'
+import {useTranslate} from '@/hooks/useTranslate'
 
 export function HistoryRow(): ReactElement {
-  const {t} = useTranslation()
+  const t = useTranslate()
   const navigation = useNavigation()
   return (
     <RowList>

@@ -1,7 +1,6 @@
 import type {ParkingZone} from '@roadside/core/contract/parkingZones'
 import {isPaidUp, type ParkingSession} from '@roadside/core/parking'
 import type {ReactElement} from 'react'
-import {useTranslation} from 'react-i18next'
 
 import {Button} from '@/components/ui/Button'
 import {Card} from '@/components/ui/Card'
@@ -10,6 +9,7 @@ import {Grid} from '@/components/ui/Grid'
 import {Text} from '@/components/ui/Text'
 import {usePayableZone} from '@/hooks/parking/useZone'
 import {useFormat} from '@/hooks/useFormat'
+import {useTranslate} from '@/hooks/useTranslate'
 import {resumeParking} from '@/stores/parking/sessions'
 import {zoneTitle} from '@/stores/parking/zones'
 import {SPACE} from '@/styles/metrics'
@@ -25,7 +25,7 @@ interface Props {
 
 /** What a fine is checked against: the plate, the number that was texted, and every time. */
 export function PastSession({session, now, onPayAgain}: Props): ReactElement {
-  const {t} = useTranslation()
+  const t = useTranslate()
   const format = useFormat()
   const {id, plate, zone, endsAt, endSetAt, messages} = session
   const payable = usePayableZone(zone)

@@ -1,11 +1,11 @@
 import type {ParkingZone} from '@roadside/core/contract/parkingZones'
 import type {ComponentProps, ReactElement} from 'react'
-import {useTranslation} from 'react-i18next'
 
 import {Button} from '@/components/ui/Button'
 import {Inline, Stack} from '@/components/ui/Stack'
 import {Text} from '@/components/ui/Text'
 import {useParkingOffer} from '@/hooks/parking/useParkingOffer'
+import {useTranslate} from '@/hooks/useTranslate'
 import {zoneTitle} from '@/stores/parking/zones'
 import {SPACE} from '@/styles/metrics'
 
@@ -18,7 +18,7 @@ interface Props {
 }
 
 function Offer({zone, plate, onPay}: Props & {zone: ParkingZone}): ReactElement {
-  const {t} = useTranslation()
+  const t = useTranslate()
   const {price, isPriceKnown, period, warning, extended} = useParkingOffer(zone, plate)
   return (
     <>
@@ -53,7 +53,7 @@ const PayButton = (props: ComponentProps<typeof Button>): ReactElement => (
 
 /** Plate, zone, price and end stand together above Pay, as soon as there is a zone. */
 export function PayBar({zone, ...props}: Props): ReactElement {
-  const {t} = useTranslation()
+  const t = useTranslate()
   if (zone) return <Offer zone={zone} {...props} />
   return <PayButton label={t('parking.pay')} onPress={props.onPay} />
 }

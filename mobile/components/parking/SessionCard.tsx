@@ -1,7 +1,6 @@
 import type {ParkingZone} from '@roadside/core/contract/parkingZones'
 import {sessionDoubt, type ParkingSession} from '@roadside/core/parking'
 import {useState, type ReactElement} from 'react'
-import {useTranslation} from 'react-i18next'
 
 import {Button} from '@/components/ui/Button'
 import {Card} from '@/components/ui/Card'
@@ -12,6 +11,7 @@ import {Text} from '@/components/ui/Text'
 import {useParkingOffer} from '@/hooks/parking/useParkingOffer'
 import {useListedZone} from '@/hooks/parking/useZone'
 import {useFormat} from '@/hooks/useFormat'
+import {useTranslate} from '@/hooks/useTranslate'
 
 import {DemoNumberNote} from './DemoNumberNote'
 import {EndQuestion} from './EndQuestion'
@@ -25,7 +25,7 @@ interface Props {
 }
 
 export function SessionCard({session, onExtend}: Props): ReactElement {
-  const {t} = useTranslation()
+  const t = useTranslate()
   const format = useFormat()
   const [ending, setEnding] = useState(false)
   const {id, plate, endsAt, endSetAt} = session

@@ -1,18 +1,18 @@
 import {MINUTE_MS} from '@roadside/core/calendar'
 import {reminderTime, type ParkingSession} from '@roadside/core/parking'
 import type {ReactElement} from 'react'
-import {useTranslation} from 'react-i18next'
 
 import {ReminderObstacle} from '@/components/reminders/ReminderObstacle'
 import {Fact} from '@/components/ui/Fact'
 import {useFormat} from '@/hooks/useFormat'
 import {useNow} from '@/hooks/useNow'
+import {useTranslate} from '@/hooks/useTranslate'
 import {useReminders} from '@/stores/reminders/reminders'
 import {reminderId} from '@/stores/reminders/wanted'
 
 /** Names a minute only when the system will keep it. */
 export function SessionReminder({session}: {session: ParkingSession}): ReactElement | null {
-  const {t} = useTranslation()
+  const t = useTranslate()
   const format = useFormat()
   const {access, pending} = useReminders()
   const now = useNow(MINUTE_MS)

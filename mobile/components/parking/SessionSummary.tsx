@@ -1,11 +1,11 @@
 import type {ParkingSession} from '@roadside/core/parking'
 import type {ReactElement} from 'react'
-import {useTranslation} from 'react-i18next'
 
 import {Inline, Stack} from '@/components/ui/Stack'
 import {Text} from '@/components/ui/Text'
 import {useListedZone} from '@/hooks/parking/useZone'
 import {useFormat} from '@/hooks/useFormat'
+import {useTranslate} from '@/hooks/useTranslate'
 import {zoneTitle} from '@/stores/parking/zones'
 import {useTextScale} from '@/styles/typography'
 
@@ -13,7 +13,7 @@ import {Countdown} from './Countdown'
 
 /** Zone, plate, end and countdown: the inside of a session's card, on Home and on Parking. */
 export function SessionSummary({session}: {session: ParkingSession}): ReactElement {
-  const {t} = useTranslation()
+  const t = useTranslate()
   const format = useFormat()
   const {plate, startedAt, endsAt, endSetAt} = session
   const zone = useListedZone(session.zone)

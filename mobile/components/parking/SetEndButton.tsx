@@ -1,11 +1,11 @@
 import {useNavigation} from '@react-navigation/native'
 import type {ReactElement} from 'react'
-import {useTranslation} from 'react-i18next'
 
 import {Button} from '@/components/ui/Button'
+import {useTranslate} from '@/hooks/useTranslate'
 
 export function SetEndButton({id}: {id: string}): ReactElement {
-  const {t} = useTranslation()
+  const t = useTranslate()
   const navigation = useNavigation()
   return (
     <Button

@@ -1,10 +1,10 @@
 import type {ParkingZone} from '@roadside/core/contract/parkingZones'
 import {formatMinutes} from '@roadside/core/format'
 import type {ReactElement} from 'react'
-import {useTranslation} from 'react-i18next'
 
 import {Chip} from '@/components/ui/Chip'
 import {useFormat} from '@/hooks/useFormat'
+import {useTranslate} from '@/hooks/useTranslate'
 
 import {ZoneSwatch} from './ZoneSwatch'
 
@@ -16,7 +16,7 @@ interface Props {
 
 /** A zone to choose, with what is known of its price and limit. */
 export function ZoneChip({zone, ...chip}: Props): ReactElement {
-  const {t} = useTranslation()
+  const t = useTranslate()
   const format = useFormat()
   const {pricePerSms, nextPricePerSms, maxHours, unlimited, shortNumber} = zone
   const prices = [

@@ -2,15 +2,15 @@ import type {ParkingZone} from '@roadside/core/contract/parkingZones'
 import {formatMinutes} from '@roadside/core/format'
 import {minutesPerSms} from '@roadside/core/parking'
 import type {ReactElement} from 'react'
-import {useTranslation} from 'react-i18next'
 
 import {Card} from '@/components/ui/Card'
 import {Fact} from '@/components/ui/Fact'
 import {Text} from '@/components/ui/Text'
 import {useFormat} from '@/hooks/useFormat'
+import {useTranslate} from '@/hooks/useTranslate'
 
 export function ZoneFacts({zone}: {zone: ParkingZone}): ReactElement {
-  const {t} = useTranslation()
+  const t = useTranslate()
   const format = useFormat()
   const unknown = t('parking.unknown')
   const isDayTicket = zone.ticket === 'day'

@@ -1,6 +1,5 @@
 import {reminderChoiceSchema} from '@roadside/core/contract/reminders'
 import type {ReactElement} from 'react'
-import {useTranslation} from 'react-i18next'
 
 import {Button} from '@/components/ui/Button'
 import {Checkbox} from '@/components/ui/Checkbox'
@@ -9,13 +8,14 @@ import {Loaded} from '@/components/ui/Loaded'
 import {Notice} from '@/components/ui/Notice'
 import {useResource} from '@/hooks/useResource'
 import {useSingleMutation} from '@/hooks/useSingleMutation'
+import {useTranslate} from '@/hooks/useTranslate'
 import {command} from '@/lib/api/client'
 import {refreshResource} from '@/lib/api/resource'
 
 const MY_CHOICE = {path: '/me/reminders', schema: reminderChoiceSchema, personal: true}
 
 export function MailChoice({email}: {email: string}): ReactElement {
-  const {t} = useTranslation()
+  const t = useTranslate()
   const choice = useResource(MY_CHOICE)
   const change = useSingleMutation({
     async mutationFn(byMail: boolean) {
@@ -42,7 +42,7 @@ export function MailChoice({email}: {email: string}): ReactElement {
 
 /** For the mail's link. It takes a tap, because mail programs open links by themselves. */
 export function StopMail({token}: {token: string}): ReactElement {
-  const {t} = useTranslation()
+  const t = useTranslate()
   const stop = useSingleMutation({
     mutationFn: () => command('/reminders/stop', {method: 'POST', body: {token}}),
   })

@@ -1,12 +1,12 @@
 import type {Passage} from '@roadside/core/roads/crossings'
 import type {Lane} from '@roadside/core/roads/waits'
 import type {ReactElement} from 'react'
-import {useTranslation} from 'react-i18next'
 import {View, type FlexStyle} from 'react-native'
 
 import {Badge} from '@/components/ui/Badge'
 import {Inline} from '@/components/ui/Stack'
 import {Text} from '@/components/ui/Text'
+import {useTranslate} from '@/hooks/useTranslate'
 import {useTextScale} from '@/styles/typography'
 
 import {WaitFigure} from './WaitFigure'
@@ -24,7 +24,7 @@ interface Props {
 
 /** One direction with its waits for cars and for trucks, or the word that it is closed. */
 export function BorderWaits({passage: {direction, event}, isClosed, now}: Props): ReactElement {
-  const {t} = useTranslation()
+  const t = useTranslate()
   const scale = useTextScale()
   const column = (width: number): FlexStyle => ({
     flexBasis: width * scale,

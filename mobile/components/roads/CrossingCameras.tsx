@@ -2,10 +2,10 @@ import {useNavigation} from '@react-navigation/native'
 import type {Camera} from '@roadside/core/contract/cameras'
 import {camerasAt, type Crossing} from '@roadside/core/roads/crossings'
 import type {ReactElement} from 'react'
-import {useTranslation} from 'react-i18next'
 
 import {Button} from '@/components/ui/Button'
 import {Inline} from '@/components/ui/Stack'
+import {useTranslate} from '@/hooks/useTranslate'
 import {SPACE} from '@/styles/metrics'
 
 interface Props {
@@ -14,7 +14,7 @@ interface Props {
 }
 
 export function CrossingCameras({crossing, cameras = []}: Props): ReactElement | null {
-  const {t} = useTranslation()
+  const t = useTranslate()
   const navigation = useNavigation()
   const here = camerasAt(crossing, cameras)
   if (here.length === 0) return null

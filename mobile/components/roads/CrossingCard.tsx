@@ -2,7 +2,6 @@ import type {Camera} from '@roadside/core/contract/cameras'
 import {distanceKm, type Position} from '@roadside/core/position'
 import type {Crossing} from '@roadside/core/roads/crossings'
 import {memo, type ReactElement} from 'react'
-import {useTranslation} from 'react-i18next'
 import {StyleSheet, View} from 'react-native'
 
 import {PinButton} from '@/components/home/PinButton'
@@ -10,6 +9,7 @@ import {Card} from '@/components/ui/Card'
 import {Text} from '@/components/ui/Text'
 import {Touchable} from '@/components/ui/Touchable'
 import {useRoadWords} from '@/hooks/roads/useRoadWords'
+import {useTranslate} from '@/hooks/useTranslate'
 import {SPACE, TOUCH_TARGET} from '@/styles/metrics'
 
 import {CrossingCameras} from './CrossingCameras'
@@ -36,7 +36,7 @@ export const CrossingCard = memo(function CrossingCard({
   onOpen,
   testID = 'event-card',
 }: Props): ReactElement {
-  const {t} = useTranslation()
+  const t = useTranslate()
   const words = useRoadWords()
   const {id, title, country, passages} = crossing
   const details = [

@@ -1,11 +1,11 @@
 import type {RoadEvent} from '@roadside/core/contract/roadEvents'
 import {hasStarted} from '@roadside/core/validity'
 import type {ReactElement} from 'react'
-import {useTranslation} from 'react-i18next'
 
 import {Badge} from '@/components/ui/Badge'
 import {Inline} from '@/components/ui/Stack'
 import {useRoadWords} from '@/hooks/roads/useRoadWords'
+import {useTranslate} from '@/hooks/useTranslate'
 
 interface Props {
   event: RoadEvent
@@ -15,7 +15,7 @@ interface Props {
 
 /** Whether the way is closed, and when the event starts or ends. */
 export function EventBadges({event, now, isClosed}: Props): ReactElement | null {
-  const {t} = useTranslation()
+  const t = useTranslate()
   const validity = useRoadWords().validity(event, now)
   const isInForce = hasStarted(event, now)
   if (!validity && !isClosed) return null

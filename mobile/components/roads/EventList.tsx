@@ -3,7 +3,6 @@ import type {RoadEventKind} from '@roadside/core/contract/roadEvents'
 import {orderEvents} from '@roadside/core/roadEvents'
 import {groupOf, groupsOf, type Listing} from '@roadside/core/roads/listings'
 import {memo, useMemo, useState, type ReactElement} from 'react'
-import {useTranslation} from 'react-i18next'
 
 import {Chip} from '@/components/ui/Chip'
 import {List} from '@/components/ui/List'
@@ -13,6 +12,7 @@ import {SampleNotice} from '@/components/ui/SampleNotice'
 import {Inline, Stack} from '@/components/ui/Stack'
 import {Text} from '@/components/ui/Text'
 import {useMovingPosition} from '@/hooks/roads/useMovingPosition'
+import {useTranslate} from '@/hooks/useTranslate'
 import {SPACE} from '@/styles/metrics'
 
 import {EVENT_KINDS} from './eventKinds'
@@ -29,7 +29,7 @@ interface Props {
 
 /** One kind's cards: nearest first when location is allowed, and by name otherwise. */
 export const EventList = memo(function EventList({listings, kind, ...card}: Props): ReactElement {
-  const {t} = useTranslation()
+  const t = useTranslate()
   const {position: from, search, ask, openSettings} = useMovingPosition()
   const ofKind = useMemo(() => listings.filter((each) => each.kind === kind), [listings, kind])
   const groups = useMemo(() => groupsOf(ofKind), [ofKind])

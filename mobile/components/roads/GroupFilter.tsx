@@ -1,10 +1,10 @@
 import {NEIGHBOURS} from '@roadside/core/contract/roadEvents'
 import {useState, type ReactElement} from 'react'
-import {useTranslation} from 'react-i18next'
 
 import {Chip} from '@/components/ui/Chip'
 import {Sheet} from '@/components/ui/Sheet'
 import {Inline} from '@/components/ui/Stack'
+import {useTranslate} from '@/hooks/useTranslate'
 
 interface Props {
   by: 'country' | 'road'
@@ -16,7 +16,7 @@ interface Props {
 
 /** Narrows a list to one country or one road. A sheet holds the choices, so none is off the edge. */
 export function GroupFilter({by, groups, chosen, onChoose}: Props): ReactElement {
-  const {t} = useTranslation()
+  const t = useTranslate()
   const [isOpen, setOpen] = useState(false)
   const title = t(`roads.${by}`)
   function nameOf(group: string | null): string {

@@ -1,11 +1,11 @@
 import type {RoadEventKind} from '@roadside/core/contract/roadEvents'
 import type {ReactElement} from 'react'
-import {useTranslation} from 'react-i18next'
 import {View} from 'react-native'
 
 import {Icon} from '@/components/ui/Icon'
 import {Text} from '@/components/ui/Text'
 import {Touchable} from '@/components/ui/Touchable'
+import {useTranslate} from '@/hooks/useTranslate'
 import {SPACE} from '@/styles/metrics'
 import {themedStyles} from '@/styles/theme'
 import {useTextScale} from '@/styles/typography'
@@ -24,7 +24,7 @@ const LARGEST_TEXT = 1.5
 
 /** All five kinds at once: each is as wide as its longest word, and large text takes two rows. */
 export function KindStrip({role, chosen, onPress}: Props): ReactElement {
-  const {t} = useTranslation()
+  const t = useTranslate()
   const styles = useStyles()
   const scale = Math.min(useTextScale(), LARGEST_TEXT)
   return (

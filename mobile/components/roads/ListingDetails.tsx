@@ -3,7 +3,6 @@ import {isClosure} from '@roadside/core/roadEvents'
 import type {Crossing} from '@roadside/core/roads/crossings'
 import type {Listing} from '@roadside/core/roads/listings'
 import type {ReactElement, ReactNode} from 'react'
-import {useTranslation} from 'react-i18next'
 import {View} from 'react-native'
 
 import {PinButton} from '@/components/home/PinButton'
@@ -16,6 +15,7 @@ import {Inline, Stack} from '@/components/ui/Stack'
 import {Text} from '@/components/ui/Text'
 import {useFormat} from '@/hooks/useFormat'
 import {useResource} from '@/hooks/useResource'
+import {useTranslate} from '@/hooks/useTranslate'
 import {CAMERAS} from '@/lib/api/resources'
 
 import {CrossingCameras} from './CrossingCameras'
@@ -24,7 +24,7 @@ import {EVENT_KINDS} from './eventKinds'
 import {Passages} from './Passages'
 
 function EventDetails({event, now}: {event: RoadEvent; now: number}): ReactElement {
-  const {t} = useTranslation()
+  const t = useTranslate()
   const format = useFormat()
   const {description, kind, road, validFrom, validTo, updatedAt} = event
   return (
@@ -46,7 +46,7 @@ function EventDetails({event, now}: {event: RoadEvent; now: number}): ReactEleme
 }
 
 function CrossingDetails({crossing, now}: {crossing: Crossing; now: number}): ReactElement {
-  const {t} = useTranslation()
+  const t = useTranslate()
   const format = useFormat()
   const cameras = useResource(CAMERAS).data
   const {id, title, country, passages} = crossing
@@ -80,7 +80,7 @@ interface Props {
 }
 
 function ListingDetails({listing: {crossing, event}, hasEnded, now, action}: Props): ReactElement {
-  const {t} = useTranslation()
+  const t = useTranslate()
   if (hasEnded) return <Notice text={t('roads.gone')} testID="event-ended" />
   return (
     <>

@@ -1,9 +1,9 @@
 import {orderEvents} from '@roadside/core/roadEvents'
 import type {Listing} from '@roadside/core/roads/listings'
 import {useState, type ReactElement} from 'react'
-import {useTranslation} from 'react-i18next'
 
 import {Button} from '@/components/ui/Button'
+import {useTranslate} from '@/hooks/useTranslate'
 
 import {ListingCard} from './ListingCard'
 
@@ -17,7 +17,7 @@ const PAGE = 10
 
 /** What shares one spot on the map, at every zoom. */
 export function SpotList({listings, ...card}: Props): ReactElement {
-  const {t} = useTranslation()
+  const t = useTranslate()
   const [limit, setLimit] = useState(PAGE)
   return (
     <>

@@ -2,11 +2,11 @@ import type {RoadEvent} from '@roadside/core/contract/roadEvents'
 import {isClosure} from '@roadside/core/roadEvents'
 import {waitOf, type Lane} from '@roadside/core/roads/waits'
 import type {ReactElement} from 'react'
-import {useTranslation} from 'react-i18next'
 import {View} from 'react-native'
 
 import {Text} from '@/components/ui/Text'
 import {useRoadWords} from '@/hooks/roads/useRoadWords'
+import {useTranslate} from '@/hooks/useTranslate'
 
 interface Props {
   event: RoadEvent
@@ -16,7 +16,7 @@ interface Props {
 
 /** One wait over its age. An old one loses its weight and colour, and says that it is old. */
 export function WaitFigure({event, lane, now}: Props): ReactElement {
-  const {t} = useTranslation()
+  const t = useTranslate()
   const words = useRoadWords()
   const wait = waitOf(event, lane, now)
   if (!wait) {

@@ -1,11 +1,11 @@
 import {useState, type ReactElement} from 'react'
-import {useTranslation} from 'react-i18next'
 
 import {Button, IconButton} from '@/components/ui/Button'
 import {Card} from '@/components/ui/Card'
 import {Fact} from '@/components/ui/Fact'
 import {Inline} from '@/components/ui/Stack'
 import {Text} from '@/components/ui/Text'
+import {useTranslate} from '@/hooks/useTranslate'
 import {copyText} from '@/lib/device/share'
 import {SPACE} from '@/styles/metrics'
 
@@ -22,7 +22,7 @@ interface Props {
 }
 
 export function SendByHand({reason, number, text, onSent, onClose}: Props): ReactElement {
-  const {t} = useTranslation()
+  const t = useTranslate()
   const [copied, setCopied] = useState<string | null>(null)
   const copy = async (): Promise<void> => setCopied((await copyText(text)) ? text : null)
   return (

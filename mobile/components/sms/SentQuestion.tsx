@@ -1,11 +1,11 @@
 import type {ReactElement} from 'react'
-import {useTranslation} from 'react-i18next'
 
 import {Button} from '@/components/ui/Button'
 import {Card} from '@/components/ui/Card'
 import {Grid} from '@/components/ui/Grid'
 import {Stack} from '@/components/ui/Stack'
 import {Text} from '@/components/ui/Text'
+import {useTranslate} from '@/hooks/useTranslate'
 import {SPACE} from '@/styles/metrics'
 
 interface Props {
@@ -16,7 +16,7 @@ interface Props {
 
 /** A card and never a dialog: an old question must not stand between a driver and Send. */
 export function SentQuestion({about, onAnswer}: Props): ReactElement {
-  const {t} = useTranslation()
+  const t = useTranslate()
   return (
     <Card stripe="caution" testID="sms-question" style={{paddingVertical: SPACE.md}}>
       <Stack gap="none" role="alert">

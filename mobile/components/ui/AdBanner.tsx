@@ -2,11 +2,11 @@ import {useIsFocused, useRoute} from '@react-navigation/native'
 import {HOUR_MS, MINUTE_MS} from '@roadside/core/calendar'
 import {isInForce} from '@roadside/core/validity'
 import type {ReactElement} from 'react'
-import {useTranslation} from 'react-i18next'
 import {View} from 'react-native'
 
 import {useNow} from '@/hooks/useNow'
 import {useResource} from '@/hooks/useResource'
+import {useTranslate} from '@/hooks/useTranslate'
 import {ADS} from '@/lib/api/resources'
 import {openLink} from '@/lib/device/link'
 import {SCREENS_WITH_ADS} from '@/lib/navigation/routes'
@@ -19,7 +19,7 @@ import {Text} from './Text'
 import {Touchable} from './Touchable'
 
 function RunningAd(): ReactElement | null {
-  const {t} = useTranslation()
+  const t = useTranslate()
   const styles = useStyles()
   const now = useNow(MINUTE_MS)
   const isInView = useIsFocused()

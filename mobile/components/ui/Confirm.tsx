@@ -1,7 +1,7 @@
 import type {ReactElement, ReactNode} from 'react'
-import {useTranslation} from 'react-i18next'
 import {Modal, ScrollView} from 'react-native'
 
+import {useTranslate} from '@/hooks/useTranslate'
 import {COLUMN_WIDTH, SPACE} from '@/styles/metrics'
 import type {Tone} from '@/styles/palette'
 import {themedStyles} from '@/styles/theme'
@@ -31,7 +31,7 @@ export function Confirm({
   onCancel,
   children,
 }: Props): ReactElement {
-  const {t} = useTranslation()
+  const t = useTranslate()
   const styles = useStyles()
   return (
     <Modal transparent statusBarTranslucent aria-label={title} onRequestClose={onCancel}>

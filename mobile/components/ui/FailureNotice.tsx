@@ -1,8 +1,8 @@
 import {onlineManager} from '@tanstack/react-query'
 import type {ReactElement} from 'react'
-import {useTranslation} from 'react-i18next'
 
 import {useFailureText} from '@/hooks/useFailureText'
+import {useTranslate} from '@/hooks/useTranslate'
 import {ApiFailure} from '@/lib/api/client'
 import {OutcomeUnknown} from '@/lib/api/lateAnswer'
 
@@ -10,7 +10,7 @@ import {Notice} from './Notice'
 
 /** Why a step that needs the server did not happen. */
 export function FailureNotice({failure}: {failure: Error | null}): ReactElement | null {
-  const {t} = useTranslation()
+  const t = useTranslate()
   const failureText = useFailureText()
   if (!failure) return null
   const offline =

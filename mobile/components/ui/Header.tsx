@@ -1,8 +1,8 @@
 import {useNavigation, useRoute} from '@react-navigation/native'
 import {memo, type ReactElement, type ReactNode} from 'react'
-import {useTranslation} from 'react-i18next'
 import {useSafeAreaInsets} from 'react-native-safe-area-context'
 
+import {useTranslate} from '@/hooks/useTranslate'
 import {isTabRoot} from '@/lib/navigation/routes'
 import {SPACE} from '@/styles/metrics'
 import {themedStyles} from '@/styles/theme'
@@ -19,7 +19,7 @@ interface Props {
 }
 
 export const Header = memo(function Header({title, accessory, onClose}: Props): ReactElement {
-  const {t} = useTranslation()
+  const t = useTranslate()
   const styles = useStyles()
   const navigation = useNavigation()
   const isRoot = isTabRoot(useRoute().name)

@@ -1,8 +1,8 @@
 import type {ReactElement, ReactNode} from 'react'
-import {useTranslation} from 'react-i18next'
 
 import {useFailureText} from '@/hooks/useFailureText'
 import type {ResourceState} from '@/hooks/useResource'
+import {useTranslate} from '@/hooks/useTranslate'
 
 import {Button} from './Button'
 import {Outcome} from './Outcome'
@@ -16,7 +16,7 @@ interface Props<Data> {
 
 /** Server data in each of its states: loading, failed with Retry, stale with its time, or fresh. */
 export function Loaded<Data>({resource, children}: Props<Data>): ReactElement {
-  const {t} = useTranslation()
+  const t = useTranslate()
   const failureText = useFailureText()
   const {data, failure, refresh} = resource
   if (data !== undefined) {

@@ -1,13 +1,14 @@
 import {useNavigation} from '@react-navigation/native'
 import type {ReactElement} from 'react'
-import {useTranslation} from 'react-i18next'
+
+import {useTranslate} from '@/hooks/useTranslate'
 
 import {Button} from './Button'
 import {Outcome} from './Outcome'
 
 /** For an address whose item is gone. */
 export function NotFound(): ReactElement {
-  const {t} = useTranslation()
+  const t = useTranslate()
   const navigation = useNavigation()
   return (
     <Outcome icon="magnify" tone="neutral" title={t('common.notFound')}>

@@ -1,8 +1,8 @@
 import {useRoute, type RouteProp} from '@react-navigation/native'
 import {useState, type ReactElement, type ReactNode, type Ref} from 'react'
-import {useTranslation} from 'react-i18next'
 import {KeyboardAvoidingView, RefreshControl, ScrollView, View} from 'react-native'
 
+import {useTranslate} from '@/hooks/useTranslate'
 import type {Routes} from '@/lib/navigation/routes'
 import {useSaveFailed} from '@/lib/storage/records'
 import {SPACE} from '@/styles/metrics'
@@ -37,7 +37,7 @@ export function Screen({
   onPull,
   children,
 }: Props): ReactElement {
-  const {t} = useTranslation()
+  const t = useTranslate()
   const styles = useStyles()
   const route = useRoute<RouteProp<Routes>>()
   const saveFailed = useSaveFailed()

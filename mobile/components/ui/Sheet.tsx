@@ -1,6 +1,5 @@
 import {useIsFocused} from '@react-navigation/native'
 import {useEffect, useState, type ReactElement, type ReactNode} from 'react'
-import {useTranslation} from 'react-i18next'
 import {
   Animated,
   Modal,
@@ -18,6 +17,7 @@ import {
 } from 'react-native-gesture-handler'
 import {useSafeAreaInsets} from 'react-native-safe-area-context'
 
+import {useTranslate} from '@/hooks/useTranslate'
 import {COLUMN_WIDTH, CORNER, SPACE} from '@/styles/metrics'
 import {themedStyles} from '@/styles/theme'
 import {useTextScale} from '@/styles/typography'
@@ -63,7 +63,7 @@ export function Sheet(props: Props): ReactElement | null {
 }
 
 function Panel({title, leading, onClose, children, testID}: Props): ReactElement {
-  const {t} = useTranslation()
+  const t = useTranslate()
   const styles = useStyles()
   const isTextLarge = useTextScale() > 1.5
   const paddingBottom = useSafeAreaInsets().bottom + SPACE.lg

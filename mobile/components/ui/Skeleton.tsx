@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react'
-import {useTranslation} from 'react-i18next'
 import {View} from 'react-native'
 
+import {useTranslate} from '@/hooks/useTranslate'
 import {CORNER} from '@/styles/metrics'
 import {usePalette} from '@/styles/theme'
 
@@ -13,7 +13,7 @@ interface Props {
 }
 
 export function Skeleton({count = 4, height = 72}: Props): ReactElement {
-  const {t} = useTranslation()
+  const t = useTranslate()
   const block = {height, borderRadius: CORNER.card, backgroundColor: usePalette().well}
   return (
     <Stack role="progressbar" aria-label={t('common.loading')} accessible>

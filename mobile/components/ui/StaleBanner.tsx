@@ -1,9 +1,9 @@
 import type {ReactElement} from 'react'
-import {useTranslation} from 'react-i18next'
 
 import {useFailureText} from '@/hooks/useFailureText'
 import {useFormat} from '@/hooks/useFormat'
 import type {ResourceState} from '@/hooks/useResource'
+import {useTranslate} from '@/hooks/useTranslate'
 
 import {Notice} from './Notice'
 
@@ -13,7 +13,7 @@ interface Props {
 
 /** Says why the copy on screen is not fresh, and how old it is. Nothing while all is well. */
 export function StaleBanner({resource}: Props): ReactElement | null {
-  const {t} = useTranslation()
+  const t = useTranslate()
   const format = useFormat()
   const failureText = useFailureText()
   const {failure, updatedAt, refresh} = resource

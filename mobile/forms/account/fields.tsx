@@ -1,12 +1,12 @@
 import {DISPLAY_NAME_MAX_LENGTH, PASSWORD_MIN_LENGTH} from '@roadside/core/contract/account'
 import {useState, type ReactElement} from 'react'
 import type {FieldValues, Path} from 'react-hook-form'
-import {useTranslation} from 'react-i18next'
 import type {TextInputProps} from 'react-native'
 
 import {IconButton} from '@/components/ui/Button'
 import {FormTextField} from '@/forms/FormTextField'
 import type {ServerForm} from '@/forms/useServerForm'
+import {useTranslate} from '@/hooks/useTranslate'
 
 interface Props<Values extends FieldValues> {
   form: ServerForm<Values>
@@ -25,7 +25,7 @@ function returnKey<Values extends FieldValues>({form, next}: Props<Values>): Tex
 }
 
 export function NameField<Values extends FieldValues>(props: Props<Values>): ReactElement {
-  const {t} = useTranslation()
+  const t = useTranslate()
   return (
     <FormTextField
       control={props.form.control}
@@ -43,7 +43,7 @@ export function NameField<Values extends FieldValues>(props: Props<Values>): Rea
 export function EmailField<Values extends FieldValues>(
   props: Props<Values> & {label?: string}
 ): ReactElement {
-  const {t} = useTranslation()
+  const t = useTranslate()
   return (
     <FormTextField
       control={props.form.control}
@@ -70,7 +70,7 @@ interface PasswordProps<Values extends FieldValues> extends Props<Values> {
 export function PasswordField<Values extends FieldValues>(
   props: PasswordProps<Values>
 ): ReactElement {
-  const {t} = useTranslation()
+  const t = useTranslate()
   const [visible, setVisible] = useState(false)
   const {form, name, label, isNew} = props
   return (

@@ -12,7 +12,6 @@ import {
   type Ref,
 } from 'react'
 import {useWatch} from 'react-hook-form'
-import {useTranslation} from 'react-i18next'
 
 import {Button, IconButton} from '@/components/ui/Button'
 import {Card} from '@/components/ui/Card'
@@ -20,6 +19,7 @@ import {Chip} from '@/components/ui/Chip'
 import {Field} from '@/components/ui/Field'
 import {Grid} from '@/components/ui/Grid'
 import {Inline} from '@/components/ui/Stack'
+import {useTranslate} from '@/hooks/useTranslate'
 import {useUser} from '@/stores/account/session'
 import {saveVehicle, useVehicles} from '@/stores/vehicles/vehicles'
 import {CORNER} from '@/styles/metrics'
@@ -55,7 +55,7 @@ function saveIfValid(input: VehicleInput): void {
 
 /** What is typed counts at once: a driver in a hurry presses the screen's own button, not Save. */
 function NewPlate({ref, plate, onChange, lenient = false, onDone}: NewPlateProps): ReactElement {
-  const {t} = useTranslation()
+  const t = useTranslate()
   const form = useVehicleForm(onDone)
   const [before] = useState(plate)
   const [text, foreign = false] = useWatch({control: form.control, name: ['plate', 'foreign']})
@@ -107,7 +107,7 @@ export const PlatePicker = memo(function PlatePicker({
   lenient,
   error,
 }: Props): ReactElement {
-  const {t} = useTranslation()
+  const t = useTranslate()
   const styles = useStyles()
   const [adding, setAdding] = useState(false)
   useFocusEffect(useCallback(() => () => setAdding(false), []))

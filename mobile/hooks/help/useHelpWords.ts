@@ -5,8 +5,8 @@ import {inLanguage} from '@roadside/core/language'
 import {whereaboutsOf} from '@roadside/core/places/whereabouts'
 import type {Position} from '@roadside/core/position'
 import {useMemo} from 'react'
-import {useTranslation} from 'react-i18next'
 
+import {useTranslate} from '@/hooks/useTranslate'
 import {useLanguageStore} from '@/stores/settings/language'
 
 export interface HelpWords {
@@ -20,7 +20,7 @@ export interface HelpWords {
 }
 
 export function useHelpWords(): HelpWords {
-  const {t} = useTranslation()
+  const t = useTranslate()
   const worded = (age: Age, key: 'location.stale' | 'location.staleThen'): string =>
     age.unit === 'unknown'
       ? t('location.ageUnknown')
@@ -40,7 +40,7 @@ export function useHelpWords(): HelpWords {
 
 /** "4 km north-east of Jagodina", or null where no place is near. */
 export function useWhereabouts(position: Position | null): string | null {
-  const {t} = useTranslation()
+  const t = useTranslate()
   const language = useLanguageStore()
   const found = useMemo(() => position && whereaboutsOf(position), [position])
   if (!found) return null

@@ -1,10 +1,10 @@
 import {MINUTE_MS} from '@roadside/core/calendar'
 import type {ParkingZone} from '@roadside/core/contract/parkingZones'
 import {quoteParking, type ParkingQuote} from '@roadside/core/parking'
-import {useTranslation} from 'react-i18next'
 
 import {useFormat} from '@/hooks/useFormat'
 import {useNow} from '@/hooks/useNow'
+import {useTranslate} from '@/hooks/useTranslate'
 import {useParkingSessions} from '@/stores/parking/sessions'
 
 export interface ParkingOffer extends Pick<ParkingQuote, 'extended'> {
@@ -18,7 +18,7 @@ export interface ParkingOffer extends Pick<ParkingQuote, 'extended'> {
 
 /** What the next SMS for this car in this zone would cost and buy, in words. */
 export function useParkingOffer(zone: ParkingZone, plate: string | null): ParkingOffer {
-  const {t} = useTranslation()
+  const t = useTranslate()
   const format = useFormat()
   const {extended, dayTicket, endsAt, price, overMaximum, doubt} = quoteParking(
     useParkingSessions(),

@@ -2,8 +2,8 @@ import {DAY_MS, HOUR_MS, MINUTE_MS} from '@roadside/core/calendar'
 import {formatMinutes, formatNumber} from '@roadside/core/format'
 import {endOf, hasStarted, startOf, type Validity} from '@roadside/core/validity'
 import {useMemo} from 'react'
-import {useTranslation} from 'react-i18next'
 
+import {useTranslate} from '@/hooks/useTranslate'
 import {phoneMoment} from '@/lib/phoneTime'
 import {useLanguageStore} from '@/stores/settings/language'
 
@@ -19,7 +19,7 @@ export interface RoadWords {
 }
 
 export function useRoadWords(): RoadWords {
-  const {t} = useTranslation()
+  const t = useTranslate()
   const language = useLanguageStore()
   return useMemo(
     () => ({

@@ -1,9 +1,9 @@
 import {INSURANCE_CATEGORIES} from '@roadside/core/contract/insuranceProducts'
 import type {ReactElement} from 'react'
-import {useTranslation} from 'react-i18next'
 import {ScrollView, StyleSheet} from 'react-native'
 
 import {Chip} from '@/components/ui/Chip'
+import {useTranslate} from '@/hooks/useTranslate'
 import {SPACE} from '@/styles/metrics'
 
 export type Filter = (typeof INSURANCE_CATEGORIES)[number] | 'all'
@@ -15,7 +15,7 @@ interface Props {
 }
 
 export function CategoryFilter({chosen, onChoose}: Props): ReactElement {
-  const {t} = useTranslation()
+  const t = useTranslate()
   return (
     <ScrollView
       horizontal

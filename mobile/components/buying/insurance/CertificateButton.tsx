@@ -1,17 +1,17 @@
 import type {Policy} from '@roadside/core/contract/policies'
 import type {ReactElement} from 'react'
-import {useTranslation} from 'react-i18next'
 
 import {Button, IconButton} from '@/components/ui/Button'
 import {FailureNotice} from '@/components/ui/FailureNotice'
 import {Inline} from '@/components/ui/Stack'
 import {useSingleMutation} from '@/hooks/useSingleMutation'
+import {useTranslate} from '@/hooks/useTranslate'
 import {pdfFiles} from '@/lib/device/pdf'
 import type {ShowPdf} from '@/lib/device/types'
 import {showCertificate} from '@/stores/buying/certificate'
 
 export function CertificateButton({policy}: {policy: Policy}): ReactElement {
-  const {t} = useTranslation()
+  const t = useTranslate()
   const {open, share} = pdfFiles
   const {mutate, isPending, error} = useSingleMutation({
     mutationFn: (show: ShowPdf) => showCertificate(policy, show),

@@ -1,19 +1,19 @@
 import {claimContacts, dialable} from '@roadside/core/companies'
 import type {Policy} from '@roadside/core/contract/policies'
 import {useState, type ReactElement} from 'react'
-import {useTranslation} from 'react-i18next'
 
 import {Notice} from '@/components/ui/Notice'
 import {Row, RowList} from '@/components/ui/Row'
 import {useCompanies} from '@/hooks/buying/useCompanies'
 import {useFormat} from '@/hooks/useFormat'
+import {useTranslate} from '@/hooks/useTranslate'
 import {dial} from '@/lib/device/dialer'
 import {openLink} from '@/lib/device/link'
 import {useConfig} from '@/stores/settings/config'
 
 /** Calls and a written claim. With no contacts on the phone, the operations center takes the call. */
 export function ClaimContacts({policy}: {policy: Policy}): ReactElement {
-  const {t} = useTranslation()
+  const t = useTranslate()
   const format = useFormat()
   const {center} = useConfig()
   const [opened, setOpened] = useState(true)

@@ -1,7 +1,6 @@
 import {compareCoverage, lowestPrice} from '@roadside/core/comparison'
 import type {InsuranceProduct} from '@roadside/core/contract/insuranceProducts'
 import type {ReactElement, ReactNode} from 'react'
-import {useTranslation} from 'react-i18next'
 import {ScrollView} from 'react-native'
 
 import {useScreenfulFirst} from '@/components/ui/Afterwards'
@@ -10,6 +9,7 @@ import {Section} from '@/components/ui/Section'
 import {Inline, Stack} from '@/components/ui/Stack'
 import {Text} from '@/components/ui/Text'
 import {useFormat} from '@/hooks/useFormat'
+import {useTranslate} from '@/hooks/useTranslate'
 import {CORNER, SPACE} from '@/styles/metrics'
 import {themedStyles} from '@/styles/theme'
 import type {TextVariant} from '@/styles/typography'
@@ -40,7 +40,7 @@ interface Props {
 
 /** The products' names stay in place while the rows scroll under them. */
 export function Comparison({products, banner, children}: Props): ReactElement {
-  const {t} = useTranslation()
+  const t = useTranslate()
   const styles = useStyles()
   const format = useFormat()
   const rows = compareCoverage(products)

@@ -1,10 +1,10 @@
 import type {InsuranceProduct} from '@roadside/core/contract/insuranceProducts'
 import type {ReactElement} from 'react'
-import {useTranslation} from 'react-i18next'
 
 import {Bullet} from '@/components/ui/Bullet'
 import {Card} from '@/components/ui/Card'
 import {Section} from '@/components/ui/Section'
+import {useTranslate} from '@/hooks/useTranslate'
 
 interface Props {
   /** A product, or the policy that was sold from one. */
@@ -12,7 +12,7 @@ interface Props {
 }
 
 export function Cover({of: {coverage, exclusions}}: Props): ReactElement {
-  const {t} = useTranslation()
+  const t = useTranslate()
   return (
     <>
       <Section title={t('insurance.coverage')}>

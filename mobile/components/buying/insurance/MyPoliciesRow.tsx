@@ -1,16 +1,16 @@
 import {useNavigation} from '@react-navigation/native'
 import {validPolicies} from '@roadside/core/policy'
 import type {ReactElement} from 'react'
-import {useTranslation} from 'react-i18next'
 
 import {Badge} from '@/components/ui/Badge'
 import {Row, RowList} from '@/components/ui/Row'
 import {useResource} from '@/hooks/useResource'
 import {useToday} from '@/hooks/useToday'
+import {useTranslate} from '@/hooks/useTranslate'
 import {MY_POLICIES} from '@/lib/api/resources'
 
 export function MyPoliciesRow(): ReactElement {
-  const {t} = useTranslation()
+  const t = useTranslate()
   const navigation = useNavigation()
   const policies = useResource(MY_POLICIES).data ?? []
   const count = validPolicies(policies, useToday()).length

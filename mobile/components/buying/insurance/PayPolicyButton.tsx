@@ -1,8 +1,8 @@
 import type {Policy} from '@roadside/core/contract/policies'
 import type {ReactElement} from 'react'
-import {useTranslation} from 'react-i18next'
 
 import {PayButton} from '@/components/buying/payment/PayButton'
+import {useTranslate} from '@/hooks/useTranslate'
 import {unpaidPolicyOrder} from '@/stores/buying/orders'
 
 interface Props {
@@ -12,7 +12,7 @@ interface Props {
 
 /** The next step for an unpaid policy. */
 export function PayPolicyButton({policy, compact}: Props): ReactElement {
-  const {t} = useTranslation()
+  const t = useTranslate()
   const {status, paymentId} = policy
   return (
     <PayButton

@@ -2,7 +2,6 @@ import type {Policy} from '@roadside/core/contract/policies'
 import type {Day} from '@roadside/core/calendar'
 import {policyStanding, type PolicyStanding} from '@roadside/core/policy'
 import type {ReactElement, ReactNode} from 'react'
-import {useTranslation} from 'react-i18next'
 import {View} from 'react-native'
 
 import {Badge} from '@/components/ui/Badge'
@@ -12,6 +11,7 @@ import {Inline} from '@/components/ui/Stack'
 import {Text} from '@/components/ui/Text'
 import {Touchable} from '@/components/ui/Touchable'
 import {useFormat} from '@/hooks/useFormat'
+import {useTranslate} from '@/hooks/useTranslate'
 import {SPACE} from '@/styles/metrics'
 import type {Tone} from '@/styles/palette'
 import {useTextScale} from '@/styles/typography'
@@ -37,7 +37,7 @@ interface Props {
 }
 
 export function PolicySummary({policy, today, detailed, onOpen, children}: Props): ReactElement {
-  const {t} = useTranslation()
+  const t = useTranslate()
   const format = useFormat()
   const standing = policyStanding(policy, today)
   const Facts = onOpen ? Touchable : View

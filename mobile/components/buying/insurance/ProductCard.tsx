@@ -2,7 +2,6 @@ import {useNavigation} from '@react-navigation/native'
 import {lowestPrice} from '@roadside/core/comparison'
 import type {InsuranceProduct} from '@roadside/core/contract/insuranceProducts'
 import type {ReactElement} from 'react'
-import {useTranslation} from 'react-i18next'
 import {View} from 'react-native'
 
 import {Card} from '@/components/ui/Card'
@@ -12,6 +11,7 @@ import {Inline, Stack} from '@/components/ui/Stack'
 import {Text} from '@/components/ui/Text'
 import {Touchable} from '@/components/ui/Touchable'
 import {useFormat} from '@/hooks/useFormat'
+import {useTranslate} from '@/hooks/useTranslate'
 import {SPACE} from '@/styles/metrics'
 import {themedStyles} from '@/styles/theme'
 import {useTextScale} from '@/styles/typography'
@@ -25,7 +25,7 @@ interface Props {
 }
 
 export function ProductCard({product, compared, onCompare}: Props): ReactElement {
-  const {t} = useTranslation()
+  const t = useTranslate()
   const styles = useStyles()
   const navigation = useNavigation()
   const {id, name, summary} = product

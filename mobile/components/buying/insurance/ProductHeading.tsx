@@ -1,15 +1,15 @@
 import type {InsuranceProduct} from '@roadside/core/contract/insuranceProducts'
 import type {ReactElement} from 'react'
-import {useTranslation} from 'react-i18next'
 
 import {IconSquare} from '@/components/ui/Icon'
 import {Inline, Stack} from '@/components/ui/Stack'
 import {Text} from '@/components/ui/Text'
+import {useTranslate} from '@/hooks/useTranslate'
 
 import {categoryLook, durationKey, kindOf} from './categories'
 
 export function ProductHeading({product}: {product: InsuranceProduct}): ReactElement {
-  const {t} = useTranslation()
+  const t = useTranslate()
   const {name, category} = product
   return (
     <Inline gap="md">

@@ -1,11 +1,11 @@
 import {useState, type ReactElement} from 'react'
-import {useTranslation} from 'react-i18next'
 
 import {Card} from '@/components/ui/Card'
 import {Icon} from '@/components/ui/Icon'
 import {Inline} from '@/components/ui/Stack'
 import {Text} from '@/components/ui/Text'
 import {Touchable} from '@/components/ui/Touchable'
+import {useTranslate} from '@/hooks/useTranslate'
 import {SPACE} from '@/styles/metrics'
 
 interface Props {
@@ -16,7 +16,7 @@ interface Props {
 
 /** The terms, folded until asked for. */
 export function Terms({terms, withdrawalDays}: Props): ReactElement {
-  const {t} = useTranslation()
+  const t = useTranslate()
   const [open, setOpen] = useState(false)
   return (
     <Card style={{paddingVertical: 0, gap: 0}}>

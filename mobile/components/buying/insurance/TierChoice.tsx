@@ -1,10 +1,10 @@
 import type {ReactElement} from 'react'
-import {useTranslation} from 'react-i18next'
 
 import {Chip} from '@/components/ui/Chip'
 import {Field} from '@/components/ui/Field'
 import {Grid} from '@/components/ui/Grid'
 import {useFormat} from '@/hooks/useFormat'
+import {useTranslate} from '@/hooks/useTranslate'
 import {SPACE} from '@/styles/metrics'
 
 interface Props {
@@ -19,7 +19,7 @@ interface Props {
 const CHIP = {minHeight: 60, paddingHorizontal: SPACE.xs}
 
 export function TierChoice({label, tiers, chosen, onChoose, hint}: Props): ReactElement {
-  const {t} = useTranslation()
+  const t = useTranslate()
   const format = useFormat()
   return (
     <Field label={`${label ?? t('insurance.tier')} (RSD)`} hint={hint}>

@@ -1,17 +1,17 @@
 import type {Period} from '@roadside/core/policyPeriod'
 import type {ReactElement, ReactNode} from 'react'
-import {useTranslation} from 'react-i18next'
 
 import {Icon} from '@/components/ui/Icon'
 import {Inline, Stack} from '@/components/ui/Stack'
 import {Text} from '@/components/ui/Text'
 import {useFormat} from '@/hooks/useFormat'
+import {useTranslate} from '@/hooks/useTranslate'
 import {CORNER, SPACE} from '@/styles/metrics'
 import {usePalette} from '@/styles/theme'
 
 /** Around the policies of people who travel on the same days. */
 export function TripGroup({trip, children}: {trip: Period; children: ReactNode}): ReactElement {
-  const {t} = useTranslation()
+  const t = useTranslate()
   const backgroundColor = usePalette().note.tint
   return (
     <Stack

@@ -2,7 +2,6 @@ import {useNavigation} from '@react-navigation/native'
 import type {Day} from '@roadside/core/calendar'
 import type {Policy} from '@roadside/core/contract/policies'
 import {useState, type ReactElement} from 'react'
-import {useTranslation} from 'react-i18next'
 
 import {SaleFailure} from '@/components/buying/payment/SaleFailure'
 import {Button} from '@/components/ui/Button'
@@ -13,11 +12,12 @@ import {Text} from '@/components/ui/Text'
 import {useCompanies} from '@/hooks/buying/useCompanies'
 import {useFormat} from '@/hooks/useFormat'
 import {useSingleMutation} from '@/hooks/useSingleMutation'
+import {useTranslate} from '@/hooks/useTranslate'
 import {command} from '@/lib/api/client'
 import {refreshPurchases} from '@/stores/buying/refresh'
 
 function WhomToAsk({policy}: {policy: Policy}): ReactElement {
-  const {t} = useTranslation()
+  const t = useTranslate()
   const [company] = useCompanies('insurance', policy)
   const contact = company
     ? [company.name, company.supportPhone, company.supportEmail].filter(Boolean).join(', ')
@@ -27,7 +27,7 @@ function WhomToAsk({policy}: {policy: Policy}): ReactElement {
 
 /** For a paid policy: the way to cancel it with a refund, or whom to ask once that has passed. */
 export function Withdrawal({policy, today}: {policy: Policy; today: Day}): ReactElement | null {
-  const {t} = useTranslation()
+  const t = useTranslate()
   const format = useFormat()
   const navigation = useNavigation()
   const [asking, setAsking] = useState(false)

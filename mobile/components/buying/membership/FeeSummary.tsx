@@ -1,6 +1,5 @@
 import type {PaymentStage} from '@roadside/core/payment'
 import type {ReactElement} from 'react'
-import {useTranslation} from 'react-i18next'
 
 import {Card} from '@/components/ui/Card'
 import {Fact} from '@/components/ui/Fact'
@@ -8,6 +7,7 @@ import {Text} from '@/components/ui/Text'
 import {useTierName} from '@/hooks/buying/useTierName'
 import {useFormat} from '@/hooks/useFormat'
 import {useResource} from '@/hooks/useResource'
+import {useTranslate} from '@/hooks/useTranslate'
 import {MY_MEMBERSHIP} from '@/lib/api/resources'
 
 import {TierPeriods} from './TierPeriods'
@@ -20,7 +20,7 @@ interface Props {
 
 /** What a membership payment is for and, once captured, what it bought. */
 export function FeeSummary({tier, paymentId, stage}: Props): ReactElement {
-  const {t} = useTranslation()
+  const t = useTranslate()
   const format = useFormat()
   const tierName = useTierName()
   const membership = useResource(MY_MEMBERSHIP).data

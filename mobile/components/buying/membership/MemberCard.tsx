@@ -7,7 +7,6 @@ import {
 } from '@roadside/core/contract/membership'
 import type {MembershipStanding} from '@roadside/core/membership'
 import type {ReactElement} from 'react'
-import {useTranslation} from 'react-i18next'
 import {View} from 'react-native'
 import QRCode from 'react-native-qrcode-svg'
 
@@ -17,6 +16,7 @@ import {Text} from '@/components/ui/Text'
 import {useTierName} from '@/hooks/buying/useTierName'
 import {useFormat} from '@/hooks/useFormat'
 import {useResource} from '@/hooks/useResource'
+import {useTranslate} from '@/hooks/useTranslate'
 import {COMPANIES} from '@/lib/api/resources'
 import {CORNER, SPACE} from '@/styles/metrics'
 import {PALETTES} from '@/styles/palette'
@@ -33,7 +33,7 @@ interface Props {
 }
 
 export function MemberCard({membership, standing, running}: Props): ReactElement {
-  const {t} = useTranslation()
+  const t = useTranslate()
   const styles = useStyles()
   const format = useFormat()
   const {holderName, memberNumber, status} = membership

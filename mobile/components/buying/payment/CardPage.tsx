@@ -1,13 +1,13 @@
 import {usePreventRemove} from '@react-navigation/native'
 import {paymentReturnPath} from '@roadside/core/payment'
 import {useState, type ReactElement} from 'react'
-import {useTranslation} from 'react-i18next'
 import {ActivityIndicator, StyleSheet} from 'react-native'
 
 import {Button} from '@/components/ui/Button'
 import {Notice} from '@/components/ui/Notice'
 import {Outcome} from '@/components/ui/Outcome'
 import {Screen} from '@/components/ui/Screen'
+import {useTranslate} from '@/hooks/useTranslate'
 import {openLink} from '@/lib/device/link'
 import type {CardPageProps} from '@/lib/device/types'
 import {WebPage} from '@/lib/device/WebPage'
@@ -22,7 +22,7 @@ function appLink(url: string): string {
 
 /** The bank's page in a web view. */
 export function CardPage({checkout, onLeave}: CardPageProps): ReactElement {
-  const {t} = useTranslation()
+  const t = useTranslate()
   const [uri, setUri] = useState(checkout.redirectUrl)
   const [trouble, setTrouble] = useState<'page' | 'bankApp' | null>(null)
   usePreventRemove(true, onLeave)

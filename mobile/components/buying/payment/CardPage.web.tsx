@@ -1,9 +1,9 @@
 import {paymentReturnPath} from '@roadside/core/payment'
 import {useEffect, type ReactElement} from 'react'
-import {useTranslation} from 'react-i18next'
 
 import {Screen} from '@/components/ui/Screen'
 import {Skeleton} from '@/components/ui/Skeleton'
+import {useTranslate} from '@/hooks/useTranslate'
 import {leaveForBank} from '@/lib/device/bankHistory.web'
 import type {CardPageProps} from '@/lib/device/types'
 
@@ -12,7 +12,7 @@ export function CardPage({
   checkout: {paymentId, redirectUrl},
   onLeave,
 }: CardPageProps): ReactElement {
-  const {t} = useTranslation()
+  const t = useTranslate()
   useEffect(() => leaveForBank(paymentReturnPath(paymentId), redirectUrl), [paymentId, redirectUrl])
   useEffect(() => {
     // Back may bring this page out of the back-forward cache, just as it was left.

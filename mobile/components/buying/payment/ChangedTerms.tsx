@@ -1,18 +1,18 @@
 import type {ShownCover} from '@roadside/core/contract/insuranceProducts'
 import {coverChanges} from '@roadside/core/coverChanges'
 import type {ReactElement} from 'react'
-import {useTranslation} from 'react-i18next'
 
 import {Terms} from '@/components/buying/insurance/Terms'
 import {Stack} from '@/components/ui/Stack'
 import {Text} from '@/components/ui/Text'
+import {useTranslate} from '@/hooks/useTranslate'
 
 /** What differs between the terms that the buyer saw and those on sale, and then the whole text. */
 export function ChangedTerms({
   seen,
   offered,
 }: Record<'seen' | 'offered', ShownCover>): ReactElement {
-  const {t} = useTranslation()
+  const t = useTranslate()
   const changes = coverChanges(seen, offered)
   return (
     <Stack testID="terms-changes">

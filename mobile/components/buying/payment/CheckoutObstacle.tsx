@@ -1,13 +1,13 @@
 import {dayField} from '@roadside/core/contract/fields'
 import {latestStart, startRefusal} from '@roadside/core/policyPeriod'
 import {useState, type ReactElement} from 'react'
-import {useTranslation} from 'react-i18next'
 
 import {DateField} from '@/components/date/DateField'
 import {Confirm} from '@/components/ui/Confirm'
 import type {Obstacle} from '@/hooks/buying/useCheckout'
 import {useServerToday} from '@/hooks/buying/useServerToday'
 import {useFormat} from '@/hooks/useFormat'
+import {useTranslate} from '@/hooks/useTranslate'
 import {saleProblemOf} from '@/stores/buying/problems'
 
 import {ChangedTerms} from './ChangedTerms'
@@ -16,7 +16,7 @@ import {SaleFailure} from './SaleFailure'
 type Answers = Pick<Obstacle, 'onAgree' | 'onDismiss'>
 
 function NewDateQuestion({onAgree, onDismiss}: Answers): ReactElement {
-  const {t} = useTranslation()
+  const t = useTranslate()
   const today = useServerToday()
   const [chosen, setStartDate] = useState<string>()
   const startDate = chosen ?? today
@@ -46,7 +46,7 @@ function NewDateQuestion({onAgree, onDismiss}: Answers): ReactElement {
 
 /** A question where the buyer's answer lets the order go on, and otherwise the reason it cannot. */
 export function CheckoutObstacle({failure, seen, onAgree, onDismiss}: Obstacle): ReactElement {
-  const {t} = useTranslation()
+  const t = useTranslate()
   const format = useFormat()
   const problem = saleProblemOf(failure)
 

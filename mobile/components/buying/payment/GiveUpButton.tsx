@@ -1,9 +1,9 @@
 import {useState, type ReactElement} from 'react'
-import {useTranslation} from 'react-i18next'
 
 import {Button} from '@/components/ui/Button'
 import {Confirm} from '@/components/ui/Confirm'
 import {useSingleMutation} from '@/hooks/useSingleMutation'
+import {useTranslate} from '@/hooks/useTranslate'
 import {command} from '@/lib/api/client'
 import {refreshPurchases} from '@/stores/buying/refresh'
 
@@ -16,7 +16,7 @@ interface Props {
 }
 
 export function GiveUpButton({path, onDone}: Props): ReactElement {
-  const {t} = useTranslation()
+  const t = useTranslate()
   const [asking, setAsking] = useState(false)
   async function giveUp(): Promise<void> {
     // Awaited, or Retry would show for a moment beside a policy that is already cancelled.

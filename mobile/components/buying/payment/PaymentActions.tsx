@@ -6,13 +6,13 @@ import type {PaymentStage} from '@roadside/core/payment'
 import {isUnpaid} from '@roadside/core/policy'
 import {coversTrip} from '@roadside/core/policyPeriod'
 import type {ReactElement} from 'react'
-import {useTranslation} from 'react-i18next'
 
 import {Button} from '@/components/ui/Button'
 import {Text} from '@/components/ui/Text'
 import {useNextYear} from '@/hooks/buying/useNextYear'
 import {useFormat} from '@/hooks/useFormat'
 import {useResource} from '@/hooks/useResource'
+import {useTranslate} from '@/hooks/useTranslate'
 import {MY_MEMBERSHIP, MY_PAYMENTS} from '@/lib/api/resources'
 import {membershipOrder, unpaidPolicyOrder, type Order} from '@/stores/buying/orders'
 
@@ -41,7 +41,7 @@ function useUnpaidOrder({stage, payment, policy}: Props): Order | null {
 
 export function PaymentActions(props: Props): ReactElement {
   const {stage, payment, policy, onGivenUp} = props
-  const {t} = useTranslation()
+  const t = useTranslate()
   const navigation = useNavigation()
   const format = useFormat()
   const order = useUnpaidOrder(props)

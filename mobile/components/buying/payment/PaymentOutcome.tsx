@@ -2,12 +2,12 @@ import {isKnown} from '@roadside/core/contract/fields'
 import {PAYMENT_FAILURES, type Payment, type PaymentFailure} from '@roadside/core/contract/payments'
 import type {PaymentStage} from '@roadside/core/payment'
 import type {ReactElement} from 'react'
-import {useTranslation} from 'react-i18next'
 import {ActivityIndicator, View} from 'react-native'
 
 import type {IconName} from '@/components/ui/Icon'
 import {Outcome} from '@/components/ui/Outcome'
 import {useFormat} from '@/hooks/useFormat'
+import {useTranslate} from '@/hooks/useTranslate'
 import type {Tone} from '@/styles/palette'
 import {usePalette} from '@/styles/theme'
 
@@ -40,7 +40,7 @@ interface Props {
 
 /** What happened, and whether the card was charged. */
 export function PaymentOutcome({stage, payment}: Props): ReactElement {
-  const {t} = useTranslation()
+  const t = useTranslate()
   const format = useFormat()
   const spinner = usePalette().brand.text
   const ending = endingOf({stage, payment})

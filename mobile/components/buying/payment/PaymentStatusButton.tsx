@@ -1,8 +1,8 @@
 import type {ReactElement} from 'react'
-import {useTranslation} from 'react-i18next'
 
 import {Button} from '@/components/ui/Button'
 import {useShowPayment} from '@/hooks/buying/useShowPayment'
+import {useTranslate} from '@/hooks/useTranslate'
 
 interface Props {
   paymentId: string
@@ -11,7 +11,7 @@ interface Props {
 }
 
 export function PaymentStatusButton({paymentId, ...button}: Props): ReactElement {
-  const {t} = useTranslation()
+  const t = useTranslate()
   const showPayment = useShowPayment()
   return (
     <Button

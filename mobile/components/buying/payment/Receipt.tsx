@@ -1,15 +1,15 @@
 import type {Payment} from '@roadside/core/contract/payments'
 import {transactionTime} from '@roadside/core/payment'
 import type {ReactElement} from 'react'
-import {useTranslation} from 'react-i18next'
 
 import {Card} from '@/components/ui/Card'
 import {Fact} from '@/components/ui/Fact'
 import {useFormat} from '@/hooks/useFormat'
+import {useTranslate} from '@/hooks/useTranslate'
 
 /** What Serbian acquirers require on screen, for a failure too. */
 export function Receipt({payment}: {payment: Payment}): ReactElement {
-  const {t} = useTranslation()
+  const t = useTranslate()
   const format = useFormat()
   const {orderId, authorisationCode, refundedAt} = payment
   return (

@@ -1,15 +1,15 @@
 import type {ReactElement} from 'react'
-import {useTranslation} from 'react-i18next'
 
 import {Inline, Stack} from '@/components/ui/Stack'
 import {Text} from '@/components/ui/Text'
 import {useFormat} from '@/hooks/useFormat'
 import {useIsCramped} from '@/hooks/useIsCramped'
+import {useTranslate} from '@/hooks/useTranslate'
 import {useTextScale} from '@/styles/typography'
 
 /** The price and the time that it buys, for the footer above a button that pays. */
 export function Total({priceRsd, period}: {priceRsd: number; period: string}): ReactElement {
-  const {t} = useTranslation()
+  const t = useTranslate()
   const cramped = useIsCramped()
   // At large sizes a full footer would leave the form no room.
   const roomy = useTextScale() < 1.5

@@ -1,6 +1,5 @@
 import {emailChangeSchema} from '@roadside/core/contract/account'
 import type {ReactElement} from 'react'
-import {useTranslation} from 'react-i18next'
 
 import {Finished} from '@/components/account/Finished'
 import {Screen} from '@/components/ui/Screen'
@@ -8,12 +7,13 @@ import {Text} from '@/components/ui/Text'
 import {EmailField, PasswordField} from '@/forms/account/fields'
 import {SubmitButton} from '@/forms/SubmitButton'
 import {useServerForm} from '@/forms/useServerForm'
+import {useTranslate} from '@/hooks/useTranslate'
 import {changeEmail} from '@/stores/account/credentials'
 
 const BLANK = {email: '', currentPassword: ''}
 
 export function ChangeEmailForm({current}: {current: string}): ReactElement {
-  const {t} = useTranslation()
+  const t = useTranslate()
   const form = useServerForm(emailChangeSchema, BLANK, changeEmail)
   if (form.accepted) {
     const text = t('account.confirmationSent', {email: form.accepted.email})

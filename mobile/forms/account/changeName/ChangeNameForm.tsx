@@ -1,18 +1,18 @@
 import {useIsFocused, useNavigation} from '@react-navigation/native'
 import type {User} from '@roadside/core/contract/account'
 import {useEffect, type ReactElement} from 'react'
-import {useTranslation} from 'react-i18next'
 
 import {Screen} from '@/components/ui/Screen'
 import {NameField} from '@/forms/account/fields'
 import {SubmitButton} from '@/forms/SubmitButton'
 import {useServerForm} from '@/forms/useServerForm'
+import {useTranslate} from '@/hooks/useTranslate'
 import {changeName} from '@/stores/account/actions'
 
 import {changeNameSchema} from './schema'
 
 export function ChangeNameForm({user: {displayName}}: {user: User}): ReactElement {
-  const {t} = useTranslation()
+  const t = useTranslate()
   const navigation = useNavigation()
   const form = useServerForm(changeNameSchema, {displayName}, changeName)
   const finished = useIsFocused() && form.accepted !== undefined

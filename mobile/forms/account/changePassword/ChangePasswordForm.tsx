@@ -1,6 +1,5 @@
 import {passwordChangeSchema, type User} from '@roadside/core/contract/account'
 import type {ReactElement} from 'react'
-import {useTranslation} from 'react-i18next'
 
 import {Finished} from '@/components/account/Finished'
 import {SignInFirst} from '@/components/account/SignInFirst'
@@ -9,6 +8,7 @@ import {Text} from '@/components/ui/Text'
 import {PasswordField} from '@/forms/account/fields'
 import {SubmitButton} from '@/forms/SubmitButton'
 import {useServerForm} from '@/forms/useServerForm'
+import {useTranslate} from '@/hooks/useTranslate'
 import {OutcomeUnknown} from '@/lib/api/lateAnswer'
 import {changePassword} from '@/stores/account/credentials'
 
@@ -20,7 +20,7 @@ interface Props {
 }
 
 export function ChangePasswordForm({user, isSignedIn}: Props): ReactElement {
-  const {t} = useTranslation()
+  const t = useTranslate()
   const form = useServerForm(passwordChangeSchema, BLANK, (body) => changePassword(user, body))
   if (form.accepted) return <Finished title={t('account.passwordChanged')} />
   if (!isSignedIn && !form.busy && !(form.failure instanceof OutcomeUnknown)) return <SignInFirst />

@@ -1,6 +1,5 @@
 import {resetRequestSchema} from '@roadside/core/contract/account'
 import type {ReactElement} from 'react'
-import {useTranslation} from 'react-i18next'
 
 import {Finished} from '@/components/account/Finished'
 import {Screen} from '@/components/ui/Screen'
@@ -8,10 +7,11 @@ import {Text} from '@/components/ui/Text'
 import {EmailField} from '@/forms/account/fields'
 import {SubmitButton} from '@/forms/SubmitButton'
 import {useServerForm} from '@/forms/useServerForm'
+import {useTranslate} from '@/hooks/useTranslate'
 import {askForResetLink} from '@/stores/account/actions'
 
 export function ForgotPasswordForm(): ReactElement {
-  const {t} = useTranslation()
+  const t = useTranslate()
   const form = useServerForm(resetRequestSchema, {email: ''}, askForResetLink)
   if (form.accepted) {
     const text = t('account.linkSentText', {email: form.accepted.email})

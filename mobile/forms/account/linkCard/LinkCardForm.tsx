@@ -1,6 +1,5 @@
 import {cardMailSchema, typedCardLinkSchema} from '@roadside/core/contract/memberCards'
 import type {ReactElement} from 'react'
-import {useTranslation} from 'react-i18next'
 
 import {Finished} from '@/components/account/Finished'
 import {Button} from '@/components/ui/Button'
@@ -11,10 +10,11 @@ import {FormTextField} from '@/forms/FormTextField'
 import {SubmitButton} from '@/forms/SubmitButton'
 import {useServerForm} from '@/forms/useServerForm'
 import {useSingleMutation} from '@/hooks/useSingleMutation'
+import {useTranslate} from '@/hooks/useTranslate'
 import {askForCardLink, linkCard} from '@/stores/account/confirmations'
 
 export function LinkCardForm(): ReactElement {
-  const {t} = useTranslation()
+  const t = useTranslate()
   const form = useServerForm(typedCardLinkSchema, {memberNumber: '', birthDate: ''}, linkCard)
   const mail = useSingleMutation({mutationFn: askForCardLink})
 

@@ -1,6 +1,5 @@
 import {registrationSchema} from '@roadside/core/contract/account'
 import type {ReactElement} from 'react'
-import {useTranslation} from 'react-i18next'
 
 import {PrivacyLink} from '@/components/account/PrivacyLink'
 import {UnsentWarning} from '@/components/account/UnsentWarning'
@@ -9,12 +8,13 @@ import {Text} from '@/components/ui/Text'
 import {EmailField, NameField, PasswordField} from '@/forms/account/fields'
 import {SubmitButton} from '@/forms/SubmitButton'
 import {useServerForm} from '@/forms/useServerForm'
+import {useTranslate} from '@/hooks/useTranslate'
 import {register} from '@/stores/account/actions'
 
 const BLANK = {displayName: '', email: '', password: ''}
 
 export function RegisterForm(): ReactElement {
-  const {t} = useTranslation()
+  const t = useTranslate()
   const form = useServerForm(registrationSchema, BLANK, register)
   return (
     <Screen

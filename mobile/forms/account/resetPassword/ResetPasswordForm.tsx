@@ -1,5 +1,4 @@
 import {useState, type ReactElement} from 'react'
-import {useTranslation} from 'react-i18next'
 
 import {Finished} from '@/components/account/Finished'
 import {UnsentWarning} from '@/components/account/UnsentWarning'
@@ -10,13 +9,14 @@ import {Text} from '@/components/ui/Text'
 import {PasswordField} from '@/forms/account/fields'
 import {SubmitButton} from '@/forms/SubmitButton'
 import {useServerForm} from '@/forms/useServerForm'
+import {useTranslate} from '@/hooks/useTranslate'
 import {resetPassword} from '@/stores/account/credentials'
 import {useUser} from '@/stores/account/session'
 
 import {newPasswordSchema} from './schema'
 
 export function ResetPasswordForm({token, email}: {token: string; email: string}): ReactElement {
-  const {t} = useTranslation()
+  const t = useTranslate()
   const user = useUser()
   const someoneElse = user && user.email !== email ? user : undefined
   const [signIn, setSignIn] = useState(!someoneElse)

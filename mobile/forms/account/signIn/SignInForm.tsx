@@ -1,7 +1,6 @@
 import {useNavigation} from '@react-navigation/native'
 import {passwordSignInSchema} from '@roadside/core/contract/account'
 import type {ReactElement} from 'react'
-import {useTranslation} from 'react-i18next'
 
 import {ProviderButton} from '@/components/account/ProviderButton'
 import {UnsentWarning} from '@/components/account/UnsentWarning'
@@ -11,11 +10,12 @@ import {Screen} from '@/components/ui/Screen'
 import {EmailField, PasswordField} from '@/forms/account/fields'
 import {SubmitButton} from '@/forms/SubmitButton'
 import {useServerForm} from '@/forms/useServerForm'
+import {useTranslate} from '@/hooks/useTranslate'
 import {signIn} from '@/stores/account/actions'
 import {useConfig} from '@/stores/settings/config'
 
 export function SignInForm(): ReactElement {
-  const {t} = useTranslation()
+  const t = useTranslate()
   const navigation = useNavigation()
   const form = useServerForm(passwordSignInSchema, {email: '', password: ''}, signIn)
   const {signInProvider} = useConfig()

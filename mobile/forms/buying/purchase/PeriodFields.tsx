@@ -7,10 +7,10 @@ import {
 } from '@roadside/core/policyPeriod'
 import type {ReactElement} from 'react'
 import {useController, type Control} from 'react-hook-form'
-import {useTranslation} from 'react-i18next'
 
 import {DateField} from '@/components/date/DateField'
 import {Grid} from '@/components/ui/Grid'
+import {useTranslate} from '@/hooks/useTranslate'
 
 import {isDay, type PurchaseValues} from './schema'
 
@@ -22,7 +22,7 @@ interface Props {
 }
 
 export function PeriodFields({control, today, refusal}: Props): ReactElement {
-  const {t} = useTranslation()
+  const t = useTranslate()
   const start = useController({control, name: 'startDate', rules: {deps: 'endDate'}})
   const end = useController({control, name: 'endDate'})
   const [startDate, endDate] = [start.field.value, end.field.value]

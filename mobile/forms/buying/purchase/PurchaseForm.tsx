@@ -5,7 +5,6 @@ import {needsVehicle} from '@roadside/core/policy'
 import {periodRefusal, policyPeriod} from '@roadside/core/policyPeriod'
 import {useRef, useState, type ReactElement} from 'react'
 import {Controller, useWatch} from 'react-hook-form'
-import {useTranslation} from 'react-i18next'
 import {Keyboard, type ScrollView} from 'react-native'
 
 import {ReceiptAddress} from '@/components/account/ReceiptAddress'
@@ -26,6 +25,7 @@ import {PlatePicker, type PlatePickerHandle} from '@/forms/vehicles/PlatePicker'
 import {useCheckout} from '@/hooks/buying/useCheckout'
 import {useServerToday} from '@/hooks/buying/useServerToday'
 import {useFormat} from '@/hooks/useFormat'
+import {useTranslate} from '@/hooks/useTranslate'
 import {useUser} from '@/stores/account/session'
 import {newPolicyOrder, type Draft} from '@/stores/buying/orders'
 
@@ -36,7 +36,7 @@ import {usePurchaseForm, type Prefill} from './usePurchaseForm'
 import {useShownProduct} from './useShownProduct'
 
 export function PurchaseForm(prefill: Prefill): ReactElement {
-  const {t} = useTranslation()
+  const t = useTranslate()
   const format = useFormat()
   const navigation = useNavigation()
   const user = useUser()

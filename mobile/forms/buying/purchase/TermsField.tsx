@@ -1,13 +1,13 @@
 import type {InsuranceProduct} from '@roadside/core/contract/insuranceProducts'
 import type {ReactElement} from 'react'
 import {useController, type Control} from 'react-hook-form'
-import {useTranslation} from 'react-i18next'
 
 import {Terms} from '@/components/buying/insurance/Terms'
 import {Checkbox} from '@/components/ui/Checkbox'
 import {Stack} from '@/components/ui/Stack'
 import {Text} from '@/components/ui/Text'
 import {useRefusalText} from '@/hooks/useRefusalText'
+import {useTranslate} from '@/hooks/useTranslate'
 
 import type {PurchaseValues} from './schema'
 
@@ -17,7 +17,7 @@ interface Props {
 }
 
 export function TermsField({control, product}: Props): ReactElement {
-  const {t} = useTranslation()
+  const t = useTranslate()
   const refusalText = useRefusalText()
   const {field, fieldState} = useController({control, name: 'termsAccepted'})
   const error = fieldState.error?.message

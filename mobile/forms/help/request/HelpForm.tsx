@@ -1,6 +1,5 @@
 import {isStillWaiting} from '@roadside/core/help/request'
 import {useCallback, useRef, useState, type ReactElement} from 'react'
-import {useTranslation} from 'react-i18next'
 import {Keyboard, type ScrollView} from 'react-native'
 
 import {CallNotice} from '@/components/help/CallNotice'
@@ -17,6 +16,7 @@ import {Screen} from '@/components/ui/Screen'
 import {Stack} from '@/components/ui/Stack'
 import {Text} from '@/components/ui/Text'
 import type {PlatePickerHandle} from '@/forms/vehicles/PlatePicker'
+import {useTranslate} from '@/hooks/useTranslate'
 import {helpSms, isInForm} from '@/stores/help/draft'
 import {useConfig} from '@/stores/settings/config'
 
@@ -30,7 +30,7 @@ interface Props {
 
 /** The position, Send and Call. They work from the stored draft, and so need not wait for its fields. */
 export function HelpForm({headerAccessory, onSent}: Props): ReactElement {
-  const {t} = useTranslation()
+  const t = useTranslate()
   const {demo, center: numbers} = useConfig()
   const help = useHelpForm()
   const {details, message, known, location, territory, center} = help

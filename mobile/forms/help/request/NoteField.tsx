@@ -1,12 +1,12 @@
 import {NOTE_MAX_LENGTH} from '@roadside/core/contract/helpRequests'
 import {memo, type ReactElement} from 'react'
 import {useController, type UseFormReturn} from 'react-hook-form'
-import {useTranslation} from 'react-i18next'
 
 import {Unsendable} from '@/components/sms/Unsendable'
 import {Chip} from '@/components/ui/Chip'
 import {Inline, Stack} from '@/components/ui/Stack'
 import {TextField} from '@/components/ui/TextField'
+import {useTranslate} from '@/hooks/useTranslate'
 import {SPACE} from '@/styles/metrics'
 
 import type {HelpValues} from './schema'
@@ -25,7 +25,7 @@ interface Props {
 }
 
 const CauseChips = memo(function CauseChips({form}: Props): ReactElement {
-  const {t} = useTranslation()
+  const t = useTranslate()
   return (
     <Inline wrap gap="xs">
       {COMMON_CAUSES.map((cause) => (
@@ -49,7 +49,7 @@ export const NoteField = memo(function NoteField({
   form,
   room,
 }: Props & {room: number}): ReactElement {
-  const {t} = useTranslation()
+  const t = useTranslate()
   const {value: note, onChange} = useController({control: form.control, name: 'note'}).field
   return (
     <Stack gap="sm">

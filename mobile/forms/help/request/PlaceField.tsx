@@ -1,11 +1,11 @@
 import {PLACE_MAX_LENGTH} from '@roadside/core/contract/helpRequests'
 import {memo, useState, type ReactElement} from 'react'
 import {useController} from 'react-hook-form'
-import {useTranslation} from 'react-i18next'
 
 import {Unsendable} from '@/components/sms/Unsendable'
 import {Stack} from '@/components/ui/Stack'
 import {TextField} from '@/components/ui/TextField'
+import {useTranslate} from '@/hooks/useTranslate'
 
 import type {HelpFieldProps} from './schema'
 
@@ -15,7 +15,7 @@ export const PlaceField = memo(function PlaceField({
 }: HelpFieldProps & {
   needed: boolean
 }): ReactElement | null {
-  const {t} = useTranslation()
+  const t = useTranslate()
   const {value: place, onChange} = useController({control, name: 'place'}).field
   const [typing, setTyping] = useState(false)
   // A fix that arrives late takes neither the field from under the driver's thumb nor their words.

@@ -2,17 +2,17 @@ import {HELP_TYPES} from '@roadside/core/contract/helpRequests'
 import {DEFAULT_HELP_TYPE} from '@roadside/core/help/message'
 import {memo, type ReactElement} from 'react'
 import {useController} from 'react-hook-form'
-import {useTranslation} from 'react-i18next'
 
 import {HELP_ICONS} from '@/components/help/helpIcons'
 import {Chip} from '@/components/ui/Chip'
 import {Grid} from '@/components/ui/Grid'
+import {useTranslate} from '@/hooks/useTranslate'
 import {BUTTON_HEIGHT} from '@/styles/metrics'
 
 import type {HelpFieldProps} from './schema'
 
 export const TypeChoice = memo(function TypeChoice({control}: HelpFieldProps): ReactElement {
-  const {t} = useTranslation()
+  const t = useTranslate()
   const {value: chosen, onChange} = useController({control, name: 'type'}).field
   return (
     <Grid role="radiogroup" aria-label={t('help.type')}>

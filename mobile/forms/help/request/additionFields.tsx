@@ -7,12 +7,12 @@ import type {Position} from '@roadside/core/position'
 import {searchKey} from '@roadside/core/script'
 import {memo, useMemo, type ReactElement} from 'react'
 import {useController} from 'react-hook-form'
-import {useTranslation} from 'react-i18next'
 
 import {Checkbox} from '@/components/ui/Checkbox'
 import {Chip} from '@/components/ui/Chip'
 import {Field} from '@/components/ui/Field'
 import {Inline, Stack} from '@/components/ui/Stack'
+import {useTranslate} from '@/hooks/useTranslate'
 import {useLanguageStore} from '@/stores/settings/language'
 
 import type {HelpFieldProps} from './schema'
@@ -21,7 +21,7 @@ export const AccidentChip = memo(function AccidentChip({
   control,
   onOpen,
 }: HelpFieldProps & {onOpen: () => void}): ReactElement {
-  const {t} = useTranslation()
+  const t = useTranslate()
   const {value: isOn, onChange} = useController({control, name: 'accident'}).field
   return (
     <Chip
@@ -45,7 +45,7 @@ export const DirectionChoice = memo(function DirectionChoice({
   control,
   fix,
 }: HelpFieldProps & {fix: Position | null}): ReactElement | null {
-  const {t} = useTranslation()
+  const t = useTranslate()
   const language = useLanguageStore()
   const {value: towards, onChange} = useController({control, name: 'towards'}).field
   const [lat, lon] = fix ? [roughly(fix.lat), roughly(fix.lon)] : []
@@ -76,7 +76,7 @@ export const DirectionChoice = memo(function DirectionChoice({
 })
 
 export const PeopleChoice = memo(function PeopleChoice({control}: HelpFieldProps): ReactElement {
-  const {t} = useTranslation()
+  const t = useTranslate()
   const {value: people, onChange} = useController({control, name: 'people'}).field
   return (
     <Field label={t('help.people')}>
@@ -108,7 +108,7 @@ export const KnownFacts = memo(function KnownFacts({
   control,
   ...known
 }: KnownProps): ReactElement | null {
-  const {t} = useTranslation()
+  const t = useTranslate()
   const ticks = {
     member: useController({control, name: 'withMember'}).field,
     car: useController({control, name: 'withCar'}).field,

@@ -1,7 +1,6 @@
 import type {ParkingSession} from '@roadside/core/parking'
 import {possibleEndDays} from '@roadside/core/parkingHours'
 import type {ReactElement} from 'react'
-import {useTranslation} from 'react-i18next'
 
 import {SessionSummary} from '@/components/parking/SessionSummary'
 import {Button} from '@/components/ui/Button'
@@ -12,6 +11,7 @@ import {Grid} from '@/components/ui/Grid'
 import {Screen} from '@/components/ui/Screen'
 import {FormTextField} from '@/forms/FormTextField'
 import {useFormat} from '@/hooks/useFormat'
+import {useTranslate} from '@/hooks/useTranslate'
 
 import {useEndForm} from './useEndForm'
 
@@ -21,7 +21,7 @@ interface Props {
 }
 
 export function EndForm({session, onSaved}: Props): ReactElement {
-  const {t} = useTranslation()
+  const t = useTranslate()
   const format = useFormat()
   const {control, setValue, chosenDay, submit} = useEndForm(session, onSaved)
   return (

@@ -1,7 +1,6 @@
 import type {ParkingZone} from '@roadside/core/contract/parkingZones'
 import {findTowns} from '@roadside/core/parkingZones'
 import {useState, type ReactElement} from 'react'
-import {useTranslation} from 'react-i18next'
 
 import {Chip} from '@/components/ui/Chip'
 import {Loaded} from '@/components/ui/Loaded'
@@ -9,6 +8,7 @@ import {Row, RowList} from '@/components/ui/Row'
 import {Inline} from '@/components/ui/Stack'
 import {TextField} from '@/components/ui/TextField'
 import type {ResourceState} from '@/hooks/useResource'
+import {useTranslate} from '@/hooks/useTranslate'
 import {OTHER_TOWN} from '@/stores/parking/sessions'
 
 interface Props {
@@ -20,7 +20,7 @@ function TownSearch({
   zones,
   onChoose,
 }: {zones: ParkingZone[]} & Pick<Props, 'onChoose'>): ReactElement {
-  const {t} = useTranslation()
+  const t = useTranslate()
   const [typed, setTyped] = useState('')
   const towns = findTowns(zones, typed)
   return (
@@ -53,7 +53,7 @@ function TownSearch({
 
 /** "Another town" stands outside the list, so it is there when the list never loaded. */
 export function TownChoice({catalogue, onChoose}: Props): ReactElement {
-  const {t} = useTranslation()
+  const t = useTranslate()
   return (
     <>
       <Loaded resource={catalogue}>

@@ -1,6 +1,5 @@
 import type {ReactElement} from 'react'
 import {useController} from 'react-hook-form'
-import {useTranslation} from 'react-i18next'
 
 import {ZoneChip} from '@/components/parking/ZoneChip'
 import {Checkbox} from '@/components/ui/Checkbox'
@@ -9,6 +8,7 @@ import {Grid} from '@/components/ui/Grid'
 import {Row, RowList} from '@/components/ui/Row'
 import {Stack} from '@/components/ui/Stack'
 import {FormTextField} from '@/forms/FormTextField'
+import {useTranslate} from '@/hooks/useTranslate'
 
 import type {ParkingFormState} from './useParkingForm'
 
@@ -17,7 +17,7 @@ interface Props {
 }
 
 function ListedZones({form}: Props): ReactElement {
-  const {t} = useTranslation()
+  const t = useTranslate()
   const zoneId = useController({control: form.control, name: 'zoneId'}).field
   return (
     <Field label={t('parking.zone')}>
@@ -36,7 +36,7 @@ function ListedZones({form}: Props): ReactElement {
 }
 
 function SignFields({form}: Props): ReactElement {
-  const {t} = useTranslation()
+  const t = useTranslate()
   const dayTicket = useController({control: form.control, name: 'dayTicket'}).field
   return (
     <Stack gap="none">
@@ -63,7 +63,7 @@ function SignFields({form}: Props): ReactElement {
 
 /** The chosen town, and its zones or the number on the sign. */
 export function ZoneChoice({form}: Props): ReactElement {
-  const {t} = useTranslation()
+  const t = useTranslate()
   return (
     <>
       <RowList>

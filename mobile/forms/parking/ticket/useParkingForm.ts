@@ -3,8 +3,8 @@ import type {ParkingZone} from '@roadside/core/contract/parkingZones'
 import {zoneFromSign} from '@roadside/core/parkingZones'
 import {useEffect} from 'react'
 import {useForm, useWatch, type UseFormReturn} from 'react-hook-form'
-import {useTranslation} from 'react-i18next'
 
+import {useTranslate} from '@/hooks/useTranslate'
 import {OTHER_TOWN, useParkingTown, useSpotToRepeat} from '@/stores/parking/sessions'
 import {useUsualPlate} from '@/stores/vehicles/vehicles'
 
@@ -22,7 +22,7 @@ export interface ParkingFormState extends UseFormReturn<ParkingValues>, Ticket {
 const EMPTY: ParkingValues = {zoneId: null, number: '', dayTicket: false, plate: USUAL_VEHICLE}
 
 export function useParkingForm(zones: ParkingZone[]): ParkingFormState {
-  const {t} = useTranslation()
+  const t = useTranslate()
   const town = useParkingTown()
   const usualPlate = useUsualPlate()
   const fromSign = town === OTHER_TOWN

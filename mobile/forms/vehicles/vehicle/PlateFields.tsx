@@ -1,13 +1,13 @@
 import {normalisePlate, plateRefusal} from '@roadside/core/plate'
 import type {ReactElement} from 'react'
 import {useController, useWatch} from 'react-hook-form'
-import {useTranslation} from 'react-i18next'
 
 import {Checkbox} from '@/components/ui/Checkbox'
 import {Notice} from '@/components/ui/Notice'
 import {Stack} from '@/components/ui/Stack'
 import {FormTextField} from '@/forms/FormTextField'
 import {useRefusalText} from '@/hooks/useRefusalText'
+import {useTranslate} from '@/hooks/useTranslate'
 
 import type {VehicleFormState} from './useVehicleForm'
 
@@ -19,7 +19,7 @@ interface Props {
 }
 
 export function PlateFields({form: {control, submit}, autoFocus, sentAs}: Props): ReactElement {
-  const {t} = useTranslation()
+  const t = useTranslate()
   const refusalText = useRefusalText()
   const typed = useWatch({control, name: 'plate'})
   const foreign = useController({control, name: 'foreign', rules: {deps: 'plate'}}).field

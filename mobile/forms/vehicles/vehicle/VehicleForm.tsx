@@ -5,7 +5,6 @@ import {
 } from '@roadside/core/contract/vehicles'
 import {useState, type ReactElement} from 'react'
 import {useWatch} from 'react-hook-form'
-import {useTranslation} from 'react-i18next'
 
 import {Unsendable} from '@/components/sms/Unsendable'
 import {Button} from '@/components/ui/Button'
@@ -13,6 +12,7 @@ import {Confirm} from '@/components/ui/Confirm'
 import {Screen} from '@/components/ui/Screen'
 import {DiscardGuard} from '@/forms/DiscardGuard'
 import {FormTextField} from '@/forms/FormTextField'
+import {useTranslate} from '@/hooks/useTranslate'
 import {removeVehicle} from '@/stores/vehicles/vehicles'
 
 import {PlateFields} from './PlateFields'
@@ -25,7 +25,7 @@ interface Props {
 }
 
 export function VehicleForm({vehicle, onDone}: Props): ReactElement {
-  const {t} = useTranslation()
+  const t = useTranslate()
   const [deleting, setDeleting] = useState(false)
   const form = useVehicleForm(onDone, vehicle)
   const description = useWatch({control: form.control, name: 'description'})
