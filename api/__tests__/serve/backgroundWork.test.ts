@@ -25,11 +25,30 @@ async function silentBank({onTestFinished}) {
   return {bank, env: {GATEWAY_URL: url, GATEWAY_KEY: key, GATEWAY_CALLBACK_SECRET: callbackSecret}}
 }
 
+function clockAhead(minutes: number) {
+  const fastClock = `const Real = Date; globalThis.Date = class extends Real {
+    constructor(...given) { super(...(given.length ? given : [Date.now()])) }
+    static now() { return Real.now() + ${minutes * MINUTE_MS} } }`
+  return {NODE_OPTIONS: `--import=data:text/javascript,${encodeURIComponent(fastClock)}`}
+}
+
+async function stock(site) {
+  const {db, close} = await openForCommand(site.databaseUrl)
+  await seedContent({db, now: () => new Date()}).finally(close)
+}
+
+async function startJoining(server) {
+  const buyer = await server.newUser()
+  const [{id: tier, priceRsd}] = (await buyer.get('/membership-tiers')).body
+  const {body: checkout} = await buyer.post('/payments', {purpose: 'membership', tier, priceRsd})
+  const status = async () => (await buyer.get(`/payments/${checkout.paymentId}`)).body.status
+  return {checkout, status}
+}
+
 describe.runIf(onPostgres)('work in the background', () => {
   test('a lost callback settles within 10 s behind hanging mail and 1,900 open card pages', async (context) => {
     const site = await startSite(context)
-    const {db, close} = await openForCommand(site.databaseUrl)
-    await seedContent({db, now: () => new Date()}).finally(close)
+    await stock(site)
     const {bank, env} = await silentBank(context)
     const hanging = createServer((socket) => socket.on('error', () => {}))
     await once(hanging.listen(0, '127.0.0.1'), 'listening')
@@ -40,9 +59,7 @@ describe.runIf(onPostgres)('work in the background', () => {
     })
     await site.query(queueMails('send-mail', 1000))
 
-    const buyer = await server.newUser()
-    const [{id: tier, priceRsd}] = (await buyer.get('/membership-tiers')).body
-    const {body: checkout} = await buyer.post('/payments', {purpose: 'membership', tier, priceRsd})
+    const {checkout, status} = await startJoining(server)
     const order = bank.ledger.findByReference(checkout.redirectUrl.split('/').at(-1))
     const others = Array.from({length: 1900}, (_, index) => {
       const {orderId, reference} = bank.ledger.open({...order, orderId: `other${index}`})
@@ -57,7 +74,6 @@ describe.runIf(onPostgres)('work in the background', () => {
 
     await bank.press(checkout.redirectUrl, 'approved')
     const elapsedMs = stopwatch(server)
-    const status = async () => (await buyer.get(`/payments/${checkout.paymentId}`)).body.status
     await expect.poll(status, EVENTUALLY).toBe('captured')
     expect(elapsedMs()).toBeLessThan(10_000)
     expect(await site.query(`select from payments where status = 'created'`)).toHaveLength(1900)
@@ -85,11 +101,7 @@ describe.runIf(onPostgres)('work in the background', () => {
   test('a server whose clock is fast takes no job from another, and says so', async (context) => {
     const site = await startSite(context)
     const {bank, env} = await silentBank(context)
-    const fastClock = `const Real = Date; globalThis.Date = class extends Real {
-      constructor(...given) { super(...(given.length ? given : [Date.now()])) }
-      static now() { return Real.now() + ${6 * MINUTE_MS} } }`
-    const NODE_OPTIONS = `--import=data:text/javascript,${encodeURIComponent(fastClock)}`
-    const server = await site.serve({...env, NODE_OPTIONS})
+    const server = await site.serve({...env, ...clockAhead(6)})
     await server.printed(/"level":50.*"aheadSeconds":36\d.*clock differs/)
 
     // The first is as another server leaves a job while it runs it.
@@ -105,6 +117,24 @@ describe.runIf(onPostgres)('work in the background', () => {
     })
     expect(answer.status).toBe(403)
     await server.printed(/"level":50.*"ageSeconds":36\d.*refused as stale/)
+  })
+
+  test('a server whose clock is fast puts off no payment, whoever opened it', async (context) => {
+    const site = await startSite(context)
+    await stock(site)
+    const {bank, env} = await silentBank(context)
+    const right = await site.serve(env)
+    const fast = await site.serve({...env, ...clockAhead(3)})
+    const openings = [await startJoining(right), await startJoining(fast)]
+    const checks = () =>
+      site.query(`select check_at > created_at + interval '4 s' or created_at > now() as asked,
+        check_at < now() + interval '4 s' as soon from payments`)
+    await expect.poll(checks, EVENTUALLY).toEqual(Array(2).fill({asked: true, soon: true}))
+
+    for (const {checkout} of openings) await bank.press(checkout.redirectUrl, 'approved')
+    const elapsedMs = stopwatch(fast)
+    for (const {status} of openings) await expect.poll(status, EVENTUALLY).toBe('captured')
+    expect(elapsedMs()).toBeLessThan(10_000)
   })
 
   test('connections that ask for nothing do not hold up a shutdown', async (context) => {

@@ -133,9 +133,10 @@ export class Jobs {
     this.unreleased.delete(job)
   }
 
-  private after(ms: number): SQL {
+  /** A time on the jobs' clock, for other work that any server may take up. */
+  after(ms: number): SQL {
     // Cut to the column's precision, which would otherwise round a job into the future.
     const now = this.now?.().toISOString() ?? sql`date_trunc('milliseconds', statement_timestamp())`
-    return sql`${now}::timestamptz + ${`${ms} milliseconds`}::interval`
+    return sql`(${now}::timestamptz + ${`${ms} milliseconds`}::interval)`
   }
 }

@@ -29,7 +29,7 @@ export async function fail(
 ): Promise<PaymentRow> {
   const {tx, now} = sale
   // The gateway may still take the money, so it is asked until it agrees.
-  const change = {status: 'failed', failure, failedAt: now, checkAt: now} as const
+  const change = {status: 'failed', failure, failedAt: now, checkAt: sale.jobs.after(0)} as const
   const payment = await updatePayment(tx, open, change)
   await updatePolicyOf(sale, payment, {status: 'failed'})
   if (failure !== 'cancelled') await confirm(sale, payment, {kind: failure})
@@ -57,7 +57,11 @@ export async function askRefund(
   const {tx, now} = sale
   if (paid.status === 'refunded' || paid.refundAskedAt) return undefined
   if (paid.status !== 'captured') throw notPaid()
-  const payment = await updatePayment(tx, paid, {refundAskedAt: now, refundReason, checkAt: now})
+  const payment = await updatePayment(tx, paid, {
+    refundAskedAt: now,
+    refundReason,
+    checkAt: sale.jobs.after(0),
+  })
   await takeBack(sale, payment)
   return payment
 }

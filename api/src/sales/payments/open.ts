@@ -17,8 +17,8 @@ import {paidFarAhead, periodChanged, startDatePassed, tooManyFailures} from '../
 import {payments, policies, type PaymentRow, type PolicyRow} from '../tables'
 import {giveUp} from './endings'
 import {isOverdue} from './nextStep'
+import {firstCheck} from './nextCheck'
 import {openMembershipPayment, openPolicyPayment} from './records'
-import {nextCheck} from './settle'
 
 const CARD_PAGE_LIFE_MS = 20 * MINUTE_MS
 
@@ -115,7 +115,10 @@ type Purchase = Pick<
   'purpose' | 'policyId' | 'tier' | 'amountPara' | 'description'
 >
 
-async function insertPayment({tx, buyer, now}: OwnSale, purchase: Purchase): Promise<PaymentRow> {
+async function insertPayment(
+  {tx, buyer, now, jobs}: OwnSale,
+  purchase: Purchase
+): Promise<PaymentRow> {
   const dayAgo = new Date(now.getTime() - DAY_MS)
   const failedLately = and(eq(payments.userId, buyer.id), gt(payments.failedAt, dayAgo))
   if ((await tx.$count(payments, failedLately)) >= MAX_FAILED_PAYMENTS_A_DAY)
@@ -130,7 +133,7 @@ async function insertPayment({tx, buyer, now}: OwnSale, purchase: Purchase): Pro
       status: 'created',
       createdAt: now,
       expiresAt: new Date(now.getTime() + CARD_PAGE_LIFE_MS),
-      checkAt: nextCheck({createdAt: now}, now),
+      checkAt: firstCheck(jobs),
     })
     .returning()
   if (!payment) throw new Error('The payment was not stored')

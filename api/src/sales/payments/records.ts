@@ -2,6 +2,7 @@ import type {Payment} from '@roadside/core/contract/payments'
 import {toDinars} from '@roadside/core/money'
 import {isOpen} from '@roadside/core/payment'
 import {and, eq, inArray} from 'drizzle-orm'
+import type {PgUpdateSetSource} from 'drizzle-orm/pg-core'
 import type {FastifyRequest} from 'fastify'
 
 import type {Db} from '../../db/database'
@@ -58,10 +59,14 @@ export async function openPolicyPayment(db: Db, policyId: string): Promise<Payme
 export async function updatePayment(
   tx: Db,
   payment: PaymentRow,
-  change: Partial<PaymentRow>
+  change: PgUpdateSetSource<typeof payments>
 ): Promise<PaymentRow> {
-  await tx.update(payments).set(change).where(eq(payments.id, payment.id))
-  return {...payment, ...change}
+  const [changed] = await tx
+    .update(payments)
+    .set(change)
+    .where(eq(payments.id, payment.id))
+    .returning()
+  return changed ?? payment
 }
 
 /** The demo's card page is a path on this server, reached by whatever name the phone uses for it. */

@@ -1,23 +1,13 @@
 import {isDeepStrictEqual} from 'node:util'
 
-import {MINUTE_MS} from '@roadside/core/calendar'
-
 import type {Services} from '../../services'
 import {withBuyerLocked, type Sale} from '../buyerLock'
 import type {Gateway, OrderReport} from '../gateway/protocol'
 import type {PaymentRow} from '../tables'
 import {capture, fail, refund} from './endings'
+import {nextCheck} from './nextCheck'
 import {endingOf, nextGatewayAction, type GatewayAction} from './nextStep'
 import {lockPayment, updatePayment} from './records'
-
-/**
- * When to ask the gateway again: soon while the buyer is likely to be waiting, and less often
- * later.
- */
-export function nextCheck({createdAt}: Pick<PaymentRow, 'createdAt'>, now: Date): Date {
-  const age = now.getTime() - createdAt.getTime()
-  return new Date(now.getTime() + Math.min(Math.max(age / 10, 3000), 5 * MINUTE_MS))
-}
 
 /**
  * Brings a payment in line with what the gateway says, and the gateway in line with the payment.
@@ -65,7 +55,7 @@ async function record(sale: Sale, id: string, report: OrderReport | null): Promi
   const action = nextGatewayAction(payment, report, now)
   await updatePayment(tx, payment, {
     status: action === 'capture' ? 'approved' : payment.status,
-    checkAt: action === 'none' ? null : nextCheck(payment, now),
+    checkAt: action === 'none' ? null : nextCheck(sale.jobs),
   })
   return action
 }

@@ -4,7 +4,8 @@ import pLimit from 'p-limit'
 import type {Services} from '../../services'
 import type {Gateway, OrderCommand} from '../gateway/protocol'
 import {payments, type PaymentRow} from '../tables'
-import {changesNothing, nextCheck, settle} from './settle'
+import {nextCheck} from './nextCheck'
+import {changesNothing, settle} from './settle'
 
 export const SWEEP_EVERY_MS = 500
 const MAX_PER_SWEEP = 5000
@@ -13,44 +14,35 @@ const CALLS_AT_ONCE = 100
 /** No check starts later, so a sweep ends before a shutdown's limit even if every call times out. */
 const SWEEP_LIMIT_MS = 5000
 
-type NextCheck = Pick<PaymentRow, 'id' | 'status' | 'checkAt'>
-
-const later = (payment: PaymentRow, now: Date): NextCheck => ({
-  id: payment.id,
-  status: payment.status,
-  checkAt: nextCheck(payment, now),
-})
-
 /** Leaves alone a payment that has moved on since it was read, or is being changed now. */
-async function postpone({db, now}: Services, checks: NextCheck[]): Promise<void> {
-  if (checks.length === 0) return
+async function postpone({db, jobs}: Services, unchanged: PaymentRow[]): Promise<void> {
+  if (unchanged.length === 0) return
   await db.execute(sql`
-    update payments set check_at = waiting."checkAt"
-    from (
-      select given.* from payments
-      join json_to_recordset(${JSON.stringify(checks)}::text::json)
-        as given (id uuid, status text, "checkAt" timestamptz) using (id, status)
-      where check_at <= ${now().toISOString()} for update of payments skip locked
-    ) as waiting
-    where payments.id = waiting.id`)
+    update payments set check_at = ${nextCheck(jobs)}
+    where id in (
+      select id from payments
+      join json_to_recordset(${JSON.stringify(unchanged, ['id', 'status'])}::text::json)
+        as given (id uuid, status text) using (id, status)
+      where check_at <= ${jobs.after(0)} for update of payments skip locked
+    )`)
 }
 
 /** Settles payments whose callback never came, and expires those that were abandoned. */
 export async function sweepPayments(services: Services, gateway: Gateway): Promise<void> {
-  const {db, now} = services
+  const {db, jobs} = services
   const due = await db
     .select()
     .from(payments)
-    .where(lte(payments.checkAt, now()))
+    .where(lte(payments.checkAt, jobs.after(0)))
     .orderBy(payments.checkAt)
     .limit(MAX_PER_SWEEP)
   const deadline = performance.now() + SWEEP_LIMIT_MS
-  const checks: NextCheck[] = []
+  const unchanged: PaymentRow[] = []
   await pLimit(CALLS_AT_ONCE).map(due, async (payment) => {
     if (performance.now() > deadline) return
-    if ((await ask(services, gateway, payment)) !== 'recorded') checks.push(later(payment, now()))
+    if ((await ask(services, gateway, payment)) !== 'recorded') unchanged.push(payment)
   })
-  await postpone(services, checks)
+  await postpone(services, unchanged)
 }
 
 /** Asks the gateway, or sends it a command. False if that failed: the sweep then tries again. */
@@ -61,7 +53,7 @@ export async function checkPayment(
   command?: OrderCommand
 ): Promise<boolean> {
   const outcome = await ask(services, gateway, payment, command)
-  if (outcome !== 'recorded') await postpone(services, [later(payment, services.now())])
+  if (outcome !== 'recorded') await postpone(services, [payment])
   return outcome !== 'failed'
 }
 
