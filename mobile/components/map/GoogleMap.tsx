@@ -1,5 +1,5 @@
 import {useEffect, useRef, useState, type ReactElement} from 'react'
-import {StyleSheet} from 'react-native'
+import {StyleSheet, View} from 'react-native'
 
 import {
   MapView,
@@ -11,7 +11,7 @@ import {
 import {usePalette} from '@/styles/theme'
 
 import {project, TILE_SIZE, unproject, ZOOM_RANGE, type Viewport} from './viewport'
-import {MarkerFace} from './MarkerFace'
+import {FACE_FRAME, MarkerFace} from './MarkerFace'
 import type {SurfaceProps} from './types'
 
 const MIDDLE = {x: 0.5, y: 0.5}
@@ -71,7 +71,10 @@ export function GoogleMap({viewport, size, markers, onMove}: SurfaceProps): Reac
           onPress={onPress}
           testID="map-marker"
         >
-          <MarkerFace look={look} count={count} isChosen={isChosen} />
+          {/* Android crops a marker to its first native view, which must not be optimised away. */}
+          <View collapsable={false} style={FACE_FRAME}>
+            <MarkerFace look={look} count={count} isChosen={isChosen} />
+          </View>
         </Marker>
       ))}
     </MapView>

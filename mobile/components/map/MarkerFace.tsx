@@ -1,5 +1,5 @@
 import {memo, type ReactElement} from 'react'
-import {View} from 'react-native'
+import {StyleSheet, View} from 'react-native'
 
 import {Icon} from '@/components/ui/Icon'
 import {Text} from '@/components/ui/Text'
@@ -10,6 +10,16 @@ import type {Marker} from './types'
 
 export const FACE_SIZE = 32
 const MOST_SHOWN = 999
+
+/** For the view that holds a face. */
+export const FACE_FRAME = StyleSheet.create({
+  frame: {
+    width: TOUCH_TARGET,
+    height: TOUCH_TARGET,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+}).frame
 
 /** A square in its kind's colour, with a count if it stands for several; a disc for a mixture. */
 export const MarkerFace = memo(function MarkerFace({
@@ -26,8 +36,7 @@ export const MarkerFace = memo(function MarkerFace({
     </Text>
   )
   return (
-    // Android crops a marker to its first native view, so the frame must not be optimised away.
-    <View collapsable={false} style={styles.frame}>
+    <>
       <View
         style={[
           styles.face,
@@ -39,17 +48,11 @@ export const MarkerFace = memo(function MarkerFace({
         {look ? <Icon name={look.icon} size={isChosen ? 26 : 18} color={onFill} /> : figure(onFill)}
       </View>
       {look && count > 1 && <View style={styles.badge}>{figure(palette.ink.strong)}</View>}
-    </View>
+    </>
   )
 })
 
 const useStyles = themedStyles((palette) => ({
-  frame: {
-    width: TOUCH_TARGET,
-    height: TOUCH_TARGET,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
   face: {
     minWidth: FACE_SIZE,
     height: FACE_SIZE,

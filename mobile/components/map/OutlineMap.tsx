@@ -11,7 +11,7 @@ import {TOUCH_TARGET} from '@/styles/metrics'
 import {dragged, onScreen, project, zoomed} from './viewport'
 import {Land} from './Land'
 import {MapLabels} from './MapLabels'
-import {MarkerFace} from './MarkerFace'
+import {FACE_FRAME, MarkerFace} from './MarkerFace'
 import {roadShapes} from './roadShapes'
 import type {Marker, SurfaceProps, Zoom} from './types'
 import {usePatch} from './usePatch'
@@ -76,7 +76,7 @@ export function OutlineMap({viewport, size, markers, onMove}: SurfaceProps): Rea
 const MarkerButton = memo(function MarkerButton({marker}: {marker: Marker}): ReactElement {
   const {label, onPress, look, count, isChosen} = marker
   return (
-    <Touchable aria-label={label} onPress={onPress} testID="map-marker">
+    <Touchable aria-label={label} onPress={onPress} style={FACE_FRAME} testID="map-marker">
       <MarkerFace look={look} count={count} isChosen={isChosen} />
     </Touchable>
   )

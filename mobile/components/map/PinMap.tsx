@@ -1,6 +1,6 @@
 import type {Position} from '@roadside/core/position'
-import {createElement, memo, startTransition, useMemo, useState, type ReactElement} from 'react'
-import {View, type LayoutChangeEvent} from 'react-native'
+import {createElement, memo, startTransition, useMemo, type ReactElement} from 'react'
+import {View} from 'react-native'
 
 import {Afterwards} from '@/components/ui/Afterwards'
 import {useTranslate} from '@/hooks/useTranslate'
@@ -11,6 +11,7 @@ import {MapControls} from './MapControls'
 import {MapCredit} from './MapCredit'
 import {OutlineMap} from './OutlineMap'
 import type {Look, Marker, Pin} from './types'
+import {useSize} from './useSize'
 import {useViewport} from './useViewport'
 import {useGoogleMap} from './useGoogleMap'
 
@@ -37,13 +38,9 @@ const OUTLINE = {targetZoom: 9, margin: 16}
 export const PinMap = memo(MapFrame) as typeof MapFrame
 
 function MapFrame<Item extends Pin>(props: Props<Item>): ReactElement {
-  const [size, setSize] = useState<Size>()
-  const measure = ({nativeEvent: {layout}}: LayoutChangeEvent): void => {
-    // A browser measures a hidden tab as empty.
-    if (layout.height > 0) setSize({width: layout.width, height: layout.height})
-  }
+  const {size, ...measuring} = useSize()
   return (
-    <View onLayout={measure} style={{flex: 1}} testID="map">
+    <View {...measuring} style={{flex: 1}} testID="map">
       {size && <MeasuredMap {...props} size={size} />}
     </View>
   )
