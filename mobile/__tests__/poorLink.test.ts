@@ -1,5 +1,6 @@
 import {screen, waitFor} from '@testing-library/react-native'
 
+import {pdfFiles} from '@/lib/device/pdf'
 import {startSession} from '@/stores/account/session'
 import {syncNow} from '@/stores/sync/schedule'
 import {saveVehicle} from '@/stores/vehicles/vehicles'
@@ -84,4 +85,26 @@ test('a new vehicle or a restart does not fetch the help history again, but a ch
   await callAs(session, 'POST', '/help-requests', helpRequest('motor'))
   await syncNow()
   expect(onPhone().notes.sort()).toEqual(['guma', 'motor'])
+})
+
+test('certificates that are still to come wait for an order', async () => {
+  const session = await register()
+  for (const insuredName of ['Prvo Ime', 'Drugo Ime']) await buy(session, 'approved', {insuredName})
+  const held = {}
+  const hold = (name) => new Promise((resolve) => (held[name] = () => resolve(null)))
+  const certificateCalls = () => network.requests.filter((call) => call.endsWith('/certificate'))
+  network.intercept = (path, {method}) => {
+    if (path === '/api/policies' && method === 'POST') return hold('order')
+    return path.endsWith('/certificate') && !held.certificate ? hold('certificate') : null
+  }
+  await launchSignedIn('insurance/buy/driver-accident', session)
+  await waitFor(() => expect(held.certificate).toBeDefined())
+  await submitPurchase()
+  await waitFor(() => expect(held.order).toBeDefined())
+
+  held.certificate()
+  await waitFor(async () => expect(await pdfFiles.names()).toHaveLength(1))
+  expect(certificateCalls()).toHaveLength(1)
+  held.order()
+  await waitFor(async () => expect(await pdfFiles.names()).toHaveLength(2))
 })

@@ -3,6 +3,7 @@ import type {Policy} from '@roadside/core/contract/policies'
 import {validPolicies} from '@roadside/core/policy'
 
 import {exchange, problemOf} from '@/lib/api/client'
+import {giveWay} from '@/lib/api/giveWay'
 import {hasCopy, refreshResource} from '@/lib/api/resource'
 import {COMPANIES, MY_POLICIES} from '@/lib/api/resources'
 import {pdfFiles} from '@/lib/device/pdf'
@@ -62,7 +63,10 @@ async function keepCertificatesOf(policies: Policy[]): Promise<void> {
   await Promise.all(kept.filter((name) => !held.includes(name)).map(pdfFiles.discard))
   const needed = validPolicies(policies, belgradeDay(Date.now()))
   if (needed.length > 0 && !hasCopy(COMPANIES)) await refreshResource(COMPANIES)
-  for (const policy of needed) if (!kept.includes(fileNameOf(policy))) await download(policy)
+  for (const policy of needed.filter((one) => !kept.includes(fileNameOf(one)))) {
+    await giveWay()
+    await download(policy)
+  }
 }
 
 /**
