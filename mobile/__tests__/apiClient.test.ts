@@ -109,7 +109,7 @@ test('a change that timed out is sent again by itself', async () => {
 
   Object.assign(network, {intercept: null, requests: []})
   for (let second = 0; second < 30 && network.requests.length === 0; second++) await pass(1000)
-  jest.useRealTimers()
-  await waitFor(() => expect(screen.queryByTestId('stale-banner')).toBeNull())
+  // At the clock's own pace: `waitFor` would rush it, and real timers would lose those pending.
+  while (screen.queryByTestId('stale-banner')) await new Promise((go) => setTimeout(go, 20))
   expect(await callAs(session, 'GET', '/vehicles')).toHaveLength(2)
 })

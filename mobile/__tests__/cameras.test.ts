@@ -24,7 +24,7 @@ function expectFallback() {
 test('the 18 cameras stand in two groups, each with its snapshot', async () => {
   await launch('cameras')
   const snapshots = async (group) =>
-    within(await screen.findByTestId(`cameras-${group}`)).getAllByTestId('snapshot', {
+    within(await screen.findByTestId(`cameras-${group}`)).findAllByTestId('snapshot', {
       includeHiddenElements: true,
     })
   expect(await snapshots('border')).toHaveLength(8)

@@ -150,7 +150,7 @@ test('offline, the outline draws the roads that were fetched earlier, with their
   await network.setOnline(false)
   await openMap()
   expect(screen.getByTestId('roads-motorway', hidden).props.d).toMatch(/^M[\d. ]+L/)
-  expect(screen.getAllByText('A1', hidden).length).toBeGreaterThan(0)
+  expect((await screen.findAllByText('A1', hidden)).length).toBeGreaterThan(0)
   expect(screen.queryAllByText('E763', hidden)).toEqual([])
   await tap(marker('Uvećaj'))
   expect(await screen.findAllByText(/^E\d+$/, hidden)).not.toEqual([])

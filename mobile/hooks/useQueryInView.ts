@@ -8,6 +8,7 @@ import {
 } from '@tanstack/react-query'
 import {useCallback, useMemo, useState} from 'react'
 
+import {afterFrame} from '@/lib/afterFrame'
 import {queryClient} from '@/lib/api/queryClient'
 
 type Shown<Data> = Pick<QueryState<Data>, 'data' | 'dataUpdatedAt' | 'error'>
@@ -37,11 +38,15 @@ export function useQueryInView<Data>(
           last.observer === observer && looksTheSame(last.state, state) ? last : {observer, state}
         )
       }
-      // Later, because another component's first render can be what changed the query.
-      const stop = observer.subscribe(notifyManager.batchCalls(draw))
-      observer.updateResult()
       draw()
-      return stop
+      // Following it starts a request, which the screen's first frame need not wait for.
+      let stop = afterFrame(() => {
+        // Later, because another component's first render can be what changed the query.
+        stop = observer.subscribe(notifyManager.batchCalls(draw))
+        observer.updateResult()
+        draw()
+      })
+      return () => stop()
     }, [observer])
   )
   // A screen that is reopened on another item draws before it hears of the focus, and the list

@@ -52,4 +52,8 @@ export function controlTime(now = Date.now()) {
   })
 }
 
-export const pass = (ms) => act(() => jest.advanceTimersByTimeAsync(ms))
+export async function pass(ms) {
+  // What has just been drawn sets its timers first, or they would miss this time.
+  await new Promise(setImmediate)
+  await act(() => jest.advanceTimersByTimeAsync(ms))
+}

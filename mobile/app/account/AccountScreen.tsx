@@ -7,6 +7,7 @@ import {PrivacyLink} from '@/components/account/PrivacyLink'
 import {ProfileCard} from '@/components/account/ProfileCard'
 import {SignOutButton} from '@/components/account/SignOutButton'
 import {SyncNotices} from '@/components/account/SyncNotices'
+import {Afterwards} from '@/components/ui/Afterwards'
 import type {IconName} from '@/components/ui/Icon'
 import {Row, RowList} from '@/components/ui/Row'
 import {Screen} from '@/components/ui/Screen'
@@ -63,18 +64,20 @@ export function AccountScreen(): ReactElement {
         <Link to="Reminders" />
       </RowList>
       <LanguageChoice />
-      {user && (
-        <Section title={t('account.settings')}>
-          <RowList>
-            <Link to="ChangeName" />
-            {user.hasPassword && <Link to="ChangeEmail" />}
-            {user.hasPassword && <Link to="ChangePassword" />}
-            <Link to="DeleteAccount" />
-          </RowList>
-        </Section>
-      )}
-      {personId && <SignOutButton userId={personId} />}
-      <PrivacyLink />
+      <Afterwards>
+        {user && (
+          <Section title={t('account.settings')}>
+            <RowList>
+              <Link to="ChangeName" />
+              {user.hasPassword && <Link to="ChangeEmail" />}
+              {user.hasPassword && <Link to="ChangePassword" />}
+              <Link to="DeleteAccount" />
+            </RowList>
+          </Section>
+        )}
+        {personId && <SignOutButton userId={personId} />}
+        <PrivacyLink />
+      </Afterwards>
     </Screen>
   )
 }

@@ -12,6 +12,7 @@ import {PolicySummary} from '@/components/buying/insurance/PolicySummary'
 import {PolicyTerms} from '@/components/buying/insurance/PolicyTerms'
 import {Withdrawal} from '@/components/buying/insurance/Withdrawal'
 import {GiveUpButton} from '@/components/buying/payment/GiveUpButton'
+import {Afterwards} from '@/components/ui/Afterwards'
 import {Row, RowList} from '@/components/ui/Row'
 import {Screen} from '@/components/ui/Screen'
 import {StaleBanner} from '@/components/ui/StaleBanner'
@@ -76,11 +77,13 @@ export function PolicyScreen(): ReactElement {
         </RowList>
       )}
       <Cover of={policy} />
-      <PolicyTerms policy={policy} />
-      <Companies purpose="insurance" policy={policy} />
-      {policy.status === 'paid' && policy.endDate >= today && (
-        <Withdrawal policy={policy} today={today} />
-      )}
+      <Afterwards>
+        <PolicyTerms policy={policy} />
+        <Companies purpose="insurance" policy={policy} />
+        {policy.status === 'paid' && policy.endDate >= today && (
+          <Withdrawal policy={policy} today={today} />
+        )}
+      </Afterwards>
     </Screen>
   )
 }

@@ -3,13 +3,15 @@ import type {Camera} from '@roadside/core/contract/cameras'
 import {memo, type ReactElement} from 'react'
 import {StyleSheet, View} from 'react-native'
 
+import {Afterwards} from '@/components/ui/Afterwards'
 import {Badge} from '@/components/ui/Badge'
 import {Card} from '@/components/ui/Card'
 import {Text} from '@/components/ui/Text'
 import {useTranslate} from '@/hooks/useTranslate'
 import {SPACE} from '@/styles/metrics'
+import {usePalette} from '@/styles/theme'
 
-import {Snapshot} from './Snapshot'
+import {PICTURE_SHAPE, Snapshot} from './Snapshot'
 
 export const CameraTile = memo(function CameraTile({camera}: {camera: Camera}): ReactElement {
   const t = useTranslate()
@@ -20,8 +22,10 @@ export const CameraTile = memo(function CameraTile({camera}: {camera: Camera}): 
       style={styles.tile}
       testID={`camera-${camera.id}`}
     >
-      <View aria-hidden>
-        <Snapshot camera={camera} />
+      <View aria-hidden style={{aspectRatio: PICTURE_SHAPE, backgroundColor: usePalette().well}}>
+        <Afterwards>
+          <Snapshot camera={camera} />
+        </Afterwards>
       </View>
       <Text variant="smallStrong" style={styles.name}>
         {camera.name}

@@ -1,11 +1,12 @@
 import {useState, type ReactElement} from 'react'
-import {StyleSheet, useColorScheme, View} from 'react-native'
+import {useColorScheme, View} from 'react-native'
 
+import {Afterwards} from '@/components/ui/Afterwards'
 import {Field} from '@/components/ui/Field'
 import {Text} from '@/components/ui/Text'
 import {useFormat} from '@/hooks/useFormat'
 import {CORNER, SPACE, TOUCH_TARGET} from '@/styles/metrics'
-import {usePalette} from '@/styles/theme'
+import {themedStyles, usePalette} from '@/styles/theme'
 import {TYPE} from '@/styles/typography'
 
 import type {DateFieldProps} from './types'
@@ -18,6 +19,7 @@ export function DateField({
   testID,
   ...field
 }: DateFieldProps): ReactElement {
+  const styles = useStyles()
   const palette = usePalette()
   const colorScheme = useColorScheme() ?? undefined
   const format = useFormat()
@@ -26,53 +28,58 @@ export function DateField({
   const isSpelledOut = !typing && value !== ''
   return (
     <Field {...field}>
-      <View>
-        <input
-          type="date"
-          required
-          aria-label={field.label}
-          aria-invalid={Boolean(field.error)}
-          value={value}
-          min={min}
-          max={max}
-          onChange={({target}) => onChange(target.value)}
-          onClick={({currentTarget}) => currentTarget.showPicker()}
-          onKeyDown={() => setTyping(true)}
-          onBlur={() => setTyping(false)}
-          data-testid={testID}
-          style={{
-            boxSizing: 'border-box',
-            width: '100%',
-            minHeight: TOUCH_TARGET,
-            padding: `${SPACE.sm}px ${SPACE.md}px`,
-            border: `1px solid ${field.error ? palette.danger.text : palette.fieldOutline}`,
-            borderRadius: CORNER.control,
-            background: palette.card,
-            color: isSpelledOut ? 'transparent' : palette.ink.strong,
-            colorScheme,
-            fontFamily: TYPE.body.fontFamily,
-            fontSize: TYPE.body.fontSize,
-          }}
-        />
-        {isSpelledOut && (
-          <View aria-hidden style={[styles.cover, {backgroundColor: palette.card}]}>
-            <Text numberOfLines={1}>{format.day(value)}</Text>
-          </View>
-        )}
+      <View style={[styles.box, Boolean(field.error) && styles.refused]}>
+        <Text aria-hidden numberOfLines={1}>
+          {isSpelledOut ? format.day(value) : '\u00a0'}
+        </Text>
+        {/* A browser is slow to make its first date input, and this one shows only a button. */}
+        <Afterwards>
+          <input
+            type="date"
+            required
+            aria-label={field.label}
+            aria-invalid={Boolean(field.error)}
+            value={value}
+            min={min}
+            max={max}
+            onChange={({target}) => onChange(target.value)}
+            onClick={({currentTarget}) => currentTarget.showPicker()}
+            onKeyDown={() => setTyping(true)}
+            onBlur={() => setTyping(false)}
+            data-testid={testID}
+            style={{
+              position: 'absolute',
+              inset: 0,
+              boxSizing: 'border-box',
+              width: '100%',
+              padding: `0 ${SPACE.md}px`,
+              border: 0,
+              borderRadius: CORNER.control,
+              background: 'none',
+              color: isSpelledOut ? 'transparent' : palette.ink.strong,
+              colorScheme,
+              fontFamily: TYPE.body.fontFamily,
+              fontSize: TYPE.body.fontSize,
+            }}
+          />
+        </Afterwards>
       </View>
     </Field>
   )
 }
 
-const styles = StyleSheet.create({
-  // Leaves the browser's calendar button, at the right, in view.
-  cover: {
-    position: 'absolute',
-    top: 2,
-    bottom: 2,
-    left: SPACE.md,
-    right: TOUCH_TARGET,
+const useStyles = themedStyles((palette) => ({
+  box: {
+    minHeight: TOUCH_TARGET,
     justifyContent: 'center',
-    pointerEvents: 'none',
+    paddingVertical: SPACE.sm,
+    paddingLeft: SPACE.md,
+    // The browser's calendar button stands here.
+    paddingRight: TOUCH_TARGET,
+    borderWidth: 1,
+    borderColor: palette.fieldOutline,
+    borderRadius: CORNER.control,
+    backgroundColor: palette.card,
   },
-})
+  refused: {borderColor: palette.danger.text},
+}))

@@ -3,6 +3,7 @@ import type {RoadEvent} from '@roadside/core/contract/roadEvents'
 import {distanceKm} from '@roadside/core/position'
 import {isClosure} from '@roadside/core/roadEvents'
 import type {ReactElement} from 'react'
+import {View} from 'react-native'
 
 import {EVENT_KINDS} from '@/components/roads/eventKinds'
 import {WaitFigure} from '@/components/roads/WaitFigure'
@@ -41,7 +42,9 @@ export function OnTheRoad({home: {road, position, now}}: {home: Home}): ReactEle
         testID="home-event"
       >
         {isQueue ? (
-          <WaitFigure event={event} lane="car" now={now} />
+          <View>
+            <WaitFigure event={event} lane="car" now={now} />
+          </View>
         ) : (
           position && <Text variant="figure">{words.distance(distanceKm(position, event))}</Text>
         )}

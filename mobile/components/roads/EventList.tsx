@@ -88,8 +88,7 @@ export const EventList = memo(function EventList({listings, kind, ...card}: Prop
       key={`${kind} ${from !== null}`}
       data={ordered}
       renderItem={({item}) => <ListingCard listing={item} from={from} {...card} />}
-      // No more than fill a screen, since each card delays the tab's answer.
-      overrideProps={{initialDrawBatchSize: kind === 'border' ? 3 : 5}}
+      screenful={kind === 'border' ? 3 : 5}
       ListHeaderComponent={header}
       ListEmptyComponent={
         <Outcome {...EVENT_KINDS[kind]} title={t('roads.emptyTitle')} text={t('roads.emptyText')} />

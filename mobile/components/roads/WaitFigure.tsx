@@ -2,7 +2,6 @@ import type {RoadEvent} from '@roadside/core/contract/roadEvents'
 import {isClosure} from '@roadside/core/roadEvents'
 import {waitOf, type Lane} from '@roadside/core/roads/waits'
 import type {ReactElement} from 'react'
-import {View} from 'react-native'
 
 import {Text} from '@/components/ui/Text'
 import {useRoadWords} from '@/hooks/roads/useRoadWords'
@@ -14,7 +13,7 @@ interface Props {
   now: number
 }
 
-/** One wait over its age. An old one loses its weight and colour, and says that it is old. */
+/** For a column: one wait over its age. An old one loses its weight and colour, and says that it is old. */
 export function WaitFigure({event, lane, now}: Props): ReactElement {
   const t = useTranslate()
   const words = useRoadWords()
@@ -29,7 +28,7 @@ export function WaitFigure({event, lane, now}: Props): ReactElement {
   }
   const {minutes, ageMs, isOld} = wait
   return (
-    <View>
+    <>
       <Text
         variant={isOld ? 'small' : minutes ? 'figureSmall' : 'smallStrong'}
         ink={isOld ? 'faint' : minutes ? 'strong' : 'good'}
@@ -45,6 +44,6 @@ export function WaitFigure({event, lane, now}: Props): ReactElement {
           {words.age(ageMs)}
         </Text>
       )}
-    </View>
+    </>
   )
 }

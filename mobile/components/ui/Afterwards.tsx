@@ -1,9 +1,12 @@
 import {startTransition, useEffect, useState, type ReactNode} from 'react'
 
-// Not `useDeferredValue`, which would draw a part that waits inside another together with it.
+import {afterFrame} from '@/lib/afterFrame'
+
+// Not `useDeferredValue`: its work can start before the frame is painted, and it would draw a part
+// that waits inside another together with it.
 function useIsPastFirstFrame(): boolean {
   const [isPast, setIsPast] = useState(false)
-  useEffect(() => startTransition(() => setIsPast(true)), [])
+  useEffect(() => afterFrame(() => startTransition(() => setIsPast(true))), [])
   return isPast
 }
 

@@ -41,6 +41,11 @@ export function Chip({
 }: Props): ReactElement {
   const styles = useStyles()
   const ink = chosen ? 'brand' : 'strong'
+  const title = (
+    <Text variant={variant} ink={ink} centered style={!detail && styles.words}>
+      {label}
+    </Text>
+  )
   return (
     <Touchable
       {...props}
@@ -50,16 +55,16 @@ export function Chip({
       style={[styles.chip, chosen && styles.chosen, style]}
     >
       {icon ? <Icon name={icon} size={22} ink={ink} /> : leading}
-      <Stack gap="none" align={icon && detail ? 'flex-start' : 'center'} style={styles.words}>
-        <Text variant={variant} ink={ink} centered>
-          {label}
-        </Text>
-        {detail ? (
+      {detail ? (
+        <Stack gap="none" align={icon ? 'flex-start' : 'center'} style={styles.words}>
+          {title}
           <Text variant={detailVariant} ink={chosen ? 'brand' : 'soft'} centered>
             {detail}
           </Text>
-        ) : null}
-      </Stack>
+        </Stack>
+      ) : (
+        title
+      )}
     </Touchable>
   )
 }

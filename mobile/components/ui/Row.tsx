@@ -36,23 +36,28 @@ export function Row({
 }: RowProps): ReactElement {
   const styles = useStyles()
   const Frame = onPress ? Touchable : View
+  const words = (
+    <Stack gap="none" style={styles.words}>
+      <Text variant={titleVariant}>{title}</Text>
+      {caption ? (
+        <Text variant="small" ink="soft">
+          {caption}
+        </Text>
+      ) : null}
+    </Stack>
+  )
   return (
     <Frame testID={testID} {...(onPress && {onPress})} style={styles.row}>
-      <Inline gap="md">
-        {icon && <IconSquare name={icon} tone={tone} />}
+      {icon && <IconSquare name={icon} tone={tone} />}
+      {trailing ? (
         <Inline fill wrap spread>
-          <Stack gap="none" style={styles.words}>
-            <Text variant={titleVariant}>{title}</Text>
-            {caption ? (
-              <Text variant="small" ink="soft">
-                {caption}
-              </Text>
-            ) : null}
-          </Stack>
+          {words}
           {trailing}
         </Inline>
-        {onPress && <Icon name="chevron-right" size={20} ink="faint" />}
-      </Inline>
+      ) : (
+        words
+      )}
+      {onPress && <Icon name="chevron-right" size={20} ink="faint" />}
     </Frame>
   )
 }
@@ -70,7 +75,13 @@ export function RowList({children}: {children: ReactNode}): ReactElement {
 }
 
 const useStyles = themedStyles((palette) => ({
-  row: {paddingHorizontal: SPACE.lg, paddingVertical: SPACE.md},
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.md,
+    paddingHorizontal: SPACE.lg,
+    paddingVertical: SPACE.md,
+  },
   words: {flexGrow: 1, flexShrink: 1, flexBasis: 120},
   list: {padding: 0, gap: 0},
   divided: {borderTopWidth: 1, borderTopColor: palette.line},

@@ -44,10 +44,10 @@ export function Comparison({products, banner, children}: Props): ReactElement {
   const styles = useStyles()
   const format = useFormat()
   const rows = compareCoverage(products)
-  const groups = useScreenfulFirst(
-    (['different', 'shared'] as const).filter((group) => rows[group].length > 0),
-    1
-  )
+  const drawn = useScreenfulFirst([...rows.different, ...rows.shared], 5)
+  const drawnOf = (group: keyof typeof rows): typeof drawn =>
+    rows[group].filter((row) => drawn.includes(row))
+  const groups = (['different', 'shared'] as const).filter((group) => drawnOf(group).length > 0)
 
   const facts = (
     label: string,
@@ -93,7 +93,7 @@ export function Comparison({products, banner, children}: Props): ReactElement {
         </Stack>
         {groups.map((group) => (
           <Section key={group} title={t(`insurance.${group}`)}>
-            {rows[group].map(({text, covered}) => (
+            {drawnOf(group).map(({text, covered}) => (
               <ComparisonRow
                 key={text}
                 label={text}
