@@ -24,6 +24,10 @@ const BELGRADE_TIMES = {
   importNames: ['formatTime', 'formatDayAndTime', 'formatMoment'],
   message: 'The app shows times on the phone’s clock: use useFormat or lib/phoneTime.',
 }
+const OWN_LISTENER = {
+  regex: '^react-i18next$',
+  message: 'App follows the language for all: use hooks/useTranslate.',
+}
 const OWNERLESS_STORE = {
   regex: '^zustand$',
   message: 'A store declares its owner: use memoryStore, storedRecord or storedList.',
@@ -61,6 +65,7 @@ const forbidInApp = (...patterns) => ({
     HEAVY_IMPORTS,
     NOT_THE_API,
     NOT_THE_CONSOLE,
+    OWN_LISTENER,
     STAFF_ONLY
   ),
   'no-restricted-syntax': [

@@ -1,41 +1,12 @@
-import * as z from 'zod/mini'
-
 import {belgradeDay, belgradeInstant, DAY_MS, HOUR_MS, MINUTE_MS} from './calendar'
-import {instantField} from './contract/fields'
-import {parkingZoneSchema, type ParkingZone} from './contract/parkingZones'
+import type {ParkingZone} from './contract/parkingZones'
 import {doubtAbout, type Doubt} from './parkingHours'
+import type {ParkingSession, ParkingSms} from './parkingRecords'
 
 const USUAL_MINUTES_PER_SMS = 60
 const REMINDER_LEAD_MS = 10 * MINUTE_MS
 /** Months of daily parking, and little enough to read at every launch. */
 export const MAX_PARKING_HISTORY = 100
-
-/** One SMS to a parking operator. `sentAt` is when the composer opened, the earliest it can be. */
-export const parkingSmsSchema = z.object({
-  id: z.string(),
-  plate: z.string(),
-  zone: parkingZoneSchema,
-  sentAt: instantField,
-})
-export type ParkingSms = z.infer<typeof parkingSmsSchema>
-
-export const parkingSessionSchema = z.object({
-  id: z.string(),
-  zoneId: z.string(),
-  plate: z.string(),
-  startedAt: instantField,
-  /** Null for a day ticket: it lasts until evening in some towns and 24 hours in others. */
-  endsAt: z.nullable(instantField),
-  /** When the driver copied `endsAt` from the operator's reply. Null while it is our estimate. */
-  endSetAt: z.nullable(instantField),
-  /** `ended` by the driver, which hides the countdown and leaves the paid time as it is. */
-  status: z.enum(['active', 'ended']),
-  /** As it was when paid, so that the session is shown and extended without the catalogue. */
-  zone: parkingZoneSchema,
-  /** The messages whose time is added. The first release kept only the first one's `sentAt`. */
-  messages: z.array(z.object({id: z.string(), sentAt: z.nullable(instantField)})),
-})
-export type ParkingSession = z.infer<typeof parkingSessionSchema>
 
 /** A car in a zone. */
 export interface Spot {

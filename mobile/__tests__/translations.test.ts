@@ -1,10 +1,10 @@
 import {i18n} from '@/lib/i18n'
 import {useLanguageStore} from '@/stores/settings/language'
-import * as TEXTS from '@/translations'
+import {AREAS} from '@/translations'
 
 const forms = (text) => (typeof text === 'string' ? [text] : Object.values(text))
-const entries = Object.entries(TEXTS).flatMap(([area, texts]) =>
-  Object.entries(texts).map(([key, {sr, en}]) => ({
+const entries = Object.entries(AREAS).flatMap(([area, load]) =>
+  Object.entries(load()).map(([key, {sr, en}]) => ({
     key: `${area}.${key}`,
     sr: forms(sr),
     en: forms(en),

@@ -1,5 +1,6 @@
 import {QueryClientProvider} from '@tanstack/react-query'
 import {useEffect, useState, type ReactElement} from 'react'
+// eslint-disable-next-line no-restricted-imports -- the one place that follows the language
 import {useTranslation} from 'react-i18next'
 import {StyleSheet, useColorScheme, View} from 'react-native'
 import {initialWindowMetrics, SafeAreaProvider} from 'react-native-safe-area-context'

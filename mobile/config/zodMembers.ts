@@ -15,7 +15,6 @@ export {
   gte,
   int,
   iso,
-  lazy,
   literal,
   looseObject,
   lte,

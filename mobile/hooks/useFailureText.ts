@@ -1,4 +1,3 @@
-
 import {ApiFailure} from '@/lib/api/client'
 import {OutcomeUnknown} from '@/lib/api/lateAnswer'
 

@@ -7,10 +7,10 @@ import {
 } from '@roadside/core/language'
 import {createInstance} from 'i18next'
 
-import * as TEXTS from '@/translations'
+import {AREAS} from '@/translations'
 import type {Counted} from '@/translations/define'
 
-type Texts = typeof TEXTS
+type Texts = {[Area in keyof typeof AREAS]: ReturnType<(typeof AREAS)[Area]>}
 type English<Text> = Text extends {en: infer En}
   ? En extends {other: infer Many}
     ? Many
@@ -39,12 +39,11 @@ function formsOf(key: string, text: Bilingual | Counted, language: Language): [s
 // An area is loaded and worked out when it is first read, so launch pays only for Home's.
 function bundleFor(language: Language): object {
   const bundle = {}
-  const areas: Record<string, Record<string, Bilingual | Counted>> = TEXTS
-  for (const area of Object.keys(areas)) {
+  for (const [area, load] of Object.entries<() => Record<string, Bilingual | Counted>>(AREAS)) {
     let forms: object | undefined
     const get = (): object =>
       (forms ??= Object.fromEntries(
-        Object.entries(areas[area] ?? {}).flatMap(([key, text]) => formsOf(key, text, language))
+        Object.entries(load()).flatMap(([key, text]) => formsOf(key, text, language))
       ))
     Object.defineProperty(bundle, area, {get})
   }

@@ -1,13 +1,22 @@
 import * as z from 'zod/mini'
 
+/** Schemas are slow to build, and at launch there is nothing to read with most of them. */
+export type OnDemand<Value> = () => z.ZodMiniType<Value>
+
+/** For a schema that is read with often: it is built once, at first use. */
+export function onDemand<Value>(build: OnDemand<Value>): OnDemand<Value> {
+  let schema: z.ZodMiniType<Value> | undefined
+  return () => (schema ??= build())
+}
+
 /** Undefined for text that is not JSON of that shape. */
 export function parseJson<Value>(
   text: string | undefined,
-  schema: z.ZodMiniType<Value>
+  schema: OnDemand<Value>
 ): Value | undefined {
   if (text === undefined) return undefined
   try {
-    return schema.parse(JSON.parse(text))
+    return schema().parse(JSON.parse(text))
   } catch {
     return undefined
   }

@@ -24,11 +24,11 @@ const colors = ({page, card, ink, fieldOutline, danger}: Palette): string => `
 #numbers a { background: ${card}; color: inherit; border: 1px solid ${fieldOutline} }
 #numbers a.call { background: ${danger.fill}; color: ${danger.onFill}; border: 0 }`
 
-// It waits a moment to show, so that a quick start does not flash it.
+// It waits a moment to show, so that a quick start neither flashes it nor lays it out.
 const STYLE = `
 #numbers { flex: 1; overflow: auto; font: 1rem/1.35 system-ui, sans-serif; overflow-wrap: anywhere }
 #numbers > div { max-width: 28rem; margin: auto; padding: max(16px, env(safe-area-inset-top)) 16px 32px; display: grid; gap: 12px; animation: numbers 0s .3s backwards }
-@keyframes numbers { from, to { visibility: hidden } }
+@keyframes numbers { from, to { content-visibility: hidden; visibility: hidden } }
 #numbers :is(h1, h2, p) { margin: 0 }
 #numbers h1 { font-size: 1.5rem }
 #numbers h2 { font-size: 1rem; margin-top: 12px }

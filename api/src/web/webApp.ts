@@ -1,7 +1,8 @@
 import {gzipSync} from 'node:zlib'
 
 import helmet from '@fastify/helmet'
-import {CONFIG_ELEMENT_ID, type Config} from '@roadside/core/contract/config'
+import type {Config} from '@roadside/core/contract/config'
+import {CONFIG_ELEMENT_ID} from '@roadside/core/contract/configElement'
 
 import type {Api} from '../http/api'
 import {notFound} from '../http/problem'

@@ -30,8 +30,5 @@ export const configSchema = z.object({
 })
 export type Config = z.infer<typeof configSchema>
 
-/** The server writes the config as JSON into this element of the web app's page. */
-export const CONFIG_ELEMENT_ID = 'roadside-config'
-
 /** `GET /time`, for a phone whose own date may be wrong. */
 export const timeSchema = z.object({now: z.iso.datetime()})

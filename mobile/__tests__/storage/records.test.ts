@@ -10,7 +10,7 @@ const fromVersion1 = (text) => ({text: text.trim()})
 
 /** Declares the list as some release would, and starts that release. */
 async function openNotes(options) {
-  const list = storedList('notes', {owner: 'person', item: note, ...options})
+  const list = storedList('notes', {owner: 'person', item: () => note, ...options})
   await openStorage()
   return list
 }
@@ -44,7 +44,7 @@ test('what a newer release stored survives an older one', async () => {
 
 test('a damaged record is kept beside its replacement, until its owner goes', async () => {
   storage.values.set('record/town', '{"version":1,"value":"Ni')
-  const town = storedRecord('town', {owner: 'person', schema: z.string(), empty: ''})
+  const town = storedRecord('town', {owner: 'person', schema: () => z.string(), empty: ''})
   await openStorage()
   await town.save('Pirot')
   expect(storage.values.get('record/town')).toMatch(/Pirot.*Ni/)

@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native'
-import type {ParkingSession} from '@roadside/core/parking'
+import type {ParkingSession} from '@roadside/core/parkingRecords'
 import type {ReactElement} from 'react'
 
 import {DemoNumberNote} from '@/components/parking/DemoNumberNote'

@@ -1,5 +1,6 @@
 import {useNavigation} from '@react-navigation/native'
-import {sessionDoubt, type ParkingSession} from '@roadside/core/parking'
+import {sessionDoubt} from '@roadside/core/parking'
+import type {ParkingSession} from '@roadside/core/parkingRecords'
 import {useState, type ReactElement} from 'react'
 
 import {EndQuestion} from '@/components/parking/EndQuestion'

@@ -1,4 +1,5 @@
-import {formatTimeLeft, reminderTime, shownUntil, type ParkingSession} from '@roadside/core/parking'
+import {formatTimeLeft, reminderTime, shownUntil} from '@roadside/core/parking'
+import type {ParkingSession} from '@roadside/core/parkingRecords'
 import type {ReactElement} from 'react'
 
 import {Badge} from '@/components/ui/Badge'

@@ -1,4 +1,4 @@
-import type {ParkingSession} from '@roadside/core/parking'
+import type {ParkingSession} from '@roadside/core/parkingRecords'
 import type {ReactElement} from 'react'
 
 import {Confirm} from '@/components/ui/Confirm'

@@ -1,4 +1,4 @@
-import type {ParkingSms} from '@roadside/core/parking'
+import type {ParkingSms} from '@roadside/core/parkingRecords'
 import type {ReactElement} from 'react'
 
 import {SendByHand} from '@/components/sms/SendByHand'

@@ -1,5 +1,6 @@
 import type {ParkingZone} from '@roadside/core/contract/parkingZones'
-import {isPaidUp, type ParkingSession} from '@roadside/core/parking'
+import {isPaidUp} from '@roadside/core/parking'
+import type {ParkingSession} from '@roadside/core/parkingRecords'
 import type {ReactElement} from 'react'
 
 import {Button} from '@/components/ui/Button'

@@ -1,5 +1,6 @@
 import type {ParkingZone} from '@roadside/core/contract/parkingZones'
-import {sessionDoubt, type ParkingSession} from '@roadside/core/parking'
+import {sessionDoubt} from '@roadside/core/parking'
+import type {ParkingSession} from '@roadside/core/parkingRecords'
 import {useState, type ReactElement} from 'react'
 
 import {Button} from '@/components/ui/Button'

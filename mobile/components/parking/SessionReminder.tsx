@@ -1,5 +1,6 @@
 import {MINUTE_MS} from '@roadside/core/calendar'
-import {reminderTime, type ParkingSession} from '@roadside/core/parking'
+import {reminderTime} from '@roadside/core/parking'
+import type {ParkingSession} from '@roadside/core/parkingRecords'
 import type {ReactElement} from 'react'
 
 import {ReminderObstacle} from '@/components/reminders/ReminderObstacle'

@@ -12,7 +12,7 @@ import {useTranslate} from '@/hooks/useTranslate'
 import {command} from '@/lib/api/client'
 import {refreshResource} from '@/lib/api/resource'
 
-const MY_CHOICE = {path: '/me/reminders', schema: reminderChoiceSchema, personal: true}
+const MY_CHOICE = {path: '/me/reminders', schema: () => reminderChoiceSchema, personal: true}
 
 export function MailChoice({email}: {email: string}): ReactElement {
   const t = useTranslate()

@@ -1,5 +1,5 @@
 import type {ParkingZone} from '@roadside/core/contract/parkingZones'
-import type {ParkingSms} from '@roadside/core/parking'
+import type {ParkingSms} from '@roadside/core/parkingRecords'
 import {fictionalNumber} from '@roadside/core/parkingZones'
 import {useCallback, useState} from 'react'
 

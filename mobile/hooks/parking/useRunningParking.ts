@@ -1,4 +1,5 @@
-import {isRunning, shownUntil, type ParkingSession} from '@roadside/core/parking'
+import {isRunning, shownUntil} from '@roadside/core/parking'
+import type {ParkingSession} from '@roadside/core/parkingRecords'
 import {useCallback, useState} from 'react'
 
 import {useWhileVisible} from '@/hooks/useWhileVisible'

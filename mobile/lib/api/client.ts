@@ -79,7 +79,7 @@ export async function exchange<Result>(
     // A page in place of an answer comes from a proxy or a captive portal.
     const isPage = response.headers.get('Content-Type')?.includes('html')
     if (response.status < 400 && !isPage) return await read(response)
-    const problem = isPage ? undefined : parseJson(await response.text(), problemSchema)
+    const problem = isPage ? undefined : parseJson(await response.text(), () => problemSchema)
     if (!problem || response.status >= 500) {
       const isOutage = response.status >= 500 && response.status !== PORTAL_STATUS
       throw new ApiFailure(

@@ -1,7 +1,6 @@
 import type {QueryKey, UseQueryOptions} from '@tanstack/react-query'
-import type * as z from 'zod/mini'
 
-import {parseJson} from '@/lib/parse'
+import {parseJson, type OnDemand} from '@/lib/parse'
 import {forgetCopies, keepCopy, readCopy} from '@/lib/storage/copies'
 import {onPersonEnd} from '@/lib/storage/owners'
 
@@ -14,7 +13,7 @@ export interface Resource<Data> {
   path: string
   /** What its copy is kept under, if not its path. */
   name?: string
-  schema: z.ZodMiniType<Data>
+  schema: OnDemand<Data>
   /** Belongs to the signed-in user: never asked for as a guest, and forgotten at sign-out. */
   personal?: boolean
 }
@@ -35,7 +34,7 @@ const isReadFrom = (body: string, data: unknown): boolean =>
   data instanceof Object && parsedFrom.get(data) === body
 
 /** Undefined for a copy that is missing, damaged or outdated in shape. */
-const read = <Data>(body: string | undefined, schema: z.ZodMiniType<Data>): Data | undefined =>
+const read = <Data>(body: string | undefined, schema: OnDemand<Data>): Data | undefined =>
   remember(parseJson(body, schema), body)
 
 const keyOf = ({path, name = path, personal}: Resource<unknown>, userId?: string): QueryKey =>
@@ -61,7 +60,7 @@ export function fetchResource<Data>(
   return exchange(path, {headers, as: personal ? userId : undefined}, async (response) => {
     const body = response.status === 304 && copy ? copy.body : await response.text()
     const known = [shown, held].find((value) => isReadFrom(body, value))
-    const data = known ?? remember(schema.parse(JSON.parse(body)), body)
+    const data = known ?? remember(schema().parse(JSON.parse(body)), body)
     // An answer that arrives after sign-out must not stay on the phone.
     if (!personal || userId === caller().userId()) {
       const etag = response.headers.get('ETag') ?? (body === copy?.body ? copy.etag : null)

@@ -17,13 +17,12 @@ import {roadSchema, type Road} from '@roadside/core/contract/roads'
 import {vehicleSchema, type Vehicle} from '@roadside/core/contract/vehicles'
 import * as z from 'zod/mini'
 
-import {listOf, withFallbacks} from '@/lib/parse'
+import {listOf, onDemand, withFallbacks, type OnDemand} from '@/lib/parse'
 
 import type {Resource} from './resource'
 
-// A schema is built when there is first something to read with it, and so most are not at launch.
-function list<Item>(path: string, item: () => z.ZodMiniType<Item>): Resource<Item[]> {
-  return {path, schema: z.lazy(() => listOf(item()))}
+function list<Item>(path: string, item: OnDemand<Item>): Resource<Item[]> {
+  return {path, schema: onDemand(() => listOf(item()))}
 }
 
 export const ADS = list<Ad>('/ads', () => adSchema)
@@ -55,6 +54,6 @@ export const MY_HELP_REQUESTS = {
 }
 export const MY_MEMBERSHIP: Resource<Membership | null> = {
   path: '/me/membership',
-  schema: z.lazy(() => z.nullable(membershipSchema)),
+  schema: onDemand(() => z.nullable(membershipSchema)),
   personal: true,
 }

@@ -4,7 +4,6 @@ import {parseJson} from '@/lib/parse'
 
 const KEY = 'bank-visit'
 const STEP_WAIT_MS = 1500
-const visitSchema = z.object({returnPath: z.string(), entriesBefore: z.int()})
 
 /** Opens the bank's page one history entry after the payment's own screen. */
 export function leaveForBank(returnPath: string, pageUrl: string): void {
@@ -17,7 +16,9 @@ export function leaveForBank(returnPath: string, pageUrl: string): void {
 
 /** How far this page stands from the entry that left for the bank, if the bank has just sent it. */
 function stepsPastBank(): number {
-  const visit = parseJson(sessionStorage.getItem(KEY) ?? undefined, visitSchema)
+  const visit = parseJson(sessionStorage.getItem(KEY) ?? undefined, () =>
+    z.object({returnPath: z.string(), entriesBefore: z.int()})
+  )
   const [load] = performance.getEntriesByType('navigation') as PerformanceNavigationTiming[]
   const isReturn = visit?.returnPath === location.pathname && load?.type === 'navigate'
   return isReturn ? history.length - visit.entriesBefore : 0

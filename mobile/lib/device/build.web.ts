@@ -1,4 +1,5 @@
-import {CONFIG_ELEMENT_ID, configSchema} from '@roadside/core/contract/config'
+import type {Config} from '@roadside/core/contract/config'
+import {CONFIG_ELEMENT_ID} from '@roadside/core/contract/configElement'
 
 import type {Build} from './types'
 
@@ -6,7 +7,8 @@ const written = document.getElementById(CONFIG_ELEMENT_ID)?.textContent ?? ''
 
 export const BUILD: Build = {
   apiOrigin: window.location.origin,
-  config: configSchema.parse(JSON.parse(written)),
+  // The server has checked it, and the page that holds it is of this script's own release.
+  config: JSON.parse(written) as Config,
   googleMaps: false,
   isProviderFixed: true,
 }

@@ -1,6 +1,6 @@
 import * as z from 'zod/mini'
 
-import {parseJson} from '@/lib/parse'
+import {onDemand, parseJson} from '@/lib/parse'
 
 import {disk, eraseDisk, keysUnder, writeDisk} from './disk'
 
@@ -9,13 +9,15 @@ import {disk, eraseDisk, keysUnder, writeDisk} from './disk'
 const PART_LENGTH = 600_000
 const MAX_PARTS = 4
 
-const labelSchema = z.object({updatedAt: z.number(), etag: z.nullable(z.string())})
-const storedLabelSchema = z.object({value: labelSchema})
-type Label = z.infer<typeof labelSchema>
+const storedLabelSchema = onDemand(() =>
+  z.object({value: z.object({updatedAt: z.number(), etag: z.nullable(z.string())})})
+)
 
 /** The server's last answer to one GET, as it came. */
-export interface Copy extends Label {
+export interface Copy {
   body: string
+  etag: string | null
+  updatedAt: number
 }
 
 const keyOf = (name: string, part: number | 'label'): string => `copy/${name}/${part}`

@@ -1,17 +1,22 @@
 import * as z from 'zod/mini'
 
-import {parseJson} from '@/lib/parse'
-
-const pieceSchema = z.object({version: z.number(), value: z.unknown()})
+import {onDemand, parseJson} from '@/lib/parse'
 
 /** A value as some version of the app wrote it. */
-export type Piece = z.infer<typeof pieceSchema>
+export interface Piece {
+  version: number
+  value: unknown
+}
 
-const envelopeSchema = z.extend(pieceSchema, {
-  owner: z.optional(z.string()),
-  unread: z.optional(z.array(pieceSchema)),
+export interface Envelope extends Piece {
+  owner?: string
+  unread?: Piece[]
+}
+
+const envelopeSchema = onDemand<Envelope>(() => {
+  const piece = z.object({version: z.number(), value: z.unknown()})
+  return z.extend(piece, {owner: z.optional(z.string()), unread: z.optional(z.array(piece))})
 })
-export type Envelope = z.infer<typeof envelopeSchema>
 
 /** Text that is no envelope at all counts as version 0, which nothing reads. */
 export const openEnvelope = (text: string): Envelope =>

@@ -1,5 +1,6 @@
-import type * as z from 'zod/mini'
 import {create, type StoreApi, type UseBoundStore} from 'zustand'
+
+import type {OnDemand} from '@/lib/parse'
 
 import {makingRoom} from './copies'
 import {disk, eraseDisk, keysUnder, readDisk, readFailed, writeDisk} from './disk'
@@ -108,21 +109,22 @@ function keptOnDisk<Value>(
 /** A zustand store kept on disk under one key. */
 export function storedRecord<Value>(
   name: string,
-  options: RecordOptions<Value> & {schema: z.ZodMiniType<Value>; empty: NoInfer<Value>}
+  options: RecordOptions<Value> & {schema: OnDemand<Value>; empty: NoInfer<Value>}
 ): StoredRecord<Value> {
   const {schema, empty, migrations = []} = options
   return keptOnDisk(name, options, (envelope) =>
-    readValue(envelope, {schema, migrations}, empty)
+    readValue(envelope, {schema: schema(), migrations}, empty)
   )[0]
 }
 
 /** The same for a list, in which an item that cannot be read hides no other. */
 export function storedList<Item>(
   name: string,
-  options: RecordOptions<Item[]> & {item: z.ZodMiniType<Item>}
+  options: RecordOptions<Item[]> & {item: OnDemand<Item>}
 ): StoredList<Item> {
-  const {item: schema, migrations = []} = options
-  const read = (envelope: Envelope): Reading<Item[]> => readList(envelope, {schema, migrations})
+  const {item, migrations = []} = options
+  const read = (envelope: Envelope): Reading<Item[]> =>
+    readList(envelope, {schema: item(), migrations})
   const [list, saveReading] = keptOnDisk<Item[]>(name, {...options, empty: []}, read)
   function takeIn(older: Piece): Promise<void> {
     const {value, unread} = read(older)

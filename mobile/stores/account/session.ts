@@ -13,19 +13,19 @@ const tokenVault = vaultNamed('session-token')
 /** Whose session ended without their signing out, until someone signs in. */
 export const useExpiredUserId = storedRecord('expired-user', {
   owner: 'phone',
-  schema: z.nullable(z.string()),
+  schema: () => z.nullable(z.string()),
   empty: null,
 })
 
 /** Who is signed in, or null for a guest. The token itself stays in the secure store. */
 export const useUser = storedRecord('user', {
   owner: 'phone',
-  schema: z.nullable(userSchema),
+  schema: () => z.nullable(userSchema),
   empty: null,
 })
 
 /** How many have left, for a browser tab that slept through someone's whole visit. */
-const departures = storedRecord('departures', {owner: 'phone', schema: z.int(), empty: 0})
+const departures = storedRecord('departures', {owner: 'phone', schema: () => z.int(), empty: 0})
 
 export const signedInId = (): string | undefined => useUser.getState()?.id
 

@@ -15,7 +15,7 @@ const LISTS = Object.entries({
   list,
   byUser: storedRecord(`shelved/${name}`, {
     owner: 'phone',
-    schema: z.record(z.string(), z.unknown()),
+    schema: () => z.record(z.string(), z.unknown()),
     empty: {},
   }),
 }))

@@ -5,11 +5,11 @@ import {QueryObserver, type QueryObserverOptions} from '@tanstack/react-query'
 
 import {ApiFailure, problemOf, request} from '@/lib/api/client'
 import {queryClient} from '@/lib/api/queryClient'
-import {PERSONAL} from '@/lib/api/resource'
+import {knownCopy, PERSONAL} from '@/lib/api/resource'
 import {MY_PAYMENTS} from '@/lib/api/resources'
 import {signedInId, useUser} from '@/stores/account/session'
 
-import {copyOf, didRefreshFail, onAnswer, refreshPurchases} from './refresh'
+import {didRefreshFail, onAnswer, refreshPurchases} from './refresh'
 
 const SHORTEST_PAUSE_MS = 1500
 const LONGEST_PAUSE_MS = 15_000
@@ -30,7 +30,7 @@ export function paymentQuery(id: string): QueryObserverOptions<Payment> {
     gcTime: 0,
     async queryFn() {
       const payment = await request(`/payments/${encodeURIComponent(id)}`, paymentSchema)
-      const listed = copyOf(MY_PAYMENTS)?.find((each) => each.id === id)
+      const listed = knownCopy(MY_PAYMENTS)?.find((each) => each.id === id)
       const isNews = !listed || paymentStage(listed) !== paymentStage(payment)
       // An ending is held back until the policy or membership that it bought has loaded.
       if (!isUnsettled(payment) || (isNews && payment.refunding)) await refreshPurchases()
@@ -88,7 +88,7 @@ export function startPaymentWatcher(): () => void {
     for (const {id} of payments.filter(isUnsettled)) if (!watches.has(id)) startWatch(id)
   }
   const stopAll = (): void => watches.forEach(({stop}) => stop())
-  watchUnsettled(copyOf(MY_PAYMENTS))
+  watchUnsettled(knownCopy(MY_PAYMENTS))
   const stops = [
     onAnswer(MY_PAYMENTS, watchUnsettled),
     useUser.subscribe((user, before) => user?.id !== before?.id && stopAll()),

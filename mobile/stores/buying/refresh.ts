@@ -1,7 +1,5 @@
-import {QueryObserver} from '@tanstack/react-query'
-
 import {queryClient} from '@/lib/api/queryClient'
-import {refreshResource, resourceQuery, type Resource} from '@/lib/api/resource'
+import {knownCopy, refreshResource, resourceQuery, type Resource} from '@/lib/api/resource'
 import {MY_MEMBERSHIP, MY_PAYMENTS, MY_POLICIES} from '@/lib/api/resources'
 
 const PURCHASES: Resource<unknown>[] = [MY_PAYMENTS, MY_POLICIES, MY_MEMBERSHIP]
@@ -14,17 +12,12 @@ export async function refreshPurchases(): Promise<void> {
 export const didRefreshFail = (): boolean =>
   PURCHASES.some((resource) => queryClient.getQueryState(resourceQuery(resource).queryKey)?.error)
 
-/** The phone's copy, without asking the server. */
-export function copyOf<Data>(resource: Resource<Data>): Data | undefined {
-  return new QueryObserver(queryClient, resourceQuery(resource)).getCurrentResult().data
-}
-
 /** Tells of each answer, whichever screen asked for it, until the returned function is called. */
 export function onAnswer<Data>(resource: Resource<Data>, tell: (data: Data) => void): () => void {
   return queryClient.getQueryCache().subscribe((event) => {
     if (event.type !== 'updated' || event.action.type !== 'success') return
     if (!event.query.queryKey.includes(resource.name ?? resource.path)) return
-    const data = copyOf(resource)
+    const data = knownCopy(resource)
     if (data !== undefined) tell(data)
   })
 }

@@ -1,6 +1,7 @@
 import {policyTermsSchema, type Policy, type PolicyTerms} from '@roadside/core/contract/policies'
 import * as z from 'zod/mini'
 
+import {giveWay} from '@/lib/api/giveWay'
 import {queryClient} from '@/lib/api/queryClient'
 import {knownCopy, resourceQuery, type Resource} from '@/lib/api/resource'
 import {MY_POLICIES} from '@/lib/api/resources'
@@ -15,7 +16,7 @@ export function termsResource({id, termsDigest}: Policy): Resource<PolicyTerms> 
     path: `/policies/${id}/terms`,
     name: `terms-${termsDigest}`,
     // An unpaid policy can be given new terms, which must not replace those that others share.
-    schema: policyTermsSchema.check(z.refine((answer) => answer.termsDigest === termsDigest)),
+    schema: () => policyTermsSchema.check(z.refine((answer) => answer.termsDigest === termsDigest)),
     personal: true,
   }
 }
@@ -33,6 +34,7 @@ export function keepTerms(): () => void {
     const language = useLanguageStore.getState()
     const distinct = new Map(policies.map((policy) => [policy.termsDigest, policy]))
     for (const policy of distinct.values()) {
+      await giveWay()
       if (!policy.termsDigest || policy.userId !== signedInId()) continue
       if (language === keptIn && knownTerms(policy) !== undefined) continue
       await queryClient.fetchQuery(resourceQuery(termsResource(policy)))

@@ -1,12 +1,6 @@
 import {helpRequestSchema, type HelpRequest} from '@roadside/core/contract/helpRequests'
-import {
-  BLANK_DRAFT,
-  draftAt,
-  draftFrom,
-  draftHere,
-  helpDraftSchema,
-  type HelpDraft,
-} from '@roadside/core/help/draft'
+import {BLANK_DRAFT, draftAt, draftFrom, draftHere} from '@roadside/core/help/draft'
+import {helpDraftSchema, type HelpDraft} from '@roadside/core/help/draftRecord'
 import type {Fix} from '@roadside/core/help/fix'
 import type {HelpDetails} from '@roadside/core/help/message'
 import {describeHelpRequest} from '@roadside/core/help/request'
@@ -23,7 +17,7 @@ import {recordHelpRequest} from './history'
 export const useHelpDraft = storedRecord('help-draft', {
   owner: 'task',
   goesOnAt: 'Help',
-  schema: helpDraftSchema,
+  schema: () => helpDraftSchema,
   empty: BLANK_DRAFT,
 })
 
@@ -66,9 +60,13 @@ export function attemptFromForm(
 /** Whether the form still holds that message. An answer about any other must not touch the form. */
 export const isInForm = ({id}: HelpRequest): boolean => currentDraft().sentAs.includes(id)
 
-export const helpSms = createSmsFlow('help', helpRequestSchema, async (request) => {
-  const ending = isInForm(request)
-    ? [useHelpDraft.save(BLANK_DRAFT), rememberVehicle(request.plate)]
-    : []
-  await Promise.all([recordHelpRequest(request), ...ending])
-})
+export const helpSms = createSmsFlow(
+  'help',
+  () => helpRequestSchema,
+  async (request) => {
+    const ending = isInForm(request)
+      ? [useHelpDraft.save(BLANK_DRAFT), rememberVehicle(request.plate)]
+      : []
+    await Promise.all([recordHelpRequest(request), ...ending])
+  }
+)

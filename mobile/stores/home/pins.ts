@@ -2,11 +2,16 @@ import * as z from 'zod/mini'
 
 import {storedList} from '@/lib/storage/records'
 
-const pinSchema = z.object({kind: z.enum(['crossing', 'camera']), id: z.string()})
-export type Pin = z.infer<typeof pinSchema>
+export interface Pin {
+  kind: 'crossing' | 'camera'
+  id: string
+}
 
 /** What the driver keeps on Home, in the order of pinning. */
-export const usePins = storedList('pins', {owner: 'phone', item: pinSchema})
+export const usePins = storedList<Pin>('pins', {
+  owner: 'phone',
+  item: () => z.object({kind: z.enum(['crossing', 'camera']), id: z.string()}),
+})
 
 const isSame = (one: Pin, other: Pin): boolean => one.kind === other.kind && one.id === other.id
 

@@ -1,10 +1,9 @@
+import {withSms, type Spot} from '@roadside/core/parking'
 import {
   parkingSessionSchema,
   parkingSmsSchema,
-  withSms,
   type ParkingSession,
-  type Spot,
-} from '@roadside/core/parking'
+} from '@roadside/core/parkingRecords'
 import * as z from 'zod/mini'
 
 import {memoryStore} from '@/lib/storage/owners'
@@ -21,7 +20,7 @@ const withMessages = ({smsIds, ...session}: {smsIds: string[]; startedAt: string
 /** The history, running sessions included. Reminders follow it by themselves. */
 export const useParkingSessions = storedList('parking', {
   owner: 'person',
-  item: parkingSessionSchema,
+  item: () => parkingSessionSchema,
   migrations: [withMessages],
 })
 
@@ -29,17 +28,21 @@ export const useParkingSessions = storedList('parking', {
 export const OTHER_TOWN = 'OTHER'
 export const useParkingTown = storedRecord('parking-town', {
   owner: 'person',
-  schema: z.nullable(z.string()),
+  schema: () => z.nullable(z.string()),
   empty: null,
 })
 
 /** What Pay again hands to the form. */
 export const useSpotToRepeat = memoryStore<Spot | null>({owner: 'task', empty: null})
 
-export const parkingSms = createSmsFlow('parking', parkingSmsSchema, async (sms) => {
-  void rememberVehicle(sms.plate)
-  await useParkingSessions.save(withSms(useParkingSessions.getState(), sms))
-})
+export const parkingSms = createSmsFlow(
+  'parking',
+  () => parkingSmsSchema,
+  async (sms) => {
+    void rememberVehicle(sms.plate)
+    await useParkingSessions.save(withSms(useParkingSessions.getState(), sms))
+  }
+)
 
 function change(id: string, fields: Partial<ParkingSession>): Promise<void> {
   return useParkingSessions.save(

@@ -10,7 +10,7 @@ const shipped = JSON.stringify(BUILD.config)
 // The server's answer is kept beside the build it replaced: a newer build overrules it.
 const useFetched = storedRecord('config', {
   owner: 'phone',
-  schema: z.nullable(z.object({shipped: z.string(), config: configSchema})),
+  schema: () => z.nullable(z.object({shipped: z.string(), config: configSchema})),
   empty: null,
 })
 

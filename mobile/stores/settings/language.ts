@@ -9,14 +9,14 @@ import {storedRecord} from '@/lib/storage/records'
 
 export const useLanguageStore = storedRecord('language', {
   owner: 'phone',
-  schema: z.enum(LANGUAGES),
+  schema: () => z.enum(LANGUAGES),
   empty: DEFAULT_LANGUAGE,
 })
 
 /** True from the driver's choice of a language until their account has heard of it. */
 export const useLanguageIsUnsent = storedRecord('language-unsent', {
   owner: 'person',
-  schema: z.boolean(),
+  schema: () => z.boolean(),
   empty: false,
 })
 

@@ -2,6 +2,7 @@ import * as z from 'zod/mini'
 
 import {openComposer} from '@/lib/device/composer'
 import type {ComposerResult} from '@/lib/device/types'
+import type {OnDemand} from '@/lib/parse'
 import {memoryStore} from '@/lib/storage/owners'
 import {storedList, type StoredList} from '@/lib/storage/records'
 
@@ -31,15 +32,16 @@ const DOUBLE_TAP_MS = 1500
  */
 export function createSmsFlow<Kept extends {id: string}>(
   name: string,
-  keptSchema: z.ZodMiniType<Kept>,
+  keptSchema: OnDemand<Kept>,
   keep: (kept: Kept) => Promise<void>
 ): SmsFlow<Kept> {
-  const attemptSchema = z.object({
-    number: z.string(),
-    text: z.string(),
-    kept: keptSchema,
-  }) as z.ZodMiniType<SmsAttempt<Kept>>
-  const useAttempts = storedList(`sms-attempts/${name}`, {owner: 'task', item: attemptSchema})
+  const useAttempts = storedList(`sms-attempts/${name}`, {
+    owner: 'task',
+    item: () =>
+      z.object({number: z.string(), text: z.string(), kept: keptSchema()}) as z.ZodMiniType<
+        SmsAttempt<Kept>
+      >,
+  })
   const useComposer = memoryStore<{showing: SmsAttempt<Kept> | null; openedAt: number}>({
     owner: 'task',
     empty: {showing: null, openedAt: 0},

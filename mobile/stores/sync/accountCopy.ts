@@ -1,23 +1,29 @@
 import {helpRequestSchema} from '@roadside/core/contract/helpRequests'
 import {vehicleSchema} from '@roadside/core/contract/vehicles'
 import {isStillWaiting} from '@roadside/core/help/request'
+import type {OwnRecords} from '@roadside/core/outbox'
 import * as z from 'zod/mini'
 
 import {listOf} from '@/lib/parse'
 import {storedRecord} from '@/lib/storage/records'
 
-const copySchema = z.object({
-  userId: z.string(),
-  vehicles: listOf(vehicleSchema),
-  history: listOf(helpRequestSchema),
-  pulledAt: z.nullable(z.number()),
-})
-type AccountCopy = z.infer<typeof copySchema>
+interface AccountCopy extends OwnRecords {
+  userId: string
+  pulledAt: number | null
+}
 
 /** The account's records as the server last had them. Only sync writes here, never an edit. */
-export const useAccountCopy = storedRecord('account-copy', {
+export const useAccountCopy = storedRecord<AccountCopy | null>('account-copy', {
   owner: 'person',
-  schema: z.nullable(copySchema),
+  schema: () =>
+    z.nullable(
+      z.object({
+        userId: z.string(),
+        vehicles: listOf(vehicleSchema),
+        history: listOf(helpRequestSchema),
+        pulledAt: z.nullable(z.number()),
+      })
+    ),
   empty: null,
 })
 

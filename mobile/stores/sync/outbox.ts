@@ -15,7 +15,7 @@ import {personId} from '@/stores/account/session'
 /** Oldest first. What version 1 kept here for other users waits for them, so use `entriesOf`. */
 export const useOutbox = storedList('outbox', {
   owner: 'person',
-  item: outboxEntrySchema,
+  item: () => outboxEntrySchema,
   ofOthers: (entries) => entries.filter(({userId}) => userId !== personId()),
 })
 

@@ -12,13 +12,13 @@ import {enqueue, entriesOf, useOutbox} from './outbox'
 import {personId, signedInId, useExpiredUserId, useUser} from '@/stores/account/session'
 
 // They wait on the phone until an account adopts them.
-const useGuestVehicles = storedList('vehicles', {owner: 'phone', item: vehicleSchema})
-const useGuestHistory = storedList('help-history', {owner: 'phone', item: helpRequestSchema})
+const useGuestVehicles = storedList('vehicles', {owner: 'phone', item: () => vehicleSchema})
+const useGuestHistory = storedList('help-history', {owner: 'phone', item: () => helpRequestSchema})
 
 /** The signed-in user came by a mailed link, so the guest's records may not be theirs. */
 export const useGuestIsSomeoneElse = storedRecord('guest-is-someone-else', {
   owner: 'person',
-  schema: z.boolean(),
+  schema: () => z.boolean(),
   empty: false,
 })
 

@@ -22,7 +22,7 @@ export const useVehicles = derivedStore([useOwnRecords], () => useOwnRecords.get
 
 export const useLastVehicle = storedRecord('last-plate', {
   owner: 'person',
-  schema: z.nullable(vehicleRefSchema),
+  schema: () => z.nullable(vehicleRefSchema),
   empty: null,
   migrations: [(plate: string | null) => (plate === null ? null : {id: null, plate})],
 })

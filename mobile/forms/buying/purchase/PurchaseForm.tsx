@@ -1,10 +1,12 @@
 import {useNavigation} from '@react-navigation/native'
+import type {Day} from '@roadside/core/calendar'
+import type {InsuranceProduct} from '@roadside/core/contract/insuranceProducts'
 import {coverOfTier} from '@roadside/core/coverChanges'
 import {coversOnePerson, INSURED_NAME_MAX_LENGTH} from '@roadside/core/insuredName'
 import {needsVehicle} from '@roadside/core/policy'
 import {periodRefusal, policyPeriod} from '@roadside/core/policyPeriod'
-import {useRef, useState, type ReactElement} from 'react'
-import {Controller, useWatch} from 'react-hook-form'
+import {memo, useRef, useState, type ReactElement} from 'react'
+import {Controller, useWatch, type UseFormReturn} from 'react-hook-form'
 import {Keyboard, type ScrollView} from 'react-native'
 
 import {ReceiptAddress} from '@/components/account/ReceiptAddress'
@@ -36,22 +38,50 @@ import {usePurchaseForm, type Prefill} from './usePurchaseForm'
 import {useShownProduct} from './useShownProduct'
 
 export function PurchaseForm(prefill: Prefill): ReactElement {
+  const today = useServerToday()
+  const form = usePurchaseForm(prefill, today)
+  return (
+    <>
+      <PurchaseFields
+        form={form}
+        latest={prefill.product}
+        today={today}
+        asksName={Boolean(prefill.like)}
+      />
+      <DiscardGuard hasChanges={form.formState.isDirty} />
+    </>
+  )
+}
+
+interface FieldsProps {
+  form: UseFormReturn<PurchaseValues>
+  latest: InsuranceProduct
+  today: Day
+  asksName: boolean
+}
+
+// Apart from the form's hook, which redraws its component at once after mounting it.
+const PurchaseFields = memo(function PurchaseFields({
+  form,
+  latest,
+  today,
+  asksName,
+}: FieldsProps): ReactElement {
   const t = useTranslate()
   const format = useFormat()
   const navigation = useNavigation()
   const user = useUser()
-  const today = useServerToday()
   const checkout = useCheckout()
   const scroll = useRef<ScrollView>(null)
   const picker = useRef<PlatePickerHandle>(null)
   const detailsTop = useRef(0)
   const [draft] = useState<Draft>({})
-  const {control, handleSubmit, setValue, formState} = usePurchaseForm(prefill, today)
+  const {control, handleSubmit, setValue} = form
   const [chosen, startDate, endDate, isAccepted] = useWatch({
     control,
     name: ['tier', 'startDate', 'endDate', 'termsAccepted'],
   })
-  const product = useShownProduct(prefill.product, isAccepted)
+  const product = useShownProduct(latest, isAccepted)
   const {category, tiers} = product
   const tier = tiers[chosen]
   const hasDates = isDay(startDate) && (endDate === null || isDay(endDate))
@@ -117,7 +147,7 @@ export function PurchaseForm(prefill: Prefill): ReactElement {
           label={t('insurance.insured')}
           placeholder={t(needsVehicle(category) ? 'insurance.nameOrCompany' : 'insurance.fullName')}
           hint={coversOnePerson(category) ? t('insurance.onePerson') : undefined}
-          autoFocus={Boolean(prefill.like)}
+          autoFocus={asksName}
           autoCapitalize="words"
           autoComplete="name"
           autoCorrect={false}
@@ -153,7 +183,6 @@ export function PurchaseForm(prefill: Prefill): ReactElement {
         <ReceiptAddress />
         <Companies purpose="insurance" />
       </Afterwards>
-      <DiscardGuard hasChanges={formState.isDirty} />
     </Screen>
   )
-}
+})

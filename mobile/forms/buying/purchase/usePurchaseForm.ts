@@ -1,4 +1,3 @@
-import {standardSchemaResolver} from '@hookform/resolvers/standard-schema'
 import {addDays, type Day} from '@roadside/core/calendar'
 import type {InsuranceProduct} from '@roadside/core/contract/insuranceProducts'
 import type {Policy} from '@roadside/core/contract/policies'
@@ -7,6 +6,7 @@ import {coversTrip, renewalStart} from '@roadside/core/policyPeriod'
 import {useEffect} from 'react'
 import {useForm, type UseFormReturn} from 'react-hook-form'
 
+import {builtOnCheck} from '@/forms/builtOnCheck'
 import {useUser} from '@/stores/account/session'
 import {useUsualPlate} from '@/stores/vehicles/vehicles'
 
@@ -46,7 +46,7 @@ export function usePurchaseForm(prefill: Prefill, today: Day): UseFormReturn<Pur
   const plate = needsVehicle(category) ? (renewed?.plate ?? usualPlate) : null
   const {startDate, endDate} = usualDates(prefill, today)
   const form = useForm<PurchaseValues>({
-    resolver: standardSchemaResolver(purchaseSchema(category, today)),
+    resolver: builtOnCheck(() => purchaseSchema(category, today)),
     defaultValues: {
       tier: Math.max(
         0,
@@ -74,8 +74,13 @@ export function usePurchaseForm(prefill: Prefill, today: Day): UseFormReturn<Pur
   // The server's date may arrive after the form has opened, and midnight may pass.
   useEffect(() => {
     if (getFieldState('startDate').isDirty) return
-    resetField('startDate', {defaultValue: startDate})
-    if (!getFieldState('endDate').isDirty) resetField('endDate', {defaultValue: endDate})
-  }, [startDate, endDate, getFieldState, resetField])
+    for (const [name, defaultValue] of [
+      ['startDate', startDate],
+      ['endDate', endDate],
+    ] as const) {
+      if (!getFieldState(name).isDirty && getValues(name) !== defaultValue)
+        resetField(name, {defaultValue})
+    }
+  }, [startDate, endDate, getFieldState, getValues, resetField])
   return form
 }

@@ -1,4 +1,4 @@
-import {PEOPLE_COUNTS} from '@roadside/core/help/draft'
+import {PEOPLE_COUNTS} from '@roadside/core/help/draftRecord'
 import {additionText} from '@roadside/core/help/message'
 import {inLanguage} from '@roadside/core/language'
 import {allPlaces} from '@roadside/core/places/places'

@@ -1,4 +1,4 @@
-import type {HelpDraft} from '@roadside/core/help/draft'
+import type {HelpDraft} from '@roadside/core/help/draftRecord'
 import type {Control} from 'react-hook-form'
 
 export const HELP_FIELDS = [

@@ -1,5 +1,6 @@
 import type {HelpRequest} from '@roadside/core/contract/helpRequests'
-import {draftHere, type HelpDraft} from '@roadside/core/help/draft'
+import {draftHere} from '@roadside/core/help/draft'
+import type {HelpDraft} from '@roadside/core/help/draftRecord'
 import {locationState, staleAge, territoryAt} from '@roadside/core/help/fix'
 import {
   writeHelpMessage,

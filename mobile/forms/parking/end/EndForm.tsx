@@ -1,4 +1,4 @@
-import type {ParkingSession} from '@roadside/core/parking'
+import type {ParkingSession} from '@roadside/core/parkingRecords'
 import {possibleEndDays} from '@roadside/core/parkingHours'
 import type {ReactElement} from 'react'
 

@@ -1,8 +1,8 @@
-import {standardSchemaResolver} from '@hookform/resolvers/standard-schema'
 import type {Day} from '@roadside/core/calendar'
-import type {ParkingSession} from '@roadside/core/parking'
+import type {ParkingSession} from '@roadside/core/parkingRecords'
 import {useForm, useWatch, type UseFormReturn} from 'react-hook-form'
 
+import {builtOnCheck} from '@/forms/builtOnCheck'
 import {setParkingEnd} from '@/stores/parking/sessions'
 
 import {endDayOf, endOf, endSchema, type EndValues} from './schema'
@@ -14,7 +14,7 @@ interface EndFormState extends UseFormReturn<EndValues> {
 
 export function useEndForm({id, startedAt}: ParkingSession, onSaved: () => void): EndFormState {
   const form = useForm<EndValues>({
-    resolver: standardSchemaResolver(endSchema(startedAt)),
+    resolver: builtOnCheck(() => endSchema(startedAt)),
     defaultValues: {time: '', day: null},
   })
   const [time, day] = useWatch({control: form.control, name: ['time', 'day']})

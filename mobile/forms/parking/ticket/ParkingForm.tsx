@@ -1,6 +1,6 @@
 import type {ParkingZone} from '@roadside/core/contract/parkingZones'
-import type {ParkingSession} from '@roadside/core/parking'
-import {useEffect, useRef, type ReactElement} from 'react'
+import type {ParkingSession} from '@roadside/core/parkingRecords'
+import {memo, useEffect, useRef, type ReactElement} from 'react'
 import {Controller} from 'react-hook-form'
 import {Keyboard, useWindowDimensions, type ScrollView} from 'react-native'
 
@@ -18,7 +18,7 @@ import {useParkingSessions} from '@/stores/parking/sessions'
 import {useTextScale} from '@/styles/typography'
 
 import {TownChoice} from './TownChoice'
-import {useParkingForm} from './useParkingForm'
+import {useParkingForm, type ParkingFormState} from './useParkingForm'
 import {ZoneChoice} from './ZoneChoice'
 
 // On a shorter screen, or with larger text, the pay bar and a keyboard would leave no room to type.
@@ -30,8 +30,16 @@ interface Props {
   sessions: ParkingSession[]
 }
 
-export function ParkingForm({catalogue, sessions}: Props): ReactElement {
-  const form = useParkingForm(catalogue.data ?? [])
+export function ParkingForm(props: Props): ReactElement {
+  return <ParkingFields {...props} form={useParkingForm(props.catalogue.data)} />
+}
+
+// Apart from the form's hook, which redraws its component at once after mounting it.
+const ParkingFields = memo(function ParkingFields({
+  catalogue,
+  sessions,
+  form,
+}: Props & {form: ParkingFormState}): ReactElement {
   const payment = useParkingPayment(() => form.reset())
   const {closeUnsent} = payment
   const hasHistory = useParkingSessions((history) => history.length > 0)
@@ -94,4 +102,4 @@ export function ParkingForm({catalogue, sessions}: Props): ReactElement {
       {hasHistory && <HistoryRow />}
     </Screen>
   )
-}
+})
