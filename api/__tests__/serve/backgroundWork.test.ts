@@ -119,20 +119,22 @@ describe.runIf(onPostgres)('work in the background', () => {
     await server.printed(/"level":50.*"ageSeconds":36\d.*refused as stale/)
   })
 
-  test('a server whose clock is fast puts off no payment, whoever opened it', async (context) => {
+  test.for([3, -3])('a clock %i minutes ahead puts off no payment', async (ahead, context) => {
     const site = await startSite(context)
     await stock(site)
     const {bank, env} = await silentBank(context)
     const right = await site.serve(env)
-    const fast = await site.serve({...env, ...clockAhead(3)})
-    const openings = [await startJoining(right), await startJoining(fast)]
-    const checks = () =>
-      site.query(`select check_at > created_at + interval '4 s' or created_at > now() as asked,
-        check_at < now() + interval '4 s' as soon from payments`)
-    await expect.poll(checks, EVENTUALLY).toEqual(Array(2).fill({asked: true, soon: true}))
+    const wrong = await site.serve({...env, ...clockAhead(ahead)})
+    const openings = [await startJoining(right), await startJoining(wrong)]
+    const [{first}] = await site.query(`select max(check_at)::text as first from payments`)
+    const secondChecks = () =>
+      site.query(`select check_at < now() + interval '4 s' as soon from payments
+        where check_at > '${first}'`)
+    await expect.poll(secondChecks, EVENTUALLY).toHaveLength(2)
+    expect(await secondChecks()).toEqual([{soon: true}, {soon: true}])
 
     for (const {checkout} of openings) await bank.press(checkout.redirectUrl, 'approved')
-    const elapsedMs = stopwatch(fast)
+    const elapsedMs = stopwatch(wrong)
     for (const {status} of openings) await expect.poll(status, EVENTUALLY).toBe('captured')
     expect(elapsedMs()).toBeLessThan(10_000)
   })

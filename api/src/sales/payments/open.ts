@@ -131,7 +131,8 @@ async function insertPayment(
       userId: buyer.id,
       orderId: newOrderId(),
       status: 'created',
-      createdAt: now,
+      // Its age sets the pause between its checks, so both go by one clock.
+      createdAt: jobs.after(0),
       expiresAt: new Date(now.getTime() + CARD_PAGE_LIFE_MS),
       checkAt: firstCheck(jobs),
     })
