@@ -59,6 +59,19 @@ test('a guest’s form survives signing in, also into another language', async (
   ])
 })
 
+test('a date reads the same with the focus, until it is typed in', async ({page}) => {
+  await page.goto('/insurance/buy/driver-accident')
+  const field = shown(page, 'purchase-start')
+  const {x, y, width, height} = await field.boundingBox()
+  const insideRing = {x: x + 8, y: y + 8, width: width - 16, height: height - 16}
+  const picture = () => page.screenshot({clip: insideRing})
+  const unfocused = await picture()
+  await field.focus()
+  expect(unfocused.equals(await picture())).toBe(true)
+  await field.press('ArrowRight')
+  expect(unfocused.equals(await picture())).toBe(false)
+})
+
 test('a tab closed at the bank is picked up from Home', async ({page, session: _}) => {
   await reachCardPage(page)
   await page.goto('/')

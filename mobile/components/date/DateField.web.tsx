@@ -29,7 +29,7 @@ export function DateField({
   return (
     <Field {...field}>
       <View style={[styles.box, Boolean(field.error) && styles.refused]}>
-        <Text aria-hidden numberOfLines={1}>
+        <Text aria-hidden numberOfLines={1} style={isSpelledOut && styles.cover}>
           {isSpelledOut ? format.day(value) : '\u00a0'}
         </Text>
         {/* A browser is slow to make its first date input, and this one shows only a button. */}
@@ -52,6 +52,7 @@ export function DateField({
               inset: 0,
               boxSizing: 'border-box',
               width: '100%',
+              height: '100%',
               padding: `0 ${SPACE.md}px`,
               border: 0,
               borderRadius: CORNER.control,
@@ -81,5 +82,7 @@ const useStyles = themedStyles((palette) => ({
     borderRadius: CORNER.control,
     backgroundColor: palette.card,
   },
+  // Over the input, which highlights its focused part whatever its own colour is.
+  cover: {zIndex: 1, backgroundColor: palette.card, pointerEvents: 'none'},
   refused: {borderColor: palette.danger.text},
 }))
