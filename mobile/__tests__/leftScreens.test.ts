@@ -1,10 +1,12 @@
 import {act, screen} from '@testing-library/react-native'
 
 import * as goneNotice from '@/components/roads/GoneNotice'
+import * as outcome from '@/components/ui/Outcome'
 import {refreshResource} from '@/lib/api/resource'
 import {ROAD_EVENTS} from '@/lib/api/resources'
 import {openTab} from '@/lib/navigation/navigate'
 
+import {launchSignedIn} from './support/accounts'
 import {launch, tap} from './support/launch'
 import {network} from './support/phone/network'
 import {roadEvent, serveEvents} from './support/roadEvents'
@@ -38,4 +40,17 @@ test('a screen that is sent to an item newer than it never says that the item is
   await act(async () => openTab('Map', {eventId: 'Pančevački most'}))
   expect(await screen.findByTestId('event-sheet')).toHaveTextContent(/Pančevački most/)
   expect(notice).not.toHaveBeenCalled()
+})
+
+test('a screen that is opened again does not flash the failure of its last visit', async () => {
+  await launchSignedIn('account')
+  await network.setOnline(false)
+  await tap('account-to-Reminders')
+  await screen.findByTestId('load-failed')
+  await tap('header-back')
+  await network.setOnline(true)
+  const failure = jest.spyOn(outcome, 'Outcome')
+  await tap('account-to-Reminders')
+  await screen.findByTestId('reminders-mail')
+  expect(failure).toHaveBeenCalledTimes(0)
 })

@@ -18,6 +18,12 @@ const looksTheSame = <Data>(a: Shown<Data>, b: Shown<Data>): boolean =>
   a.error === b.error &&
   Math.floor(a.dataUpdatedAt / MINUTE_MS) === Math.floor(b.dataUpdatedAt / MINUTE_MS)
 
+/** A query with no data starts afresh once it is followed, so its last failure would only flash. */
+function toShow<Data>(observer: QueryObserver<Data>): Shown<Data> {
+  const {state} = observer.getCurrentQuery()
+  return state.data === undefined && !observer.hasListeners() ? {...state, error: null} : state
+}
+
 /**
  * A query that is run and followed only while its screen is in view. `useQuery` can do that only
  * by redrawing the screen that was just left, which holds up the next one. `options` must keep
@@ -28,12 +34,12 @@ export function useQueryInView<Data>(
 ): Shown<Data> & Pick<QueryObserver<Data>, 'refetch'> {
   const navigation = useNavigation()
   const observer = useMemo(() => new QueryObserver(queryClient, options), [options])
-  const newest = observer.getCurrentQuery().state
+  const newest = toShow(observer)
   const [drawn, setDrawn] = useState({observer, state: newest})
   useFocusEffect(
     useCallback(() => {
       function draw(): void {
-        const {state} = observer.getCurrentQuery()
+        const state = toShow(observer)
         setDrawn((last) =>
           last.observer === observer && looksTheSame(last.state, state) ? last : {observer, state}
         )
