@@ -42,6 +42,9 @@ export function useResource<Data>(
     data,
     updatedAt: data === undefined ? null : dataUpdatedAt,
     failure: error,
-    refresh: async () => enabled && refetch({cancelRefetch: false}),
+    refresh: useCallback(
+      async () => enabled && refetch({cancelRefetch: false}),
+      [enabled, refetch]
+    ),
   }
 }

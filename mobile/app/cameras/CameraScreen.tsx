@@ -4,7 +4,7 @@ import type {ReactElement} from 'react'
 import {CameraPlayer} from '@/components/cameras/CameraPlayer'
 import {PinButton} from '@/components/home/PinButton'
 import {Loaded} from '@/components/ui/Loaded'
-import {NotFound} from '@/components/ui/NotFound'
+import {NotListed} from '@/components/ui/NotFound'
 import {SampleNotice} from '@/components/ui/SampleNotice'
 import {Screen} from '@/components/ui/Screen'
 import {useResource} from '@/hooks/useResource'
@@ -21,7 +21,9 @@ export function CameraScreen(): ReactElement {
       headerAccessory={camera && <PinButton kind="camera" id={id} name={camera.name} />}
     >
       <Loaded resource={catalogue}>
-        {() => (camera ? <CameraPlayer key={id} camera={camera} /> : <NotFound />)}
+        {() =>
+          camera ? <CameraPlayer key={id} camera={camera} /> : <NotListed from={catalogue} />
+        }
       </Loaded>
       <SampleNotice />
     </Screen>

@@ -52,7 +52,7 @@ export function InfoScreen(): ReactElement {
         chosen={[kind]}
         onPress={(next) => setTapped({kind: next, after: asked})}
       />
-      {isGone && <GoneNotice onClose={close} />}
+      {isGone && <GoneNotice from={roads} onClose={close} />}
       <Stack fill gap="none" style={!roads.data && {padding: SPACE.lg}}>
         <Loaded resource={roads}>
           {(listings) => (

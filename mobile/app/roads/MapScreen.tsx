@@ -102,7 +102,7 @@ export function MapScreen(): ReactElement {
       <KindStrip role="checkbox" chosen={layers} onPress={toggle} />
       <StaleBanner resource={roads} />
       {!listings && !roads.failure && <Notice icon="refresh" text={t('common.loading')} />}
-      {isGone && <GoneNotice onClose={close} />}
+      {isGone && <GoneNotice from={roads} onClose={close} />}
       {visit && (
         <Notice
           icon="file-document-outline"

@@ -1,10 +1,21 @@
 import type {ReactElement} from 'react'
 
+import {IfTrulyGone} from '@/components/ui/IfTrulyGone'
 import {Notice} from '@/components/ui/Notice'
+import type {ResourceState} from '@/hooks/useResource'
 import {useTranslate} from '@/hooks/useTranslate'
 
+interface Props {
+  from: ResourceState<unknown>
+  onClose: () => void
+}
+
 /** For a link to an event that is no longer listed. */
-export function GoneNotice({onClose}: {onClose: () => void}): ReactElement {
+export function GoneNotice({from, onClose}: Props): ReactElement {
   const t = useTranslate()
-  return <Notice text={t('roads.gone')} action={{label: t('common.close'), onPress: onClose}} />
+  return (
+    <IfTrulyGone from={from}>
+      <Notice text={t('roads.gone')} action={{label: t('common.close'), onPress: onClose}} />
+    </IfTrulyGone>
+  )
 }

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react'
 
 import {Loaded} from '@/components/ui/Loaded'
-import {NotFound} from '@/components/ui/NotFound'
+import {NotListed} from '@/components/ui/NotFound'
 import {Screen} from '@/components/ui/Screen'
 import type {ResourceState} from '@/hooks/useResource'
 
@@ -9,7 +9,7 @@ import type {ResourceState} from '@/hooks/useResource'
 export function Missing<Item>({from}: {from: ResourceState<Item[]>}): ReactElement {
   return (
     <Screen>
-      <Loaded resource={from}>{() => <NotFound />}</Loaded>
+      <Loaded resource={from}>{() => <NotListed from={from} />}</Loaded>
     </Screen>
   )
 }
