@@ -61,13 +61,12 @@ export function HelpHistoryScreen(): ReactElement {
       }
     >
       <List
-        data={incidents}
-        extraData={[waiting, sync]}
-        renderItem={({item, index}) => (
+        items={incidents}
+        card={(incident) => (
           <Stack>
-            <IncidentCard incident={item} />
-            {index === 0 && waiting && <WaitingAdvice incident={item} />}
-            {index === 0 && <SyncNotices sync={sync} />}
+            <IncidentCard incident={incident} />
+            {incident === newest && waiting && <WaitingAdvice incident={incident} />}
+            {incident === newest && <SyncNotices sync={sync} />}
           </Stack>
         )}
       />

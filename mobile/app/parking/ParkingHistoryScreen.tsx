@@ -11,7 +11,6 @@ import {Text} from '@/components/ui/Text'
 import {useNow} from '@/hooks/useNow'
 import {useTranslate} from '@/hooks/useTranslate'
 import {useParkingSessions, useSpotToRepeat} from '@/stores/parking/sessions'
-import {SPACE} from '@/styles/metrics'
 
 export function ParkingHistoryScreen(): ReactElement {
   const t = useTranslate()
@@ -26,11 +25,9 @@ export function ParkingHistoryScreen(): ReactElement {
   return (
     <Screen scrolls={false}>
       <List
-        data={sessions}
-        extraData={now}
-        ListHeaderComponentStyle={{marginBottom: SPACE.md}}
-        renderItem={({item}) => <PastSession session={item} now={now} onPayAgain={payAgain} />}
-        ListHeaderComponent={
+        items={sessions}
+        card={(session) => <PastSession session={session} now={now} onPayAgain={payAgain} />}
+        header={
           <Text variant="small" ink="soft">
             {t(sessions.length > 0 ? 'parking.historyNote' : 'parking.noHistory')}
           </Text>

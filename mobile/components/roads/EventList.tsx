@@ -13,7 +13,6 @@ import {Inline, Stack} from '@/components/ui/Stack'
 import {Text} from '@/components/ui/Text'
 import {useMovingPosition} from '@/hooks/roads/useMovingPosition'
 import {useTranslate} from '@/hooks/useTranslate'
-import {SPACE} from '@/styles/metrics'
 
 import {EVENT_KINDS} from './eventKinds'
 import {GroupFilter} from './GroupFilter'
@@ -47,7 +46,7 @@ export const EventList = memo(function EventList({listings, kind, ...card}: Prop
   const unplaced = group ? ofKind.filter((each) => groupOf(each) === null).length : 0
 
   const header = (
-    <Stack gap="sm" style={{paddingBottom: SPACE.md}}>
+    <Stack gap="sm">
       <SampleNotice />
       <Inline wrap>
         {(groups.length > 0 || group !== null) && (
@@ -75,10 +74,12 @@ export const EventList = memo(function EventList({listings, kind, ...card}: Prop
         />
       )}
       {unplaced > 0 && <Notice text={t('roads.unplaced', {total: unplaced})} />}
-      {ordered.length > 0 && (
+      {ordered.length > 0 ? (
         <Text variant="label" ink="soft">
           {t(from ? 'roads.byDistance' : search === 'running' ? 'roads.locating' : 'roads.byName')}
         </Text>
+      ) : (
+        <Outcome {...EVENT_KINDS[kind]} title={t('roads.emptyTitle')} text={t('roads.emptyText')} />
       )}
     </Stack>
   )
@@ -86,13 +87,10 @@ export const EventList = memo(function EventList({listings, kind, ...card}: Prop
     <List
       // A new order starts at the top, with its cards in that order for a screen reader too.
       key={`${kind} ${from !== null}`}
-      data={ordered}
-      renderItem={({item}) => <ListingCard listing={item} from={from} {...card} />}
+      items={ordered}
+      card={(listing) => <ListingCard listing={listing} from={from} {...card} />}
       screenful={kind === 'border' ? 3 : 5}
-      ListHeaderComponent={header}
-      ListEmptyComponent={
-        <Outcome {...EVENT_KINDS[kind]} title={t('roads.emptyTitle')} text={t('roads.emptyText')} />
-      }
+      header={header}
       testID="event-list"
     />
   )
