@@ -2,6 +2,7 @@ import {describe, expect, test} from 'vitest'
 
 import {nowCards, unfoldedCards} from '../src/home/nowCards'
 import {roadDigest} from '../src/home/roadDigest'
+import {listingsAt} from '../src/roads/listings'
 
 const NOW = Date.parse('2027-01-06T12:00:00Z')
 const inHours = (hours) => new Date(NOW + hours * 3_600_000).toISOString()
@@ -140,9 +141,10 @@ describe('the road digest', () => {
     event('toll', 'toll'),
   ]
   const ids = (list) => list.map(({id}) => id)
+  const digestOf = (all, from, now) => roadDigest(listingsAt(all, now), from, now)
 
   test('has the longest waits, the nearest incidents and the closures in force', () => {
-    const {waits, incidents, closures} = roadDigest(events, {lat: 44, lon: 20}, NOW)
+    const {waits, incidents, closures} = digestOf(events, {lat: 44, lon: 20}, NOW)
     expect([ids(waits), ids(incidents), closures]).toEqual([
       ['long', 'middling'],
       ['near', 'between', 'far'],
@@ -151,7 +153,7 @@ describe('the road digest', () => {
   })
 
   test('counts a closed crossing once, and headlines no wait at it', () => {
-    const {waits, closures} = roadDigest(
+    const {waits, closures} = digestOf(
       [
         event('Horgoš', 'border', {closed: true}),
         event('Horgoš, izlaz', 'border', {waitCarMin: 90}),
@@ -167,6 +169,6 @@ describe('the road digest', () => {
   })
 
   test('has the newest incidents without a position', () => {
-    expect(ids(roadDigest(events, null, NOW).incidents)).toEqual(['far', 'between', 'near'])
+    expect(ids(digestOf(events, null, NOW).incidents)).toEqual(['far', 'between', 'near'])
   })
 })

@@ -1,7 +1,8 @@
 import {describe, expect, it} from 'vitest'
 
 import {alphabetKey} from '../src/alphabet'
-import {lastExpiry, orderEvents, visibleEvents} from '../src/roadEvents'
+import {orderEvents} from '../src/roadEvents'
+import {listingsAt} from '../src/roads/listings'
 import {isInForce} from '../src/validity'
 
 const NOON = Date.parse('2027-03-05T12:00:00Z')
@@ -32,17 +33,21 @@ describe('validity', () => {
   ]
 
   it('hides what has ended and keeps what is to come', () => {
-    expect(titles(visibleEvents(events, NOON))).toEqual(['open', 'ends later', 'future'])
+    expect(titles(listingsAt(events, NOON))).toEqual(['open', 'ends later', 'future'])
   })
 
   it('holds from the start up to the end', () => {
     expect(titles(events.filter((item) => isInForce(item, NOON)))).toEqual(['open', 'ends later'])
   })
 
-  it('shows the same events at the last expiry as now', () => {
-    for (const now of [0, NOON - 1, NOON, NOON + 999, NOON + 1000]) {
-      expect(visibleEvents(events, lastExpiry(events, now))).toEqual(visibleEvents(events, now))
-    }
+  it('gives the same list until an event ends', () => {
+    expect(listingsAt(events, NOON + 999)).toBe(listingsAt(events, NOON))
+    expect(titles(listingsAt(events, NOON + 1000))).toEqual(['open', 'future'])
+  })
+
+  it('brings an event back when a clock that was fast is set right', () => {
+    listingsAt(events, NOON + 1000)
+    expect(titles(listingsAt(events, NOON + 999))).toEqual(['open', 'ends later', 'future'])
   })
 })
 

@@ -1,7 +1,8 @@
 import type {RoadEvent} from '../contract/roadEvents'
 import {distanceKm, type Position} from '../position'
 import {isClosure} from '../roadEvents'
-import {crossingsOf, isClosedAt} from '../roads/crossings'
+import {isClosedAt, type Crossing} from '../roads/crossings'
+import type {Listing} from '../roads/listings'
 import {currentCarWait} from '../roads/waits'
 import {isInForce} from '../validity'
 
@@ -29,29 +30,30 @@ function lowest(
     .map(({event}) => event)
 }
 
+const eventsOf = ({crossing, event}: Listing): RoadEvent[] =>
+  crossing?.passages.map((passage) => passage.event) ?? [event]
+
+function queuesAt(crossing: Crossing, now: number): RoadEvent[] {
+  return crossing.passages
+    .filter(({direction}) => !isClosedAt(crossing, direction, now))
+    .map(({event}) => event)
+    .filter((event) => currentCarWait(event, now) && isInForce(event, now))
+}
+
 /** Home's summary of the events that are in force now. */
-export function roadDigest(events: RoadEvent[], from: Position | null, now: number): RoadDigest {
-  const current = events.filter((event) => isInForce(event, now))
-  const incidents = current.filter(
-    (event) => isClosure(event) || (event.kind !== 'border' && event.kind !== 'toll')
+export function roadDigest(listings: Listing[], from: Position | null, now: number): RoadDigest {
+  const inForce = listings.map((listing) =>
+    eventsOf(listing).filter((event) => isInForce(event, now))
   )
-  const crossings = crossingsOf(current)
-  const queues = crossings.flatMap((crossing) =>
-    crossing.passages
-      .filter(
-        ({direction, event}) => currentCarWait(event, now) && !isClosedAt(crossing, direction, now)
-      )
-      .map(({event}) => event)
-  )
-  const closedCrossings = crossings.filter(({passages}) =>
-    passages.some(({event}) => isClosure(event))
-  )
-  const closedRoads = current.filter((event) => event.kind !== 'border' && isClosure(event))
+  const incidents = inForce
+    .flat()
+    .filter((event) => isClosure(event) || (event.kind !== 'border' && event.kind !== 'toll'))
+  const queues = listings.flatMap(({crossing}) => (crossing ? queuesAt(crossing, now) : []))
   return {
     waits: lowest(queues, WAITS_SHOWN, ({waitCarMin}) => -(waitCarMin ?? 0)),
     incidents: lowest(incidents, INCIDENTS_SHOWN, (event) =>
       from ? distanceKm(from, event) : -Date.parse(event.updatedAt)
     ),
-    closures: closedCrossings.length + closedRoads.length,
+    closures: inForce.filter((events) => events.some(isClosure)).length,
   }
 }

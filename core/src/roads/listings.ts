@@ -1,6 +1,7 @@
 import {NEIGHBOURS, type RoadEvent, type RoadEventKind} from '../contract/roadEvents'
 import {alphabetKey} from '../alphabet'
 import type {Position} from '../position'
+import {endOf} from '../validity'
 import {crossingsOf, type Crossing} from './crossings'
 
 /** One card in the list and one marker on the map: a whole crossing, or any other event. */
@@ -19,13 +20,37 @@ function listing(event: RoadEvent, crossing?: Crossing): Listing {
   return {id: event.id, kind: event.kind, title, lat, lon, event, crossing}
 }
 
-export function listingsOf(events: RoadEvent[]): Listing[] {
+function listingsOf(events: RoadEvent[]): Listing[] {
   return [
     ...crossingsOf(events).flatMap((crossing) =>
       crossing.passages.slice(0, 1).map(({event}) => listing(event, crossing))
     ),
     ...events.filter(({kind}) => kind !== 'border').map((event) => listing(event)),
   ]
+}
+
+const gathered = new WeakMap<RoadEvent[], {listings: Listing[]; since: number; until: number}>()
+
+/**
+ * What has not ended, and also what is to come, because a driver plans ahead. Every screen gets the
+ * same list, gathered once, until an event ends.
+ */
+export function listingsAt(events: RoadEvent[], now: number): Listing[] {
+  const last = gathered.get(events)
+  if (last && last.since <= now && now < last.until) return last.listings
+  let [since, until] = [-Infinity, Infinity]
+  const current: RoadEvent[] = []
+  for (const event of events) {
+    const end = endOf(event)
+    if (end <= now) since = Math.max(since, end)
+    else {
+      until = Math.min(until, end)
+      current.push(event)
+    }
+  }
+  const listings = listingsOf(current)
+  gathered.set(events, {listings, since, until})
+  return listings
 }
 
 export function listingWith(listings: Listing[], eventId: string): Listing | undefined {

@@ -1,6 +1,5 @@
 import {useNavigation} from '@react-navigation/native'
-import {crossingsOf} from '@roadside/core/roads/crossings'
-import {useMemo, type ReactElement} from 'react'
+import type {ReactElement} from 'react'
 
 import {CameraTile} from '@/components/cameras/CameraTile'
 import {CrossingCard} from '@/components/roads/CrossingCard'
@@ -17,12 +16,12 @@ interface Props {
 
 /** A pin whose crossing or camera is no longer listed waits unseen, in case it returns. */
 export function Pinned({
-  home: {events, cameras = [], position, now},
+  home: {listings = [], cameras = [], position, now},
   pins,
 }: Props): ReactElement | null {
   const t = useTranslate()
   const navigation = useNavigation()
-  const crossings = useMemo(() => crossingsOf(events ?? []), [events])
+  const crossings = listings.flatMap(({crossing}) => crossing ?? [])
   const pinnedOf = <Item extends {id: string}>(kind: Pin['kind'], items: Item[]): Item[] =>
     pins.flatMap((pin) => items.filter(({id}) => pin.kind === kind && pin.id === id))
   const pinnedCrossings = pinnedOf('crossing', crossings)

@@ -1,16 +1,16 @@
 import {belgradeDay, MINUTE_MS} from '@roadside/core/calendar'
 import type {Camera} from '@roadside/core/contract/cameras'
-import type {RoadEvent} from '@roadside/core/contract/roadEvents'
 import {nowCards, type NowCard} from '@roadside/core/home/nowCards'
 import {roadDigest, type RoadDigest} from '@roadside/core/home/roadDigest'
 import {membershipStanding, type MembershipStanding} from '@roadside/core/membership'
 import {newestFirst} from '@roadside/core/parking'
 import {policyStanding, type PolicyStanding} from '@roadside/core/policy'
 import type {Position} from '@roadside/core/position'
+import type {Listing} from '@roadside/core/roads/listings'
 import {useMemo} from 'react'
 
 import {useRunningParking} from '@/hooks/parking/useRunningParking'
-import {useRoadEvents} from '@/hooks/roads/useRoadEvents'
+import {useListings} from '@/hooks/roads/useListings'
 import {useRoughPosition} from '@/hooks/roads/useRoughPosition'
 import {useResource, type ResourceState} from '@/hooks/useResource'
 import {refreshResource} from '@/lib/api/resource'
@@ -32,7 +32,7 @@ export interface Home {
   cards: NowCard[]
   road: ResourceState<RoadDigest>
   standing: MembershipStanding | undefined
-  events: RoadEvent[] | undefined
+  listings: Listing[] | undefined
   cameras: Camera[] | undefined
   policyCounts: {valid: number; upcoming: number} | undefined
   refresh: () => Promise<unknown>
@@ -42,15 +42,15 @@ export interface Home {
 export function useHome(): Home {
   const isGuest = useUser((user) => user === null)
   const position = useRoughPosition({refreshEveryMs: MINUTE_MS})
-  const {now, ...events} = useRoadEvents()
+  const {now, ...roads} = useListings()
   const cameras = useResource(CAMERAS, WHILE_OPEN)
   const membership = useResource(MY_MEMBERSHIP, WHILE_OPEN)
   const policies = useResource(MY_POLICIES, WHILE_OPEN)
   const payments = useResource(MY_PAYMENTS)
   const today = useMemo(() => belgradeDay(now), [now])
   const digest = useMemo(
-    () => events.data && roadDigest(events.data, position, now),
-    [events.data, position, now]
+    () => roads.data && roadDigest(roads.data, position, now),
+    [roads.data, position, now]
   )
   const situation = {
     helpHistory: useHelpHistory(),
@@ -65,17 +65,17 @@ export function useHome(): Home {
   }
   const countOf = (standing: PolicyStanding): number =>
     (policies.data ?? []).filter((policy) => policyStanding(policy, today) === standing).length
-  const sources = [events, cameras, membership, policies, payments]
+  const sources = [roads, cameras, membership, policies, payments]
   return {
     now,
     position,
     cards: nowCards(situation, now),
-    road: {...events, data: digest},
+    road: {...roads, data: digest},
     standing:
       isGuest || membership.data !== undefined
         ? membershipStanding(membership.data, today)
         : undefined,
-    events: events.data,
+    listings: roads.data,
     cameras: cameras.data,
     policyCounts: policies.data && {valid: countOf('valid'), upcoming: countOf('upcoming')},
     refresh: () => Promise.all([...sources.map(({refresh}) => refresh()), refreshResource(ADS)]),
