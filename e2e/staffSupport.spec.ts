@@ -40,6 +40,8 @@ test('a buyer is found by name in the other script, gets a card and a refund, an
 
   await button(desk, 'Refund').click()
   await field(desk, 'Reason').fill('Bought twice')
+  // The desk asks for reduced motion.
+  await expect(desk.getByRole('dialog').locator('..')).toHaveCSS('transition-duration', '0s')
   await expectAccessible(desk)
   await button(desk, 'Refund: 1,900.00 RSD').click()
   await expect(desk.getByText(/Refunded .*: Bought twice/)).toBeVisible()

@@ -57,6 +57,8 @@ function themeOf(mode: 'light' | 'dark'): Theme {
             outline: `2px solid ${brand.text}`,
             outlineOffset: 2,
           },
+          // Material sets its fades inline, and does not ask.
+          '@media (prefers-reduced-motion: reduce)': {'*': {transition: 'none !important'}},
         },
       },
       MuiPaper: {styleOverrides: {root: {backgroundImage: 'none'}}},
