@@ -4,6 +4,7 @@ import {refreshResource} from '@/lib/api/resource'
 import {CAMERAS, DOCUMENTS, PRODUCTS, ROAD_EVENTS} from '@/lib/api/resources'
 import {i18n} from '@/lib/i18n'
 
+import {callAs, launchSignedIn, register} from './support/accounts'
 import {launch, tapText} from './support/launch'
 import {network} from './support/phone/network'
 
@@ -30,4 +31,33 @@ test.each([
   network.intercept = null
   await tapText(i18n.t('common.retryShort'))
   expect(await screen.findByText(i18n.t(gone))).toBeVisible()
+})
+
+test('a help request from another phone is not called gone before it could be fetched', async () => {
+  const session = await register()
+  const id = crypto.randomUUID()
+  const sentAt = new Date().toISOString()
+  const request = {
+    id,
+    type: 'towing',
+    lat: 44.8,
+    lon: 20.4,
+    text: 'HELP TOWING',
+    channel: 'sms',
+    sentAt,
+  }
+  await callAs(session, 'POST', '/help-requests', request)
+  network.intercept = () => Promise.reject(new TypeError('Network request failed'))
+  await launchSignedIn(`help/history/${id}`, session)
+  await screen.findByTestId('stale-banner')
+  expect(screen.queryByText(i18n.t('common.notFound'))).not.toBeOnTheScreen()
+
+  network.intercept = null
+  await tapText(i18n.t('common.retryShort'))
+  expect(await screen.findByTestId('help-entry-text')).toHaveTextContent('HELP TOWING')
+})
+
+test('a guest’s unknown help request is gone', async () => {
+  await launch('help/history/unknown')
+  expect(await screen.findByText(i18n.t('common.notFound'))).toBeVisible()
 })

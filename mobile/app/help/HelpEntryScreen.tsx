@@ -4,12 +4,12 @@ import {fixOf} from '@roadside/core/help/request'
 import {formatPosition} from '@roadside/core/position'
 import type {ReactElement} from 'react'
 
+import {NotInAccount} from '@/components/account/NotInAccount'
 import {CallNotice} from '@/components/help/CallNotice'
 import {HelpActions} from '@/components/help/HelpActions'
 import {ShareLocation} from '@/components/help/ShareLocation'
 import {Card} from '@/components/ui/Card'
 import {Fact} from '@/components/ui/Fact'
-import {NotFound} from '@/components/ui/NotFound'
 import {Screen} from '@/components/ui/Screen'
 import {Section} from '@/components/ui/Section'
 import {Text} from '@/components/ui/Text'
@@ -31,13 +31,7 @@ export function HelpEntryScreen(): ReactElement {
   const request = history.find((entry) => entry.id === id)
   const fix = request ? fixOf(request) : null
   const whereabouts = useWhereabouts(fix)
-  if (!request) {
-    return (
-      <Screen>
-        <NotFound />
-      </Screen>
-    )
-  }
+  if (!request) return <NotInAccount />
 
   const {sentAt, channel, place, plate, note, text} = request
   // A call goes by the kind of help that its incident's messages asked for.

@@ -1,12 +1,11 @@
 import type {ReactElement} from 'react'
 
-import {IfTrulyGone} from '@/components/ui/IfTrulyGone'
+import {IfTrulyGone, type Source} from '@/components/ui/IfTrulyGone'
 import {Notice} from '@/components/ui/Notice'
-import type {ResourceState} from '@/hooks/useResource'
 import {useTranslate} from '@/hooks/useTranslate'
 
 interface Props {
-  from: ResourceState<unknown>
+  from: Source
   onClose: () => void
 }
 

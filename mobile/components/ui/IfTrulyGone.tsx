@@ -2,9 +2,11 @@ import {useEffect, useState, type ReactNode} from 'react'
 
 import type {ResourceState} from '@/hooks/useResource'
 
+export type Source = Pick<ResourceState<unknown>, 'refresh' | 'failure'>
+
 interface Props {
   /** The list that lacks the item. Its failure is for the screen's banner to show. */
-  from: ResourceState<unknown>
+  from: Source
   meanwhile?: ReactNode
   children: ReactNode
 }

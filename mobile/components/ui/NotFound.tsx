@@ -1,11 +1,10 @@
 import {useNavigation} from '@react-navigation/native'
 import type {ReactElement} from 'react'
 
-import type {ResourceState} from '@/hooks/useResource'
 import {useTranslate} from '@/hooks/useTranslate'
 
 import {Button} from './Button'
-import {IfTrulyGone} from './IfTrulyGone'
+import {IfTrulyGone, type Source} from './IfTrulyGone'
 import {Outcome} from './Outcome'
 import {Skeleton} from './Skeleton'
 
@@ -21,7 +20,7 @@ export function NotFound(): ReactElement {
 }
 
 /** The same for an item that one of the server's lists lacks. */
-export function NotListed({from}: {from: ResourceState<unknown>}): ReactElement {
+export function NotListed({from}: {from: Source}): ReactElement {
   return (
     <IfTrulyGone from={from} meanwhile={<Skeleton />}>
       <NotFound />

@@ -1,4 +1,4 @@
-import {useMemo} from 'react'
+import {useCallback, useMemo} from 'react'
 
 import {useQueryInView} from '@/hooks/useQueryInView'
 import type {ResourceState} from '@/hooks/useResource'
@@ -20,6 +20,6 @@ export function useSync(): SyncState {
     updatedAt,
     failure: error,
     unfetched: userId !== undefined && updatedAt === null,
-    refresh: async () => userId && refetch({cancelRefetch: false}),
+    refresh: useCallback(async () => userId && refetch({cancelRefetch: false}), [userId, refetch]),
   }
 }
