@@ -10,24 +10,24 @@ import {Inline, Stack} from '@/components/ui/Stack'
 import {Text} from '@/components/ui/Text'
 import {useFormat} from '@/hooks/useFormat'
 import {useTranslate} from '@/hooks/useTranslate'
-import {CORNER, SPACE} from '@/styles/metrics'
+import {SPACE} from '@/styles/metrics'
 import {themedStyles} from '@/styles/theme'
 import type {TextVariant} from '@/styles/typography'
 
 import {categoryLook, durationKey} from './categories'
-import {ComparisonRow, useColumnsFit} from './ComparisonRow'
+import {ComparisonRow, useColumnsFit, type Cell} from './ComparisonRow'
 
-function Mark({covered, text}: {covered: boolean; text: string}): ReactElement {
-  const styles = useStyles()
-  const ink = covered ? 'good' : 'faint'
-  return (
-    <Inline gap="xs" style={[styles.cell, covered && styles.covered]}>
-      <Icon name={covered ? 'check' : 'minus'} size={18} ink={ink} />
+function mark(isCovered: boolean, spoken: string): Cell {
+  const ink = isCovered ? 'good' : 'faint'
+  const shown = (
+    <>
+      <Icon name={isCovered ? 'check' : 'minus'} size={18} ink={ink} />
       <Text variant="captionStrong" ink={ink}>
-        {text}
+        {spoken}
       </Text>
-    </Inline>
+    </>
   )
+  return {spoken, shown, isCovered}
 }
 
 interface Props {
@@ -44,10 +44,11 @@ export function Comparison({products, banner, children}: Props): ReactElement {
   const styles = useStyles()
   const format = useFormat()
   const rows = compareCoverage(products)
-  const drawn = useScreenfulFirst([...rows.different, ...rows.shared], 5)
+  const drawn = useScreenfulFirst([...rows.different, ...rows.shared], 4)
   const drawnOf = (group: keyof typeof rows): typeof drawn =>
     rows[group].filter((row) => drawn.includes(row))
   const groups = (['different', 'shared'] as const).filter((group) => drawnOf(group).length > 0)
+  const [yes, no] = [mark(true, t('insurance.covered')), mark(false, t('insurance.notCovered'))]
 
   const facts = (
     label: string,
@@ -60,11 +61,9 @@ export function Comparison({products, banner, children}: Props): ReactElement {
       cell={(product) => ({
         spoken: of(product),
         shown: (
-          <Inline style={styles.cell}>
-            <Text variant={variant} centered fill>
-              {of(product)}
-            </Text>
-          </Inline>
+          <Text variant={variant} centered fill>
+            {of(product)}
+          </Text>
         ),
       })}
     />
@@ -98,10 +97,7 @@ export function Comparison({products, banner, children}: Props): ReactElement {
                 key={text}
                 label={text}
                 products={products}
-                cell={(_, index) => {
-                  const spoken = t(covered[index] ? 'insurance.covered' : 'insurance.notCovered')
-                  return {spoken, shown: <Mark covered={!!covered[index]} text={spoken} />}
-                }}
+                cell={(_, index) => (covered[index] ? yes : no)}
               />
             ))}
           </Section>
@@ -122,13 +118,4 @@ const useStyles = themedStyles((palette) => ({
   },
   sheet: {backgroundColor: palette.card},
   rows: {padding: SPACE.lg, paddingTop: SPACE.md, gap: SPACE.lg},
-  cell: {
-    flexGrow: 1,
-    justifyContent: 'center',
-    minHeight: 32,
-    padding: SPACE.xs,
-    borderRadius: CORNER.tag,
-    backgroundColor: palette.well,
-  },
-  covered: {backgroundColor: palette.good.tint},
 }))

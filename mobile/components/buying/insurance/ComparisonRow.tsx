@@ -4,21 +4,29 @@ import {View} from 'react-native'
 
 import {Inline, Stack} from '@/components/ui/Stack'
 import {Text} from '@/components/ui/Text'
-import {SPACE} from '@/styles/metrics'
+import {CORNER, SPACE} from '@/styles/metrics'
+import {themedStyles} from '@/styles/theme'
 import {useTextScale} from '@/styles/typography'
 
 /** At large text sizes no word fits a third of a phone, so each product takes a line instead. */
 export const useColumnsFit = (): boolean => useTextScale() < 1.25
 
+export interface Cell {
+  /** What a screen reader says after the product's name. */
+  spoken: string
+  shown: ReactNode
+  isCovered?: boolean
+}
+
 interface Props {
   label: string
   products: InsuranceProduct[]
-  /** `spoken` is what a screen reader says after the product's name. */
-  cell: (product: InsuranceProduct, index: number) => {spoken: string; shown: ReactNode}
+  cell: (product: InsuranceProduct, index: number) => Cell
 }
 
 /** The label stands above its cells, which leaves them the whole width of a narrow phone. */
 export function ComparisonRow({label, products, cell}: Props): ReactElement {
+  const styles = useStyles()
   const columnsFit = useColumnsFit()
   const Cells = columnsFit ? Inline : Stack
   return (
@@ -26,17 +34,21 @@ export function ComparisonRow({label, products, cell}: Props): ReactElement {
       <Text variant={columnsFit ? 'small' : 'smallStrong'}>{label}</Text>
       <Cells align="stretch">
         {products.map((product, index) => {
-          const {spoken, shown} = cell(product, index)
+          const {spoken, shown, isCovered} = cell(product, index)
           return (
             <View
               key={product.id}
               accessible
               role="img"
               aria-label={`${product.name}: ${spoken}`}
-              style={columnsFit && {flex: 1}}
+              style={[
+                styles.cell,
+                columnsFit ? styles.column : styles.line,
+                isCovered && styles.covered,
+              ]}
             >
               {!columnsFit && (
-                <Text variant="caption" ink="soft">
+                <Text variant="caption" ink="soft" centered style={styles.name}>
                   {product.name}
                 </Text>
               )}
@@ -48,3 +60,20 @@ export function ComparisonRow({label, products, cell}: Props): ReactElement {
     </Stack>
   )
 }
+
+const useStyles = themedStyles((palette) => ({
+  cell: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACE.xs,
+    minHeight: 32,
+    padding: SPACE.xs,
+    borderRadius: CORNER.tag,
+    backgroundColor: palette.well,
+  },
+  column: {flex: 1},
+  line: {flexWrap: 'wrap'},
+  covered: {backgroundColor: palette.good.tint},
+  name: {width: '100%'},
+}))
