@@ -125,7 +125,7 @@ export function HelpForm({headerAccessory, onSent}: Props): ReactElement {
         </Stack>
       )}
       <LocationCard {...location} />
-      <Afterwards>
+      <Afterwards urgent>
         <HelpFields
           help={help}
           picker={picker}
