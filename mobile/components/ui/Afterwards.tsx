@@ -4,7 +4,7 @@ import {afterFrame} from '@/lib/afterFrame'
 
 // Not `useDeferredValue`: its work can start before the frame is painted, and it would draw a part
 // that waits inside another together with it.
-function useIsPastFirstFrame(urgent = false): boolean {
+export function useIsPastFirstFrame(urgent = false): boolean {
   const [isPast, setIsPast] = useState(false)
   useEffect(() => {
     const draw = (): void => setIsPast(true)

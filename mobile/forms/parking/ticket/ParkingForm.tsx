@@ -9,6 +9,7 @@ import {ParkingQuestions} from '@/components/parking/ParkingQuestions'
 import {PayBar} from '@/components/parking/PayBar'
 import {SessionCard} from '@/components/parking/SessionCard'
 import {ZoneFacts} from '@/components/parking/ZoneFacts'
+import {useIsPastFirstFrame} from '@/components/ui/Afterwards'
 import {Screen} from '@/components/ui/Screen'
 import {StaleBanner} from '@/components/ui/StaleBanner'
 import {PlatePicker, type PlatePickerHandle} from '@/forms/vehicles/PlatePicker'
@@ -46,6 +47,8 @@ const ParkingFields = memo(function ParkingFields({
   const page = useRef<ScrollView>(null)
   const picker = useRef<PlatePickerHandle>(null)
   const pinsPayBar = useWindowDimensions().height / useTextScale() >= HEIGHT_TO_PIN
+  // A running ticket fills most of the screen, and need not wait for the form below it.
+  const showsChoices = useIsPastFirstFrame() || sessions.length === 0
 
   // A message to send by hand is for the zone and car that were chosen when it failed.
   useEffect(() => closeUnsent(), [closeUnsent, form.zone?.id, form.plate])
@@ -66,6 +69,28 @@ const ParkingFields = memo(function ParkingFields({
   }
 
   const payBar = form.isBegun && <PayBar zone={form.zone} plate={form.plate} onPay={pay} />
+  const choices =
+    form.fromSign || form.townZones.length > 0 ? (
+      <>
+        {!form.fromSign && <StaleBanner resource={catalogue} />}
+        <ZoneChoice form={form} />
+        <Controller
+          control={form.control}
+          name="plate"
+          render={({field, fieldState: {error}}) => (
+            <PlatePicker
+              ref={picker}
+              plate={form.plate}
+              onChange={field.onChange}
+              error={form.plate ? undefined : error?.message}
+            />
+          )}
+        />
+        {form.zone && <ZoneFacts zone={form.zone} />}
+      </>
+    ) : (
+      <TownChoice catalogue={catalogue} onChoose={form.chooseTown} />
+    )
 
   return (
     <Screen scrollRef={page} footer={pinsPayBar && payBar}>
@@ -77,29 +102,13 @@ const ParkingFields = memo(function ParkingFields({
           onExtend={(zone, plate) => void send(zone, plate)}
         />
       ))}
-      {form.fromSign || form.townZones.length > 0 ? (
+      {showsChoices && (
         <>
-          {!form.fromSign && <StaleBanner resource={catalogue} />}
-          <ZoneChoice form={form} />
-          <Controller
-            control={form.control}
-            name="plate"
-            render={({field, fieldState: {error}}) => (
-              <PlatePicker
-                ref={picker}
-                plate={form.plate}
-                onChange={field.onChange}
-                error={form.plate ? undefined : error?.message}
-              />
-            )}
-          />
-          {form.zone && <ZoneFacts zone={form.zone} />}
+          {choices}
+          {!pinsPayBar && payBar}
+          {hasHistory && <HistoryRow />}
         </>
-      ) : (
-        <TownChoice catalogue={catalogue} onChoose={form.chooseTown} />
       )}
-      {!pinsPayBar && payBar}
-      {hasHistory && <HistoryRow />}
     </Screen>
   )
 })
