@@ -86,5 +86,7 @@ console.error = (...parts) =>
   void (String(parts[0]).includes('not wrapped in act') || error(...parts))
 
 configure({asyncUtilTimeout: 10_000})
+// Otherwise a wait runs a controlled clock to its end at once, before the real server can answer.
+process.env.RNTL_SKIP_AUTO_DETECT_FAKE_TIMERS = 'true'
 beforeEach(() => resetPhone())
 afterEach(() => jest.useRealTimers())
